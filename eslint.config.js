@@ -1,0 +1,95 @@
+const { defineConfig, globalIgnores } = require('eslint/config');
+const expo = require('eslint-config-expo/flat');
+const typescript = require('typescript-eslint');
+
+// What each folder may import, besides itself. Tests may import anything.
+const mayImport = {
+  'src/core': [],
+  'src/faces': ['src/core'],
+  'src/words': ['src/core', 'src/locales'],
+  'src/surfaces': ['src/core', 'src/faces', 'src/words', 'src/locales'],
+  'src/services': ['src/core', 'src/surfaces', 'src/words'],
+  'src/device': ['src/core', 'src/surfaces', 'src/words', 'src/services', 'modules', 'assets'],
+  'src/state': ['src/core', 'src/surfaces', 'src/words', 'src/locales', 'src/services'],
+  'src/ui': ['src/core', 'src/faces', 'src/words'],
+  'src/screens': [
+    'src/core',
+    'src/faces',
+    'src/words',
+    'src/services',
+    'src/state',
+    'src/ui',
+    'assets',
+  ],
+  'src/app': ['src/screens'],
+  viewer: ['src/core', 'src/faces', 'assets'],
+  server: ['src/core'],
+};
+
+const zones = [
+  ...Object.entries(mayImport).map(([target, allowed]) => ({
+    target,
+    from: '.',
+    except: [target, ...allowed, 'node_modules'],
+  })),
+  { target: 'src', from: 'dev' },
+];
+
+module.exports = defineConfig(
+  globalIgnores(['dist', 'ios', 'android', '**/.expo', '**/locales/*/*.ts', '**/expo-env.d.ts']),
+  expo,
+  {
+    settings: { 'import/resolver': { typescript: true }, 'import/ignore': ['node_modules'] },
+    rules: {
+      'import/no-cycle': ['error', { ignoreExternal: true }],
+      'import/no-restricted-paths': ['error', { zones }],
+      'import/order': [
+        'error',
+        {
+          groups: ['builtin', 'external', 'internal', ['parent', 'sibling']],
+          alphabetize: { order: 'asc' },
+          'newlines-between': 'always',
+        },
+      ],
+      'no-restricted-syntax': [
+        'error',
+        { selector: 'ExportAllDeclaration', message: 'Import from the file itself: no barrels.' },
+      ],
+    },
+  },
+  {
+    files: ['**/*.js'],
+    languageOptions: { globals: { __dirname: 'readonly' } },
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    languageOptions: { parser: typescript.parser, parserOptions: { projectService: true } },
+    rules: {
+      '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+      '@typescript-eslint/no-explicit-any': 'error',
+      '@typescript-eslint/no-floating-promises': 'error',
+      '@typescript-eslint/no-non-null-assertion': 'error',
+    },
+  },
+  {
+    files: ['src/{core,faces}/**'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        { patterns: [{ regex: '^(?!\\.|@/|zod/mini$)', message: 'The rules use zod/mini only.' }] },
+      ],
+      'no-restricted-properties': [
+        'error',
+        { object: 'Date', property: 'now', message: 'Take `now` as an argument.' },
+      ],
+    },
+  },
+  {
+    files: ['**/*.{test,bench}.{ts,tsx}'],
+    rules: {
+      '@typescript-eslint/explicit-function-return-type': 'off',
+      'import/no-restricted-paths': 'off',
+      'no-restricted-imports': 'off',
+    },
+  },
+);

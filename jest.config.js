@@ -1,0 +1,55 @@
+const appPreset = require('jest-expo/ios/jest-preset');
+
+// Packages that ship only ES modules or untranspiled source.
+const needsBabel = [
+  '(jest-)?react-native',
+  '@react-native',
+  '@?expo',
+  '@formatjs',
+  '@hookform',
+  '@lingui',
+  '@messageformat',
+  '@?nanostores',
+  '@quidone',
+  'lucide-react-native',
+  'moti',
+  'node-pg-migrate',
+  'p-queue',
+  'p-timeout',
+  'reanimated-color-picker',
+  'standard-navigation',
+  'tinybase',
+];
+
+const common = {
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
+  // Expo and Reanimated read their globals while Jest is clearing them away.
+  testEnvironmentOptions: { globalsCleanup: 'off' },
+  modulePathIgnorePatterns: ['<rootDir>/dist'],
+  transformIgnorePatterns: [`/node_modules/(?!${needsBabel.join('|')})`],
+};
+
+const nodeCaller = { name: 'metro', bundler: 'metro', platform: 'web', isServer: true };
+
+module.exports = {
+  // The first render on a cold cache transforms all of React Native.
+  testTimeout: 120_000,
+  projects: [
+    {
+      ...common,
+      displayName: 'node',
+      testMatch: ['<rootDir>/**/*.test.ts'],
+      transform: { '\\.m?[jt]s$': ['babel-jest', { caller: nodeCaller }] },
+    },
+    {
+      ...common,
+      displayName: 'app',
+      preset: 'jest-expo/ios',
+      testMatch: ['<rootDir>/**/*.test.tsx'],
+      resolver: 'react-native-reanimated/jest/resolver',
+      transform: { ...appPreset.transform, '\\.mjs$': 'babel-jest' },
+      setupFiles: ['react-native-gesture-handler/jestSetup'],
+      setupFilesAfterEnv: ['<rootDir>/dev/testing/setup.ts'],
+    },
+  ],
+};

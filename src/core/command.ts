@@ -1,0 +1,55 @@
+import * as z from 'zod/mini';
+
+import { pomodoro, type PomodoroNames, singleTimer, STOPWATCH } from './modes';
+import { blockSchema } from './routine-schema';
+import { isLive, pause, reset, resume, start, statusAt } from './run';
+import type { Run } from './run-schema';
+import type { EpochMs } from './time';
+
+/** A timer asked for from outside the app: by voice, a control, a tile or a shortcut. */
+export const timerRequestSchema = z.discriminatedUnion('mode', [
+  z.object({ mode: z.literal('duration'), durationSec: z.coerce.number() }),
+  z.object({ mode: z.enum(['pomodoro', 'stopwatch']) }),
+]);
+
+export const commandSchema = z.discriminatedUnion('type', [
+  z.object({
+    type: z.literal('start'),
+    timer: timerRequestSchema,
+    /** The person has agreed to replace the running timer. */
+    isConfirmed: z.optional(z.boolean()),
+  }),
+  z.object({ type: z.enum(['pause', 'resume', 'reset']) }),
+]);
+
+export type TimerRequest = z.infer<typeof timerRequestSchema>;
+export type Command = z.infer<typeof commandSchema>;
+
+export type CommandResult =
+  | { outcome: 'done'; run: Run }
+  | { outcome: 'needsConfirmation' | 'noTimerRunning' | 'durationOutOfRange' };
+
+export function applyCommand(
+  run: Run,
+  command: Command,
+  now: EpochMs,
+  names: PomodoroNames,
+): CommandResult {
+  if (command.type === 'start') {
+    const timer = requestedTimer(command.timer, names);
+    if (!timer) return { outcome: 'durationOutOfRange' };
+    const mustAsk = statusAt(run, now) === 'running' && !command.isConfirmed;
+    return mustAsk ? { outcome: 'needsConfirmation' } : { outcome: 'done', run: start(timer, now) };
+  }
+  const applies = command.type === 'reset' ? run.progress.status !== 'idle' : isLive(run, now);
+  if (!applies) return { outcome: 'noTimerRunning' };
+  const transitions = { pause, resume, reset };
+  return { outcome: 'done', run: transitions[command.type](run, now) };
+}
+
+/** The idle run that a request stands for. There is none for a duration out of range. */
+export function requestedTimer(request: TimerRequest, names: PomodoroNames): Run | undefined {
+  if (request.mode !== 'duration') return request.mode === 'pomodoro' ? pomodoro(names) : STOPWATCH;
+  const duration = blockSchema.shape.durationSec.safeParse(request.durationSec);
+  return duration.success ? singleTimer(duration.data) : undefined;
+}

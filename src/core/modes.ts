@@ -1,0 +1,62 @@
+import type { Routine } from './routine-schema';
+import type { Countdown, Stopwatch } from './run-schema';
+
+// The timers that a person can choose, each as an idle run.
+
+export const PRESET_MINUTES = [5, 10, 25, 45] as const;
+export const MAX_CUSTOM_MINUTES = 180;
+
+const IDLE = { status: 'idle' } as const;
+
+export const STOPWATCH: Stopwatch = { mode: 'stopwatch', progress: IDLE };
+
+/** A preset or a custom duration. */
+export function singleTimer(durationSec: number): Countdown {
+  const isPreset = PRESET_MINUTES.some((minutes) => minutes * 60 === durationSec);
+  return {
+    mode: isPreset ? 'preset' : 'custom',
+    name: '',
+    routine: {
+      blocks: [{ name: '', durationSec }],
+      rounds: 1,
+      skipsLastBlock: false,
+      hasGaps: true,
+    },
+    progress: IDLE,
+  };
+}
+
+export function defaultTimer(): Countdown {
+  return singleTimer(25 * 60);
+}
+
+export interface PomodoroNames {
+  pomodoro: string;
+  work: string;
+  shortBreak: string;
+  longBreak: string;
+}
+
+export function pomodoro(names: PomodoroNames): Countdown {
+  return {
+    mode: 'pomodoro',
+    name: names.pomodoro,
+    routine: {
+      blocks: [
+        { name: names.work, durationSec: 25 * 60, colorHex: '#FF5A4E' },
+        { name: names.shortBreak, durationSec: 5 * 60, colorHex: '#34C759' },
+      ],
+      rounds: 4,
+      coolDown: { name: names.longBreak, durationSec: 15 * 60, colorHex: '#3D9BFF' },
+      skipsLastBlock: true,
+      hasGaps: true,
+    },
+    progress: IDLE,
+  };
+}
+
+/** A saved timer, or, with no `id`, a gallery timer that is run without being saved. */
+export function phasedTimer(timer: { id?: string; name: string; routine: Routine }): Countdown {
+  const { id, name, routine } = timer;
+  return { mode: 'phased', name, sourceId: id, routine, progress: IDLE };
+}
