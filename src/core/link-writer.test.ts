@@ -1,0 +1,116 @@
+import { DEFAULT_APPEARANCE } from './appearance';
+import { linkFragment } from './link-writer';
+import { phasedTimer, pomodoro, singleTimer } from './modes';
+import type { Countdown } from './run-schema';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from './time';
+
+const T = 1_718_000_000_000;
+const classic = pomodoro({
+  pomodoro: 'Pomodoro',
+  work: 'Work',
+  shortBreak: 'Break',
+  longBreak: 'Long break',
+});
+
+function running(timer: Countdown, leftMs: number, startedAt = T): Countdown {
+  const endsAt = startedAt + leftMs;
+  return { ...timer, progress: { status: 'running', phaseIndex: 0, startedAt, endsAt } };
+}
+
+function fragmentNamed(name: string) {
+  const routine = { ...singleTimer(60).routine, blocks: [{ name, durationSec: 60 }] };
+  return linkFragment(running(phasedTimer({ name, routine }), 60_000), DEFAULT_APPEARANCE, T);
+}
+
+test('keys at their default are left out', () => {
+  expect(linkFragment(running(singleTimer(600), 600_000), DEFAULT_APPEARANCE, T)).toBe(
+    'v=1&p=,600,&t=1718000000000&st=running&r=600000',
+  );
+});
+
+test('a Pomodoro is written as its two blocks, its rounds and its cool-down', () => {
+  expect(linkFragment(running(classic, 1_500_000), DEFAULT_APPEARANCE, T)).toBe(
+    'v=1&p=Work,1500,FF5A4E&p=Break,300,34C759&d=Long+break,900,3D9BFF&n=4&x=1' +
+      '&t=1718000000000&st=running&r=1500000',
+  );
+});
+
+test('every appearance setting has a key', () => {
+  const fragment = linkFragment(
+    running(singleTimer(600), 600_000),
+    {
+      styleId: 'crt',
+      schemeId: 'amber',
+      customText: '#FFB000',
+      customBackground: '#101010',
+      dotWeight: 2,
+      dotShape: 'round',
+      palette: 'neon',
+      colorByPhase: true,
+      endBehaviour: 'overtime',
+    },
+    T,
+  );
+
+  expect(fragment).toContain(
+    's=crt&c=amber&fg=FFB000&bg=101010&dw=2&ds=round&pl=neon&cp=1&e=overtime',
+  );
+});
+
+test('the link stays the same while a phase runs untouched', () => {
+  const run = running(classic, 1_500_000);
+
+  expect(linkFragment(run, DEFAULT_APPEARANCE, T + 1_499_999)).toBe(
+    linkFragment(run, DEFAULT_APPEARANCE, T),
+  );
+});
+
+test('a link made in a gap counts from the end of the gap', () => {
+  const fragment = linkFragment(running(classic, 1_500_000), DEFAULT_APPEARANCE, T + 1_500_200);
+
+  expect(fragment).toContain('&i=1&t=1718001501500&st=running&r=300000');
+});
+
+test('a paused link has the time that was left', () => {
+  const progress = { status: 'paused', phaseIndex: 2, pausedRemainingMs: 843_210 } as const;
+
+  expect(linkFragment({ ...classic, progress }, DEFAULT_APPEARANCE, T)).toContain(
+    '&i=2&t=1718000000000&st=paused&r=843210',
+  );
+});
+
+test('a phase lengthened past 24 hours is told from 24 hours before its end', () => {
+  const run = running(singleTimer(600), DAY_MS + MINUTE_MS);
+
+  expect(linkFragment(run, DEFAULT_APPEARANCE, T + HOUR_MS)).toContain(
+    '&t=1718000060000&st=running&r=86400000',
+  );
+});
+
+test('a fraction of a millisecond, which a native clock can give, is not written', () => {
+  const run = running(singleTimer(600), 600_000, T + 0.25);
+
+  expect(linkFragment(run, DEFAULT_APPEARANCE, T + 1)).toContain(
+    '&t=1718000000000&st=running&r=600000',
+  );
+});
+
+test('an idle timer has no link', () => {
+  expect(linkFragment(singleTimer(600), DEFAULT_APPEARANCE, T)).toBeUndefined();
+});
+
+test('a timer that has run out has no link', () => {
+  const run = running(singleTimer(600), 600_000);
+
+  expect(linkFragment(run, DEFAULT_APPEARANCE, T + 600_000)).toBeUndefined();
+});
+
+test('characters that a chat would take for markup or for the end of the link are escaped', () => {
+  expect(fragmentNamed(`*a* _b_ ~(c)' <d>"!`)).toContain(
+    'p=%2Aa%2A+%5Fb%5F+%7E%28c%29%27+%3Cd%3E%22%21,60,',
+  );
+});
+
+test('half an emoji in a name is written as the replacement character', () => {
+  expect(fragmentNamed('Go \ud83d')).toContain('p=Go+%EF%BF%BD,60,');
+});

@@ -1,0 +1,91 @@
+import { type Appearance, DEFAULT_APPEARANCE, type HexColor } from './appearance';
+import type { Block, Routine } from './routine-schema';
+import type { Countdown } from './run-schema';
+import { progressAt } from './schedule';
+import { DAY_MS, type EpochMs } from './time';
+
+type Value = string | number | undefined;
+
+/** A key is left out when its value is the one that a reader assumes. */
+type Field = [key: string, value: Value, assumed?: Value];
+
+/**
+ * The part of a share link after `#`. There is none unless the countdown is running or paused.
+ * It ends in a digit, because chats take punctuation at a link's end for part of the sentence.
+ */
+export function linkFragment(
+  run: Countdown,
+  appearance: Appearance,
+  now: EpochMs,
+): string | undefined {
+  const position = positionFields(run, now);
+  if (!position) return undefined;
+  return encode([
+    ['v', 1],
+    ...appearanceFields(appearance),
+    ...routineFields(run.routine),
+    ...position,
+  ]);
+}
+
+function appearanceFields(appearance: Appearance): Field[] {
+  return [
+    ['s', appearance.styleId, DEFAULT_APPEARANCE.styleId],
+    ['c', appearance.schemeId, DEFAULT_APPEARANCE.schemeId],
+    ['fg', hexDigits(appearance.customText)],
+    ['bg', hexDigits(appearance.customBackground)],
+    ['dw', appearance.dotWeight, DEFAULT_APPEARANCE.dotWeight],
+    ['ds', appearance.dotShape, DEFAULT_APPEARANCE.dotShape],
+    ['pl', appearance.palette, DEFAULT_APPEARANCE.palette],
+    ['cp', Number(appearance.colorByPhase), 0],
+    ['e', appearance.endBehaviour, DEFAULT_APPEARANCE.endBehaviour],
+  ];
+}
+
+function routineFields(routine: Routine): Field[] {
+  return [
+    ['w', routine.warmUp && blockText(routine.warmUp)],
+    ...routine.blocks.map((block): Field => ['p', blockText(block)]),
+    ['d', routine.coolDown && blockText(routine.coolDown)],
+    ['n', routine.rounds, 1],
+    ['x', Number(routine.skipsLastBlock), 0],
+    ['g', Number(routine.hasGaps), 1],
+  ];
+}
+
+function positionFields(run: Countdown, now: EpochMs): Field[] | undefined {
+  const progress = progressAt(run, now);
+  if (progress.status === 'idle' || progress.status === 'finished') return undefined;
+
+  // A running phase is told from its start and not from `now`, so that its QR code holds still.
+  // Added minutes can put that start further from the end than the 24 hours that `r` allows.
+  const isPaused = progress.status === 'paused';
+  const at = isPaused ? now : Math.max(progress.startedAt, progress.endsAt - DAY_MS);
+  const leftMs = isPaused ? progress.pausedRemainingMs : progress.endsAt - at;
+  return [
+    ['i', progress.phaseIndex, 0],
+    ['t', Math.round(at)],
+    ['st', progress.status],
+    ['r', Math.round(leftMs)],
+  ];
+}
+
+function blockText({ name, durationSec, colorHex }: Block): string {
+  return `${name},${durationSec},${hexDigits(colorHex) ?? ''}`;
+}
+
+function hexDigits(color: HexColor | undefined): string | undefined {
+  return color?.slice(1);
+}
+
+/** Commas need no escape, which keeps the link short. Chats would read `*` and `_` as emphasis. */
+function encode(fields: Field[]): string {
+  const written = fields
+    .filter(([, value, assumed]) => value !== assumed)
+    .map(([key, value]) => [key, String(value)]);
+  return new URLSearchParams(written)
+    .toString()
+    .replaceAll('%2C', ',')
+    .replaceAll('*', '%2A')
+    .replaceAll('_', '%5F');
+}
