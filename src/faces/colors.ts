@@ -1,0 +1,98 @@
+import type { Appearance, HexColor } from '@/core/appearance';
+
+import { BLACK, contrast, isDarkColor, mix, readableOn, WHITE } from './hex-color';
+import { type Inks, PALETTES, type Scheme, SCHEMES } from './schemes';
+
+const DIGIT_CONTRAST = 3;
+const CONTROL_CONTRAST = 4.5;
+const LCD_GLASS = '#B3BE9F';
+const LCD_CRYSTAL = '#171D1A';
+const NEGATIVE_LCD_GLASS = '#161B17';
+const CRT_RIM: Wash['colors'] = ['#00000059', '#00000000', '#00000000', '#00000059'];
+
+export interface ColorContext {
+  /** The running phase's own colour. It counts only with colour by phase on. */
+  phaseColor?: HexColor;
+  isSystemDark: boolean;
+}
+
+/** A gradient from one edge of the background to the other. Colours may end in an alpha pair. */
+export interface Wash {
+  direction: 'down' | 'across';
+  colors: [string, string, ...string[]];
+  locations: [number, number, ...number[]];
+}
+
+export interface FaceColors {
+  background: HexColor;
+  /** Gradients that lie over the background, in order. */
+  washes: Wash[];
+  /** For digits drawn straight on the background. */
+  text: HexColor;
+  /** For buttons and small text on the background. */
+  controls: HexColor;
+  isDark: boolean;
+  /** What the style puts its digits on: the LCD's glass, a flip card, or else the background. */
+  panel: HexColor;
+  /** The digits' colours on the panel, from the left and repeating. Labels take the first. */
+  inks: Inks;
+}
+
+/** The colours of every surface: phase colour, then palette, then custom colour, then scheme. */
+export function faceColors(appearance: Appearance, context: ColorContext): FaceColors {
+  const scheme = schemeOf(appearance, context.isSystemDark);
+  const { background } = scheme;
+  const hardestGround = scheme.sky?.horizon ?? background;
+  const panel = panelOf(appearance, scheme);
+
+  function inksOn(ground: HexColor, schemeInk: HexColor): Inks {
+    const readable = (color: HexColor): HexColor => readableOn(ground, color, DIGIT_CONTRAST);
+    if (appearance.colorByPhase && context.phaseColor) return [readable(context.phaseColor)];
+    if (appearance.palette === 'none') return [appearance.customText ?? readable(schemeInk)];
+    const [first, ...others] = PALETTES[appearance.palette];
+    return [readable(first), ...others.map(readable)];
+  }
+
+  const panelInk = appearance.styleId === 'pocketLcd' ? LCD_CRYSTAL : scheme.text;
+  const quietText = mix(appearance.customText ?? scheme.text, background, 0.25);
+  return {
+    background,
+    washes: washesOf(appearance, scheme),
+    text: inksOn(hardestGround, scheme.text)[0],
+    controls: readableOn(hardestGround, quietText, CONTROL_CONTRAST),
+    isDark: isDarkColor(background),
+    panel: panel ?? background,
+    inks: inksOn(panel ?? hardestGround, panelInk),
+  };
+}
+
+function schemeOf({ schemeId, customBackground }: Appearance, isSystemDark: boolean): Scheme {
+  const systemScheme = isSystemDark ? SCHEMES.dark : { ...SCHEMES.light, background: WHITE };
+  const scheme = schemeId === 'transparent' ? systemScheme : SCHEMES[schemeId];
+  return customBackground ? { ...scheme, background: customBackground, sky: undefined } : scheme;
+}
+
+function panelOf({ styleId, customText }: Appearance, scheme: Scheme): HexColor | undefined {
+  const { background, sky, backlight = LCD_GLASS } = scheme;
+  if (styleId === 'flip') {
+    return sky?.zenith ?? mix(background, isDarkColor(background) ? WHITE : BLACK, 0.11);
+  }
+  if (styleId !== 'pocketLcd') return undefined;
+  const isNegative = customText && contrast(customText, backlight) < DIGIT_CONTRAST;
+  return isNegative ? NEGATIVE_LCD_GLASS : backlight;
+}
+
+function washesOf({ styleId }: Appearance, { background, sky }: Scheme): Wash[] {
+  const washes: Wash[] = [];
+  if (sky) {
+    const colors: Wash['colors'] = [sky.zenith, background, sky.horizon];
+    washes.push({ direction: 'down', colors, locations: [0, 0.55, 1] });
+  }
+  // On a light ground a dark rim would take contrast from the dark buttons that lie on it.
+  if (styleId === 'crt' && isDarkColor(background)) {
+    for (const direction of ['down', 'across'] as const) {
+      washes.push({ direction, colors: CRT_RIM, locations: [0, 0.25, 0.75, 1] });
+    }
+  }
+  return washes;
+}

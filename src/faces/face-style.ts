@@ -1,0 +1,59 @@
+import type { HexColor } from '@/core/appearance';
+
+import type { FaceColors } from './colors';
+import type { Character, Glyphs } from './glyphs';
+import type { Box, Motion, Paint, Placement, SystemText } from './scene';
+
+/** A place for one glyph. It has no character where a short row is padded. */
+export interface Cell extends Placement {
+  character?: Character;
+}
+
+/** Where a face's parts lie, in glyph units, with the digits' top left corner as the origin. */
+export interface Layout {
+  cells: Cell[];
+  digits: Box;
+  /** The band for the label, the hundredths, and the sign of a pause, a gap or overtime. */
+  strip: Box;
+  /** The digits, the strip and the style's padding. */
+  bounds: Box;
+}
+
+/** A style's own alphabet for labels, as tall as its digits. */
+export interface Lettering {
+  advance: number;
+  /** One path for a line of capitals, or nothing if the alphabet lacks one of them. */
+  spell: (line: string) => string | undefined;
+}
+
+/** All that sets one style apart from the others. Lengths are in glyph units. */
+export interface FaceStyle {
+  glyphs: Glyphs;
+  lettering?: Lettering;
+  labelWeight: SystemText['fontWeight'];
+  /** Between stacked rows of digits. */
+  rowGap: number;
+  /** Between the digits and the strip. */
+  stripGap: number;
+  padding: { x: number; y: number };
+  /** How far a glow, slant or card reaches beyond a glyph's cell. */
+  bleed: number;
+  /** The face sits in a case of its own, which is centred as a whole. */
+  hasCase?: boolean;
+  /** The checkmark keeps its size, so as to stay on the grid of dots or scan lines. */
+  hasGrid?: boolean;
+  checkmarkMotion: Motion;
+  digitMotion?: Motion;
+  /** The sizes of the time's parts, from the left. Without this, all are full size. */
+  groupScales?: (seconds: number) => number[];
+  /** Paints a lit path, where a flat fill is not enough. */
+  light?: (path: string, color: HexColor, colors: FaceColors) => Paint[];
+  /** What a glyph is printed on, and moves with. */
+  card?: (advance: number, colors: FaceColors) => Paint[];
+  /** What lies still behind the digits. */
+  ground?: (layout: Layout, colors: FaceColors) => Paint[];
+  /** What lies still in front of them. */
+  cover?: (layout: Layout, colors: FaceColors) => Paint[];
+  /** How strongly each cell's unlit path shows. Without this, it is left out. */
+  unlitOpacity?: number;
+}

@@ -1,0 +1,74 @@
+import type { Lettering } from './face-style';
+import { GLYPH_HEIGHT } from './glyphs';
+import type { Box, Placement } from './scene';
+
+const MAX_LETTER_HEIGHT = 32;
+const MAX_FONT_SIZE = 36;
+// Line heights, as multiples of the size. Capitals need the extra room for their accents.
+const LETTER_LEADING = 1.5;
+const FONT_LEADING = 1.25;
+
+interface Line {
+  text: string;
+  box: Box;
+  size: number;
+}
+
+/** The label in a style's own capitals, or nothing if its alphabet lacks one of them. */
+export function spelledLines(
+  label: string,
+  box: Box,
+  { advance, spell }: Lettering,
+): (Placement & { path: string })[] | undefined {
+  const capitals = label.toUpperCase().normalize().replace(/Œ/g, 'OE').replace(/’/g, "'");
+  if (spell(capitals) === undefined) return undefined;
+
+  const widthOf = (text: string): number => (text.length * advance) / GLYPH_HEIGHT;
+  return setLines(capitals, box, MAX_LETTER_HEIGHT, LETTER_LEADING, widthOf).map((line) => ({
+    path: spell(line.text) ?? '',
+    x: box.x + (box.width - widthOf(line.text) * line.size) / 2,
+    y: line.box.y + (line.box.height - line.size) / 2,
+    scale: line.size / GLYPH_HEIGHT,
+  }));
+}
+
+export function systemLines(label: string, box: Box): Line[] {
+  return setLines(label, box, MAX_FONT_SIZE, FONT_LEADING, estimatedEms);
+}
+
+/** One line or two, whichever gives larger letters. */
+function setLines(
+  label: string,
+  box: Box,
+  maxSize: number,
+  leading: number,
+  widthOf: (text: string) => number,
+): Line[] {
+  const sizeOf = (lines: string[]): number =>
+    Math.min(
+      maxSize,
+      box.height / (lines.length * leading),
+      box.width / Math.max(...lines.map(widthOf)),
+    );
+  const lines = lineBreaks(label).reduce(
+    (best, pair) => (sizeOf(pair) > sizeOf(best) ? pair : best),
+    [label],
+  );
+  const size = sizeOf(lines);
+  const height = size * leading;
+  const top = box.y + (box.height - lines.length * height) / 2;
+  return lines.map((text, row) => ({ text, size, box: { ...box, y: top + row * height, height } }));
+}
+
+/** Every way to break a label in two: at a space, or before a Chinese character. */
+function lineBreaks(label: string): string[][] {
+  return [...label.matchAll(/[ \u4E00-\u9FFF]/g)].map(({ index }) => [
+    label.slice(0, index).trim(),
+    label.slice(index).trim(),
+  ]);
+}
+
+/** Nothing can be measured here. East Asian characters and emoji are about a full em wide. */
+function estimatedEms(text: string): number {
+  return [...text].reduce((sum, character) => sum + (character > '\u2300' ? 1.1 : 0.62), 0);
+}

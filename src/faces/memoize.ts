@@ -1,0 +1,15 @@
+const MAX_RESULTS = 64;
+
+/** Keeps a pure function's recent results, so that a tick builds no path a second time. */
+export function memoize<Args extends (string | number)[], Result>(
+  compute: (...args: Args) => Result,
+): (...args: Args) => Result {
+  const results = new Map<string, Result>();
+  return (...args) => {
+    const key = args.join();
+    const result = results.get(key) ?? compute(...args);
+    if (results.size > MAX_RESULTS) results.clear();
+    results.set(key, result);
+    return result;
+  };
+}

@@ -1,0 +1,91 @@
+import type { HexColor } from '@/core/appearance';
+
+export interface Size {
+  width: number;
+  height: number;
+}
+
+export interface Box extends Size {
+  x: number;
+  y: number;
+}
+
+/** Scale about the origin, then move to `x` and `y`. */
+export interface Placement {
+  x: number;
+  y: number;
+  scale: number;
+}
+
+/** A gradient of a shape's colour through evenly spaced opacities, in the path's own units. */
+export type Fade =
+  | { kind: 'vertical'; top: number; bottom: number; opacities: number[] }
+  | { kind: 'radial'; x: number; y: number; radius: number; opacities: number[] };
+
+export interface Paint {
+  /** SVG path data, filled by the non-zero rule. */
+  path: string;
+  color: HexColor;
+  opacity?: number;
+  fade?: Fade;
+  /** When present, the path is stroked this wide with round joins, and not filled. */
+  strokeWidth?: number;
+}
+
+export interface Shape extends Paint, Placement {
+  opacity: number;
+}
+
+/** `flip` plays whenever the sprite's character changes, the others once as it appears. */
+export type Motion = 'flip' | 'wipe' | 'scan' | 'stamp' | 'blink';
+
+/** Shapes that change together, and so are redrawn together. */
+export interface Sprite {
+  /** Names the place, such as `digit-0`, and stays the same from tick to tick. */
+  id: string;
+  /** Whole points that hold all the shapes. */
+  frame: Box;
+  /** Placed in the scene, not in the frame. */
+  shapes: Shape[];
+  character?: string;
+  motion?: Motion;
+}
+
+/** One line in the system font, centred in its frame and narrowed if it would not fit. */
+export interface SystemText {
+  text: string;
+  frame: Box;
+  fontSize: number;
+  fontWeight: 500 | 700 | 900;
+  color: HexColor;
+}
+
+/** A face at one instant, in points, from back to front. */
+export interface Scene {
+  sprites: Sprite[];
+  texts: SystemText[];
+  /** For each of the stopwatch's two small places, the sprites of 0 to 9. Otherwise empty. */
+  hundredths: Sprite[][];
+}
+
+/** Picks the two sprites that a stopwatch shows from a scene's `hundredths`. */
+export function hundredthsAt(places: Sprite[][], elapsedMs: number): Sprite[] {
+  return [100, 10].flatMap(
+    (unitMs, place) => places[place]?.[Math.floor(elapsedMs / unitMs) % 10] ?? [],
+  );
+}
+
+/** Whether a sprite can be left as it was drawn. */
+export function isSameSprite(first: Sprite, second: Sprite): boolean {
+  return isEqual(first, second);
+}
+
+function isEqual(first: unknown, second: unknown): boolean {
+  if (first === second) return true;
+  if (!isRecord(first) || !isRecord(second)) return false;
+  return Object.keys({ ...first, ...second }).every((key) => isEqual(first[key], second[key]));
+}
+
+function isRecord(value: unknown): value is Record<string, unknown> {
+  return typeof value === 'object' && value !== null;
+}

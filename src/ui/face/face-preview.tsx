@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react';
+
+import { Face, type FaceProps } from './face';
+import { FaceBackdrop } from './face-backdrop';
+
+const MARGIN_SHARE = 0.08;
+
+/** A face on its backdrop, for thumbnails and live previews. */
+export function FacePreview({
+  appearance,
+  reading,
+  width,
+  height,
+}: Omit<FaceProps, 'hundredths'>): ReactElement {
+  const padding = Math.round(Math.min(width, height) * MARGIN_SHARE);
+  return (
+    <FaceBackdrop appearance={appearance} style={{ width, height, padding }}>
+      <Face
+        appearance={appearance}
+        reading={reading}
+        width={width - 2 * padding}
+        height={height - 2 * padding}
+      />
+    </FaceBackdrop>
+  );
+}

@@ -1,0 +1,61 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, Text, useColorScheme, View } from 'react-native';
+
+import type { Appearance } from '@/core/appearance';
+import type { Reading } from '@/core/reading';
+import { faceScene } from '@/faces/face-scene';
+import type { SystemText } from '@/faces/scene';
+
+import { frameStyle } from './frame-style';
+import { Hundredths, type HundredthsSource } from './hundredths';
+import { SpriteView } from './sprite-view';
+
+export interface FaceProps {
+  appearance: Appearance;
+  reading: Reading;
+  width: number;
+  height: number;
+  /** For the stopwatch only. */
+  hundredths?: HundredthsSource;
+}
+
+/** A picture only: touches and screen readers go to whatever holds it. */
+export function Face({ appearance, reading, width, height, hundredths }: FaceProps): ReactElement {
+  const isSystemDark = useColorScheme() === 'dark';
+  const hasHundredths = hundredths !== undefined;
+  const scene = faceScene(appearance, reading, { width, height, isSystemDark, hasHundredths });
+
+  return (
+    <View aria-hidden style={[styles.face, { width, height }]} testID="face">
+      {scene.sprites.map((sprite) => (
+        <SpriteView key={sprite.id} sprite={sprite} />
+      ))}
+      {scene.texts.map((line, index) => (
+        <LabelLine key={index} {...line} />
+      ))}
+      {hundredths && <Hundredths places={scene.hundredths} {...hundredths} />}
+    </View>
+  );
+}
+
+function LabelLine({ text, frame, fontSize, fontWeight, color }: SystemText): ReactElement {
+  return (
+    <View style={[frameStyle(frame), styles.line]}>
+      {/* The label already takes all the room that there is, so it ignores the text size setting. */}
+      <Text
+        adjustsFontSizeToFit
+        allowFontScaling={false}
+        numberOfLines={1}
+        style={[styles.text, { fontSize, fontWeight, color }]}
+      >
+        {text}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  face: { pointerEvents: 'none' },
+  line: { justifyContent: 'center' },
+  text: { textAlign: 'center', includeFontPadding: false },
+});
