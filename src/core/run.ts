@@ -50,6 +50,11 @@ export function projectedEnd(run: Run, now: EpochMs): EpochMs | undefined {
   return finalPhase(resume(start(run, now), now), now)?.endsAt;
 }
 
+/** Whether two copies of a run show the same from `now` on. */
+export function isSameProgress(a: Run, b: Run, now: EpochMs): boolean {
+  return JSON.stringify(advance(a, now).progress) === JSON.stringify(advance(b, now).progress);
+}
+
 /** The same run, told from the phase that it has reached. */
 export function advance(run: Run, now: EpochMs): Run {
   if (run.mode === 'stopwatch') return run;

@@ -9,8 +9,15 @@ export type AudibleSound = Exclude<SoundId, 'none'> | 'beep';
 
 export const DEFAULT_SOUND: SoundId = 'chime';
 
-export function isProSound(soundId: SoundId): boolean {
-  return PRO_SOUND_IDS.some((id) => id === soundId);
+/** The completion sound from Settings, and whether the Pro sounds may play. */
+export interface SoundChoice {
+  soundId: SoundId;
+  isPro: boolean;
+}
+
+/** A block's own sound beats the completion sound. */
+export function endSound(block: { soundId?: string }, choice: SoundChoice): SoundId {
+  return playableSound(block.soundId ?? choice.soundId, choice.isPro);
 }
 
 /** A sound that no longer exists, or that needs Pro without it, gives way to the default. */

@@ -1,0 +1,37 @@
+import type { EpochMs } from '@/core/time';
+
+export type Cancel = () => void;
+
+export interface Clock {
+  now(): EpochMs;
+  wakeAfter(delayMs: number, wake: () => void): Cancel;
+}
+
+/** In front, the app sounds its own alerts. Behind, the system does. */
+export interface Presence {
+  isInFront(): boolean;
+  onChange(listener: () => void): void;
+}
+
+export interface Power {
+  isPluggedIn(): Promise<boolean>;
+  onChange(listener: () => void): Cancel;
+}
+
+export interface Language {
+  /** BCP 47 tags, the favourite first. */
+  preferredTags(): string[];
+  /** "15:42" or "3:42 PM", as the person has set their phone. */
+  formatClockTime(at: EpochMs): string;
+}
+
+/** Both come from a cryptographically secure generator. */
+export interface Random {
+  uuid(): string;
+  bytes(count: number): Uint8Array;
+}
+
+/** For developers, on the device only. */
+export interface Log {
+  error(cause: unknown): void;
+}

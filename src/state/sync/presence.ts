@@ -1,0 +1,37 @@
+import { chooseLocale } from '@/core/locale';
+import type { Phase } from '@/core/routine';
+import { seeTime } from '@/core/trial';
+
+import type { Context } from '../context';
+import type { Cues } from '../cues';
+import { passBoundaries } from '../ticker';
+import { adoptOutsideRun } from './surfaces';
+
+/** Catches up with all that may have changed while the app was away. */
+export function followPresence(context: Context, cues: Cues): void {
+  const { state, services, chores } = context;
+
+  async function chimeIfUnheard(ended: Phase): Promise<void> {
+    const wasScheduled = !chores.$problems.get().includes('alerts');
+    const wasAllowed = (await services.notifications.permission()) === 'granted';
+    if (!wasScheduled || !wasAllowed) cues.phaseEnded(ended);
+  }
+
+  function catchUp(): void {
+    state.$locale.set(chooseLocale(services.language.preferredTags()));
+    adoptOutsideRun(context);
+    const ended = passBoundaries(state, services.clock.now());
+    if (ended) chimeIfUnheard(ended).catch(services.log.error);
+  }
+
+  function update(): void {
+    const isInFront = services.presence.isInFront();
+    if (isInFront === state.$isInFront.get()) return;
+    state.$trial.set(seeTime(state.$trial.get(), services.clock.now()));
+    if (isInFront) catchUp();
+    state.$isInFront.set(isInFront);
+  }
+
+  services.presence.onChange(update);
+  update();
+}

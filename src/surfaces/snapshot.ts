@@ -1,0 +1,27 @@
+import * as z from 'zod/mini';
+
+import { LOCALES } from '@/core/locale';
+import { hasPro, settingsInEffect } from '@/core/pro';
+import { stampedRunSchema } from '@/core/run-schema';
+import { type Settings, settingsSchema } from '@/core/settings';
+import type { EpochMs } from '@/core/time';
+import { seeTime, trialSchema } from '@/core/trial';
+
+/** All that the system surfaces need to know, now and at any later time with the app closed. */
+export const snapshotSchema = z.extend(stampedRunSchema, {
+  chosenSettings: settingsSchema,
+  trial: trialSchema,
+  purchased: z.boolean(),
+  locale: z.enum(LOCALES),
+  lastPresetMinutes: z.int(),
+});
+
+export type Snapshot = z.infer<typeof snapshotSchema>;
+
+export function isProAt(snapshot: Snapshot, at: EpochMs): boolean {
+  return hasPro(seeTime(snapshot.trial, at), snapshot.purchased);
+}
+
+export function settingsAt(snapshot: Snapshot, at: EpochMs): Settings {
+  return settingsInEffect(snapshot.chosenSettings, isProAt(snapshot, at));
+}

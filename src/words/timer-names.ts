@@ -1,0 +1,23 @@
+import type { I18n } from '@lingui/core';
+import { msg } from '@lingui/core/macro';
+
+import type { PomodoroNames } from '@/core/modes';
+import { blocksTotalSec } from '@/core/routine';
+import type { Run } from '@/core/run-schema';
+
+import { durationInWords } from './durations';
+
+export function pomodoroNames(i18n: I18n): PomodoroNames {
+  return {
+    pomodoro: i18n._(msg`Pomodoro`),
+    work: i18n._(msg`Work`),
+    shortBreak: i18n._(msg`Break`),
+    longBreak: i18n._(msg`Long break`),
+  };
+}
+
+/** "Pomodoro", "25 minutes", "Stopwatch" or a saved timer's own name. */
+export function timerName(run: Run, i18n: I18n): string {
+  if (run.mode === 'stopwatch') return i18n._(msg`Stopwatch`);
+  return run.name || durationInWords(blocksTotalSec(run.routine), i18n);
+}
