@@ -1,5 +1,7 @@
 import { setUpTests } from 'react-native-reanimated';
 
+import { at } from './times';
+
 // Each library's own mock of its native side. None of the project's modules is mocked.
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 jest.mock('react-native-keyboard-controller', () =>
@@ -11,3 +13,7 @@ jest.mock(
 );
 
 setUpTests();
+
+beforeEach(() => {
+  jest.useFakeTimers({ now: at('09:00:00') });
+});

@@ -1,0 +1,16 @@
+import { createEntitlementProvider } from '@/device/entitlement-provider';
+import type { EntitlementProvider } from '@/services/entitlement-provider';
+
+import { createStandInEntitlements, type Seller } from './stand-ins/seller';
+
+/** The dev server runs beside Metro, on the same host. */
+export function devServerUrl(hostname: string): string {
+  return `http://${hostname}:3000`;
+}
+
+/** The fake store, or with `EXPO_PUBLIC_STORE=server` the real client on the dev server. */
+export function devEntitlements(seller: Seller, backendUrl: string): EntitlementProvider {
+  return process.env.EXPO_PUBLIC_STORE === 'server'
+    ? createEntitlementProvider(backendUrl)
+    : createStandInEntitlements(seller);
+}

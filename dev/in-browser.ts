@@ -1,0 +1,37 @@
+import { browser } from '@/device/browser';
+import { clock } from '@/device/clock';
+import { presence } from '@/device/presence';
+import { createSharing } from '@/device/sharing';
+import { createSound } from '@/device/sound';
+import { type App, launchApp } from '@/state/app';
+
+import { devCommands } from './commands';
+import { devEntitlements, devServerUrl } from './dev-store';
+import { createPhone } from './stand-ins/phone';
+import { createStandIns } from './stand-ins/services';
+
+/** For looking at screens: a stand-in phone, with the few services that a browser has too. */
+export async function launchDevApp(): Promise<App> {
+  const backendUrl = devServerUrl(location.hostname);
+  const phone = createPhone({ disk: localStorage, languageTags: [...navigator.languages] });
+  phone.seller.entitlement = { purchased: true };
+  const { services } = createStandIns(phone);
+
+  const app = await launchApp({
+    ...services,
+    browser,
+    clock,
+    dialogs: { confirm: async ({ title, message }) => confirm(`${title}\n\n${message}`) },
+    entitlements: devEntitlements(phone.seller, backendUrl),
+    language: {
+      ...services.language,
+      formatClockTime: (at) => new Date(at).toLocaleTimeString([], { timeStyle: 'short' }),
+    },
+    presence,
+    sharing: createSharing(backendUrl),
+    sound: createSound(),
+  });
+
+  Object.assign(globalThis, { dev: { ...devCommands(app, phone.seller), app, phone } });
+  return app;
+}

@@ -1,0 +1,26 @@
+import { createDeviceServices } from '@/device/device-services';
+import { type App, launchApp } from '@/state/app';
+import Constants from 'expo-constants';
+import { registerDevMenuItems } from 'expo-dev-client';
+
+import { devCommands } from './commands';
+import { devEntitlements, devServerUrl } from './dev-store';
+import { createSeller } from './stand-ins/seller';
+
+import { registerAndroidCommands } from '@/device/android-commands';
+
+/** A development build has the phone's real services, but for the store. */
+export async function launchDevApp(): Promise<App> {
+  const backendUrl = devServerUrl(new URL(`http://${Constants.expoConfig?.hostUri}`).hostname);
+  const seller = { ...createSeller(), entitlement: { purchased: true } };
+  const launch = launchApp({
+    ...createDeviceServices(backendUrl),
+    entitlements: devEntitlements(seller, backendUrl),
+  });
+  registerAndroidCommands(launch);
+
+  const app = await launch;
+  const commands = Object.entries(devCommands(app, seller));
+  await registerDevMenuItems(commands.map(([name, callback]) => ({ name, callback })));
+  return app;
+}

@@ -1,0 +1,73 @@
+import path from 'node:path';
+
+import { Root } from '@/root';
+import { type App, launchApp } from '@/state/app';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { requireContext } from 'expo-router/internal/testing';
+import type { ComponentType, ReactNode } from 'react';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+
+import { createPhone, type Phone } from '../stand-ins/phone';
+import { createStandIns } from '../stand-ins/services';
+
+// Drives the whole rendered app as a person would. Jest's clock starts each test at 09:00:00 UTC.
+
+const routes = requireContext(path.join(__dirname, '../../src/app'));
+
+export interface OpenApp {
+  app: App;
+  phone: Phone;
+  /** Ends the app with no warning. The phone keeps what was saved. */
+  kill(): Promise<void>;
+}
+
+export async function openApp(
+  phone = createPhone(),
+  wrapper?: ComponentType<{ children: ReactNode }>,
+): Promise<OpenApp> {
+  const standIns = createStandIns(phone);
+  const launch = launchApp(standIns.services);
+  const app = await launch;
+  await render(<Root launch={launch} routes={routes} />, { wrapper });
+  await wait(0);
+
+  async function kill(): Promise<void> {
+    standIns.kill();
+    await screen.unmount();
+  }
+  return { app, phone, kill };
+}
+
+/** Lets time pass. */
+export async function wait(ms: number): Promise<void> {
+  await act(() => jest.advanceTimersByTimeAsync(ms));
+}
+
+/** Does something to the app or the phone, and lets all that follows from it happen. */
+export async function perform(action: () => unknown): Promise<void> {
+  await act(async () => void action());
+  await wait(0);
+}
+
+export async function press(name: string | RegExp): Promise<void> {
+  await fireEvent.press(screen.getByRole('button', { name }));
+  await wait(0);
+}
+
+/** The timer screen's face. Its name is what a screen reader says. */
+export function face(): ReturnType<typeof screen.getByTestId> {
+  return screen.getByTestId('face');
+}
+
+export function tapFace(): Promise<void> {
+  return perform(() => fireGestureHandler(getByGestureTestId('tap')));
+}
+
+export function holdFace(): Promise<void> {
+  return perform(() => fireGestureHandler(getByGestureTestId('hold')));
+}
+
+export async function chooseMode(name: string | RegExp): Promise<void> {
+  await holdFace();
+  await press(name);
+}

@@ -1,0 +1,1 @@
+export { DurationScreen as default } from '@/screens/modes/duration-screen';

@@ -1,0 +1,1 @@
+export { SheetLayout as default } from '@/screens/root/sheet-layout';

@@ -1,0 +1,1 @@
+export { StartLinkScreen as default } from '@/screens/root/start-link-screen';

@@ -1,0 +1,18 @@
+import { Alert } from 'react-native';
+
+import type { Dialogs } from '@/services/interaction';
+
+export const dialogs: Dialogs = {
+  confirm: ({ title, message, confirmLabel, cancelLabel }) =>
+    new Promise((resolve) => {
+      Alert.alert(
+        title,
+        message,
+        [
+          { text: cancelLabel, style: 'cancel', onPress: () => resolve(false) },
+          { text: confirmLabel, style: 'destructive', onPress: () => resolve(true) },
+        ],
+        { cancelable: true, onDismiss: () => resolve(false) },
+      );
+    }),
+};

@@ -1,0 +1,24 @@
+import { SchedulableTriggerInputTypes, scheduleNotificationAsync } from 'expo-notifications';
+import { Linking } from 'react-native';
+
+import { SECOND_MS } from '@/core/time';
+import type { Alert } from '@/words/alerts';
+
+import type { NotificationPlatform } from './notifications';
+
+export const iosNotifications: NotificationPlatform = {
+  async schedule(alerts) {
+    await Promise.all(alerts.map(scheduleAlert));
+  },
+  openSystemSettings: () => Linking.openSettings(),
+};
+
+function scheduleAlert({ id, at, title, body, soundFile }: Alert): Promise<string> {
+  // A date trigger is floored to the second. An interval is exact, but must be above zero.
+  const seconds = Math.max(at - Date.now(), 1) / SECOND_MS;
+  return scheduleNotificationAsync({
+    identifier: id,
+    content: { title, body, sound: soundFile ?? false, interruptionLevel: 'timeSensitive' },
+    trigger: { type: SchedulableTriggerInputTypes.TIME_INTERVAL, seconds },
+  });
+}

@@ -1,0 +1,20 @@
+import { registerRootComponent } from 'expo';
+import Constants from 'expo-constants';
+import * as z from 'zod/mini';
+
+import { createDeviceServices } from '@/device/device-services';
+import { Root } from '@/root';
+import { launchApp } from '@/state/app';
+
+import { registerAndroidCommands } from '@/device/android-commands';
+
+const { backendUrl } = z
+  .object({ backendUrl: z.string('Set BACKEND_URL when building the app') })
+  .parse(Constants.expoConfig?.extra);
+
+// Launched outside React, because Android's tiles and notification buttons need it with no screen.
+const launch = launchApp(createDeviceServices(backendUrl));
+const routes = require.context('./app');
+
+registerAndroidCommands(launch);
+registerRootComponent(() => <Root launch={launch} routes={routes} />);

@@ -1,0 +1,69 @@
+import { useLingui } from '@lingui/react/macro';
+import { useStore } from '@nanostores/react';
+import { router } from 'expo-router';
+import Coffee from 'lucide-react-native/icons/coffee';
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import LayoutGrid from 'lucide-react-native/icons/layout-grid';
+import ListOrdered from 'lucide-react-native/icons/list-ordered';
+import Timer from 'lucide-react-native/icons/timer';
+import type { ReactNode } from 'react';
+
+import { MAX_CUSTOM_MINUTES, pomodoro, STOPWATCH } from '@/core/modes';
+import { useApp } from '@/state/use-app';
+import { Page } from '@/ui/page';
+import { Row } from '@/ui/row';
+import { Section } from '@/ui/section';
+import { pomodoroNames } from '@/words/timer-names';
+
+import { PresetTiles } from './preset-tiles';
+import { useChooseTimer } from './use-choose-timer';
+
+export function ModesScreen(): ReactNode {
+  const { t, i18n } = useLingui();
+  const { mode } = useStore(useApp().state.$run);
+  const chooseTimer = useChooseTimer();
+
+  return (
+    <Page title={t`Modes`}>
+      <PresetTiles />
+      <Section>
+        <Row
+          icon={Hourglass}
+          title={t`Custom duration`}
+          detail={t`1 to ${MAX_CUSTOM_MINUTES} minutes`}
+          isSelected={mode === 'custom'}
+          opensScreen
+          onPress={() => router.navigate('/modes/duration')}
+        />
+        <Row
+          icon={Coffee}
+          title={t`Pomodoro`}
+          detail={t`4 rounds of 25 minutes, with breaks`}
+          isSelected={mode === 'pomodoro'}
+          onPress={() => chooseTimer(pomodoro(pomodoroNames(i18n)))}
+        />
+        <Row
+          icon={Timer}
+          title={t`Stopwatch`}
+          detail={t`Counts up, to the hundredth`}
+          isSelected={mode === 'stopwatch'}
+          onPress={() => chooseTimer(STOPWATCH)}
+        />
+      </Section>
+      <Section title={t`Routines`}>
+        <Row
+          icon={ListOrdered}
+          title={t`My timers`}
+          opensScreen
+          onPress={() => router.navigate('/modes/timers')}
+        />
+        <Row
+          icon={LayoutGrid}
+          title={t`Gallery`}
+          opensScreen
+          onPress={() => router.navigate('/modes/gallery')}
+        />
+      </Section>
+    </Page>
+  );
+}

@@ -1,0 +1,45 @@
+import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useColorScheme } from 'react-native';
+
+import { CloseButton } from '@/ui/close-button';
+import { useTheme } from '@/ui/theme';
+
+import { ProblemBanner } from './problem-banner';
+import { HEADER_OPTIONS } from './sheet-layout';
+
+export function RootLayout(): ReactNode {
+  const { accent, ground, text } = useTheme();
+  const base = useColorScheme() === 'dark' ? DarkTheme : DefaultTheme;
+  const colors = { ...base.colors, primary: accent, background: ground, card: ground, text };
+
+  return (
+    <ThemeProvider value={{ ...base, colors }}>
+      <Stack
+        screenOptions={{
+          ...HEADER_OPTIONS,
+          presentation: 'modal',
+          headerLeft: () => <CloseButton />,
+        }}
+        // A native sheet covers everything drawn beside the stack, so each gets its own banner.
+        screenLayout={({ children }) => (
+          <>
+            {children}
+            <ProblemBanner />
+          </>
+        )}
+      >
+        <Stack.Screen
+          name="index"
+          options={{ presentation: 'card', headerShown: false, autoHideHomeIndicator: true }}
+        />
+        <Stack.Screen name="modes" options={{ headerShown: false }} />
+        <Stack.Screen name="settings" options={{ headerShown: false }} />
+        <Stack.Screen
+          name="start"
+          options={{ presentation: 'card', headerShown: false, animation: 'none' }}
+        />
+      </Stack>
+    </ThemeProvider>
+  );
+}

@@ -1,0 +1,33 @@
+import { useLingui } from '@lingui/react/macro';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useEffect, useEffectEvent } from 'react';
+
+import { requestedTimer, timerRequestSchema } from '@/core/command';
+import { useApp } from '@/state/use-app';
+import { pomodoroNames } from '@/words/timer-names';
+
+import { useChooseTimer } from '../modes/use-choose-timer';
+
+/**
+ * `/start?mode=pomodoro` or `/start?mode=duration&durationSec=300`. A control or a tile can't ask
+ * before it replaces a running timer, so it sends the person here.
+ */
+export function StartLinkScreen(): null {
+  const { run } = useApp();
+  const { i18n } = useLingui();
+  const { mode, durationSec } = useLocalSearchParams();
+  const chooseTimer = useChooseTimer();
+
+  const startRequested = useEffectEvent(async (params: unknown) => {
+    const request = timerRequestSchema.safeParse(params);
+    const timer = request.success && requestedTimer(request.data, pomodoroNames(i18n));
+    if (timer && (await chooseTimer(timer))) run.toggle();
+  });
+
+  useEffect(() => {
+    router.dismissTo('/');
+    void startRequested({ mode, durationSec });
+  }, [mode, durationSec]);
+
+  return null;
+}

@@ -1,0 +1,61 @@
+import { useStore } from '@nanostores/react';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import {
+  GestureDetector,
+  useCompetingGestures,
+  useLongPressGesture,
+  usePanGesture,
+  useTapGesture,
+} from 'react-native-gesture-handler';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useApp } from '@/state/use-app';
+
+const MAX_TAP_TRAVEL = 12;
+const MIN_SWIPE_TRAVEL = 80;
+/** A swipe that starts this close to the home bar is meant for the system. */
+const HOME_SWIPE_ZONE = 32;
+
+/** Tap to start or pause, hold for the modes, swipe up for Settings: anywhere on the screen. */
+export function FaceGestures({ children }: { children: ReactNode }): ReactNode {
+  const { state, run } = useApp();
+  const { showButton } = useStore(state.$settings);
+  const homeSwipeTop = useWindowDimensions().height - useSafeAreaInsets().bottom - HOME_SWIPE_ZONE;
+
+  const tap = useTapGesture({
+    testID: 'tap',
+    runOnJS: true,
+    enabled: !showButton,
+    maxDistance: MAX_TAP_TRAVEL,
+    onActivate: () => run.toggle(),
+  });
+
+  const hold = useLongPressGesture({
+    testID: 'hold',
+    runOnJS: true,
+    onActivate: () => router.navigate('/modes'),
+  });
+
+  const swipe = usePanGesture({
+    testID: 'swipe',
+    runOnJS: true,
+    minDistance: MAX_TAP_TRAVEL,
+    onDeactivate: ({ translationX, translationY, absoluteY, canceled }) => {
+      const isUpwards = -translationY >= Math.max(MIN_SWIPE_TRAVEL, 2 * Math.abs(translationX));
+      const startY = absoluteY - translationY;
+      if (isUpwards && startY < homeSwipeTop && !canceled) router.navigate('/settings');
+    },
+  });
+
+  return (
+    <GestureDetector gesture={useCompetingGestures(swipe, hold, tap)}>
+      <View collapsable={false} style={styles.surface}>
+        {children}
+      </View>
+    </GestureDetector>
+  );
+}
+
+const styles = StyleSheet.create({ surface: { flex: 1 } });

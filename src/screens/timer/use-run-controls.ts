@@ -1,0 +1,55 @@
+import { useLingui } from '@lingui/react/macro';
+import { useStore } from '@nanostores/react';
+import type { LucideIcon } from 'lucide-react-native';
+import ClockPlus from 'lucide-react-native/icons/clock-plus';
+import Pause from 'lucide-react-native/icons/pause';
+import Play from 'lucide-react-native/icons/play';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import SkipForward from 'lucide-react-native/icons/skip-forward';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+
+import { phaseCount } from '@/core/routine';
+import { canAddMinute, isLive } from '@/core/run';
+import { useApp } from '@/state/use-app';
+
+export interface RunControl {
+  name: string;
+  label: string;
+  icon: LucideIcon;
+  perform: () => void;
+}
+
+/** What can be done to the run now: the buttons and the screen reader's actions alike. */
+export function useRunControls(): { main: RunControl; others: RunControl[] } {
+  const { state, services, run: actions } = useApp();
+  const { t } = useLingui();
+  const run = useStore(state.$run);
+  const canUndo = useStore(state.$undoableRun) !== null;
+  const { status } = run.progress;
+  const now = services.clock.now();
+
+  const mainLooks = {
+    idle: { label: t`Start`, icon: Play },
+    running: { label: t`Pause`, icon: Pause },
+    paused: { label: t`Resume`, icon: Play },
+    finished: { label: t`Reset`, icon: RotateCcw },
+  };
+  const main = { name: 'activate', ...mainLooks[status], perform: actions.toggle };
+
+  const others: RunControl[] = [];
+  if (canUndo) {
+    others.push({ name: 'undo', label: t`Undo`, icon: Undo2, perform: actions.undoReset });
+  }
+  if (isLive(run, now)) {
+    others.push({ name: 'reset', label: t`Reset`, icon: RotateCcw, perform: actions.reset });
+  }
+  if (canAddMinute(run, now)) {
+    const label = t`One more minute`;
+    others.push({ name: 'addMinute', label, icon: ClockPlus, perform: actions.addMinute });
+  }
+  if (run.mode !== 'stopwatch' && phaseCount(run.routine) > 1 && isLive(run, now)) {
+    const label = t`Skip this phase`;
+    others.push({ name: 'skip', label, icon: SkipForward, perform: actions.skipPhase });
+  }
+  return { main, others };
+}

@@ -1,0 +1,31 @@
+import type { ReactNode } from 'react';
+import { Switch } from 'react-native';
+
+import { RowContent } from './row';
+import { useTheme } from './theme';
+
+interface Props {
+  title: string;
+  detail?: string;
+  value: boolean;
+  onChange: (value: boolean) => void;
+  /** Before the switch. */
+  children?: ReactNode;
+}
+
+export function SwitchRow({ title, detail, value, onChange, children }: Props): ReactNode {
+  const theme = useTheme();
+  return (
+    <RowContent title={title} detail={detail}>
+      {children}
+      <Switch
+        aria-label={title}
+        value={value}
+        onValueChange={onChange}
+        trackColor={{ true: theme.accent, false: theme.separator }}
+        thumbColor="#FFFFFF"
+        style={{ alignSelf: 'center' }}
+      />
+    </RowContent>
+  );
+}

@@ -1,0 +1,30 @@
+import type { ReactNode } from 'react';
+import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
+
+import { useTheme } from './theme';
+
+interface Props extends TextProps {
+  variant?: keyof typeof variants;
+  tone?: 'text' | 'secondary' | 'accent' | 'onAccent' | 'danger';
+}
+
+/** The 200 % that WCAG asks for. Any larger, and a German word no longer fits a phone's line. */
+export const MAX_FONT_SCALE = 2;
+
+export function Text({ variant = 'body', tone = 'text', style, ...rest }: Props): ReactNode {
+  const theme = useTheme();
+  return (
+    <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      style={[variants[variant], { color: theme[tone] }, style]}
+      {...rest}
+    />
+  );
+}
+
+const variants = StyleSheet.create({
+  title: { fontSize: 26, fontWeight: '700' },
+  headline: { fontSize: 17, fontWeight: '600' },
+  body: { fontSize: 17 },
+  caption: { fontSize: 13 },
+});
