@@ -5,7 +5,22 @@ import { composeScene, type SceneOptions } from './compose-scene';
 import type { FaceStyle } from './face-style';
 import type { Glyphs } from './glyphs';
 import type { Scene } from './scene';
+import { crt } from './styles/crt';
 import { dotMatrix } from './styles/dot-matrix';
+import { flipClock } from './styles/flip-clock';
+import { pocketLcd } from './styles/pocket-lcd';
+import { sevenSegment } from './styles/seven-segment';
+import { sixteenSegment } from './styles/sixteen-segment';
+import { smallAndBig } from './styles/small-and-big';
+
+const FIXED_STYLES = {
+  sevenSeg: sevenSegment,
+  flip: flipClock,
+  smallBig: smallAndBig,
+  pocketLcd,
+  sixteenSeg: sixteenSegment,
+  crt,
+};
 
 type StyleChoice = Pick<Appearance, 'styleId' | 'dotWeight' | 'dotShape'>;
 
@@ -19,6 +34,6 @@ export function faceGlyphs(choice: StyleChoice): Glyphs {
   return faceStyle(choice).glyphs;
 }
 
-function faceStyle({ dotWeight, dotShape }: StyleChoice): FaceStyle {
-  return dotMatrix(dotWeight, dotShape);
+function faceStyle({ styleId, dotWeight, dotShape }: StyleChoice): FaceStyle {
+  return styleId === 'dotMatrix' ? dotMatrix(dotWeight, dotShape) : FIXED_STYLES[styleId];
 }

@@ -30,11 +30,11 @@ export function createPainter(style: FaceStyle, colors: FaceColors, fit: Placeme
   }
 
   function place(paints: Paint[] = [], at = ORIGIN, opacity = 1): Shape[] {
-    return paints.map((paint) => ({
+    return paints.map(({ offset = 0, ...paint }) => ({
       ...paint,
       opacity: (paint.opacity ?? 1) * opacity,
-      x: fit.x + at.x * fit.scale,
-      y: fit.y + at.y * fit.scale,
+      x: fit.x + (at.x + offset * at.scale) * fit.scale,
+      y: fit.y + (at.y + offset * at.scale) * fit.scale,
       scale: at.scale * fit.scale,
     }));
   }

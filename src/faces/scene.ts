@@ -30,9 +30,11 @@ export interface Paint {
   fade?: Fade;
   /** When present, the path is stroked this wide with round joins, and not filled. */
   strokeWidth?: number;
+  /** Moves the path this far down and to the right, as for a shadow. */
+  offset?: number;
 }
 
-export interface Shape extends Paint, Placement {
+export interface Shape extends Omit<Paint, 'offset'>, Placement {
   opacity: number;
 }
 

@@ -1,0 +1,83 @@
+import { mkdirSync, writeFileSync } from 'node:fs';
+import { dirname } from 'node:path';
+
+import { DOT_SHAPES, DOT_WEIGHTS, PALETTE_IDS, SCHEME_IDS, STYLE_IDS } from '@/core/appearance';
+import type { Size } from '@/faces/scene';
+
+import { beside, type Picture, type Sample, stacked, tile } from './faces/sheet';
+import { toPng } from './faces/svg';
+
+const LANDSCAPE = { width: 400, height: 220 };
+const PORTRAIT = { width: 220, height: 380 };
+
+const SCHEMES: Sample[] = SCHEME_IDS.map((schemeId) => ({
+  schemeId,
+  seconds: 1476,
+  label: 'Work 2/4',
+}));
+const COLORS: Sample[] = [
+  ...PALETTE_IDS.map((palette) => ({ palette, seconds: 2318 })),
+  { palette: 'pastel', schemeId: 'light' },
+  { customText: '#FFFFFF', customBackground: '#C8321E' },
+  { customBackground: '#FFD400' },
+];
+const STATES: Sample[] = [
+  { status: 'idle' },
+  { status: 'paused', seconds: 1039, label: 'Work 2/4' },
+  { status: 'gap', seconds: 300, label: 'Übung, año, été, ça 12/99' },
+  { status: 'finished', seconds: 0 },
+  { status: 'overtime', seconds: 47 },
+  { seconds: 5796, label: '工作 2/4' },
+  { seconds: 488, hundredths: 62 },
+  { status: 'paused', seconds: 445_507, hundredths: 9 },
+];
+
+function everyStyle(samples: Sample[], size: Size): Picture {
+  return stacked(
+    STYLE_IDS.map((styleId) => beside(samples.map((sample) => tile({ ...sample, styleId }, size)))),
+  );
+}
+
+function everyDot(): Picture {
+  return stacked(
+    DOT_SHAPES.map((dotShape) =>
+      beside(
+        DOT_WEIGHTS.map((dotWeight) => tile({ dotShape, dotWeight, label: 'Work 2/4' }, LANDSCAPE)),
+      ),
+    ),
+  );
+}
+
+function sevenFaces(): Picture {
+  const small = (sample: Sample): Picture => tile(sample, { width: 540, height: 290 });
+  return beside([
+    tile(
+      { schemeId: 'amber', dotShape: 'round', seconds: 1499, label: 'Work 1/4' },
+      { width: 540, height: 902 },
+    ),
+    stacked([
+      small({ styleId: 'sevenSeg', schemeId: 'neonPink', seconds: 2718, label: 'Deep work' }),
+      small({ styleId: 'smallBig', schemeId: 'sunset', seconds: 1536, label: 'Keynote' }),
+      small({ styleId: 'sixteenSeg', schemeId: 'vfdCyan', seconds: 167, label: 'Box 7/12' }),
+    ]),
+    stacked([
+      small({ styleId: 'flip', seconds: 872, label: 'Long break' }),
+      small({ styleId: 'pocketLcd', schemeId: 'light', seconds: 754, hundredths: 56 }),
+      small({ styleId: 'crt', schemeId: 'greenTerminal', seconds: 298, label: 'Break 2/4' }),
+    ]),
+  ]);
+}
+
+function save(path: string, picture: Picture): void {
+  mkdirSync(dirname(path), { recursive: true });
+  writeFileSync(path, toPng(picture.svg, picture));
+  process.stdout.write(`${path}\n`);
+}
+
+for (const [orientation, size] of Object.entries({ landscape: LANDSCAPE, portrait: PORTRAIT })) {
+  save(`dist/contact-sheet/schemes-${orientation}.png`, everyStyle(SCHEMES, size));
+  save(`dist/contact-sheet/states-${orientation}.png`, everyStyle(STATES, size));
+}
+save('dist/contact-sheet/colors.png', everyStyle(COLORS, LANDSCAPE));
+save('dist/contact-sheet/dots.png', everyDot());
+save('docs/images/faces.png', sevenFaces());
