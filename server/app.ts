@@ -1,0 +1,56 @@
+import { fastify, type FastifyInstance, type FastifyServerOptions, LogController } from 'fastify';
+
+import { NO_DATABASE, openDatabase } from './database';
+import { buyerRoutes } from './routes/buyer';
+import { sellerRoutes } from './routes/seller';
+import { viewerRoutes } from './routes/viewer';
+import type { Settings } from './settings';
+
+const BODY_LIMIT_BYTES = 4096;
+const REQUEST_TIMEOUT_MS = 10_000;
+
+interface AppOptions {
+  settings: Settings;
+  viewerDir: string;
+  migrationsDir: string;
+  logger: FastifyServerOptions['logger'];
+}
+
+/** The whole server but its listener. */
+export function buildApp({
+  settings,
+  viewerDir,
+  migrationsDir,
+  logger,
+}: AppOptions): FastifyInstance {
+  const app = fastify({
+    logger,
+    // A request's log line would hold the visitor's address.
+    logController: new LogController({ disableRequestLogging: true }),
+    trustProxy: settings.trustedProxies,
+    bodyLimit: BODY_LIMIT_BYTES,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+  });
+
+  const { databaseUrl, offer, sellerSecret } = settings;
+  const database = databaseUrl ? openDatabase(databaseUrl, migrationsDir, app.log) : NO_DATABASE;
+  app.addHook('onClose', () => database.close());
+
+  // Only the viewer's files may be cached, and they say so themselves.
+  app.addHook('onRequest', (_request, reply, done) => {
+    reply.header('cache-control', 'no-store');
+    done();
+  });
+
+  app.addHook('onError', async (request, _reply, error) => {
+    const isUnexpected = (error.statusCode ?? 500) === 500;
+    if (isUnexpected) app.log.error({ route: request.routeOptions.url }, error.stack);
+  });
+
+  app.get('/healthz', () => 'ok');
+  app.register(viewerRoutes, { dir: viewerDir });
+  app.register(buyerRoutes, { database, offer });
+  app.register(sellerRoutes, { database, secret: sellerSecret });
+
+  return app;
+}
