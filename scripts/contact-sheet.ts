@@ -27,6 +27,7 @@ const STATES: Sample[] = [
   { status: 'gap', seconds: 300, label: 'Übung, año, été, ça 12/99' },
   { status: 'finished', seconds: 0 },
   { status: 'overtime', seconds: 47 },
+  { status: 'overtime', seconds: 83, label: 'Questions' },
   { seconds: 5796, label: '工作 2/4' },
   { seconds: 488, hundredths: 62 },
   { status: 'paused', seconds: 445_507, hundredths: 9 },
@@ -49,19 +50,20 @@ function everyDot(): Picture {
 }
 
 function sevenFaces(): Picture {
-  const small = (sample: Sample): Picture => tile(sample, { width: 540, height: 290 });
+  const small = (sample: Sample): Picture =>
+    tile({ ...sample, isCompact: true }, { width: 540, height: 290 });
   return beside([
     tile(
       { schemeId: 'amber', dotShape: 'round', seconds: 1499, label: 'Work 1/4' },
       { width: 540, height: 902 },
     ),
     stacked([
-      small({ styleId: 'sevenSeg', schemeId: 'neonPink', seconds: 2718, label: 'Deep work' }),
-      small({ styleId: 'smallBig', schemeId: 'sunset', seconds: 1536, label: 'Keynote' }),
-      small({ styleId: 'sixteenSeg', schemeId: 'vfdCyan', seconds: 167, label: 'Box 7/12' }),
+      small({ styleId: 'sevenSeg', schemeId: 'neonPink', seconds: 2718 }),
+      small({ styleId: 'smallBig', schemeId: 'sunset', seconds: 1536 }),
+      small({ styleId: 'sixteenSeg', schemeId: 'vfdCyan', seconds: 167, label: 'Round 7/12' }),
     ]),
     stacked([
-      small({ styleId: 'flip', seconds: 872, label: 'Long break' }),
+      small({ styleId: 'flip', seconds: 872 }),
       small({ styleId: 'pocketLcd', schemeId: 'light', seconds: 754, hundredths: 56 }),
       small({ styleId: 'crt', schemeId: 'greenTerminal', seconds: 298, label: 'Break 2/4' }),
     ]),

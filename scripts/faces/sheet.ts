@@ -18,11 +18,19 @@ export interface Sample
   extends Partial<Appearance>, Partial<Pick<Reading, 'status' | 'seconds' | 'label'>> {
   /** Makes it a stopwatch. */
   hundredths?: number;
+  isCompact?: boolean;
 }
 
 /** One face on its backdrop. */
 export function tile(sample: Sample, size: Size): Picture {
-  const { status = 'running', seconds = 1500, label = '', hundredths, ...choices } = sample;
+  const {
+    status = 'running',
+    seconds = 1500,
+    label = '',
+    hundredths,
+    isCompact,
+    ...choices
+  } = sample;
   const appearance = { ...DEFAULT_APPEARANCE, ...choices };
   const margin = Math.min(size.width, size.height) * MARGIN_SHARE;
   const scene = faceScene(
@@ -32,6 +40,7 @@ export function tile(sample: Sample, size: Size): Picture {
       width: size.width - 2 * margin,
       height: size.height - 2 * margin,
       isSystemDark: false,
+      isCompact,
       hasHundredths: hundredths !== undefined,
     },
   );

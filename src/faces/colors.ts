@@ -69,17 +69,31 @@ export function faceColors(appearance: Appearance, context: ColorContext): FaceC
 function schemeOf({ schemeId, customBackground }: Appearance, isSystemDark: boolean): Scheme {
   const systemScheme = isSystemDark ? SCHEMES.dark : { ...SCHEMES.light, background: WHITE };
   const scheme = schemeId === 'transparent' ? systemScheme : SCHEMES[schemeId];
-  return customBackground ? { ...scheme, background: customBackground, sky: undefined } : scheme;
+  if (!customBackground) return scheme;
+  const plain = isDarkColor(customBackground) ? SCHEMES.dark : SCHEMES.light;
+  const { text } = contrast(scheme.text, customBackground) < DIGIT_CONTRAST ? plain : scheme;
+  return { text, background: customBackground, backlight: scheme.backlight };
 }
 
-function panelOf({ styleId, customText }: Appearance, scheme: Scheme): HexColor | undefined {
-  const { background, sky, backlight = LCD_GLASS } = scheme;
-  if (styleId === 'flip') {
-    return sky?.zenith ?? mix(background, isDarkColor(background) ? WHITE : BLACK, 0.11);
-  }
-  if (styleId !== 'pocketLcd') return undefined;
-  const isNegative = customText && contrast(customText, backlight) < DIGIT_CONTRAST;
-  return isNegative ? NEGATIVE_LCD_GLASS : backlight;
+function panelOf(appearance: Appearance, scheme: Scheme): HexColor | undefined {
+  if (appearance.styleId === 'flip') return scheme.sky?.zenith ?? cardColor(scheme);
+  if (appearance.styleId === 'pocketLcd') return glassColor(appearance, scheme);
+  return undefined;
+}
+
+function cardColor({ background, text }: Scheme): HexColor {
+  const isNearlyBlack = contrast(background, BLACK) < 1.6;
+  if (isNearlyBlack) return mix(background, mix(text, WHITE, 0.6), 0.15);
+  return mix(background, BLACK, isDarkColor(background) ? 0.4 : 0.07);
+}
+
+/** Bright segments need a negative display, whose glass is dark. */
+function glassColor(
+  { palette, customText }: Appearance,
+  { backlight = LCD_GLASS }: Scheme,
+): HexColor {
+  const isTextBright = customText && contrast(customText, backlight) < DIGIT_CONTRAST;
+  return palette !== 'none' || isTextBright ? NEGATIVE_LCD_GLASS : backlight;
 }
 
 function washesOf({ styleId }: Appearance, { background, sky }: Scheme): Wash[] {

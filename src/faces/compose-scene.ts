@@ -2,20 +2,22 @@ import type { Appearance, HexColor } from '@/core/appearance';
 import type { Reading, ReadingStatus } from '@/core/reading';
 
 import { faceColors } from './colors';
-import type { FaceStyle } from './face-style';
+import type { FaceStyle, StripUse } from './face-style';
 import { DIGITS } from './glyphs';
-import { spelledLines, systemLines } from './label';
 import { checkmarkCell, layOut } from './layout';
 import { createPainter } from './painter';
-import type { Scene, Size } from './scene';
-import { divideStrip } from './strip';
+import type { Scene, Size, Sprite } from './scene';
+import { SIGNS } from './signs';
+import { drawStrip } from './strip';
 
-const WAITING_OPACITY: Partial<Record<ReadingStatus, number>> = { paused: 0.5, gap: 0.7 };
+const WAITING_OPACITY: Partial<Record<ReadingStatus, number>> = { paused: 0.55, gap: 0.75 };
 
 export interface SceneOptions extends Size {
   isSystemDark: boolean;
   /** For the stopwatch. */
   hasHundredths?: boolean;
+  /** For thumbnails: keeps no room for a label or a sign that is not there. */
+  isCompact?: boolean;
 }
 
 /** `faceScene` for a style that is handed in, so that a page can load only the one it shows. */
@@ -23,60 +25,69 @@ export function composeScene(
   style: FaceStyle,
   appearance: Appearance,
   reading: Reading,
-  { isSystemDark, hasHundredths = false, ...size }: SceneOptions,
+  options: SceneOptions,
 ): Scene {
+  const { width, height, isSystemDark } = options;
+  if (width <= 0 || height <= 0) return { sprites: [], texts: [], hundredths: [] };
+
   const colors = faceColors(appearance, { phaseColor: reading.phase?.colorHex, isSystemDark });
-  const [ink] = colors.inks;
-  const inkAt = (index: number): HexColor => colors.inks[index % colors.inks.length] ?? ink;
+  const inkAt = (index: number): HexColor =>
+    colors.inks[index % colors.inks.length] ?? colors.inks[0];
+  // Without a case, whatever is not a digit lies on the background, and not on the panel.
+  const signColor = style.hasCase ? inkAt(0) : colors.text;
   const opacity = WAITING_OPACITY[reading.status];
 
+  const layout = layOut(style, reading, options, stripUse(reading, options));
   const isChecked = reading.status === 'finished' && appearance.endBehaviour === 'checkmark';
-  const layout = layOut(style, reading, size, hasHundredths ? 'below' : 'above');
-  if (isChecked) layout.cells = [checkmarkCell(style, layout.digits)];
+  if (isChecked) layout.cells = [checkmarkCell(style, layout, reading.label !== '')];
   const colons = layout.cells.filter(({ character }) => character === ':');
   const cells = layout.cells.filter(({ character }) => character !== ':');
-  const { sign, labelBox, hundredths } = divideStrip(style, layout.strip, reading, hasHundredths);
-  const spelled = style.lettering && spelledLines(reading.label, labelBox, style.lettering);
   const painter = createPainter(style, colors, layout.fit);
 
   const ground = painter.sprite('ground', layout.bounds, [
     ...painter.place(style.ground?.(layout, colors)),
-    ...cells.flatMap((cell, index) => painter.unlit(cell, inkAt(index))),
-    ...colons.flatMap((cell) => painter.lit(style.glyphs[':'].lit, cell, ink, opacity)),
+    ...[...cells, ...layout.hundredths].flatMap((cell, index) =>
+      painter.unlit({ ...cell, path: style.glyphs[cell.character ?? '0'].unlit }, inkAt(index)),
+    ),
+    ...colons.flatMap((cell) =>
+      painter.lit({ ...cell, path: style.glyphs[':'].lit }, signColor, opacity),
+    ),
   ]);
-  const glyphs = cells.map((cell, index) => ({
-    ...painter.glyphSprite(isChecked ? 'checkmark' : `digit-${index}`, cell, inkAt(index), opacity),
-    motion: isChecked ? style.checkmarkMotion : style.digitMotion,
-  }));
-  const strip = painter.sprite('strip', layout.strip, [
-    ...(sign?.character ? painter.lit(style.glyphs[sign.character].lit, sign, ink) : []),
-    ...(spelled ?? []).flatMap((line) => (line.path ? painter.lit(line.path, line, ink) : [])),
-  ]);
+  const glyphs = cells.map((cell, index): Sprite =>
+    isChecked
+      ? {
+          ...painter.glyphSprite('checkmark', cell, inkAt(0)),
+          motion: style.checkmarkMotion,
+          blank: painter.card(cell),
+        }
+      : {
+          ...painter.glyphSprite(`digit-${index}`, cell, inkAt(index), opacity),
+          motion: style.digitMotion,
+        },
+  );
+  const strip = drawStrip(style, layout, reading, signColor, painter);
   const cover = painter.sprite(
     'cover',
     layout.bounds,
     painter.place(style.cover?.(layout, colors)),
   );
 
-  const sprites = [ground, ...glyphs, { ...strip, character: sign?.character }, cover];
   return {
-    sprites: sprites.filter(({ shapes }) => shapes.length > 0),
-    texts: (reading.label && !spelled ? systemLines(reading.label, labelBox) : []).map((line) => ({
-      text: line.text,
-      frame: painter.toPoints(line.box),
-      fontSize: line.size * layout.fit.scale,
-      fontWeight: style.labelWeight,
-      color: ink,
-    })),
-    hundredths: hundredths.map((at, place) =>
-      DIGITS.map((character) =>
-        painter.glyphSprite(
-          `hundredths-${place}`,
-          { ...at, character },
-          inkAt(cells.length + place),
-          opacity,
-        ),
-      ),
-    ),
+    sprites: [ground, ...glyphs, strip.sprite, cover].filter(({ shapes }) => shapes.length > 0),
+    texts: strip.texts,
+    hundredths: layout.hundredths.map((cell, place) => {
+      const ink = inkAt(cells.length + place);
+      return DIGITS.map((character) =>
+        painter.glyphSprite(`hundredths-${place}`, { ...cell, character }, ink, opacity),
+      );
+    }),
   };
+}
+
+function stripUse(
+  { status, label }: Reading,
+  { hasHundredths, isCompact }: SceneOptions,
+): StripUse {
+  if (hasHundredths) return 'hundredths';
+  return isCompact && !label && !SIGNS[status] ? 'none' : 'label';
 }

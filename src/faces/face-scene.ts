@@ -34,6 +34,6 @@ export function faceGlyphs(choice: StyleChoice): Glyphs {
   return faceStyle(choice).glyphs;
 }
 
-function faceStyle({ styleId, dotWeight, dotShape }: StyleChoice): FaceStyle {
+export function faceStyle({ styleId, dotWeight, dotShape }: StyleChoice): FaceStyle {
   return styleId === 'dotMatrix' ? dotMatrix(dotWeight, dotShape) : FIXED_STYLES[styleId];
 }

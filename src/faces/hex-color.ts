@@ -14,11 +14,7 @@ export function parseHexColor(typed: string): HexColor | undefined {
 
 /** The colour that lies `share` of the way from one colour to another. */
 export function mix(from: HexColor, to: HexColor, share: number): HexColor {
-  const pairs = [0, 1, 2].map((index) => {
-    const value = channel(from, index) * (1 - share) + channel(to, index) * share;
-    return Math.round(value).toString(16).padStart(2, '0');
-  });
-  return `#${pairs.join('').toUpperCase()}`;
+  return fromChannels((index) => channel(from, index) * (1 - share) + channel(to, index) * share);
 }
 
 /** The WCAG contrast ratio, from 1 to 21. */
@@ -35,19 +31,35 @@ export function isDarkColor(color: HexColor): boolean {
 export function readableOn(background: HexColor, color: HexColor, ratio: number): HexColor {
   const extreme = isDarkColor(background) ? WHITE : BLACK;
   for (let step = 0; step < SHIFT_STEPS; step++) {
-    const shifted = mix(color, extreme, step / SHIFT_STEPS);
+    const share = step / SHIFT_STEPS;
+    const shifted = extreme === WHITE ? mix(color, WHITE, share) : deepen(color, share);
     if (contrast(shifted, background) >= ratio) return shifted;
   }
   return extreme;
 }
 
+/** Darkens the weaker channels most, since plain black would turn a pastel to grey. */
+function deepen(color: HexColor, share: number): HexColor {
+  return fromChannels((index) => channel(color, index) ** (1 + 4 * share) * (1 - share));
+}
+
+function fromChannels(valueOf: (index: number) => number): HexColor {
+  const pairs = [0, 1, 2].map((index) =>
+    Math.round(valueOf(index) * 255)
+      .toString(16)
+      .padStart(2, '0'),
+  );
+  return `#${pairs.join('').toUpperCase()}`;
+}
+
+/** Red, green or blue, from 0 to 1. */
 function channel(color: HexColor, index: number): number {
-  return parseInt(color.slice(1 + index * 2, 3 + index * 2), 16);
+  return parseInt(color.slice(1 + index * 2, 3 + index * 2), 16) / 255;
 }
 
 function luminance(color: HexColor): number {
   const linear = (index: number): number => {
-    const value = channel(color, index) / 255;
+    const value = channel(color, index);
     return value <= 0.04045 ? value / 12.92 : ((value + 0.055) / 1.055) ** 2.4;
   };
   return 0.2126 * linear(0) + 0.7152 * linear(1) + 0.0722 * linear(2);

@@ -1,9 +1,13 @@
 import type { Lettering } from './face-style';
 import { GLYPH_HEIGHT } from './glyphs';
-import type { Box, Placement } from './scene';
+import { grow } from './path';
+import type { Box, PlacedPath } from './scene';
 
-const MAX_LETTER_HEIGHT = 32;
-const MAX_FONT_SIZE = 36;
+const MAX_LETTER_HEIGHT = 28;
+const MAX_FONT_SIZE = 30;
+const SIDE_MARGIN = 8;
+// One line reads better, so two must make the letters this much larger.
+const WORTH_BREAKING = 1.3;
 // Line heights, as multiples of the size. Capitals need the extra room for their accents.
 const LETTER_LEADING = 1.5;
 const FONT_LEADING = 1.25;
@@ -18,11 +22,12 @@ interface Line {
 export function spelledLines(
   label: string,
   box: Box,
-  { advance, spell }: Lettering,
-): (Placement & { path: string })[] | undefined {
+  lettering: Lettering | undefined,
+): PlacedPath[] | undefined {
   const capitals = label.toUpperCase().normalize().replace(/Œ/g, 'OE').replace(/’/g, "'");
-  if (spell(capitals) === undefined) return undefined;
+  if (lettering?.spell(capitals) === undefined) return undefined;
 
+  const { advance, spell } = lettering;
   const widthOf = (text: string): number => (text.length * advance) / GLYPH_HEIGHT;
   return setLines(capitals, box, MAX_LETTER_HEIGHT, LETTER_LEADING, widthOf).map((line) => ({
     path: spell(line.text) ?? '',
@@ -36,24 +41,26 @@ export function systemLines(label: string, box: Box): Line[] {
   return setLines(label, box, MAX_FONT_SIZE, FONT_LEADING, estimatedEms);
 }
 
-/** One line or two, whichever gives larger letters. */
+/** One line, or two where that makes the letters much larger. */
 function setLines(
   label: string,
-  box: Box,
+  room: Box,
   maxSize: number,
   leading: number,
   widthOf: (text: string) => number,
 ): Line[] {
+  const box = grow(room, -SIDE_MARGIN, 0);
   const sizeOf = (lines: string[]): number =>
     Math.min(
       maxSize,
       box.height / (lines.length * leading),
       box.width / Math.max(...lines.map(widthOf)),
     );
-  const lines = lineBreaks(label).reduce(
+  const broken = lineBreaks(label).reduce(
     (best, pair) => (sizeOf(pair) > sizeOf(best) ? pair : best),
     [label],
   );
+  const lines = sizeOf(broken) > sizeOf([label]) * WORTH_BREAKING ? broken : [label];
   const size = sizeOf(lines);
   const height = size * leading;
   const top = box.y + (box.height - lines.length * height) / 2;

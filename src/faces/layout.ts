@@ -1,13 +1,14 @@
 import type { Reading } from '@/core/reading';
 
-import type { Cell, FaceStyle, Layout } from './face-style';
-import { type Character, CHECKMARK, DIGITS, GLYPH_HEIGHT } from './glyphs';
+import type { Cell, FaceStyle, Layout, StripUse } from './face-style';
+import { type Character, CHECKMARK, DIGITS, GLYPH_HEIGHT, SIGN_HEIGHT } from './glyphs';
 import { grow } from './path';
-import type { Box, Placement, Size } from './scene';
+import type { Box, Size } from './scene';
 
-export const STRIP_HEIGHT = 60;
+const MAX_CASE_GROWTH = 16;
+const HUNDREDTHS_INSET = 3;
 
-type Arrangement = Size & { cells: Cell[] };
+type Arrangement = Size & { cells: Cell[]; stripHeight: number };
 
 /** The hours, the minutes or the seconds. */
 interface Group {
@@ -15,30 +16,34 @@ interface Group {
   scale: number;
 }
 
-export interface FittedLayout extends Layout {
-  /** From glyph units to points. */
-  fit: Placement;
-}
-
 /** One row or a stack, whichever gives larger digits. The run's status and label move nothing. */
 export function layOut(
   style: FaceStyle,
   { time, seconds }: Pick<Reading, 'time' | 'seconds'>,
   size: Size,
-  stripSide: 'above' | 'below',
-): FittedLayout {
+  stripUse: StripUse,
+): Layout {
   const scales = style.groupScales?.(seconds);
   const groups = time.split(':').map((text, index) => ({ text, scale: scales?.[index] ?? 1 }));
-  const row = fitInto(size, style, inRow(style, groups), stripSide);
-  const stack = fitInto(size, style, inStack(style, groups), stripSide);
+  const row = fitInto(size, style, inRow(style, groups), stripUse);
+  const stack = fitInto(size, style, inStack(style, groups), stripUse);
   return stack.fit.scale > row.fit.scale ? stack : row;
 }
 
-/** The checkmark, in the middle of where the digits were. */
-export function checkmarkCell(style: FaceStyle, digits: Box): Cell {
-  const { advance } = style.glyphs[CHECKMARK];
-  const largest = Math.min(digits.width / advance, digits.height / GLYPH_HEIGHT);
-  return centredCell(style, CHECKMARK, digits, style.hasGrid ? 1 : largest);
+/** The checkmark takes the digits' place, and the strip's too where nothing else needs it. */
+export function checkmarkCell(
+  style: FaceStyle,
+  { digits, bounds }: Layout,
+  hasLabel: boolean,
+): Cell {
+  const { glyphs, hasGrid, hasCase, overhang = 0 } = style;
+  if (hasGrid) return centredCell(style, CHECKMARK, digits, 1);
+  const room = hasLabel || hasCase ? grow(digits, 0, overhang) : bounds;
+  const scale = Math.min(
+    room.width / glyphs[CHECKMARK].advance,
+    room.height / (GLYPH_HEIGHT + 2 * overhang),
+  );
+  return centredCell(style, CHECKMARK, room, scale);
 }
 
 export function centredCell(style: FaceStyle, character: Character, box: Box, scale: number): Cell {
@@ -50,7 +55,7 @@ export function centredCell(style: FaceStyle, character: Character, box: Box, sc
   };
 }
 
-function inRow({ glyphs }: FaceStyle, groups: Group[]): Arrangement {
+function inRow({ glyphs, lowStripHeight }: FaceStyle, groups: Group[]): Arrangement {
   const cells: Cell[] = [];
   let x = 0;
   groups.forEach(({ text, scale }, index) => {
@@ -61,7 +66,7 @@ function inRow({ glyphs }: FaceStyle, groups: Group[]): Arrangement {
       x += glyphs[character ?? '0'].advance * scale;
     }
   });
-  return { cells, width: x, height: GLYPH_HEIGHT };
+  return { cells, width: x, height: GLYPH_HEIGHT, stripHeight: lowStripHeight ?? SIGN_HEIGHT };
 }
 
 function inStack({ glyphs, rowGap }: FaceStyle, groups: Group[]): Arrangement {
@@ -76,7 +81,7 @@ function inStack({ glyphs, rowGap }: FaceStyle, groups: Group[]): Arrangement {
     });
     y += GLYPH_HEIGHT * scale + rowGap;
   }
-  return { cells, width, height: y - rowGap };
+  return { cells, width, height: y - rowGap, stripHeight: SIGN_HEIGHT };
 }
 
 function digitsOf(text: string): Cell['character'][] {
@@ -85,24 +90,46 @@ function digitsOf(text: string): Cell['character'][] {
 
 function fitInto(
   size: Size,
-  { stripGap, padding, hasCase }: FaceStyle,
-  { cells, width, height }: Arrangement,
-  stripSide: 'above' | 'below',
-): FittedLayout {
-  const stripRoom = STRIP_HEIGHT + stripGap;
-  const stripY = stripSide === 'above' ? -stripRoom : height + stripGap;
-  const content = { x: 0, y: Math.min(0, stripY), width, height: height + stripRoom };
-  const bounds = grow(content, padding.x, padding.y);
-  const scale = Math.min(size.width / bounds.width, size.height / bounds.height);
+  style: FaceStyle,
+  { cells, width, height, stripHeight }: Arrangement,
+  stripUse: StripUse,
+): Layout {
+  const { stripGap, padding, hasCase, overhang = 0 } = style;
+  const stripRoom = stripUse === 'none' ? overhang : stripHeight + stripGap;
+  const stripY = stripUse === 'hundredths' ? height + stripGap : -stripRoom;
+  const strip = { x: 0, y: stripY, width, height: stripUse === 'none' ? 0 : stripHeight };
+  const content = {
+    x: 0,
+    y: Math.min(-overhang, stripY),
+    width,
+    height: height + stripRoom + overhang,
+  };
+  const padded = grow(content, padding.x, padding.y);
+  const scale = Math.min(size.width / padded.width, size.height / padded.height);
+  const spareX = (size.width / scale - padded.width) / 2;
+  const spareY = (size.height / scale - padded.height) / 2;
 
   // The strip is often empty, so spare height goes to centring the digits themselves.
-  const spare = size.height - bounds.height * scale;
-  const lean = hasCase ? 0 : Math.min(spare, stripRoom * scale) * Math.sign(stripY);
+  const shift = hasCase ? 0 : Math.min(spareY, (stripRoom - overhang) / 2) * Math.sign(stripY);
+  const growth = hasCase ? MAX_CASE_GROWTH : 0;
   return {
     cells,
+    hundredths: stripUse === 'hundredths' ? hundredthsCells(style, cells, strip) : [],
     digits: { x: 0, y: 0, width, height },
-    strip: { x: 0, y: stripY, width, height: STRIP_HEIGHT },
-    bounds,
-    fit: { x: (size.width - width * scale) / 2, y: (spare + lean) / 2 - bounds.y * scale, scale },
+    strip,
+    stripUse,
+    bounds: grow(padded, Math.min(spareX, growth), Math.min(spareY, growth)),
+    fit: { x: (spareX - padded.x) * scale, y: (spareY + shift - padded.y) * scale, scale },
   };
+}
+
+function hundredthsCells({ glyphs, overhang = 0 }: FaceStyle, cells: Cell[], strip: Box): Cell[] {
+  const smallerThanAnyDigit = Math.min(...cells.map((cell) => cell.scale)) * 0.6;
+  const scale = Math.min(strip.height / (GLYPH_HEIGHT + 2 * overhang), smallerThanAnyDigit);
+  const advance = glyphs[0].advance * scale;
+  return [2, 1].map((places) => ({
+    x: strip.width - HUNDREDTHS_INSET - places * advance,
+    y: strip.y + overhang * scale,
+    scale,
+  }));
 }

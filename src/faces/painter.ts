@@ -4,16 +4,17 @@ import type { FaceColors } from './colors';
 import type { Cell, FaceStyle } from './face-style';
 import { GLYPH_HEIGHT } from './glyphs';
 import { grow } from './path';
-import type { Box, Paint, Placement, Shape, Sprite } from './scene';
+import type { Box, Paint, PlacedPath, Placement, Shape, Sprite } from './scene';
 
 const ORIGIN: Placement = { x: 0, y: 0, scale: 1 };
 
 /** Turns what a style draws in glyph units into shapes and sprites in points. */
-interface Painter {
+export interface Painter {
   toPoints: (box: Box) => Box;
-  place: (paints: Paint[] | undefined, at?: Placement) => Shape[];
-  lit: (path: string, at: Placement, color: HexColor, opacity?: number) => Shape[];
-  unlit: (cell: Cell, color: HexColor) => Shape[];
+  place: (paints: Paint[] | undefined) => Shape[];
+  lit: (placed: PlacedPath, color: HexColor, opacity?: number) => Shape[];
+  unlit: (placed: PlacedPath, color: HexColor) => Shape[];
+  card: (cell: Cell) => Shape[];
   sprite: (id: string, box: Box, shapes: Shape[]) => Sprite;
   glyphSprite: (id: string, cell: Cell, color: HexColor, opacity?: number) => Sprite;
 }
@@ -39,13 +40,16 @@ export function createPainter(style: FaceStyle, colors: FaceColors, fit: Placeme
     }));
   }
 
-  function lit(path: string, at: Placement, color: HexColor, opacity = 1): Shape[] {
+  function lit({ path, ...at }: PlacedPath, color: HexColor, opacity = 1): Shape[] {
     return place(style.light?.(path, color, colors) ?? [{ path, color }], at, opacity);
   }
 
-  function unlit(cell: Cell, color: HexColor): Shape[] {
-    const path = style.glyphs[cell.character ?? '0'].unlit;
-    return path && style.unlitOpacity ? place([{ path, color }], cell, style.unlitOpacity) : [];
+  function unlit({ path, ...at }: PlacedPath, color: HexColor): Shape[] {
+    return path && style.unlitOpacity ? place([{ path, color }], at, style.unlitOpacity) : [];
+  }
+
+  function card(cell: Cell): Shape[] {
+    return place(style.card?.(cell, colors));
   }
 
   function sprite(id: string, box: Box, shapes: Shape[]): Sprite {
@@ -56,21 +60,20 @@ export function createPainter(style: FaceStyle, colors: FaceColors, fit: Placeme
     const { character, x, y, scale } = cell;
     const glyph = style.glyphs[character ?? '0'];
     const box = { x, y, width: glyph.advance * scale, height: GLYPH_HEIGHT * scale };
-    const card = place(style.card?.(glyph.advance, colors), cell);
-    const print = character ? lit(glyph.lit, cell, color, opacity) : [];
-    return { ...sprite(id, box, [...card, ...print]), character };
+    const print = character ? lit({ ...cell, path: glyph.lit }, color, opacity) : [];
+    return { ...sprite(id, box, [...card(cell), ...print]), character };
   }
 
-  return { toPoints, place, lit, unlit, sprite, glyphSprite };
+  return { toPoints, place, lit, unlit, card, sprite, glyphSprite };
 }
 
-function wholePoints(box: Box): Box {
-  const x = Math.floor(box.x);
-  const y = Math.floor(box.y);
-  return {
-    x,
-    y,
-    width: Math.ceil(box.x + box.width) - x,
-    height: Math.ceil(box.y + box.height) - y,
+/** Rounds outwards from the middle, so that each half of a card that flips is whole too. */
+function wholePoints({ x, y, width, height }: Box): Box {
+  const middle = {
+    x: Math.round(x + width / 2),
+    y: Math.round(y + height / 2),
+    width: 0,
+    height: 0,
   };
+  return grow(middle, Math.ceil((width + 1) / 2), Math.ceil((height + 1) / 2));
 }

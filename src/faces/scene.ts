@@ -17,6 +17,10 @@ export interface Placement {
   scale: number;
 }
 
+export interface PlacedPath extends Placement {
+  path: string;
+}
+
 /** A gradient of a shape's colour through evenly spaced opacities, in the path's own units. */
 export type Fade =
   | { kind: 'vertical'; top: number; bottom: number; opacities: number[] }
@@ -51,6 +55,8 @@ export interface Sprite {
   shapes: Shape[];
   character?: string;
   motion?: Motion;
+  /** The shapes without the character: what a sprite flips from when it first appears. */
+  blank?: Shape[];
 }
 
 /** One line in the system font, centred in its frame and narrowed if it would not fit. */

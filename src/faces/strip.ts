@@ -1,45 +1,69 @@
-import type { Reading, ReadingStatus } from '@/core/reading';
+import type { HexColor } from '@/core/appearance';
+import type { Reading } from '@/core/reading';
 
-import type { Cell, FaceStyle } from './face-style';
-import { type Character, GLYPH_HEIGHT } from './glyphs';
-import { centredCell, STRIP_HEIGHT } from './layout';
-import type { Box, Placement } from './scene';
+import type { FaceStyle, Layout } from './face-style';
+import { spelledLines, systemLines } from './label';
+import type { Painter } from './painter';
+import { grow } from './path';
+import type { Box, PlacedPath, Sprite, SystemText } from './scene';
+import { allSignsIn, signIn, SIGNS, stripesIn } from './signs';
 
-const SIGN_WIDTH = 80;
-const HUNDREDTHS_SCALE = STRIP_HEIGHT / GLYPH_HEIGHT;
+const SIGN_ASPECT = 4 / 3;
+const TAPE_INSET = 10;
+const TAPE_SHARE = { alone: 0.6, underLabel: 0.3 };
 
-// The pause and the plus are as heavy as the digits, so that they read from as far away.
-const SIGNS: Partial<Record<ReadingStatus, { character: Character; scale: number }>> = {
-  paused: { character: 'pause', scale: 1 },
-  overtime: { character: '+', scale: 1 },
-  gap: { character: 'hourglass', scale: 0.6 },
-};
+/** The label and the status's sign, with warning tape in overtime. */
+export function drawStrip(
+  style: FaceStyle,
+  layout: Layout,
+  reading: Reading,
+  color: HexColor,
+  painter: Painter,
+): { sprite: Sprite; texts: SystemText[] } {
+  const { label, status } = reading;
+  const { marks, labelBox } = divideStrip(style, layout, reading);
+  const spelled = label ? spelledLines(label, labelBox, style.lettering) : [];
+  const isBlank = !label && marks.length === 0 && layout.stripUse === 'label';
+  const unlitSigns = isBlank && style.showsUnlitSigns ? allSignsIn(style, layout.strip) : [];
+  const shapes = [
+    ...unlitSigns.flatMap((sign) => painter.unlit(sign, color)),
+    ...[...marks, ...(spelled ?? [])].flatMap((mark) => painter.lit(mark, color)),
+  ];
 
-interface StripParts {
-  sign?: Cell;
-  labelBox: Box;
-  hundredths: Placement[];
+  return {
+    sprite: {
+      ...painter.sprite('strip', layout.strip, shapes),
+      character: SIGNS[status]?.character,
+    },
+    texts: (spelled ? [] : systemLines(label, labelBox)).map(({ text, box, size }) => ({
+      text,
+      color,
+      frame: painter.toPoints(box),
+      fontSize: size * layout.fit.scale,
+      fontWeight: style.labelWeight,
+    })),
+  };
 }
 
-/** A sign stands on the left of a label or the hundredths, and in the middle when alone. */
-export function divideStrip(
+/** A sign stands on the left, or in the middle when it is alone. */
+function divideStrip(
   style: FaceStyle,
-  strip: Box,
+  { strip, stripUse }: Layout,
   { status, label }: Reading,
-  hasHundredths: boolean,
-): StripParts {
-  const hundredths = (hasHundredths ? [2, 1] : []).map((fromRight) => ({
-    x: strip.width - fromRight * style.glyphs[0].advance * HUNDREDTHS_SCALE,
-    y: strip.y,
-    scale: HUNDREDTHS_SCALE,
-  }));
+): { marks: PlacedPath[]; labelBox: Box } {
   const sign = SIGNS[status];
-  if (!sign) return { labelBox: strip, hundredths };
+  if (!sign) return { marks: [], labelBox: strip };
 
-  const signBox = label || hasHundredths ? { ...strip, width: SIGN_WIDTH } : strip;
-  return {
-    sign: centredCell(style, sign.character, signBox, sign.scale),
-    labelBox: { ...strip, x: SIGN_WIDTH, width: strip.width - SIGN_WIDTH },
-    hundredths,
-  };
+  const signBox = { ...strip, width: strip.height * SIGN_ASPECT };
+  const rest = { ...strip, x: signBox.width, width: strip.width - signBox.width };
+  if (status !== 'overtime') {
+    const isAlone = !label && stripUse === 'label';
+    return { marks: [signIn(style, sign, isAlone ? strip : signBox)], labelBox: rest };
+  }
+
+  const height = rest.height * (label ? TAPE_SHARE.underLabel : TAPE_SHARE.alone);
+  const labelBox = { ...rest, height: rest.height - height };
+  const y = rest.y + (label ? labelBox.height : labelBox.height / 2);
+  const tape = stripesIn(style, grow({ ...rest, y, height }, -TAPE_INSET, 0));
+  return { marks: [signIn(style, sign, signBox), tape], labelBox };
 }

@@ -1,33 +1,30 @@
 import { cutSheet, traceBitmap } from '../bitmap';
 import type { FaceStyle } from '../face-style';
-import { glyph, glyphSet, type Pen } from '../glyphs';
-import { BLACK, mix, WHITE } from '../hex-color';
-import { memoize } from '../memoize';
-import { mapPoints, move, rectangle, repeat } from '../path';
-import type { Fade } from '../scene';
-import { dotLettering } from './dot-font';
+import { type Digit, type Glyph, glyph, GLYPH_HEIGHT, glyphSet, type Pen } from '../glyphs';
+import { mix, WHITE } from '../hex-color';
+import { move, rectangle, repeat } from '../path';
+import { LINE_GAP, LINE_PITCH, tube } from './crt-tube';
+import { dotPictures, dotLettering } from './dot-font';
 
-const LINE_PITCH = 10;
-const LINE_THICKNESS = 7;
+const BEAM_WIDTH = LINE_PITCH - LINE_GAP;
 const PIXEL_WIDTH = 8;
-const TUBE_SQUARENESS = 8;
-const ADVANCE = 12 * PIXEL_WIDTH;
+const ADVANCE = 13 * PIXEL_WIDTH;
 
 const NUMERALS = cutSheet(
   '0123456789',
   `
 ..######.. ....##.... ..######.. ########## ......###. #########. ...#####.. ########## ..######.. ..######..
 .########. ...###.... .########. ########## .....####. #########. ..######.. ########## .########. .########.
-##......## .#####.... ###....### ......###. ....#####. ##........ .###...... ##......## ###....### ###....###
-##.....### .#####.... ##......## .....###.. ...###.##. ##........ ###....... .......### ##......## ##......##
-##....#### ....##.... ........## ....###... ..###..##. ##.#####.. ##........ ......###. ##......## ##......##
-##...##.## ....##.... .......### ...#####.. .###...##. #########. ##.#####.. ......##.. .##....##. ##......##
-##..##..## ....##.... .....####. ...######. ###....##. ###....### #########. .....###.. ..######.. ###....###
-##..##..## ....##.... ...####... .......### ##.....##. ........## ###....### .....##... .########. .#########
-##.##...## ....##.... .####..... ........## ########## ........## ##......## ....###... ###....### ..#####.##
-####....## ....##.... ###....... ........## ########## ........## ##......## ....##.... ##......## ........##
-###.....## ....##.... ##........ ##......## .......##. ##......## ##......## ...###.... ##......## .......###
-##......## ....##.... ##........ ###....### .......##. ###....### ###....### ...##..... ###....### ......###.
+###....### .#####.... ###....### ......###. ....#####. ##........ .###...... ##......## ###....### ###....###
+##......## .#####.... ##......## .....###.. ...###.##. ##........ ###....... .......### ##......## ##......##
+##......## ....##.... ........## ....###... ..###..##. ##.#####.. ##........ ......###. ##......## ##......##
+##......## ....##.... .......### ...#####.. .###...##. #########. ##.#####.. ......##.. .##....##. ##......##
+##......## ....##.... .....####. ...######. ###....##. ###....### #########. .....###.. ..######.. ###....###
+##......## ....##.... ...####... .......### ##.....##. ........## ###....### .....##... .########. .#########
+##......## ....##.... .####..... ........## ########## ........## ##......## ....###... ###....### ..#####.##
+##......## ....##.... ###....... ........## ########## ........## ##......## ....##.... ##......## ........##
+##......## ....##.... ##........ ##......## .......##. ##......## ##......## ...###.... ##......## .......###
+###....### ....##.... ##........ ###....### .......##. ###....### ###....### ...##..... ###....### ......###.
 .########. .########. ########## .########. .......##. .########. .########. ...##..... .########. ..######..
 ..######.. .########. ########## ..######.. .......##. ..######.. ..######.. ...##..... ..######.. ..#####...`,
 );
@@ -35,59 +32,43 @@ const NUMERALS = cutSheet(
 /** The beam sweeps a rectangle line by line, and each line swells and dies away roundly. */
 const beam: Pen = (x, y, width, height) =>
   repeat(height, LINE_PITCH, (down) =>
-    rectangle(x - 1, y + down + 1.5, width + 2, LINE_THICKNESS, LINE_THICKNESS / 2),
+    rectangle(x - 2, y + down + LINE_GAP / 2, width + 4, BEAM_WIDTH, BEAM_WIDTH / 2),
   );
+const smallPrintBeam: Pen = (x, y, width) => rectangle(x - 4, y + 1.5, width + 8, 17, 8);
 
-const CHECKMARK = repeat(
-  130,
-  LINE_PITCH,
-  (y) =>
-    beam(154 - y * 0.8, y, 28, LINE_PITCH) + (y > 50 ? beam(y * 0.8 - 38, y, 28, LINE_PITCH) : ''),
-);
+const CHECKMARK = repeat(GLYPH_HEIGHT, LINE_PITCH, (y) => {
+  const shortArm = y >= 70 ? beam(y * 0.9 - 59, y, 30, LINE_PITCH) : '';
+  return shortArm + beam(175 - y * 0.9, y, 30, LINE_PITCH);
+});
 
-/** The idle scan lines, whose lengths trace the tube's bulging outline: a superellipse. */
-const tube = memoize((x: number, y: number, width: number, height: number) =>
-  repeat(height, LINE_PITCH, (down) => {
-    const fromMiddle = Math.abs((2 * down + LINE_PITCH) / height - 1);
-    const length = width * (1 - fromMiddle ** TUBE_SQUARENESS) ** (1 / TUBE_SQUARENESS) - 2;
-    return beam(x + (width - length) / 2, y + down, length, LINE_PITCH);
-  }),
-);
+function numeral(digit: Digit): Glyph {
+  const lines = traceBitmap(NUMERALS[digit], beam, PIXEL_WIDTH, LINE_PITCH);
+  return glyph(move(lines, 1.5 * PIXEL_WIDTH), ADVANCE);
+}
 
 /** A terminal's tube: phosphor glow, scan lines and a darker rim. */
 export const crt: FaceStyle = {
-  glyphs: glyphSet(
-    (digit) =>
-      glyph(
-        move(traceBitmap(NUMERALS[digit], beam, PIXEL_WIDTH, LINE_PITCH), PIXEL_WIDTH),
-        ADVANCE,
-      ),
-    glyph(CHECKMARK, 2 * ADVANCE),
-    beam,
-  ),
-  lettering: dotLettering((x, y, width) => rectangle(x - 3, y + 2, width + 6, 16, 8)),
+  glyphs: glyphSet({
+    digit: numeral,
+    checkmark: glyph(CHECKMARK, 2 * ADVANCE),
+    ...dotPictures(smallPrintBeam),
+    pen: beam,
+  }),
+  lettering: dotLettering(smallPrintBeam),
   labelWeight: 500,
-  rowGap: 20,
-  stripGap: 10,
-  padding: { x: 22, y: 30 },
-  bleed: 12,
+  rowGap: 2 * LINE_PITCH,
+  stripGap: LINE_PITCH,
+  lowStripHeight: 33,
+  padding: { x: 26, y: 19 },
+  bleed: 10,
   hasCase: true,
   hasGrid: true,
   checkmarkMotion: 'scan',
+  // Faint strokes make the glow, since a blur filter is slow on phones.
   light: (path, color, { isDark }) => [
-    { path, color, opacity: 0.07, strokeWidth: 16 },
-    { path, color, opacity: 0.2, strokeWidth: 6 },
-    { path, color },
+    { path, color, opacity: isDark ? 0.08 : 0.03, strokeWidth: 13 },
+    { path, color, opacity: isDark ? 0.3 : 0.12, strokeWidth: 4 },
+    { path, color: isDark ? mix(color, WHITE, 0.2) : color },
   ],
-  ground: ({ bounds }, { inks: [color] }) => {
-    const { x, y, width, height } = bounds;
-    const fade: Fade = {
-      kind: 'radial',
-      x: x + width / 2,
-      y: y + height / 2,
-      radius: Math.hypot(width, height) / 2,
-      opacities: [0.24, 0.19, 0.1, 0.02],
-    };
-    return [{ path: tube(x, y, width, height), color, fade }];
-  },
+  ground: ({ bounds }, colors) => tube(bounds, colors),
 };

@@ -1,6 +1,6 @@
 import { cutSheet, traceBitmap } from '../bitmap';
 import type { Lettering } from '../face-style';
-import type { Pen } from '../glyphs';
+import { type Glyph, glyph, type Pen } from '../glyphs';
 import { createLettering } from '../lettering';
 import { move, rectangle, repeat } from '../path';
 
@@ -11,15 +11,15 @@ const CEDILLA = '\u0327';
 
 const CHARACTERS = {
   ...cutSheet(
-    '0123456789',
+    '0123456789⌛▞',
     `
-.###. ..#.. .###. .###. ...#. ##### ..##. ##### .###. .###.
-#...# .##.. #...# #...# ..##. #.... .#... ....# #...# #...#
-#...# ..#.. ....# ....# .#.#. ####. #.... ...#. #...# #...#
-#...# ..#.. ...#. ..##. #..#. ....# ####. ..#.. .###. .####
-#...# ..#.. ..#.. ....# ##### ....# #...# .#... #...# ....#
-#...# ..#.. .#... #...# ...#. #...# #...# .#... #...# ...#.
-.###. .###. ##### .###. ...#. .###. .###. .#... .###. .##..`,
+.###. ..#.. .###. .###. ...#. ##### ..##. ##### .###. .###. ##### ...###
+#...# .##.. #...# #...# ..##. #.... .#... ....# #...# #...# #...# ..###.
+#...# ..#.. ....# ....# .#.#. ####. #.... ...#. #...# #...# .#.#. ..###.
+#...# ..#.. ...#. ..##. #..#. ....# ####. ..#.. .###. .#### ..#.. .###..
+#...# ..#.. ..#.. ....# ##### ....# #...# .#... #...# ....# .###. .###..
+#...# ..#.. .#... #...# ...#. #...# #...# .#... #...# ...#. ##### ###...
+.###. .###. ##### .###. ...#. .###. .###. .#... .###. .##.. ##### ###...`,
   ),
   ...cutSheet(
     'ABCDEFGHIJKLM',
@@ -70,6 +70,12 @@ export function drawDotCharacter(character: string, pen: Pen): string | undefine
   const accentRow = character === CEDILLA ? 7 : -2.5;
   const top = character in ACCENTS ? accentRow * DOT_PITCH : 0;
   return bitmap && move(traceBitmap(bitmap, pen, DOT_PITCH), DOT_PITCH / 2, top);
+}
+
+export function dotPictures(pen: Pen): Record<'hourglass' | 'stripe', Glyph> {
+  const picture = (character: string): Glyph =>
+    glyph(drawDotCharacter(character, pen) ?? '', DOT_ADVANCE);
+  return { hourglass: picture('⌛'), stripe: picture('▞') };
 }
 
 export function dotLettering(pen: Pen): Lettering {

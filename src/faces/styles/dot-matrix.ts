@@ -5,7 +5,14 @@ import type { FaceStyle } from '../face-style';
 import { type Glyph, glyph, GLYPH_HEIGHT, glyphSet, type Pen } from '../glyphs';
 import { memoize } from '../memoize';
 import { move } from '../path';
-import { DOT_ADVANCE, DOT_PITCH, dotLettering, dotPen, drawDotCharacter } from './dot-font';
+import {
+  DOT_ADVANCE,
+  DOT_PITCH,
+  dotPictures,
+  dotLettering,
+  dotPen,
+  drawDotCharacter,
+} from './dot-font';
 
 const MARGIN = DOT_PITCH / 2;
 const UNLIT_OPACITY = 0.08;
@@ -31,6 +38,8 @@ export const dotMatrix = memoize((weight: DotWeight, shape: DotShape): FaceStyle
   const penOf = (size: number): Pen => dotPen(size, shape === 'round' ? size / 2 : 0);
   const sizes = DOT_SIZES[shape];
   const pen = penOf(sizes[weight]);
+  // The lightest dots would vanish at a label's size.
+  const smallPrintPen = penOf(Math.max(sizes[weight], sizes[4]));
   const panel = memoize((width: number, height: number) =>
     pen(MARGIN, 0, width - DOT_PITCH, height),
   );
@@ -38,13 +47,16 @@ export const dotMatrix = memoize((weight: DotWeight, shape: DotShape): FaceStyle
     glyph(lit ?? '', advance, panel(advance, GLYPH_HEIGHT));
 
   return {
-    glyphs: glyphSet(
-      (digit) => onPanel(drawDotCharacter(digit, pen), DOT_ADVANCE),
-      onPanel(move(traceBitmap(CHECKMARK_DOTS, pen, DOT_PITCH), MARGIN), 2 * DOT_ADVANCE),
+    glyphs: glyphSet({
+      digit: (digit) => onPanel(drawDotCharacter(digit, pen), DOT_ADVANCE),
+      checkmark: onPanel(
+        move(traceBitmap(CHECKMARK_DOTS, pen, DOT_PITCH), MARGIN),
+        2 * DOT_ADVANCE,
+      ),
+      ...dotPictures(smallPrintPen),
       pen,
-    ),
-    // The lightest dots would vanish at a label's size.
-    lettering: dotLettering(penOf(Math.max(sizes[weight], sizes[4]))),
+    }),
+    lettering: dotLettering(smallPrintPen),
     labelWeight: 700,
     rowGap: DOT_PITCH,
     stripGap: DOT_PITCH,

@@ -6,16 +6,21 @@ import type { Box, Fade } from '../scene';
 import { dotLettering, dotPen } from './dot-font';
 import { sevenSegments } from './segments';
 
-const ADVANCE = 88;
-const BEZEL = 15;
-const SHADOW_OFFSET = 2.4;
+const ADVANCE = 94;
+const BEZEL = 12;
+const SHADOW_OFFSET = 2.6;
+const STRIP_GAP = 12;
+// The bezel shades the top of the glass, and the reflector dulls towards the bottom.
+const GLASS_SHADE = [0.26, 0.07, 0.02, 0, 0, 0, 0.01, 0.02, 0.03, 0.05, 0.07, 0.1];
+const RESIN = '#26282C';
 
-// Upright and round-shouldered, cut the way a wristwatch's are: the uprights run past the bars.
+// Cut the way a wristwatch's are: round-shouldered, with uprights heavier than the bars.
 const digit = sevenSegments(ADVANCE, {
-  a: 'M22,0 L66,0 Q67.5,0 67,1.5 L60,17 28,17 21,1.5 Q20.5,0 22,0Z',
-  f: 'M17.5,1 L25,18 25,58 12,68.5 Q7,68.5 7,63 L7,15 Q7,4 17.5,1Z',
-  g: 'M15,70 L25.6,61.5 62.4,61.5 73,70 62.4,78.5 25.6,78.5Z',
+  a: 'M23,0 L71,0 Q76,0 79.5,2.2 L65.5,17 28.5,17 14.5,2.2 Q18,0 23,0Z',
+  f: 'M12.3,4 L27,19.5 27,58.5 13,68.6 Q7,68.6 7,62 L7,16 Q7,8.5 12.3,4Z',
+  g: 'M16,70 L27.8,61.5 66.2,61.5 78,70 66.2,78.5 27.8,78.5Z',
 });
+const pixelPen = dotPen(18.5, 0);
 
 const CHECKMARK =
   'M14,72 L22,64 Q26,60 30,64 L64,98 64,128 62,128 14,80 Q10,76 14,72Z' +
@@ -28,41 +33,43 @@ function downward({ y, height }: Box, opacities: number[]): Fade {
 
 /** Dark segments on grey-green glass, casting a slight shadow, in a bezel. */
 export const pocketLcd: FaceStyle = {
-  glyphs: glyphSet(
-    (character) => glyph(digit(character), ADVANCE, digit('8')),
-    glyph(CHECKMARK, 2 * ADVANCE),
-    (x, y, width, height) => rectangle(x + 2, y + 2, width - 4, height - 4, 2),
-  ),
-  lettering: dotLettering(dotPen(18, 0)),
+  glyphs: glyphSet({
+    digit: (character) => glyph(digit(character), ADVANCE, digit('8')),
+    checkmark: glyph(CHECKMARK, 175),
+    pen: (x, y, width, height) => rectangle(x + 1, y + 1, width - 2, height - 2, 3),
+  }),
+  lettering: dotLettering(pixelPen),
   labelWeight: 700,
   rowGap: 14,
-  stripGap: 8,
-  padding: { x: BEZEL + 11, y: BEZEL + 13 },
+  stripGap: STRIP_GAP,
+  lowStripHeight: 34,
+  padding: { x: BEZEL + 8, y: BEZEL + 8 },
   bleed: 4,
   hasCase: true,
   checkmarkMotion: 'blink',
-  unlitOpacity: 0.06,
+  unlitOpacity: 0.065,
+  showsUnlitSigns: true,
   light: (path, color) => [
     { path, color: BLACK, opacity: 0.17, offset: SHADOW_OFFSET },
     { path, color },
   ],
-  ground: ({ bounds }, { background, panel, isDark }) => {
-    const plastic = mix(background, isDark ? WHITE : BLACK, 0.17);
+  ground: ({ bounds, digits, stripUse }, { background, panel, inks: [ink] }) => {
+    const resin = mix(RESIN, background, 0.08);
     const glass = grow(bounds, -BEZEL);
-    const glassPath = outline(glass, 11);
+    const glassPath = outline(glass, 12);
+    const ruleY = stripUse === 'label' ? -STRIP_GAP / 2 : digits.height + STRIP_GAP / 2;
+    const rule = {
+      path: rectangle(7, ruleY - 0.6, digits.width - 14, 1.2),
+      color: ink,
+      opacity: 0.5,
+    };
     return [
-      { path: outline(bounds, 26), color: mix(plastic, WHITE, 0.2) },
-      {
-        path: outline({ ...bounds, y: bounds.y + 1.5, height: bounds.height - 1.5 }, 26),
-        color: plastic,
-      },
-      { path: outline(grow(glass, 3), 14), color: mix(plastic, BLACK, 0.7) },
+      { path: outline(bounds, 24), color: mix(resin, WHITE, 0.22) },
+      { path: outline(grow(bounds, -1.2), 23), color: resin },
+      { path: outline(grow(glass, 2.4), 14), color: mix(resin, BLACK, 0.75) },
       { path: glassPath, color: panel },
-      {
-        path: glassPath,
-        color: BLACK,
-        fade: downward({ ...glass, height: 36 }, [0.3, 0.08, 0.03, 0.01, 0]),
-      },
+      { path: glassPath, color: BLACK, fade: downward(glass, GLASS_SHADE) },
+      ...(stripUse === 'none' ? [] : [rule]),
     ];
   },
 };

@@ -1,7 +1,7 @@
 import type { FaceStyle } from '../face-style';
-import { glyph, glyphSet } from '../glyphs';
+import { CHECKMARK, glyph, glyphSet } from '../glyphs';
 import { move } from '../path';
-import { bar, segmentPen, sevenSegments, slant } from './segments';
+import { segmentPen, sevenSegments, slant, tipIntoCheckmark } from './segments';
 
 const ADVANCE = 96;
 const SLANT_DEGREES = 8;
@@ -15,21 +15,18 @@ const upright = sevenSegments(ADVANCE, {
 });
 
 const DOT = 'M0,-8 Q8,-8 8,0 Q8,8 0,8 Q-8,8 -8,0 Q-8,-8 0,-8Z';
-const pen = segmentPen(18, (x, y) => move(DOT, x, y));
-
-const CHECKMARK =
-  bar(14, 76, 66.5, 128.5, 20) + bar(69.5, 128.5, 122, 76, 20) + bar(124, 74, 176.5, 21.5, 20);
 
 /** A bedside clock: slanted, mitred segments with hairline gaps, the unlit ones faintly there. */
 export const sevenSegment: FaceStyle = {
-  glyphs: glyphSet(
-    (digit) => glyph(lean(upright(digit)), ADVANCE, lean(upright('8'))),
-    glyph(CHECKMARK, 190),
-    (...box) => lean(pen(...box)),
-  ),
+  glyphs: glyphSet({
+    digit: (digit) => glyph(lean(upright(digit)), ADVANCE, lean(upright('8'))),
+    checkmark: tipIntoCheckmark(glyph(upright(CHECKMARK), ADVANCE, upright('8'))),
+    pen: segmentPen((x, y) => lean(move(DOT, x, y))),
+  }),
   labelWeight: 500,
   rowGap: 18,
   stripGap: 14,
+  lowStripHeight: 50,
   padding: { x: 1, y: 0 },
   bleed: 4,
   checkmarkMotion: 'wipe',

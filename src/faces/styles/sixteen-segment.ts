@@ -1,42 +1,38 @@
 import type { FaceStyle } from '../face-style';
-import { glyph, glyphSet } from '../glyphs';
+import { CHECKMARK, type Glyph, glyph, glyphSet } from '../glyphs';
 import { createLettering } from '../lettering';
 import { move } from '../path';
-import { segmentPen, slant } from './segments';
-import {
-  drawStarburstCharacter,
-  STARBURST,
-  STARBURST_ADVANCE,
-  STARBURST_CHECKMARK,
-} from './starburst-font';
+import { segmentPen, tipIntoCheckmark } from './segments';
+import { drawStarburstCharacter, STARBURST_ADVANCE } from './starburst-font';
 
-const lean = (path: string): string => slant(path, 4);
+const LETTER_SPACING = 16;
 
-function draw(character: string): string | undefined {
-  const path = drawStarburstCharacter(character);
-  return path && lean(path);
+function cell(character: string): Glyph {
+  const lit = drawStarburstCharacter(character) ?? '';
+  return glyph(lit, STARBURST_ADVANCE, drawStarburstCharacter('█'));
 }
-
-const pen = segmentPen(15, (x, y) => move('M0,-10 10,0 0,10 -10,0Z', x, y));
-const UNLIT = lean(STARBURST);
 
 /** A starburst display with its diagonals, which also spells the phase's name. */
 export const sixteenSegment: FaceStyle = {
-  glyphs: glyphSet(
-    (digit) => glyph(draw(digit) ?? '', STARBURST_ADVANCE, UNLIT),
-    glyph(lean(STARBURST_CHECKMARK), STARBURST_ADVANCE, UNLIT),
-    (...box) => lean(pen(...box)),
-  ),
-  lettering: createLettering(STARBURST_ADVANCE, draw),
+  glyphs: glyphSet({
+    digit: cell,
+    checkmark: tipIntoCheckmark(cell(CHECKMARK)),
+    hourglass: cell('⌛'),
+    pen: segmentPen((x, y) => move('M0,-10 10,0 0,10 -10,0Z', x, y)),
+  }),
+  lettering: createLettering(STARBURST_ADVANCE + LETTER_SPACING, (character) => {
+    const path = drawStarburstCharacter(character);
+    return path && move(path, LETTER_SPACING / 2);
+  }),
   labelWeight: 500,
-  rowGap: 18,
+  rowGap: 16,
   stripGap: 12,
   padding: { x: 0, y: 3 },
   bleed: 6,
   checkmarkMotion: 'wipe',
-  unlitOpacity: 0.085,
+  unlitOpacity: 0.075,
   light: (path, color, { isDark }) => [
-    ...(isDark ? [{ path, color, opacity: 0.14, strokeWidth: 4 }] : []),
+    ...(isDark ? [{ path, color, opacity: 0.16, strokeWidth: 3 }] : []),
     { path, color },
   ],
 };

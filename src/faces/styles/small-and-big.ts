@@ -4,9 +4,9 @@ import type { FaceStyle } from '../face-style';
 import { type Digit, glyph, GLYPH_HEIGHT, glyphSet } from '../glyphs';
 import { mapPoints, move, rectangle } from '../path';
 
-const ADVANCE = 96;
+const ADVANCE = 99;
 const NUMERAL_WIDTH = 88;
-const SMALL = 0.38;
+const SMALL = 0.42;
 
 const SIX =
   'M28,0 L80,0 80,37 38,37 38,50 62,50 Q88,50 88,76 L88,112 Q88,140 60,140 L28,140 Q0,140 0,112 ' +
@@ -39,14 +39,15 @@ const NUMERALS: Record<Digit, string> = {
 
 /** Heavy, blocky digits: the minutes huge and the seconds small, until the last minute. */
 export const smallAndBig: FaceStyle = {
-  glyphs: glyphSet(
-    (digit) => glyph(move(NUMERALS[digit], (ADVANCE - NUMERAL_WIDTH) / 2), ADVANCE),
-    glyph('M4,76 L35,45 68,78 146,0 177,31 68,140Z', 181),
-    rectangle,
-  ),
+  glyphs: glyphSet({
+    digit: (digit) => glyph(move(NUMERALS[digit], (ADVANCE - NUMERAL_WIDTH) / 2), ADVANCE),
+    checkmark: glyph('M4,76 L35,45 68,78 146,0 177,31 68,140Z', 181),
+    pen: rectangle,
+  }),
   labelWeight: 900,
-  rowGap: 8,
-  stripGap: 8,
+  rowGap: 10,
+  stripGap: 10,
+  lowStripHeight: 42,
   padding: { x: 0, y: 0 },
   bleed: 1,
   checkmarkMotion: 'stamp',

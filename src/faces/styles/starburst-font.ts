@@ -1,15 +1,18 @@
 import { GLYPH_HEIGHT } from '../glyphs';
-import { mapPoints, move } from '../path';
+import { mapPoints } from '../path';
 import { bar, pickSegments } from './segments';
 
-export const STARBURST_ADVANCE = 106;
+export const STARBURST_ADVANCE = 112;
 
 const across = (path: string): string => mapPoints(path, (x, y) => [STARBURST_ADVANCE - x, y]);
 const down = (path: string): string => mapPoints(path, (x, y) => [x, GLYPH_HEIGHT - y]);
 
-const TOP = bar(16.5, 6, 51.5, 6, 12);
-const SIDE = bar(15, 7.5, 15, 68.5, 12);
-const DIAGONAL = 'M23.2,14.2 L29.5,14.2 44.8,47 44.8,61.8 38.5,61.8 23.2,29Z';
+// The top left quarter, from which the others are mirrored.
+const TOP = 'M13,3.6 L16.6,0 55.1,0 55.1,6.4 47.5,14 23.4,14Z';
+const SIDE = 'M11.6,5 L22,15.4 22,61.6 14.5,69.1 8,69.1 8,8.6Z';
+const DIAGONAL = 'M23.8,15.8 L31,15.8 47.2,47.5 47.2,61.2 40,61.2 23.8,29.5Z';
+const UPRIGHT = 'M56,8 L63,15 63,61.7 56,68.7 49,61.7 49,15Z';
+const MIDDLE = 'M16.2,70 L23.2,63 47.7,63 54.7,70 47.7,77 23.2,77Z';
 
 //  a b
 // hijkc
@@ -26,36 +29,34 @@ const SEGMENTS = {
   g: down(SIDE),
   h: SIDE,
   i: DIAGONAL,
-  j: move(SIDE, 38),
+  j: UPRIGHT,
   k: across(DIAGONAL),
-  l: move(TOP, 38, 64),
+  l: across(MIDDLE),
   m: across(down(DIAGONAL)),
-  n: move(SIDE, 38, 64),
+  n: down(UPRIGHT),
   o: down(DIAGONAL),
-  p: move(TOP, 0, 64),
+  p: MIDDLE,
 };
 
 // Each word is a character, and then the segments that it lights.
 const SPELLINGS = `
-0abcdefghko 1cdk 2abclpgfe 3abcdefl 4hplcd 5abhpldef 6abhgfedlp 7abkn 8abcdefghpl 9abcdefhpl
+0abcdefghko 1cdk 2abclpgfe 3abkldef 4hplcd 5abhpldef 6abhgfedlp 7abkn 8abcdefghpl 9abcdefhpl
 Aabcdghpl Babcdefjnl Cabefgh Dabcdefjn Eabefghp Fabghp Gabdefghl Hcdghpl Iabefjn Jcdefg Kghpkm
 Lefgh Mcdghik Ncdghim Oabcdefgh Pabcghpl Qabcdefghm Rabcghplm Sabhpldef Tabjn Ucdefgh Vghok
-Wcdghom Xikmo Yikn Zabkoef /ko -pl +pljn ×ikmo 'j (km )io ,o .f ?abcln`;
+Wcdghom Xikmo Yikn Zabkoef /ko -pl +pljn ×ikmo 'j (km )io ,o .f ?abcln ⌛abikmonef ✓cdef
+█abcdefghijklmnop`.split(/\s/);
 
 // Grave, acute, circumflex, tilde, diaeresis and cedilla, as extra segments outside the cell.
 const ACCENTS: Record<string, string> = {
-  '\u0300': bar(32, -38, 68, -12, 12),
-  '\u0301': bar(38, -12, 74, -38, 12),
-  '\u0302': bar(24, -12, 53, -38, 12) + bar(53, -38, 82, -12, 12),
-  '\u0303': bar(20, -20, 86, -20, 12),
-  '\u0308': bar(22, -20, 46, -20, 14) + bar(60, -20, 84, -20, 14),
-  '\u0327': bar(60, 143, 40, 172, 12),
+  '\u0300': bar(34, -40, 74, -10, 14),
+  '\u0301': bar(38, -10, 78, -40, 14),
+  '\u0302': bar(24, -10, 56, -40, 14) + bar(56, -40, 88, -10, 14),
+  '\u0303': bar(20, -22, 92, -22, 14),
+  '\u0308': bar(20, -22, 50, -22, 18) + bar(62, -22, 92, -22, 18),
+  '\u0327': bar(64, 141, 42, 174, 14),
 };
 
-export const STARBURST = Object.values(SEGMENTS).join('');
-export const STARBURST_CHECKMARK = pickSegments(SEGMENTS, 'gok');
-
 export function drawStarburstCharacter(character: string): string | undefined {
-  const spelling = SPELLINGS.split(/\s/).find((word) => word[0] === character);
+  const spelling = SPELLINGS.find((word) => word[0] === character);
   return spelling ? pickSegments(SEGMENTS, spelling.slice(1)) : ACCENTS[character];
 }

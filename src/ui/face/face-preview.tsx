@@ -11,11 +11,12 @@ export function FacePreview({
   reading,
   width,
   height,
-}: Omit<FaceProps, 'hundredths'>): ReactElement {
+}: Omit<FaceProps, 'hundredths' | 'isCompact'>): ReactElement {
   const padding = Math.round(Math.min(width, height) * MARGIN_SHARE);
   return (
     <FaceBackdrop appearance={appearance} style={{ width, height, padding }}>
       <Face
+        isCompact
         appearance={appearance}
         reading={reading}
         width={width - 2 * padding}

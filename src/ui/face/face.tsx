@@ -17,13 +17,17 @@ export interface FaceProps {
   height: number;
   /** For the stopwatch only. */
   hundredths?: HundredthsSource;
+  /** Keeps no room for a label or a sign that is not there. */
+  isCompact?: boolean;
 }
 
 /** A picture only: touches and screen readers go to whatever holds it. */
-export function Face({ appearance, reading, width, height, hundredths }: FaceProps): ReactElement {
+export function Face(props: FaceProps): ReactElement {
+  const { appearance, reading, width, height, hundredths, isCompact } = props;
   const isSystemDark = useColorScheme() === 'dark';
   const hasHundredths = hundredths !== undefined;
-  const scene = faceScene(appearance, reading, { width, height, isSystemDark, hasHundredths });
+  const options = { width, height, isSystemDark, hasHundredths, isCompact };
+  const scene = faceScene(appearance, reading, options);
 
   return (
     <View aria-hidden style={[styles.face, { width, height }]} testID="face">

@@ -1,15 +1,24 @@
 import { memo, type ReactElement } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { isSameSprite, type Sprite } from '@/faces/scene';
 
 import { Drawing } from './drawing';
+import { Entrance } from './entrance';
 import { frameStyle } from './frame-style';
+import { SplitFlap } from './split-flap';
 
 /** Renders again only when its own sprite looks different. */
 export const SpriteView = memo(
   function SpriteView({ sprite }: { sprite: Sprite }): ReactElement {
-    const { id, shapes, frame } = sprite;
-    return <Drawing shapes={shapes} frame={frame} style={frameStyle(frame)} testID={id} />;
+    const { id, shapes, frame, motion } = sprite;
+    const isMotionReduced = useReducedMotion();
+
+    if (!motion || isMotionReduced) {
+      return <Drawing shapes={shapes} frame={frame} style={frameStyle(frame)} testID={id} />;
+    }
+    if (motion === 'flip') return <SplitFlap sprite={sprite} />;
+    return <Entrance key={motion} sprite={sprite} motion={motion} />;
   },
   (before, after) => isSameSprite(before.sprite, after.sprite),
 );

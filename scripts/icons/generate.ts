@@ -1,0 +1,43 @@
+import { mkdirSync, writeFileSync } from 'node:fs';
+import { PNG } from 'pngjs';
+
+import { ICON_IDS } from '@/core/settings';
+
+import { toPng } from '../faces/svg';
+import { digitsSvg, groundColor, groundSvg, ICON_LOOKS, SILHOUETTE } from './artwork';
+
+const FOLDER = 'assets/icons';
+const SIZE = 1024;
+const NOTIFICATION_SIZE = 96;
+// Of an adaptive icon's 108 dp, only a circle of 66 dp shows under every launcher's mask.
+const SAFE_ZONE = 66 / 108;
+const RGB = 2;
+const RGBA = 6;
+
+function save(name: string, svg: string, size: number, colorType: typeof RGB | typeof RGBA): void {
+  const image = PNG.sync.read(toPng(svg, { width: size, height: size }));
+  writeFileSync(`${FOLDER}/${name}.png`, PNG.sync.write(image, { colorType, deflateStrategy: 0 }));
+}
+
+mkdirSync(FOLDER, { recursive: true });
+
+for (const id of ICON_IDS) {
+  const look = ICON_LOOKS[id];
+  const digits = (diagonal: number): string =>
+    digitsSvg(look, { size: SIZE, diagonal, hasUnlit: true });
+  // The App Store refuses an icon that has an alpha channel, even an opaque one.
+  save(id, groundSvg(look, SIZE) + digits(0.92), SIZE, RGB);
+  save(`${id}-foreground`, digits(SAFE_ZONE), SIZE, RGBA);
+}
+
+const silhouette = (size: number, diagonal: number): string =>
+  digitsSvg(SILHOUETTE, { size, diagonal, hasUnlit: false });
+save('monochrome', silhouette(SIZE, SAFE_ZONE), SIZE, RGBA);
+save('notification', silhouette(NOTIFICATION_SIZE, 1.158), NOTIFICATION_SIZE, RGBA);
+
+// Android masks the splash picture with a circle too.
+const splash = digitsSvg(ICON_LOOKS.default, { size: SIZE, diagonal: 2 / 3, hasUnlit: true });
+save('splash', splash, SIZE, RGBA);
+
+const backgrounds = Object.fromEntries(ICON_IDS.map((id) => [id, groundColor(ICON_LOOKS[id])]));
+writeFileSync(`${FOLDER}/backgrounds.json`, `${JSON.stringify(backgrounds, null, 2)}\n`);

@@ -1,0 +1,71 @@
+// The package's root also loads React Native's deprecated SafeAreaView, which warns.
+import { useMotify } from 'moti/author';
+import type { ReactElement } from 'react';
+import { StyleSheet, type ViewStyle } from 'react-native';
+import Animated, { Easing } from 'react-native-reanimated';
+
+import type { Box, Motion, Sprite } from '@/faces/scene';
+
+import { Drawing } from './drawing';
+import { frameStyle } from './frame-style';
+
+// A step for each column of dots, and for each scan line, in a checkmark's frame.
+const BY_COLUMNS = Easing.steps(13);
+const BY_LINES = Easing.steps(16);
+const OVERSHOOT = Easing.out(Easing.back(2));
+
+type EntranceMotion = Exclude<Motion, 'flip'>;
+type Animation = Parameters<typeof useMotify<ViewStyle>>[0];
+
+interface Props {
+  sprite: Sprite;
+  motion: EntranceMotion;
+}
+
+/** Brings a sprite in, once. */
+export function Entrance({ sprite: { id, shapes, frame }, motion }: Props): ReactElement {
+  const { style } = useMotify(animationOf(motion, frame));
+  return (
+    <Animated.View style={[frameStyle(frame), styles.window, style]}>
+      <Drawing
+        shapes={shapes}
+        frame={frame}
+        style={frameStyle({ ...frame, x: 0, y: 0 })}
+        testID={id}
+      />
+    </Animated.View>
+  );
+}
+
+function animationOf(motion: EntranceMotion, { width, height }: Box): Animation {
+  switch (motion) {
+    case 'wipe':
+      return {
+        from: { width: 0 },
+        animate: { width },
+        transition: { type: 'timing', duration: 520, easing: BY_COLUMNS },
+      };
+    case 'scan':
+      return {
+        from: { height: 0 },
+        animate: { height },
+        transition: { type: 'timing', duration: 640, easing: BY_LINES },
+      };
+    case 'stamp':
+      return {
+        from: { scale: 0.2 },
+        animate: { scale: 1 },
+        transition: { type: 'timing', duration: 360, easing: OVERSHOOT },
+      };
+    case 'blink':
+      return {
+        from: { opacity: 0 },
+        animate: { opacity: [1, 0.1, 1, 0.1, 1] },
+        transition: { type: 'timing', duration: 220 },
+      };
+  }
+}
+
+const styles = StyleSheet.create({
+  window: { overflow: 'hidden' },
+});

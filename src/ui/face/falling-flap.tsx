@@ -1,0 +1,98 @@
+import { type ReactElement, useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, {
+  Easing,
+  type SharedValue,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+
+import { BLACK } from '@/faces/hex-color';
+import type { Box, Shape } from '@/faces/scene';
+
+import { Drawing } from './drawing';
+import { frameStyle } from './frame-style';
+
+const FALL = { duration: 340, easing: Easing.in(Easing.quad) };
+const DEEPEST_SHADE = 0.6;
+// How far away the eye is, in card heights.
+const VIEWING_DISTANCE = 3;
+
+type Side = 'top' | 'bottom';
+
+interface Props {
+  frame: Box;
+  /** The old card, whose top half falls away. */
+  front: Shape[];
+  /** The new card, whose bottom half is on the flap's other side. */
+  back: Shape[];
+  onLand: () => void;
+}
+
+/** Swings half a turn towards the viewer about the frame's middle, gathering speed. */
+export function FallingFlap({ frame, front, back, onLand }: Props): ReactElement {
+  const degrees = useSharedValue(0);
+
+  useEffect(() => {
+    degrees.set(
+      withTiming(180, FALL, (hasLanded) => {
+        if (hasLanded) scheduleOnRN(onLand);
+      }),
+    );
+  }, [degrees, onLand]);
+
+  return (
+    <View collapsable={false} style={frameStyle(frame)} testID="falling-flap">
+      <Half side="bottom" frame={frame} shapes={front} />
+      <FlapSide side="top" frame={frame} shapes={front} degrees={degrees} />
+      <FlapSide side="bottom" frame={frame} shapes={back} degrees={degrees} />
+    </View>
+  );
+}
+
+interface HalfProps {
+  side: Side;
+  frame: Box;
+  shapes: Shape[];
+}
+
+function FlapSide({
+  degrees,
+  ...half
+}: HalfProps & { degrees: SharedValue<number> }): ReactElement {
+  const flatAt = half.side === 'top' ? 0 : 180;
+  const perspective = half.frame.height * VIEWING_DISTANCE;
+  const turn = useAnimatedStyle(() => {
+    const tilt = flatAt - degrees.get();
+    return {
+      opacity: Math.abs(tilt) < 90 ? 1 : 0,
+      transform: [{ perspective }, { rotateX: `${tilt}deg` }],
+    };
+  });
+  const shade = useAnimatedStyle(() => ({
+    opacity: Math.min(1, Math.abs(flatAt - degrees.get()) / 90) * DEEPEST_SHADE,
+  }));
+
+  return (
+    <Animated.View style={[StyleSheet.absoluteFill, turn]}>
+      <Half {...half} />
+      <Animated.View style={[StyleSheet.absoluteFill, shade]}>
+        <Half {...half} shapes={half.shapes.map((shape) => ({ ...shape, color: BLACK }))} />
+      </Animated.View>
+    </Animated.View>
+  );
+}
+
+function Half({ side, frame, shapes }: HalfProps): ReactElement {
+  const height = frame.height / 2;
+  const top = side === 'top' ? 0 : height;
+  return (
+    <Drawing
+      shapes={shapes}
+      frame={{ ...frame, y: frame.y + top, height }}
+      style={frameStyle({ x: 0, y: top, width: frame.width, height })}
+    />
+  );
+}
