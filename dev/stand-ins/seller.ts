@@ -1,16 +1,23 @@
 import type { EntitlementAnswer } from '@/core/store-api';
+import type { PurchaseToken } from '@/core/unlock-code';
 import type { EntitlementProvider } from '@/services/entitlement-provider';
 
 /** The fake store's toggles, and what it has been asked. */
 export interface Seller {
-  /** What it answers for any token. */
+  paidTokens: Set<PurchaseToken>;
+  /** What it answers for any other token. */
   entitlement: EntitlementAnswer;
   connection: 'up' | 'down' | 'hanging';
   requests: number;
 }
 
 export function createSeller(): Seller {
-  return { entitlement: { purchased: false }, connection: 'up', requests: 0 };
+  return {
+    paidTokens: new Set(),
+    entitlement: { purchased: false },
+    connection: 'up',
+    requests: 0,
+  };
 }
 
 export function createStandInEntitlements(seller: Seller): EntitlementProvider {
@@ -23,14 +30,18 @@ export function createStandInEntitlements(seller: Seller): EntitlementProvider {
     });
   }
 
+  function entitlementOf(token: PurchaseToken): EntitlementAnswer {
+    return seller.paidTokens.has(token) ? { purchased: true } : seller.entitlement;
+  }
+
   return {
     fetchProduct: (signal) =>
       answer({ id: 'pro', price: { amount: 499, currency: 'USD' } }, signal),
-    purchase: (_token, signal) =>
-      seller.entitlement.purchased
+    purchase: (token, signal) =>
+      entitlementOf(token).purchased
         ? answer({ purchased: true }, signal)
         : answer({ purchased: false, checkoutUrl: 'https://checkout.example/' }, signal),
-    restore: (_token, signal) => answer(seller.entitlement, signal),
-    readEntitlement: (_token, signal) => answer(seller.entitlement, signal),
+    restore: (token, signal) => answer(entitlementOf(token), signal),
+    readEntitlement: (token, signal) => answer(entitlementOf(token), signal),
   };
 }

@@ -8,6 +8,8 @@ import type { Context } from './context';
 import { createCues, type Cues } from './cues';
 import { openDatabase } from './database';
 import { createI18n } from './i18n';
+import { createPurchaseActions, type PurchaseActions } from './purchase-actions';
+import { checkPurchase } from './purchase-checks';
 import { createRunActions, type RunActions } from './run-actions';
 import { createSavedTimers, type SavedTimers } from './saved-timers';
 import { createState } from './state';
@@ -26,6 +28,7 @@ export interface App extends Context {
   run: RunActions;
   timers: SavedTimers;
   cues: Cues;
+  purchase: PurchaseActions;
   changeSettings(change: Partial<Settings>): void;
 }
 
@@ -48,6 +51,7 @@ export async function launchApp(services: Services): Promise<App> {
   syncDisplay(context);
   syncIcon(context);
   followPresence(context, cues);
+  checkPurchase(context);
   // Best effort, and nothing that a person could put right.
   syncFirstLaunch(context).catch(services.log.error);
 
@@ -56,6 +60,7 @@ export async function launchApp(services: Services): Promise<App> {
     run: createRunActions(context, cues),
     timers,
     cues,
+    purchase: createPurchaseActions(context),
     changeSettings(change) {
       state.$chosenSettings.set({ ...state.$chosenSettings.get(), ...change });
     },
