@@ -42,3 +42,11 @@ export const settingsSchema = z.object({
 export type Settings = z.infer<typeof settingsSchema>;
 
 export const DEFAULT_SETTINGS: Settings = settingsSchema.parse({});
+
+/** A palette covers a custom colour, and both cover the scheme. So a choice clears what covers it. */
+export function uncovered(choice: Partial<Settings>): Partial<Settings> {
+  if (choice.schemeId) {
+    return { palette: 'none', customText: undefined, customBackground: undefined, ...choice };
+  }
+  return choice.customText ? { palette: 'none', ...choice } : choice;
+}

@@ -1,1 +1,1 @@
-export { ModesScreen as default } from '@/screens/modes/modes-screen';
+export { SettingsScreen as default } from '@/screens/settings/settings-screen';

@@ -1,0 +1,1 @@
+export { BackgroundColorScreen as default } from '@/screens/settings/color-screen';

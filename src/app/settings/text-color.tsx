@@ -1,0 +1,1 @@
+export { TextColorScreen as default } from '@/screens/settings/color-screen';

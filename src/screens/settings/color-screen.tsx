@@ -1,0 +1,70 @@
+import { useLingui } from '@lingui/react/macro';
+import { type ReactNode, useCallback, useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { HexColor } from '@/core/appearance';
+import { useApp } from '@/state/use-app';
+import { Button } from '@/ui/button';
+import { Section } from '@/ui/section';
+import { SPACE } from '@/ui/theme';
+
+import { ColorPanel } from './color-panel';
+import { HexField } from './hex-field';
+import { PreviewedPage } from './previewed-page';
+import { type ColorSetting, useCustomColor } from './use-custom-color';
+import { useSettings } from './use-settings';
+
+const FINGER_AT_REST_MS = 500;
+
+export function TextColorScreen(): ReactNode {
+  return <ColorScreen setting="customText" />;
+}
+
+export function BackgroundColorScreen(): ReactNode {
+  return <ColorScreen setting="customBackground" />;
+}
+
+function ColorScreen({ setting }: { setting: ColorSetting }): ReactNode {
+  const { t } = useLingui();
+  const { clock } = useApp().services;
+  const { choose } = useSettings();
+  const { title, custom, color } = useCustomColor(setting);
+  // A moving finger changes only the preview, and not the disk and the lock screen at every frame.
+  const [dragged, setDragged] = useState<HexColor>();
+
+  const pick = useCallback(
+    (picked: HexColor | undefined) => {
+      setDragged(undefined);
+      choose({ [setting]: picked });
+    },
+    [choose, setting],
+  );
+
+  // The panel reports no end for a touch that the system takes away from it.
+  useEffect(
+    () => (dragged ? clock.wakeAfter(FINGER_AT_REST_MS, () => pick(dragged)) : undefined),
+    [dragged, clock, pick],
+  );
+
+  return (
+    <PreviewedPage title={title} draft={dragged ? { [setting]: dragged } : undefined}>
+      <Section>
+        <View style={styles.picker}>
+          <HexField color={dragged ?? color} custom={custom} onChange={pick} />
+          <ColorPanel color={color} onDrag={setDragged} onPick={pick} />
+        </View>
+      </Section>
+      {custom && (
+        <Button
+          variant="secondary"
+          label={t`Use the scheme’s colour`}
+          onPress={() => pick(undefined)}
+        />
+      )}
+    </PreviewedPage>
+  );
+}
+
+const styles = StyleSheet.create({
+  picker: { gap: SPACE.l, padding: SPACE.l },
+});

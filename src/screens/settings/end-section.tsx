@@ -1,0 +1,49 @@
+import type { MessageDescriptor } from '@lingui/core';
+import { msg } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
+import type { ReactNode } from 'react';
+
+import { END_BEHAVIOURS, type EndBehaviour } from '@/core/appearance';
+import type { Reading } from '@/core/reading';
+import { FaceCard } from '@/ui/face-card';
+import { Section } from '@/ui/section';
+
+import { PicturePicker, THUMBNAIL } from './picture-picker';
+import { useSettings } from './use-settings';
+
+const NAMES: Record<EndBehaviour, MessageDescriptor> = {
+  freeze: msg`Freeze`,
+  checkmark: msg`Checkmark`,
+  overtime: msg`Overtime`,
+};
+
+const EXPLANATIONS: Record<EndBehaviour, MessageDescriptor> = {
+  freeze: msg`The display stays at 00:00.`,
+  checkmark: msg`The display turns into a checkmark.`,
+  overtime: msg`The timer chimes at zero, then counts up for an hour at most.`,
+};
+
+const FINISHED: Reading = { status: 'finished', seconds: 0, time: '00:00', label: '' };
+const OVERTIME: Reading = { status: 'overtime', seconds: 42, time: '00:42', label: '' };
+
+export function EndSection(): ReactNode {
+  const { t } = useLingui();
+  const { settings } = useSettings();
+
+  return (
+    <Section title={t`At the end`} footer={t(EXPLANATIONS[settings.endBehaviour])}>
+      <PicturePicker
+        setting="endBehaviour"
+        options={END_BEHAVIOURS}
+        names={NAMES}
+        renderPicture={(endBehaviour) => (
+          <FaceCard
+            appearance={{ ...settings, endBehaviour }}
+            reading={endBehaviour === 'overtime' ? OVERTIME : FINISHED}
+            {...THUMBNAIL}
+          />
+        )}
+      />
+    </Section>
+  );
+}

@@ -1,0 +1,44 @@
+import { useLingui } from '@lingui/react/macro';
+import { useStore } from '@nanostores/react';
+import { router } from 'expo-router';
+import BadgeCheck from 'lucide-react-native/icons/badge-check';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import type { ReactNode } from 'react';
+
+import { useApp } from '@/state/use-app';
+import { Row, RowContent } from '@/ui/row';
+import { Section } from '@/ui/section';
+
+import { UnlockCode } from '../upgrade/unlock-code';
+import { useTrialStatus } from '../upgrade/use-trial-status';
+
+/** For someone who has not bought Pro. */
+export function TrialSection(): ReactNode {
+  const { t } = useLingui();
+  const trialStatus = useTrialStatus();
+  return (
+    <Section>
+      <Row
+        icon={Sparkles}
+        title={t`Get Pro`}
+        detail={trialStatus}
+        opensScreen
+        onPress={() => router.navigate('/upgrade')}
+      />
+    </Section>
+  );
+}
+
+export function PurchaseSections(): ReactNode {
+  const { t } = useLingui();
+  const { purchased, token } = useStore(useApp().state.$purchase);
+  return (
+    <>
+      <Section title={t`Pro`}>
+        {purchased && <RowContent icon={BadgeCheck} title={t`Pro is unlocked`} />}
+        <Row title={t`Restore purchase`} opensScreen onPress={() => router.navigate('/restore')} />
+      </Section>
+      {purchased && token !== undefined && <UnlockCode token={token} />}
+    </>
+  );
+}

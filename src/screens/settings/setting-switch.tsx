@@ -1,0 +1,26 @@
+import type { ReactNode } from 'react';
+
+import { ProBadge } from '@/ui/pro-badge';
+import { SwitchRow } from '@/ui/switch-row';
+
+import { useSettings } from './use-settings';
+
+interface Props {
+  setting:
+    'colorByPhase' | 'haptics' | 'speakPhases' | 'countdownBeeps' | 'landscape' | 'showButton';
+  title: string;
+  detail?: string;
+}
+
+export function SettingSwitch({ setting, ...words }: Props): ReactNode {
+  const { settings, isLocked, choose } = useSettings();
+  return (
+    <SwitchRow
+      {...words}
+      value={settings[setting]}
+      onChange={(isOn) => choose({ [setting]: isOn })}
+    >
+      {isLocked({ [setting]: true }) && <ProBadge />}
+    </SwitchRow>
+  );
+}

@@ -1,0 +1,29 @@
+import { useLingui } from '@lingui/react/macro';
+import { useColorScheme } from 'react-native';
+
+import type { HexColor } from '@/core/appearance';
+import { faceColors } from '@/faces/colors';
+
+import { useSettings } from './use-settings';
+
+export type ColorSetting = 'customText' | 'customBackground';
+
+interface CustomColor {
+  title: string;
+  /** Absent while the scheme's colour is in use. */
+  custom?: HexColor;
+  /** The custom colour, or else the scheme's. */
+  color: HexColor;
+}
+
+export function useCustomColor(setting: ColorSetting): CustomColor {
+  const { t } = useLingui();
+  const { settings } = useSettings();
+  const isSystemDark = useColorScheme() === 'dark';
+  const { inks, background } = faceColors({ ...settings, palette: 'none' }, { isSystemDark });
+  const custom = settings[setting];
+
+  return setting === 'customText'
+    ? { title: t`Text colour`, custom, color: custom ?? inks[0] }
+    : { title: t`Background`, custom, color: background };
+}

@@ -1,0 +1,104 @@
+import type { MessageDescriptor } from '@lingui/core';
+import { msg } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
+import { router, Stack } from 'expo-router';
+import { type ReactNode, useEffect, useState } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+
+import { parseUnlockCode } from '@/core/unlock-code';
+import type { RestoreOutcome } from '@/state/purchase-actions';
+import { useApp } from '@/state/use-app';
+import { Button } from '@/ui/button';
+import { usePageStyle } from '@/ui/page';
+import { Section } from '@/ui/section';
+import { TextField } from '@/ui/text-field';
+import { SPACE } from '@/ui/theme';
+
+import { Notice, StoreUnavailable, WaitingForStore } from './store-status';
+import { useStoreRequest } from './use-store-request';
+
+/** Keeps the field's error above the keyboard too. */
+const ERROR_ROOM = 64;
+
+const TYPING_ERRORS = {
+  wrongLength: msg`An unlock code has 20 letters and digits.`,
+  wrongCharacter: msg`An unlock code has only digits and the letters A to Z, without U.`,
+};
+
+const STORE_ERRORS: Partial<Record<RestoreOutcome, MessageDescriptor>> = {
+  notPaid: msg`No purchase has this code. Check it for typing mistakes.`,
+  refunded: msg`The purchase with this code was refunded.`,
+};
+
+export function RestoreScreen(): ReactNode {
+  const { purchase } = useApp();
+  const { t } = useLingui();
+  const pageStyle = usePageStyle();
+  const request = useStoreRequest<RestoreOutcome>();
+  const [typed, setTyped] = useState('');
+  const [typingError, setTypingError] = useState<MessageDescriptor>();
+  const error = typingError ?? (request.answer && STORE_ERRORS[request.answer]);
+  const unlockedNews = t`Pro is unlocked`;
+
+  useEffect(() => {
+    if (request.answer !== 'unlocked') return;
+    AccessibilityInfo.announceForAccessibility(unlockedNews);
+    router.back();
+  }, [request.answer, unlockedNews]);
+
+  function type(text: string): void {
+    setTyped(text);
+    setTypingError(undefined);
+    request.cancel();
+  }
+
+  function restore(): void {
+    const { token, problem } = parseUnlockCode(typed);
+    if (problem) setTypingError(TYPING_ERRORS[problem]);
+    else request.send((signal) => purchase.restore(token, signal));
+  }
+
+  return (
+    <KeyboardAwareScrollView
+      bottomOffset={ERROR_ROOM}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={pageStyle}
+    >
+      <Stack.Screen options={{ title: t`Restore purchase` }} />
+      <Section
+        footer={t`You were given the code after paying. It is also in Settings on any phone that has your Pro.`}
+      >
+        <View style={styles.field}>
+          <TextField
+            label={t`Unlock code`}
+            placeholder="XXXX-XXXX-XXXX-XXXX-XXXX"
+            value={typed}
+            error={error && t(error)}
+            onChangeText={type}
+            onSubmitEditing={restore}
+            autoCapitalize="characters"
+            autoComplete="off"
+            autoCorrect={false}
+            autoFocus
+            keyboardType="ascii-capable"
+            returnKeyType="go"
+          />
+        </View>
+      </Section>
+      {request.status === 'failed' && <StoreUnavailable />}
+      {request.answer === 'alreadyUnlocked' && (
+        <Notice tone="secondary" message={t`This phone already has Pro, and keeps its own code.`} />
+      )}
+      {request.status === 'waiting' ? (
+        <WaitingForStore onCancel={request.cancel} />
+      ) : (
+        <Button label={t`Restore`} onPress={restore} />
+      )}
+    </KeyboardAwareScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { padding: SPACE.l },
+});

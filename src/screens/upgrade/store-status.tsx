@@ -1,0 +1,52 @@
+import { useLingui } from '@lingui/react/macro';
+import { type ReactNode, useEffect } from 'react';
+import { AccessibilityInfo, ActivityIndicator, StyleSheet, View } from 'react-native';
+
+import { Button } from '@/ui/button';
+import { Text } from '@/ui/text';
+import { SPACE, useTheme } from '@/ui/theme';
+
+export function WaitingForStore({ onCancel }: { onCancel: () => void }): ReactNode {
+  const { t } = useLingui();
+  const theme = useTheme();
+  return (
+    <View>
+      <View style={styles.waiting}>
+        <ActivityIndicator aria-hidden color={theme.accent} />
+        <Notice tone="secondary" message={t`Contacting the store…`} />
+      </View>
+      <Button variant="plain" label={t`Cancel`} onPress={onCancel} />
+    </View>
+  );
+}
+
+export function StoreUnavailable(): ReactNode {
+  const { t } = useLingui();
+  return <Notice tone="danger" message={t`Store unavailable, try later`} />;
+}
+
+interface NoticeProps {
+  message: string;
+  tone: 'secondary' | 'danger';
+}
+
+/** A line of news, which a screen reader speaks as it appears. */
+export function Notice({ message, tone }: NoticeProps): ReactNode {
+  useEffect(() => AccessibilityInfo.announceForAccessibility(message), [message]);
+  return (
+    <Text tone={tone} style={styles.notice}>
+      {message}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({
+  waiting: {
+    minHeight: 50,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACE.s,
+  },
+  notice: { flexShrink: 1, fontSize: 15, textAlign: 'center' },
+});

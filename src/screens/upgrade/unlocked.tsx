@@ -1,0 +1,36 @@
+import { useLingui } from '@lingui/react/macro';
+import { useStore } from '@nanostores/react';
+import { router } from 'expo-router';
+import { type ReactNode, useEffect } from 'react';
+import { AccessibilityInfo } from 'react-native';
+
+import type { Reading } from '@/core/reading';
+import { useApp } from '@/state/use-app';
+import { Button } from '@/ui/button';
+import { Page } from '@/ui/page';
+
+import { Hero, HeroFace } from './hero';
+import { UnlockCode } from './unlock-code';
+
+const FINISHED: Reading = { status: 'finished', seconds: 0, time: '00:00', label: '' };
+
+/** Thanks a buyer, and offers the unlock code to save. */
+export function Unlocked(): ReactNode {
+  const { state, purchase } = useApp();
+  const { t } = useLingui();
+  const { token } = useStore(state.$purchase);
+  const title = t`Pro is unlocked`;
+
+  useEffect(() => purchase.noteCodeSeen(), [purchase]);
+  useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
+
+  return (
+    <Page title={t`Pro`}>
+      <Hero title={title} detail={t`Thank you. It is yours for good.`}>
+        <HeroFace look={{ endBehaviour: 'checkmark' }} reading={FINISHED} />
+      </Hero>
+      {token !== undefined && <UnlockCode token={token} />}
+      <Button label={t`Done`} onPress={router.back} />
+    </Page>
+  );
+}

@@ -1,0 +1,78 @@
+import type { MessageDescriptor } from '@lingui/core';
+import { msg } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
+import Play from 'lucide-react-native/icons/play';
+import type { ReactNode } from 'react';
+
+import { type Appearance, DEFAULT_APPEARANCE } from '@/core/appearance';
+import { pomodoro } from '@/core/modes';
+import { readingAt } from '@/core/reading';
+import { uncovered } from '@/core/settings';
+import { useApp } from '@/state/use-app';
+import { Button } from '@/ui/button';
+import { RoutineBar } from '@/ui/routine-bar';
+import { SOUND_NAMES } from '@/words/sound-names';
+import { pomodoroNames } from '@/words/timer-names';
+
+import { Hero, HeroFace } from './hero';
+import type { Wish } from './upgrade-link';
+import { IconPicture } from '../settings/icon-picture';
+import { ICON_NAMES, PALETTE_NAMES, SCHEME_NAMES, STYLE_NAMES } from '../settings/names';
+
+const CUSTOM_LOOK: Partial<Appearance> = { customText: '#FFE45C', customBackground: '#1D3FD1' };
+const SHOWPIECE: Partial<Appearance> = {
+  ...DEFAULT_APPEARANCE,
+  styleId: 'flip',
+  schemeId: 'sunset',
+};
+
+/** Shows the very thing that someone reached for, on a Pomodoro so that a phase shows too. */
+export function WishPreview({ wish }: { wish: Wish }): ReactNode {
+  const { cues } = useApp();
+  const { t, i18n } = useLingui();
+  const { iconId, soundId, colorByPhase } = wish.choice ?? {};
+  const sample = pomodoro(pomodoroNames(i18n));
+  const name = nameOf(wish);
+
+  return (
+    <Hero
+      title={name ? t(name) : t`Make it your own`}
+      detail={
+        name ? t`Part of Pro. Buy once, keep for good.` : t`One purchase, never a subscription.`
+      }
+    >
+      {iconId ? (
+        <IconPicture iconId={iconId} size={128} />
+      ) : (
+        <HeroFace look={uncovered(lookOf(wish))} reading={readingAt(sample, 0)} />
+      )}
+      {(wish.feature === 'editor' || colorByPhase) && <RoutineBar routine={sample.routine} />}
+      {soundId && (
+        <Button
+          variant="secondary"
+          icon={Play}
+          label={t`Play the sound`}
+          onPress={() => cues.play(soundId)}
+        />
+      )}
+    </Hero>
+  );
+}
+
+function lookOf({ feature, choice }: Wish): Partial<Appearance> {
+  if (feature === 'editor') return { colorByPhase: true };
+  if (feature === 'colors') return CUSTOM_LOOK;
+  return choice ?? SHOWPIECE;
+}
+
+function nameOf({ feature, choice = {} }: Wish): MessageDescriptor | undefined {
+  if (feature === 'editor') return msg`Your own timers`;
+  if (feature === 'colors') return msg`Any colour you like`;
+  if (choice.styleId) return STYLE_NAMES[choice.styleId];
+  if (choice.dotShape) return msg`Round dots`;
+  if (choice.schemeId) return SCHEME_NAMES[choice.schemeId];
+  if (choice.palette) return PALETTE_NAMES[choice.palette];
+  if (choice.colorByPhase) return msg`Colour by phase`;
+  if (choice.soundId) return SOUND_NAMES[choice.soundId];
+  return choice.iconId && ICON_NAMES[choice.iconId];
+}

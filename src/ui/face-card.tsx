@@ -1,0 +1,30 @@
+import type { ComponentProps, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { Reading } from '@/core/reading';
+
+import { FacePreview } from './face/face-preview';
+import { RADIUS, useTheme } from './theme';
+
+const SAMPLE: Reading = { status: 'running', seconds: 1500, time: '25:00', label: '' };
+
+interface Props extends Omit<ComponentProps<typeof FacePreview>, 'reading'> {
+  reading?: Reading;
+}
+
+/** A picture of a face. Its outline parts a black face from a dark sheet, and a white from a light. */
+export function FaceCard({ reading = SAMPLE, ...face }: Props): ReactNode {
+  const borderColor = useTheme().separator;
+  const borderRadius = Math.min(RADIUS, face.height / 6);
+  return (
+    <View style={[styles.card, { borderRadius }]}>
+      <FacePreview reading={reading} {...face} />
+      <View style={[StyleSheet.absoluteFill, styles.outline, { borderColor, borderRadius }]} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { alignSelf: 'center', overflow: 'hidden' },
+  outline: { borderWidth: StyleSheet.hairlineWidth },
+});
