@@ -27,7 +27,7 @@ export function backdropSvg({ background, washes }: FaceColors, size: Size, radi
   return fill(background) + layers.join('');
 }
 
-export function textSvg({ text, frame, fontSize, fontWeight, color }: SystemText): string {
+function textSvg({ text, frame, fontSize, fontWeight, color }: SystemText): string {
   const place = `x="${frame.x + frame.width / 2}" y="${frame.y + frame.height / 2}"`;
   const font = `font-family="Inter, Helvetica, Arial" font-size="${fontSize}" font-weight="${fontWeight}"`;
   const escaped = text.replaceAll('&', '&amp;').replaceAll('<', '&lt;');

@@ -6,12 +6,17 @@ import { GLYPH_HEIGHT } from '@/faces/glyphs';
 import { createPainter } from '@/faces/painter';
 import { rectangle } from '@/faces/path';
 import type { Fade } from '@/faces/scene';
+import { DOT_PITCH } from '@/faces/styles/dot-font';
 
 import { shapeSvg } from '../faces/svg';
 
 // The minutes of one Pomodoro.
 const DIGITS = ['2', '5'] as const;
-const UNLIT_OPACITY = 0.1;
+const UNLIT_OPACITY = 0.07;
+// Nine cells of 5 × 7 dots, edge to edge around the digits.
+const PANEL_CELLS = [-2, 3, 8].flatMap((column) =>
+  [-7, 0, 7].map((row) => ({ x: column * DOT_PITCH, y: row * DOT_PITCH, scale: 1 })),
+);
 
 function look(choices: Partial<Appearance>): Appearance {
   return { ...DEFAULT_APPEARANCE, ...choices };
@@ -33,7 +38,8 @@ interface Framing {
   size: number;
   /** The digits' diagonal, as a share of that side, so that it says which circle holds them. */
   diagonal: number;
-  hasUnlit: boolean;
+  /** How far the unlit dots or segments show, if at all. Only an LED panel reaches the edges. */
+  unlit?: 'behindDigits' | 'toEdges';
 }
 
 export function groundColor(appearance: Appearance): HexColor {
@@ -49,31 +55,31 @@ export function groundSvg(appearance: Appearance, size: number): string {
     x: size / 2,
     y: size * 0.4,
     radius: size * 0.8,
-    opacities: [0.15, 0.09, 0.02],
+    opacities: [0.09, 0.04, 0],
   };
   return shapeSvg({ ...square, color: panel }) + shapeSvg({ ...square, color: text, fade });
 }
 
-export function digitsSvg(appearance: Appearance, { size, diagonal, hasUnlit }: Framing): string {
+export function digitsSvg(appearance: Appearance, { size, diagonal, unlit }: Framing): string {
   const style = faceStyle(appearance);
   const colors = faceColors(appearance, { isSystemDark: true });
-  const { advance } = style.glyphs[0];
-  const scale = (size * diagonal) / Math.hypot(2 * advance, GLYPH_HEIGHT);
-  const fit = { x: size / 2 - advance * scale, y: (size - GLYPH_HEIGHT * scale) / 2, scale };
-  const painter = createPainter(
-    { ...style, unlitOpacity: hasUnlit ? UNLIT_OPACITY : 0 },
-    colors,
-    fit,
-  );
+  const [ink] = colors.inks;
+  const cell = style.glyphs[0];
+  const scale = (size * diagonal) / Math.hypot(2 * cell.advance, GLYPH_HEIGHT);
+  const fit = { x: size / 2 - cell.advance * scale, y: (size - GLYPH_HEIGHT * scale) / 2, scale };
+  const painter = createPainter({ ...style, unlitOpacity: UNLIT_OPACITY }, colors, fit);
 
-  const shapes = DIGITS.flatMap((digit, index) => {
-    const { lit, unlit } = style.glyphs[digit];
-    const at = { x: index * advance, y: 0, scale: 1 };
-    const [ink] = colors.inks;
-    return [
-      ...painter.unlit({ ...at, path: unlit }, ink),
-      ...painter.lit({ ...at, path: lit }, ink),
-    ];
-  });
+  const digits = DIGITS.map((digit, index) => ({
+    path: style.glyphs[digit].lit,
+    x: index * cell.advance,
+    y: 0,
+    scale: 1,
+  }));
+  const isPanel = unlit === 'toEdges' && appearance.styleId === 'dotMatrix';
+  const unlitCells = isPanel ? PANEL_CELLS : digits;
+  const shapes = [
+    ...(unlit ? unlitCells : []).flatMap((at) => painter.unlit({ ...at, path: cell.unlit }, ink)),
+    ...digits.flatMap((digit) => painter.lit(digit, ink)),
+  ];
   return shapes.map(shapeSvg).join('');
 }

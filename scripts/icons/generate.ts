@@ -1,10 +1,11 @@
 import { mkdirSync, writeFileSync } from 'node:fs';
+
 import { PNG } from 'pngjs';
 
 import { ICON_IDS } from '@/core/settings';
 
-import { toPng } from '../faces/svg';
 import { digitsSvg, groundColor, groundSvg, ICON_LOOKS, SILHOUETTE } from './artwork';
+import { toPng } from '../faces/svg';
 
 const FOLDER = 'assets/icons';
 const SIZE = 1024;
@@ -24,19 +25,23 @@ mkdirSync(FOLDER, { recursive: true });
 for (const id of ICON_IDS) {
   const look = ICON_LOOKS[id];
   const digits = (diagonal: number): string =>
-    digitsSvg(look, { size: SIZE, diagonal, hasUnlit: true });
+    digitsSvg(look, { size: SIZE, diagonal, unlit: 'toEdges' });
   // The App Store refuses an icon that has an alpha channel, even an opaque one.
-  save(id, groundSvg(look, SIZE) + digits(0.92), SIZE, RGB);
+  save(id, groundSvg(look, SIZE) + digits(0.926), SIZE, RGB);
   save(`${id}-foreground`, digits(SAFE_ZONE), SIZE, RGBA);
 }
 
 const silhouette = (size: number, diagonal: number): string =>
-  digitsSvg(SILHOUETTE, { size, diagonal, hasUnlit: false });
+  digitsSvg(SILHOUETTE, { size, diagonal });
 save('monochrome', silhouette(SIZE, SAFE_ZONE), SIZE, RGBA);
 save('notification', silhouette(NOTIFICATION_SIZE, 1.158), NOTIFICATION_SIZE, RGBA);
 
 // Android masks the splash picture with a circle too.
-const splash = digitsSvg(ICON_LOOKS.default, { size: SIZE, diagonal: 2 / 3, hasUnlit: true });
+const splash = digitsSvg(ICON_LOOKS.default, {
+  size: SIZE,
+  diagonal: 2 / 3,
+  unlit: 'behindDigits',
+});
 save('splash', splash, SIZE, RGBA);
 
 const backgrounds = Object.fromEntries(ICON_IDS.map((id) => [id, groundColor(ICON_LOOKS[id])]));

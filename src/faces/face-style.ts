@@ -38,6 +38,9 @@ export interface Lettering {
 export interface FaceStyle {
   glyphs: Glyphs;
   lettering?: Lettering;
+  /** Thickens letters that would look spindly at a label's size. */
+  letterStroke?: number;
+  /** For a label in the system font. */
   labelWeight: SystemText['fontWeight'];
   /** Between stacked rows of digits. */
   rowGap: number;

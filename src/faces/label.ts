@@ -5,7 +5,7 @@ import type { Box, PlacedPath } from './scene';
 
 const MAX_LETTER_HEIGHT = 28;
 const MAX_FONT_SIZE = 30;
-const SIDE_MARGIN = 8;
+const SIDE_MARGIN = 10;
 // One line reads better, so two must make the letters this much larger.
 const WORTH_BREAKING = 1.3;
 // Line heights, as multiples of the size. Capitals need the extra room for their accents.
@@ -24,7 +24,7 @@ export function spelledLines(
   box: Box,
   lettering: Lettering | undefined,
 ): PlacedPath[] | undefined {
-  const capitals = label.toUpperCase().normalize().replace(/Œ/g, 'OE').replace(/’/g, "'");
+  const capitals = toCapitals(label);
   if (lettering?.spell(capitals) === undefined) return undefined;
 
   const { advance, spell } = lettering;
@@ -39,6 +39,10 @@ export function spelledLines(
 
 export function systemLines(label: string, box: Box): Line[] {
   return setLines(label, box, MAX_FONT_SIZE, FONT_LEADING, estimatedEms);
+}
+
+function toCapitals(label: string): string {
+  return label.toUpperCase().normalize().replace(/Œ/g, 'OE').replace(/’/g, "'").replace(/\s/g, ' ');
 }
 
 /** One line, or two where that makes the letters much larger. */

@@ -7,13 +7,17 @@ export function createLettering(
   advance: number,
   draw: (letterOrAccent: string) => string | undefined,
 ): Lettering {
+  function drawLetter(letter: string): string | undefined {
+    if (letter === ' ') return '';
+    const parts = [...letter.normalize('NFD')].map((part) => draw(part));
+    // There is room for one accent only.
+    return parts.length > 2 || parts.includes(undefined) ? undefined : parts.join('');
+  }
+
   const spell = memoize((line: string) => {
-    const paths = [...line].flatMap((letter, index) =>
-      [...letter.normalize('NFD')].map((part) => {
-        const path = part === ' ' ? '' : draw(part);
-        return path && move(path, index * advance);
-      }),
-    );
+    const paths = [...line]
+      .map(drawLetter)
+      .map((path, index) => path && move(path, index * advance));
     return paths.includes(undefined) ? undefined : paths.join('');
   });
   return { advance, spell };

@@ -11,7 +11,7 @@ const ORIGIN: Placement = { x: 0, y: 0, scale: 1 };
 /** Turns what a style draws in glyph units into shapes and sprites in points. */
 export interface Painter {
   toPoints: (box: Box) => Box;
-  place: (paints: Paint[] | undefined) => Shape[];
+  place: (paints: Paint[] | undefined, at?: Placement) => Shape[];
   lit: (placed: PlacedPath, color: HexColor, opacity?: number) => Shape[];
   unlit: (placed: PlacedPath, color: HexColor) => Shape[];
   card: (cell: Cell) => Shape[];

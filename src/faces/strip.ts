@@ -9,7 +9,7 @@ import type { Box, PlacedPath, Sprite, SystemText } from './scene';
 import { allSignsIn, signIn, SIGNS, stripesIn } from './signs';
 
 const SIGN_ASPECT = 4 / 3;
-const TAPE_INSET = 10;
+const TAPE_INSET = 13;
 const TAPE_SHARE = { alone: 0.6, underLabel: 0.3 };
 
 /** The label and the status's sign, with warning tape in overtime. */
@@ -25,9 +25,14 @@ export function drawStrip(
   const spelled = label ? spelledLines(label, labelBox, style.lettering) : [];
   const isBlank = !label && marks.length === 0 && layout.stripUse === 'label';
   const unlitSigns = isBlank && style.showsUnlitSigns ? allSignsIn(style, layout.strip) : [];
+  const letters = spelled ?? [];
+  const { letterStroke: strokeWidth } = style;
   const shapes = [
     ...unlitSigns.flatMap((sign) => painter.unlit(sign, color)),
-    ...[...marks, ...(spelled ?? [])].flatMap((mark) => painter.lit(mark, color)),
+    ...[...marks, ...letters].flatMap((mark) => painter.lit(mark, color)),
+    ...(strokeWidth ? letters : []).flatMap(({ path, ...at }) =>
+      painter.place([{ path, color, strokeWidth }], at),
+    ),
   ];
 
   return {

@@ -59,7 +59,7 @@ export const crt: FaceStyle = {
   rowGap: 2 * LINE_PITCH,
   stripGap: LINE_PITCH,
   lowStripHeight: 33,
-  padding: { x: 26, y: 19 },
+  padding: { x: 20, y: 19 },
   bleed: 10,
   hasCase: true,
   hasGrid: true,

@@ -1,5 +1,5 @@
 import type { FaceStyle } from '../face-style';
-import { CHECKMARK, type Glyph, glyph, glyphSet } from '../glyphs';
+import { type Glyph, glyph, glyphSet } from '../glyphs';
 import { createLettering } from '../lettering';
 import { move } from '../path';
 import { segmentPen, tipIntoCheckmark } from './segments';
@@ -16,7 +16,7 @@ function cell(character: string): Glyph {
 export const sixteenSegment: FaceStyle = {
   glyphs: glyphSet({
     digit: cell,
-    checkmark: tipIntoCheckmark(cell(CHECKMARK)),
+    checkmark: tipIntoCheckmark(cell('┘')),
     hourglass: cell('⌛'),
     pen: segmentPen((x, y) => move('M0,-10 10,0 0,10 -10,0Z', x, y)),
   }),
@@ -24,6 +24,7 @@ export const sixteenSegment: FaceStyle = {
     const path = drawStarburstCharacter(character);
     return path && move(path, LETTER_SPACING / 2);
   }),
+  letterStroke: 5,
   labelWeight: 500,
   rowGap: 16,
   stripGap: 12,

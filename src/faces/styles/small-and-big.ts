@@ -41,7 +41,7 @@ const NUMERALS: Record<Digit, string> = {
 export const smallAndBig: FaceStyle = {
   glyphs: glyphSet({
     digit: (digit) => glyph(move(NUMERALS[digit], (ADVANCE - NUMERAL_WIDTH) / 2), ADVANCE),
-    checkmark: glyph('M4,76 L35,45 68,78 146,0 177,31 68,140Z', 181),
+    checkmark: glyph('M12,75 L42,45 70,73 136,7 166,37 70,133Z', 178),
     pen: rectangle,
   }),
   labelWeight: 900,

@@ -1,0 +1,105 @@
+import fc from 'fast-check';
+
+import {
+  type Appearance,
+  DEFAULT_APPEARANCE,
+  PALETTE_IDS,
+  SCHEME_IDS,
+  STYLE_IDS,
+} from '@/core/appearance';
+
+import { faceColors } from './colors';
+import { contrast } from './hex-color';
+
+const PHASE_GREEN = '#30D158';
+
+function colorsOf(choices: Partial<Appearance>, phaseColor = PHASE_GREEN) {
+  return faceColors({ ...DEFAULT_APPEARANCE, ...choices }, { phaseColor, isSystemDark: true });
+}
+
+describe('the digits take', () => {
+  test("the scheme's colour by default", () => {
+    expect(colorsOf({ schemeId: 'amber' }).inks).toEqual(['#FFB000']);
+  });
+
+  test('a custom colour before the scheme', () => {
+    expect(colorsOf({ schemeId: 'amber', customText: '#123456' }).inks).toEqual(['#123456']);
+  });
+
+  test('a palette before a custom colour', () => {
+    const { inks } = colorsOf({ palette: 'rainbow', customText: '#123456' });
+
+    expect(inks.slice(0, 4)).toEqual(['#FF4B44', '#FFC61A', '#35D461', '#2E9BFF']);
+  });
+
+  test("the phase's colour before a palette", () => {
+    expect(colorsOf({ palette: 'rainbow', colorByPhase: true }).inks).toEqual([PHASE_GREEN]);
+  });
+});
+
+test.each([
+  [true, '#000000'],
+  [false, '#FFFFFF'],
+])('Transparent follows the system: dark %s gives %s', (isSystemDark, background) => {
+  const colors = faceColors({ ...DEFAULT_APPEARANCE, schemeId: 'transparent' }, { isSystemDark });
+
+  expect(colors).toMatchObject({ background, isDark: isSystemDark });
+});
+
+test("a light custom background turns the Dark scheme's digits dark", () => {
+  expect(colorsOf({ customBackground: '#FFD400' }).text).toBe('#1A1917');
+});
+
+test("a custom background replaces Sunset's gradient", () => {
+  expect(colorsOf({ schemeId: 'sunset', customBackground: '#102030' }).washes).toEqual([]);
+});
+
+test('Pocket LCD has dark segments on grey-green glass', () => {
+  expect(colorsOf({ styleId: 'pocketLcd' })).toMatchObject({ panel: '#B3BE9F', inks: ['#171D1A'] });
+});
+
+test("a bright custom colour turns Pocket LCD's glass dark", () => {
+  const colors = colorsOf({ styleId: 'pocketLcd', customText: '#FFFFFF' });
+
+  expect(colors).toMatchObject({ panel: '#161B17', inks: ['#FFFFFF'] });
+});
+
+describe('whatever is chosen', () => {
+  const anyColor = fc.stringMatching(/^#[0-9A-F]{6}$/);
+  const anyChoices = fc.record({
+    styleId: fc.constantFrom(...STYLE_IDS),
+    schemeId: fc.constantFrom(...SCHEME_IDS),
+    palette: fc.constantFrom(...PALETTE_IDS),
+    customText: fc.option(anyColor, { nil: undefined, freq: 2 }),
+    customBackground: fc.option(anyColor, { nil: undefined, freq: 2 }),
+  });
+
+  test('the controls have a contrast of 4.5 on the background', () => {
+    const controlsShow = fc.property(anyChoices, (choices) => {
+      const { controls, background } = colorsOf(choices);
+      expect(contrast(controls, background)).toBeGreaterThanOrEqual(4.5);
+    });
+
+    fc.assert(controlsShow, { seed: 1, numRuns: 500 });
+  });
+
+  test("a phase's colour has a contrast of 3 on what it is drawn on", () => {
+    const phaseShows = fc.property(anyChoices, anyColor, (choices, phaseColor) => {
+      const colors = colorsOf({ ...choices, colorByPhase: true }, phaseColor);
+      expect(contrast(colors.text, colors.background)).toBeGreaterThanOrEqual(3);
+      expect(contrast(colors.inks[0], colors.panel)).toBeGreaterThanOrEqual(3);
+    });
+
+    fc.assert(phaseShows, { seed: 1, numRuns: 500 });
+  });
+
+  test('every colour of a palette has a contrast of 3 on the panel', () => {
+    const paletteShows = fc.property(anyChoices, (choices) => {
+      fc.pre(choices.palette !== 'none');
+      const { inks, panel } = colorsOf(choices);
+      expect(inks.filter((ink) => contrast(ink, panel) < 3)).toEqual([]);
+    });
+
+    fc.assert(paletteShows, { seed: 1 });
+  });
+});

@@ -1,0 +1,157 @@
+import { Resvg } from '@resvg/resvg-js';
+import fc from 'fast-check';
+
+import { type Appearance, DEFAULT_APPEARANCE, STYLE_IDS } from '@/core/appearance';
+import type { Reading } from '@/core/reading';
+import { formatTime } from '@/core/time';
+
+import type { SceneOptions } from './compose-scene';
+import { faceScene } from './face-scene';
+import { type Box, hundredthsAt, isSameSprite, type Scene, type Shape } from './scene';
+
+const PORTRAIT = { width: 377, height: 603 };
+const LANDSCAPE = { width: 734, height: 308 };
+const STATUSES = ['idle', 'running', 'paused', 'gap', 'finished', 'overtime'] as const;
+
+function sceneOf(given: Partial<Appearance & Reading & SceneOptions>) {
+  const { status = 'running', seconds = 1500, label = '' } = given;
+  const reading = { status, seconds, label, time: formatTime(seconds) };
+  const options = { ...PORTRAIT, isSystemDark: true, ...given };
+  return faceScene({ ...DEFAULT_APPEARANCE, ...given }, reading, options);
+}
+
+const digitsOf = ({ sprites }: Scene) => sprites.filter(({ id }) => id.startsWith('digit'));
+const framesOf = (scene: Scene) => digitsOf(scene).map(({ frame }) => frame);
+const charactersOf = ({ sprites }: Scene) =>
+  sprites.flatMap(({ character }) => character ?? []).join(' ');
+
+function inkOf(shapes: Shape[] = []): Box {
+  const paths = shapes.map(
+    ({ path, x, y, scale }) =>
+      `<path d="${path}" transform="translate(${x} ${y}) scale(${scale})"/>`,
+  );
+  const svg = `<svg xmlns="http://www.w3.org/2000/svg">${paths.join('')}</svg>`;
+  const box = new Resvg(svg, { font: { loadSystemFonts: false } }).getBBox();
+  if (!box) throw new Error('Nothing was drawn');
+  return box;
+}
+
+function overflow(inner: Box, outer: Box) {
+  return Math.max(
+    outer.x - inner.x,
+    outer.y - inner.y,
+    inner.x + inner.width - outer.x - outer.width,
+    inner.y + inner.height - outer.y - outer.height,
+  );
+}
+
+describe.each(STYLE_IDS)('%s', (styleId) => {
+  test.each([PORTRAIT, LANDSCAPE])('draws 25:00 at least 190 pt tall in %j', (size) => {
+    const [first] = digitsOf(sceneOf({ styleId, ...size }));
+
+    expect(inkOf(first?.shapes.slice(-1)).height).toBeGreaterThanOrEqual(190);
+  });
+
+  test('keeps the digits in their places through every status, time and label', () => {
+    for (const status of STATUSES) {
+      const scene = sceneOf({
+        styleId,
+        status,
+        seconds: 671,
+        label: 'Work',
+        endBehaviour: 'freeze',
+      });
+      expect(framesOf(scene)).toEqual(framesOf(sceneOf({ styleId })));
+    }
+  });
+
+  test('changes only the last digit from 24:59 to 24:58', () => {
+    const before = sceneOf({ styleId, seconds: 1499, label: 'Work 2/4' }).sprites;
+    const after = sceneOf({ styleId, seconds: 1498, label: 'Work 2/4' }).sprites;
+
+    const changed = after.filter((sprite) => !before.some((old) => isSameSprite(old, sprite)));
+
+    expect(changed.map(({ id }) => id)).toEqual(['digit-3']);
+  });
+
+  test('keeps every shape within its frame and the face, from a thumbnail to a tablet', () => {
+    const anyFace = fc.record({
+      width: fc.integer({ min: 60, max: 1366 }),
+      height: fc.integer({ min: 60, max: 1366 }),
+      status: fc.constantFrom(...STATUSES),
+      seconds: fc.constantFrom(0, 48, 1500, 3600, 86_400, 445_507),
+      label: fc.constantFrom('', 'Ça', 'Échauffement général 99/99'),
+      hasHundredths: fc.boolean(),
+      isCompact: fc.boolean(),
+    });
+    const fits = fc.property(anyFace, (face) => {
+      for (const { shapes, frame } of sceneOf({ styleId, ...face }).sprites) {
+        const ink = inkOf(shapes);
+        expect(overflow(ink, frame)).toBeLessThan(0.5);
+        expect(overflow(ink, { x: 0, y: 0, ...face })).toBeLessThan(0.5);
+      }
+    });
+
+    fc.assert(fits, { seed: 1, numRuns: 30 });
+  });
+});
+
+test.each([
+  [PORTRAIT, 1500, 2],
+  [PORTRAIT, 3600, 3],
+  [LANDSCAPE, 1500, 1],
+])('in %j, %d seconds take %d rows', (size, seconds, rows) => {
+  expect(new Set(framesOf(sceneOf({ ...size, seconds })).map(({ y }) => y)).size).toBe(rows);
+});
+
+test.each([
+  ['idle', '2 5 0 0'],
+  ['running', '2 5 0 0'],
+  ['paused', '2 5 0 0 pause'],
+  ['gap', '2 5 0 0 hourglass'],
+  ['overtime', '2 5 0 0 +'],
+] as const)('%s shows %s', (status, characters) => {
+  expect(charactersOf(sceneOf({ status }))).toBe(characters);
+});
+
+test.each([
+  ['checkmark', '✓'],
+  ['freeze', '0 0 0 0'],
+] as const)('a finish with %s shows %s', (endBehaviour, characters) => {
+  expect(charactersOf(sceneOf({ status: 'finished', seconds: 0, endBehaviour }))).toBe(characters);
+});
+
+test('three digits of hours are all shown', () => {
+  expect(charactersOf(sceneOf({ seconds: 445_507 }))).toBe('1 2 3 4 5 0 7');
+});
+
+test.each([
+  [60, '01'],
+  [59, '59'],
+])('at %d seconds, the big digits of Small & Big are %s', (seconds, expected) => {
+  const big = digitsOf(sceneOf({ styleId: 'smallBig', seconds })).filter(
+    ({ frame }) => frame.height > 190,
+  );
+
+  expect(big.map(({ character }) => character).join('')).toBe(expected);
+});
+
+test('a palette gives each digit its own colour', () => {
+  const colors = digitsOf(sceneOf({ palette: 'neon' })).map(({ shapes }) => shapes[0]?.color);
+
+  expect(colors).toEqual(['#FF2BD1', '#14F1FF', '#C3FF14', '#A45CFF']);
+});
+
+test('a label that the dots cannot spell is system text', () => {
+  expect(sceneOf({ label: '工作 2/4' }).texts).toMatchObject([{ text: '工作 2/4' }]);
+});
+
+test('the hundredths round down', () => {
+  const shown = hundredthsAt(sceneOf({ hasHundredths: true }).hundredths, 61_079);
+
+  expect(shown.map(({ character }) => character)).toEqual(['0', '7']);
+});
+
+test('a face with no room yet draws nothing', () => {
+  expect(sceneOf({ width: 0, height: 0 }).sprites).toEqual([]);
+});
