@@ -25,7 +25,8 @@ const common = {
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
   // Expo and Reanimated read their globals while Jest is clearing them away.
   testEnvironmentOptions: { globalsCleanup: 'off' },
-  modulePathIgnorePatterns: ['<rootDir>/dist'],
+  modulePathIgnorePatterns: ['<rootDir>/(dist|ios|android)/'],
+  testPathIgnorePatterns: ['/node_modules/', '/native-tests/'],
   transformIgnorePatterns: [`/node_modules/(?!${needsBabel.join('|')})`],
 };
 
