@@ -4,6 +4,7 @@ import type { Cancel } from '@/services/system';
 
 import type { FailingCall, Phone } from './phone';
 import { createStandInEntitlements } from './seller';
+import { StagedFailure } from './staged-failure';
 import { createStandInStorage } from './storage';
 
 /** The services of one launch of the app on a stand-in phone. */
@@ -118,8 +119,6 @@ function createStandInNotifications(phone: Phone): Notifications {
     openSystemSettings: async () => void phone.opened.push('notification settings'),
   };
 }
-
-class StagedFailure extends Error {}
 
 function attempt(phone: Phone, call: FailingCall): void {
   if (phone.failing.has(call)) throw new StagedFailure(`The stand-in's "${call}" is set to fail`);

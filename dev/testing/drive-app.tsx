@@ -56,7 +56,7 @@ export async function press(name: string | RegExp): Promise<void> {
 
 /** The timer screen's face. Its name is what a screen reader says. */
 export function face(): ReturnType<typeof screen.getByTestId> {
-  return screen.getByTestId('face');
+  return screen.getByTestId('timer');
 }
 
 export function tapFace(): Promise<void> {

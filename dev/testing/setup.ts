@@ -1,6 +1,6 @@
 import { setUpTests } from 'react-native-reanimated';
 
-import { at } from './times';
+import { fakeTheClock } from './times';
 
 // Each library's own mock of its native side. None of the project's modules is mocked.
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
@@ -14,6 +14,4 @@ jest.mock(
 
 setUpTests();
 
-beforeEach(() => {
-  jest.useFakeTimers({ now: at('09:00:00') });
-});
+beforeEach(fakeTheClock);

@@ -1,13 +1,14 @@
-import type { LucideIcon } from 'lucide-react-native';
-import type { ReactNode } from 'react';
+import type { ComponentType, ReactNode } from 'react';
 import { Pressable, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
 import { PRESSED_OPACITY, TOUCH_TARGET, useTheme } from './theme';
 
+export type ButtonIcon = ComponentType<{ size: number; color: string }>;
+
 interface Props {
   /** Spoken by a screen reader, and shown large on a long press when the system's text is large. */
   label: string;
-  icon: LucideIcon;
+  icon: ButtonIcon;
   onPress: () => void;
   color?: string;
   style?: StyleProp<ViewStyle>;

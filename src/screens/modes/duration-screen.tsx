@@ -1,29 +1,39 @@
 import { useLingui } from '@lingui/react/macro';
+import { Stack } from 'expo-router';
 import { type ReactNode, useState } from 'react';
+import { useWindowDimensions, View } from 'react-native';
 
 import { singleTimer } from '@/core/modes';
 import { useApp } from '@/state/use-app';
 import { Button } from '@/ui/button';
-import { Page } from '@/ui/page';
+import { usePageStyle } from '@/ui/page';
 import { Section } from '@/ui/section';
 import { durationInWords } from '@/words/durations';
 
 import { MinutesWheel } from './minutes-wheel';
 import { useChooseTimer } from './use-choose-timer';
 
+/** The page doesn't scroll, so that the wheel gets every drag. Sideways, it has two columns. */
 export function DurationScreen(): ReactNode {
   const { t, i18n } = useLingui();
   const { state } = useApp();
   const chooseTimer = useChooseTimer();
   const [minutes, setMinutes] = useState(state.$lastCustomMinutes.get());
   const duration = durationInWords(minutes * 60, i18n);
+  const { width, height } = useWindowDimensions();
+  const isSideways = width > height;
 
   return (
-    <Page title={t`Custom duration`}>
-      <Section>
-        <MinutesWheel minutes={minutes} onChange={setMinutes} />
-      </Section>
-      <Button label={t`Set ${duration}`} onPress={() => chooseTimer(singleTimer(minutes * 60))} />
-    </Page>
+    <View style={[usePageStyle(), isSideways && { flexDirection: 'row', alignItems: 'center' }]}>
+      <Stack.Screen options={{ title: t`Custom duration` }} />
+      <View style={isSideways && { flex: 1 }}>
+        <Section>
+          <MinutesWheel minutes={minutes} onChange={setMinutes} />
+        </Section>
+      </View>
+      <View style={isSideways && { flex: 1 }}>
+        <Button label={t`Set ${duration}`} onPress={() => chooseTimer(singleTimer(minutes * 60))} />
+      </View>
+    </View>
   );
 }

@@ -1,5 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
-import WheelPicker from '@quidone/react-native-wheel-picker';
+import WheelPicker, { withVirtualized } from '@quidone/react-native-wheel-picker';
 import type { ReactElement, ReactNode } from 'react';
 import { type AccessibilityActionEvent, StyleSheet, View } from 'react-native';
 
@@ -8,6 +8,7 @@ import { Text } from '@/ui/text';
 import { SPACE, TOUCH_TARGET, useTheme } from '@/ui/theme';
 import { durationInWords } from '@/words/durations';
 
+const Wheel = withVirtualized(WheelPicker);
 const ITEMS = Array.from({ length: MAX_CUSTOM_MINUTES }, (_, index) => ({ value: index + 1 }));
 
 interface Props {
@@ -35,7 +36,7 @@ export function MinutesWheel({ minutes, onChange }: Props): ReactNode {
       style={styles.wheel}
     >
       <View aria-hidden>
-        <WheelPicker
+        <Wheel
           data={ITEMS}
           value={minutes}
           onValueChanged={({ item }) => onChange(item.value)}

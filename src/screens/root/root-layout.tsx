@@ -31,7 +31,12 @@ export function RootLayout(): ReactNode {
       >
         <Stack.Screen
           name="index"
-          options={{ presentation: 'card', headerShown: false, autoHideHomeIndicator: true }}
+          options={{
+            presentation: 'card',
+            headerShown: false,
+            headerLeft: undefined,
+            autoHideHomeIndicator: true,
+          }}
         />
         <Stack.Screen name="modes" options={{ headerShown: false }} />
         <Stack.Screen name="settings" options={{ headerShown: false }} />

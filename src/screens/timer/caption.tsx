@@ -28,7 +28,7 @@ export function Caption({ color }: { color: string }): ReactNode {
 
   return (
     <Text
-      numberOfLines={1}
+      numberOfLines={2}
       adjustsFontSizeToFit
       maxFontSizeMultiplier={1.6}
       style={[styles.caption, { color }]}

@@ -38,7 +38,7 @@ export function LiveFace({ frame }: { frame: Frame }): ReactNode {
         actions.find(({ name }) => name === nativeEvent.actionName)?.perform()
       }
       onAccessibilityTap={main.perform}
-      testID="face"
+      testID="timer"
       style={{ position: 'absolute', ...frame }}
     >
       <Face

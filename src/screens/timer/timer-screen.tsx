@@ -16,11 +16,13 @@ import { LiveFace } from './live-face';
 import { MenuButtons } from './menu-buttons';
 import { RunButtons } from './run-buttons';
 import { timerLayout } from './timer-layout';
+import { useOfferUnlockCode } from '../upgrade/use-offer-unlock-code';
 
 export function TimerScreen(): ReactNode {
   const settings = useStore(useApp().state.$settings);
   const layout = timerLayout(useWindowDimensions(), useSafeAreaInsets());
   const { controls } = faceColors(settings, { isSystemDark: useColorScheme() === 'dark' });
+  useOfferUnlockCode();
 
   return (
     <FaceBackdrop appearance={settings} style={styles.screen}>

@@ -1,7 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
 import { useStore } from '@nanostores/react';
-import type { LucideIcon } from 'lucide-react-native';
-import ClockPlus from 'lucide-react-native/icons/clock-plus';
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
@@ -11,11 +9,14 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import { phaseCount } from '@/core/routine';
 import { canAddMinute, isLive } from '@/core/run';
 import { useApp } from '@/state/use-app';
+import type { ButtonIcon } from '@/ui/icon-button';
 
-export interface RunControl {
+import { PlusMinuteIcon } from './plus-minute-icon';
+
+interface RunControl {
   name: string;
   label: string;
-  icon: LucideIcon;
+  icon: ButtonIcon;
   perform: () => void;
 }
 
@@ -45,7 +46,7 @@ export function useRunControls(): { main: RunControl; others: RunControl[] } {
   }
   if (canAddMinute(run, now)) {
     const label = t`One more minute`;
-    others.push({ name: 'addMinute', label, icon: ClockPlus, perform: actions.addMinute });
+    others.push({ name: 'addMinute', label, icon: PlusMinuteIcon, perform: actions.addMinute });
   }
   if (run.mode !== 'stopwatch' && phaseCount(run.routine) > 1 && isLive(run, now)) {
     const label = t`Skip this phase`;

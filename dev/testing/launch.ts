@@ -1,0 +1,40 @@
+import type { Run } from '@/core/run-schema';
+import { type App, launchApp } from '@/state/app';
+
+import { createPhone, type Phone } from '../stand-ins/phone';
+import { createStandIns } from '../stand-ins/services';
+
+// The app without its screens, for quick tests under Jest's fake timers.
+
+export interface LaunchedApp {
+  app: App;
+  phone: Phone;
+  /** Ends the app with no warning. The phone keeps what was saved. */
+  kill(): void;
+}
+
+export async function launch(phone = createPhone()): Promise<LaunchedApp> {
+  const { services, kill } = createStandIns(phone);
+  const app = await launchApp(services);
+  await pass(0);
+  return { app, phone, kill };
+}
+
+export async function launchAndStart(timer: Run, phone = createPhone()): Promise<LaunchedApp> {
+  const launched = await launch(phone);
+  launched.app.run.load(timer);
+  launched.app.run.toggle();
+  await pass(0);
+  return launched;
+}
+
+export function pass(ms: number): Promise<void> {
+  return jest.advanceTimersByTimeAsync(ms);
+}
+
+export async function leaveFor(phone: Phone, ms: number): Promise<void> {
+  phone.$isInFront.set(false);
+  await pass(ms);
+  phone.$isInFront.set(true);
+  await pass(0);
+}

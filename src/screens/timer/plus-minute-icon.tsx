@@ -1,0 +1,12 @@
+import type { ReactNode } from 'react';
+
+import { Text } from '@/ui/text';
+
+/** No picture says "one more minute" as plainly as the figure does. */
+export function PlusMinuteIcon({ color }: { color: string }): ReactNode {
+  return (
+    <Text variant="caption" allowFontScaling={false} style={{ color, fontWeight: '700' }}>
+      +1:00
+    </Text>
+  );
+}
