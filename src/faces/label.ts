@@ -9,7 +9,7 @@ const SIDE_MARGIN = 10;
 // One line reads better, so two must make the letters this much larger.
 const WORTH_BREAKING = 1.3;
 // Line heights, as multiples of the size. Capitals need the extra room for their accents.
-const LETTER_LEADING = 1.5;
+const LETTER_LEADING = 1.72;
 const FONT_LEADING = 1.25;
 
 interface Line {

@@ -6,7 +6,7 @@ import { grow } from './path';
 import type { Box, Size } from './scene';
 
 const MAX_CASE_GROWTH = 16;
-const HUNDREDTHS_INSET = 3;
+const HUNDREDTHS_INSET = 2;
 
 type Arrangement = Size & { cells: Cell[]; stripHeight: number };
 
@@ -123,12 +123,15 @@ function fitInto(
   };
 }
 
-function hundredthsCells({ glyphs, overhang = 0 }: FaceStyle, cells: Cell[], strip: Box): Cell[] {
+function hundredthsCells(style: FaceStyle, cells: Cell[], strip: Box): Cell[] {
+  const { glyphs, padding, overhang = 0 } = style;
   const smallerThanAnyDigit = Math.min(...cells.map((cell) => cell.scale)) * 0.6;
   const scale = Math.min(strip.height / (GLYPH_HEIGHT + 2 * overhang), smallerThanAnyDigit);
   const advance = glyphs[0].advance * scale;
+  // Negative padding trims a full-size side bearing, of which these digits have only a share.
+  const inset = Math.max(HUNDREDTHS_INSET, -padding.x * (1 - scale));
   return [2, 1].map((places) => ({
-    x: strip.width - HUNDREDTHS_INSET - places * advance,
+    x: strip.width - inset - places * advance,
     y: strip.y + overhang * scale,
     scale,
   }));

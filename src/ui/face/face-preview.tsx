@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { Face, type FaceProps } from './face';
 import { FaceBackdrop } from './face-backdrop';
 
-const MARGIN_SHARE = 0.08;
+const MARGIN_SHARE = 0.1;
 
 /** A face on its backdrop, for thumbnails and live previews. */
 export function FacePreview({
