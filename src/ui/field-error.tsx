@@ -1,13 +1,22 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
 
 import { Text } from './text';
+import { SPACE } from './theme';
 
-/** What is wrong with the field above it, if anything. */
-export function FieldError({ message }: { message?: string }): ReactNode {
-  if (!message) return null;
+/** What is wrong with the field beside it. A screen reader says it as it appears. */
+export function FieldError({ message }: { message: string }): ReactNode {
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
+
   return (
-    <Text role="alert" aria-live="polite" variant="caption" tone="danger">
+    <Text role="alert" variant="caption" tone="danger" style={styles.error}>
       {message}
     </Text>
   );
 }
+
+const styles = StyleSheet.create({
+  error: { marginTop: SPACE.xs },
+});

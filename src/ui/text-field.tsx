@@ -13,13 +13,20 @@ export interface TextFieldProps extends ComponentPropsWithRef<typeof TextInput> 
 /** A box to type in, with its label above and its error below. */
 export function TextField(props: TextFieldProps): ReactNode {
   return (
-    <View style={styles.field}>
-      <Text aria-hidden variant="caption" tone="secondary" style={styles.label}>
-        {props.label}
-      </Text>
+    <View>
+      <FieldLabel>{props.label}</FieldLabel>
       <TextBox {...props} />
-      <FieldError message={props.error} />
+      {props.error ? <FieldError message={props.error} /> : null}
     </View>
+  );
+}
+
+/** For the eye only: a screen reader gets the label from the field itself. */
+export function FieldLabel({ children }: { children: string }): ReactNode {
+  return (
+    <Text aria-hidden variant="caption" tone="secondary" style={styles.label}>
+      {children}
+    </Text>
   );
 }
 
@@ -43,8 +50,7 @@ export function TextBox({ label, error, style, ...input }: TextFieldProps): Reac
 }
 
 const styles = StyleSheet.create({
-  field: { gap: 6 },
-  label: { fontWeight: '600' },
+  label: { marginBottom: SPACE.xs, fontWeight: '600' },
   box: {
     minHeight: TOUCH_TARGET,
     paddingHorizontal: SPACE.m,

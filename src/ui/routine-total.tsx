@@ -1,0 +1,31 @@
+import { useLingui } from '@lingui/react/macro';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { totalMs } from '@/core/routine';
+import type { Routine } from '@/core/routine-schema';
+import { formatTime, SECOND_MS } from '@/core/time';
+import { durationInWords } from '@/words/durations';
+
+import { Text } from './text';
+
+interface Props {
+  routine: Routine;
+  variant: 'title' | 'body';
+}
+
+/** How long a routine takes, gaps included. */
+export function RoutineTotal({ routine, variant }: Props): ReactNode {
+  const { t, i18n } = useLingui();
+  const totalSec = Math.floor(totalMs(routine) / SECOND_MS);
+  const duration = durationInWords(totalSec, i18n);
+  return (
+    <Text variant={variant} aria-label={t`${duration} in total`} style={styles.digits}>
+      {formatTime(totalSec)}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({
+  digits: { fontVariant: ['tabular-nums'] },
+});
