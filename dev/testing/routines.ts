@@ -1,0 +1,52 @@
+import type { Routine } from '@/core/routine-schema';
+import type { TimerDraft } from '@/core/saved-timer';
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { chooseMode, type OpenApp, openApp, press, wait } from './drive-app';
+import { createPhone, type Phone } from '../stand-ins/phone';
+
+/** Work for 20 s and Rest for 10 s, 8 rounds with no gaps, unless changed. */
+export function intervals(name: string, change: Partial<Routine> = {}): TimerDraft {
+  const blocks = [
+    { name: 'Work', durationSec: 20 },
+    { name: 'Rest', durationSec: 10 },
+  ];
+  return { name, routine: { blocks, rounds: 8, skipsLastBlock: false, hasGaps: false, ...change } };
+}
+
+/** A phone on which these were saved earlier, with the ids `timer-0`, `timer-1` and so on. */
+export function phoneWith(timers: object[]): Phone {
+  const phone = createPhone();
+  const createdAt = '2027-01-01T00:00:00.000Z';
+  const rows = timers.map((timer, index) => {
+    const id = `timer-${index}`;
+    return [id, { json: JSON.stringify({ ...timer, id, createdAt, updatedAt: createdAt }) }];
+  });
+  phone.disk.setItem('timers', JSON.stringify(Object.fromEntries(rows)));
+  return phone;
+}
+
+export async function openMyTimers(timers: object[] = []): Promise<OpenApp> {
+  const opened = await openApp(phoneWith(timers));
+  await chooseMode('My timers');
+  return opened;
+}
+
+export async function pressTimerAction(timerName: string, action: string | RegExp): Promise<void> {
+  await press(`Show actions for ${timerName}`);
+  await press(action);
+}
+
+/** Replaces a field's text, and stays in the field. */
+export async function type(label: string, text: string): Promise<void> {
+  await fireEvent.changeText(screen.getByLabelText(label), text);
+  await wait(0);
+}
+
+export async function chooseScreenReaderAction(
+  element: ReturnType<typeof screen.getByLabelText>,
+  actionName: string,
+): Promise<void> {
+  await fireEvent(element, 'accessibilityAction', { nativeEvent: { actionName } });
+  await wait(0);
+}

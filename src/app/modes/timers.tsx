@@ -1,0 +1,1 @@
+export { MyTimersScreen as default } from '@/screens/my-timers/my-timers-screen';

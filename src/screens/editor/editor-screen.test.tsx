@@ -1,0 +1,232 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
+
+import {
+  chooseMode,
+  face,
+  openApp,
+  perform,
+  press,
+  tapFace,
+  wait,
+} from '../../../dev/testing/drive-app';
+import { intervals, openMyTimers, pressTimerAction, type } from '../../../dev/testing/routines';
+
+async function openNewTimer() {
+  const opened = await openMyTimers();
+  await press('New timer');
+  return opened;
+}
+
+function problems() {
+  return screen.queryAllByRole('alert').map((alert) => alert.children.join(''));
+}
+
+test('three blocks for two rounds survive a kill, and run as six phases', async () => {
+  const { phone, kill } = await openNewTimer();
+  await type('Timer name', 'Circuit');
+  await press('Add block');
+  await type('Block 3: name', 'Stretch');
+  await type('Block 3: seconds', '5');
+  await type('Rounds', '2');
+  await press('Save');
+  await kill();
+
+  await openApp(phone);
+  await chooseMode('My timers');
+  await press(/^Circuit/);
+  await tapFace();
+  const phases = [];
+  for (const seconds of [30, 15, 5, 30, 15, 5]) {
+    phases.push(face().props['aria-label']);
+    await wait(seconds * 1000 + 1500);
+  }
+
+  expect(phases).toEqual([
+    'Work 1 of 2, 30 seconds left, running',
+    'Rest 1 of 2, 15 seconds left, running',
+    'Stretch 1 of 2, 5 seconds left, running',
+    'Work 2 of 2, 30 seconds left, running',
+    'Rest 2 of 2, 15 seconds left, running',
+    'Stretch 2 of 2, 5 seconds left, running',
+  ]);
+  expect(face()).toHaveAccessibleName(/finished/i);
+});
+
+test('20 s of work and 10 s of rest for 8 rounds takes three numbers and Save', async () => {
+  await openNewTimer();
+
+  await type('Block 1: seconds', '20');
+  await type('Block 2: seconds', '10');
+  await type('Rounds', '8');
+  await press('Save');
+
+  expect(screen.getByText('Work 00:20 · Rest 00:10 · 8 rounds')).toBeVisible();
+});
+
+test('a new timer gets a name that no other has', async () => {
+  await openMyTimers([intervals('Timer 1')]);
+
+  await press('New timer');
+
+  expect(screen.getByLabelText('Timer name')).toHaveDisplayValue('Timer 2');
+});
+
+test('two quick taps on Save make one timer', async () => {
+  await openNewTimer();
+  const save = screen.getByRole('button', { name: 'Save' });
+
+  await perform(() => {
+    save.props.onClick({ nativeEvent: {} });
+    save.props.onClick({ nativeEvent: {} });
+  });
+
+  expect(screen.getAllByRole('button', { name: /^Timer 1/ })).toHaveLength(1);
+});
+
+describe('typing', () => {
+  test('the total follows each keystroke, gaps included', async () => {
+    await openNewTimer();
+
+    await type('Block 1: minutes', '1');
+
+    expect(screen.getByText('08:58')).toBeVisible();
+  });
+
+  test('90 seconds become 1 and 30 when the field is left', async () => {
+    await openNewTimer();
+
+    await type('Block 1: seconds', '90');
+    await fireEvent(screen.getByLabelText('Block 1: seconds'), 'blur');
+
+    expect(screen.getByLabelText('Block 1: minutes')).toHaveDisplayValue('1');
+    expect(screen.getByLabelText('Block 1: seconds')).toHaveDisplayValue('30');
+  });
+
+  test('a pasted 1:30 is saved without leaving the field', async () => {
+    await openNewTimer();
+
+    await type('Block 1: minutes', '1:30');
+    await press('Save');
+
+    expect(screen.getByText('Work 01:30 · Rest 00:15 · 5 rounds')).toBeVisible();
+  });
+
+  test('stepping stops at 99 rounds', async () => {
+    await openNewTimer();
+    await type('Rounds', '98');
+
+    await press('One round more');
+    await press('One round more');
+
+    expect(screen.getByLabelText('Rounds')).toHaveDisplayValue('99');
+  });
+});
+
+describe('a refused Save', () => {
+  test.each([
+    ['Timer name', '   ', 'Enter a name.'],
+    ['Timer name', 'x'.repeat(41), 'Use at most 40 characters.'],
+    ['Block 2: name', 'x'.repeat(21), 'Use at most 20 characters.'],
+    ['Block 1: seconds', '4', 'A block lasts at least 5 seconds.'],
+    ['Block 1: minutes', '180', 'A block lasts at most 180 minutes.'],
+    ['Block 1: minutes', '1.5', 'Use whole numbers for minutes and seconds.'],
+    ['Rounds', '', 'Enter 1 to 99 rounds.'],
+    ['Rounds', '100', 'Enter 1 to 99 rounds.'],
+  ])('keeps %s as "%s" and says: %s', async (label, text, problem) => {
+    const { app } = await openNewTimer();
+
+    await type(label, text);
+    await press('Save');
+
+    expect(problems()).toEqual([problem, 'Not saved yet. Check the marked fields.']);
+    expect(screen.getByLabelText(label)).toHaveDisplayValue(text);
+    expect(app.timers.$all.get()).toEqual([]);
+  });
+
+  test('stops complaining as soon as the field is put right', async () => {
+    await openNewTimer();
+    await type('Block 1: seconds', '4');
+    await press('Save');
+
+    await type('Block 1: seconds', '40');
+
+    expect(problems()).toEqual([]);
+  });
+
+  test('names the limit of 24 hours', async () => {
+    await openNewTimer();
+
+    await type('Block 1: minutes', '60');
+    await type('Rounds', '24');
+    await press('Save');
+
+    expect(problems()).toEqual([
+      'A timer lasts at most 24 hours. Use fewer rounds or shorter blocks.',
+    ]);
+  });
+});
+
+test('a timer that the phone fails to store is reported, and stored on a second try', async () => {
+  const { phone } = await openNewTimer();
+  phone.failing.add('save');
+  await press('Save');
+
+  phone.failing.clear();
+  await press('Try again');
+
+  expect(phone.disk.getItem('timers')).toContain('Timer 1');
+});
+
+describe('leaving', () => {
+  test('an untouched editor closes without a question', async () => {
+    const { phone } = await openMyTimers([intervals('Sprints')]);
+    await pressTimerAction('Sprints', 'Edit');
+
+    await perform(router.back);
+
+    expect(phone.questions).toEqual([]);
+    expect(screen.queryByLabelText('Timer name')).toBeNull();
+  });
+
+  test.each([
+    ['going back', () => router.back()],
+    ['a jump to the face', () => router.dismissTo('/')],
+  ])('%s asks first, and Keep editing keeps the changes', async (_way, leave) => {
+    const { phone } = await openNewTimer();
+    await type('Timer name', 'Yoga');
+    phone.confirms = false;
+
+    await perform(leave);
+
+    expect(phone.questions).toMatchObject([{ title: 'Discard your changes?' }]);
+    expect(screen.getByLabelText('Timer name')).toHaveDisplayValue('Yoga');
+  });
+
+  test('Discard leaves the saved timer as it was', async () => {
+    await openMyTimers([intervals('Sprints')]);
+    await pressTimerAction('Sprints', 'Edit');
+    await type('Block 1: seconds', '45');
+
+    await perform(router.back);
+
+    expect(screen.getByText('Work 00:20 · Rest 00:10 · 8 rounds')).toBeVisible();
+  });
+
+  test('Save asks nothing', async () => {
+    const { phone } = await openNewTimer();
+    await type('Timer name', 'Yoga');
+
+    await press('Save');
+
+    expect(phone.questions).toEqual([]);
+  });
+
+  test('a link to a timer that is gone leads to My timers', async () => {
+    await openApp();
+
+    await perform(() => router.navigate('/editor?id=gone'));
+
+    expect(screen.getByText('No custom timers yet')).toBeVisible();
+  });
+});

@@ -1,0 +1,33 @@
+import { useLingui } from '@lingui/react/macro';
+import { Redirect, Stack, useLocalSearchParams } from 'expo-router';
+import { type ReactNode, useState } from 'react';
+
+import { useApp } from '@/state/use-app';
+
+import { Editor } from './editor';
+import { newTimer } from './starting-values';
+import { UPGRADE_FOR_EDITOR } from './use-editor-gate';
+
+/** `/editor` for a new timer, and `/editor?id=…` for a saved one. */
+export function EditorScreen(): ReactNode {
+  const { t, i18n } = useLingui();
+  const { state, timers, services } = useApp();
+  const params = useLocalSearchParams<{ id?: string }>();
+
+  // Settled on opening, so that a trial that ends meanwhile takes nobody's work away.
+  const [{ isPro, isNew, id, draft }] = useState(() => ({
+    isPro: state.$isPro.get(),
+    isNew: params.id === undefined,
+    id: params.id ?? services.random.uuid(),
+    draft: params.id === undefined ? newTimer(timers.$all.get(), i18n) : timers.find(params.id),
+  }));
+
+  if (!isPro) return <Redirect href={UPGRADE_FOR_EDITOR} />;
+  if (!draft) return <Redirect href="/modes/timers" withAnchor />;
+  return (
+    <>
+      <Stack.Screen options={{ title: isNew ? t`New timer` : t`Edit timer` }} />
+      <Editor id={id} draft={draft} />
+    </>
+  );
+}

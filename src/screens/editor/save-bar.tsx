@@ -1,0 +1,80 @@
+import { useLingui } from '@lingui/react/macro';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useFormState, useWatch } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+
+import { totalMs } from '@/core/routine';
+import type { Routine } from '@/core/routine-schema';
+import { timerDraftSchema } from '@/core/saved-timer';
+import { useApp } from '@/state/use-app';
+import { BottomBar } from '@/ui/bottom-bar';
+import { Button } from '@/ui/button';
+import { FieldError } from '@/ui/field-error';
+import { RoutineBar } from '@/ui/routine-bar';
+import { RoutineTotal } from '@/ui/routine-total';
+import { Text } from '@/ui/text';
+import { SPACE } from '@/ui/theme';
+
+import { PROBLEMS, useHasProblem } from './problems';
+import type { TimerForm } from './timer-form';
+import { useLeaveGuard } from './use-leave-guard';
+
+/** Keeps the bar's place, in grey, while a half-typed number leaves the total open. */
+const UNKNOWN: Routine = {
+  blocks: [{ name: '', durationSec: 1 }],
+  rounds: 1,
+  skipsLastBlock: false,
+  hasGaps: false,
+};
+
+/** The live picture and total of the routine, with Save. */
+export function SaveBar({ form, id }: { form: TimerForm; id: string }): ReactNode {
+  const { t } = useLingui();
+  const { timers } = useApp();
+  const [name, routine] = useWatch({ control: form.control, name: ['name', 'routine'] });
+  const { isDirty, isSubmitted } = useFormState({ control: form.control });
+  const isTooLong = useHasProblem(form, 'totalTooLong');
+  const isRefused = isSubmitted && !timerDraftSchema.safeParse({ name, routine }).success;
+  const hasTotal = routine.rounds > 0 && routine.blocks.length > 0 && totalMs(routine) > 0;
+  const allowLeaving = useLeaveGuard(isDirty);
+
+  const save = form.handleSubmit((draft) => {
+    timers.save(draft, id);
+    allowLeaving();
+    router.dismissTo('/modes/timers', { withAnchor: true });
+  });
+
+  return (
+    <BottomBar>
+      {isTooLong && <FieldError message={t(PROBLEMS.totalTooLong)} />}
+      {isRefused && !isTooLong && (
+        <FieldError message={t`Not saved yet. Check the marked fields.`} />
+      )}
+      <RoutineBar routine={hasTotal ? routine : UNKNOWN} />
+      <View style={styles.row}>
+        <View style={styles.total}>
+          <Text aria-hidden variant="caption" tone="secondary">
+            {t`Total`}
+          </Text>
+          {hasTotal ? (
+            <RoutineTotal routine={routine} variant="title" />
+          ) : (
+            <Text aria-hidden variant="title" tone="secondary">
+              --:--
+            </Text>
+          )}
+        </View>
+        <View style={styles.save}>
+          <Button label={t`Save`} onPress={save} />
+        </View>
+      </View>
+    </BottomBar>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACE.m },
+  total: { minWidth: '40%' },
+  save: { flexGrow: 1 },
+});

@@ -1,0 +1,48 @@
+import type { I18n } from '@lingui/core';
+import { msg } from '@lingui/core/macro';
+
+import { BLOCK_COLORS } from '@/core/block-colors';
+import type { Block } from '@/core/routine-schema';
+import type { TimerDraft } from '@/core/saved-timer';
+
+// Everything new comes filled in, so that it can be saved without typing a word.
+
+export function newTimer(others: TimerDraft[], i18n: I18n): TimerDraft {
+  return {
+    name: unusedName(others, i18n),
+    routine: { blocks: [work(i18n), rest(i18n)], rounds: 5, skipsLastBlock: false, hasGaps: true },
+  };
+}
+
+/** Work and rest mostly take turns, so a new block is like the last but one. */
+export function nextBlock(blocks: Block[], i18n: I18n): Block {
+  return blocks.at(-2) ?? (blocks.length === 0 ? work(i18n) : rest(i18n));
+}
+
+export function newWarmUp(i18n: I18n): Block {
+  const name = i18n._(msg({ message: 'Warm-up', context: 'block name' }));
+  return { name, durationSec: 60, colorHex: BLOCK_COLORS.yellow };
+}
+
+export function newCoolDown(i18n: I18n): Block {
+  const name = i18n._(msg({ message: 'Cool-down', context: 'block name' }));
+  return { name, durationSec: 60, colorHex: BLOCK_COLORS.blue };
+}
+
+function work(i18n: I18n): Block {
+  const name = i18n._(msg({ message: 'Work', context: 'block name' }));
+  return { name, durationSec: 30, colorHex: BLOCK_COLORS.red };
+}
+
+function rest(i18n: I18n): Block {
+  const name = i18n._(msg({ message: 'Rest', context: 'block name' }));
+  return { name, durationSec: 15, colorHex: BLOCK_COLORS.green };
+}
+
+function unusedName(others: TimerDraft[], i18n: I18n): string {
+  const taken = new Set(others.map(({ name }) => name));
+  for (let number = 1; ; number += 1) {
+    const name = i18n._(msg`Timer ${number}`);
+    if (!taken.has(name)) return name;
+  }
+}

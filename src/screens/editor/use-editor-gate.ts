@@ -1,0 +1,21 @@
+import { useStore } from '@nanostores/react';
+import { router } from 'expo-router';
+
+import { useApp } from '@/state/use-app';
+
+export const UPGRADE_FOR_EDITOR = '/upgrade?feature=editor';
+
+interface EditorGate {
+  needsPro: boolean;
+  /** The action itself with Pro, and the way to the Upgrade sheet without. */
+  gated(action: () => void): () => void;
+}
+
+/** Making or changing a saved timer needs Pro. Running or deleting one never does. */
+export function useEditorGate(): EditorGate {
+  const isPro = useStore(useApp().state.$isPro);
+  return {
+    needsPro: !isPro,
+    gated: (action) => (isPro ? action : () => router.navigate(UPGRADE_FOR_EDITOR)),
+  };
+}

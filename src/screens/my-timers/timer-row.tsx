@@ -1,0 +1,59 @@
+import { useLingui } from '@lingui/react/macro';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import { type ReactNode, useState } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+
+import { phasedTimer } from '@/core/modes';
+import type { SavedTimer } from '@/core/saved-timer';
+import { ActionChips, screenReaderActions } from '@/ui/actions';
+import { IconButton } from '@/ui/icon-button';
+import { PRESSED_OPACITY, SPACE } from '@/ui/theme';
+import { TimerSummary } from '@/ui/timer-summary';
+
+import { SwipeToDelete } from './swipe-to-delete';
+import { routineOutline } from './timer-words';
+import { useTimerActions } from './use-timer-actions';
+import { useChooseTimer } from '../modes/use-choose-timer';
+
+/** A tap loads the timer. Its actions are behind a button, and Delete behind a swipe too. */
+export function TimerRow({ timer }: { timer: SavedTimer }): ReactNode {
+  const { t, i18n } = useLingui();
+  const chooseTimer = useChooseTimer();
+  const { actions, askToDelete } = useTimerActions(timer);
+  const [isOpen, setIsOpen] = useState(false);
+  const { name } = timer;
+
+  return (
+    <SwipeToDelete onDelete={askToDelete}>
+      <View style={styles.row}>
+        <Pressable
+          role="button"
+          {...screenReaderActions(actions)}
+          onPress={() => chooseTimer(phasedTimer(timer))}
+          style={({ pressed }) => [styles.summary, pressed && { opacity: PRESSED_OPACITY }]}
+        >
+          <TimerSummary timer={timer} detail={routineOutline(timer.routine, i18n)} />
+        </Pressable>
+        <IconButton
+          label={isOpen ? t`Hide actions for ${name}` : t`Show actions for ${name}`}
+          icon={isOpen ? ChevronUp : Ellipsis}
+          onPress={() => setIsOpen(!isOpen)}
+          style={styles.more}
+        />
+      </View>
+      {isOpen && (
+        <View style={styles.actions}>
+          <ActionChips actions={actions} />
+        </View>
+      )}
+    </SwipeToDelete>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row' },
+  summary: { flex: 1, padding: SPACE.l, paddingRight: 0 },
+  more: { paddingHorizontal: SPACE.l },
+  actions: { paddingHorizontal: SPACE.l, paddingBottom: SPACE.l },
+});
