@@ -1,11 +1,13 @@
 import { useLingui } from '@lingui/react/macro';
 import { useNavigation } from 'expo-router';
 import { memo, type ReactNode, useEffect } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import ColorPicker, { HueSlider, Panel1 } from 'reanimated-color-picker';
 
 import type { HexColor } from '@/core/appearance';
 import { SPACE, TOUCH_TARGET } from '@/ui/theme';
+
+const MAX_PANEL_HEIGHT = 200;
 
 interface Props {
   color: HexColor;
@@ -16,6 +18,7 @@ interface Props {
 /** Memoised, because the picker builds its gestures anew at each render, also under a finger. */
 export const ColorPanel = memo(function ColorPanel({ color, onDrag, onPick }: Props): ReactNode {
   const { t } = useLingui();
+  const height = Math.min(Math.round(useWindowDimensions().height / 4), MAX_PANEL_HEIGHT);
   useSheetHeldStill();
 
   return (
@@ -33,7 +36,7 @@ export const ColorPanel = memo(function ColorPanel({ color, onDrag, onPick }: Pr
         accessibilityLabel={t`Saturation and brightness`}
         accessibilityHint={t`Double-tap to switch between the two.`}
         thumbSize={32}
-        style={styles.panel}
+        style={[styles.panel, { height }]}
       />
       <HueSlider accessibilityLabel={t`Hue`} thumbSize={TOUCH_TARGET} style={styles.hue} />
     </ColorPicker>
@@ -52,6 +55,6 @@ function useSheetHeldStill(): void {
 
 const styles = StyleSheet.create({
   picker: { gap: SPACE.l },
-  panel: { height: 190, borderRadius: 10 },
+  panel: { borderRadius: 10 },
   hue: { borderRadius: TOUCH_TARGET / 2 },
 });
