@@ -2,6 +2,8 @@ import type { EntitlementAnswer } from '@/core/store-api';
 import type { PurchaseToken } from '@/core/unlock-code';
 import type { EntitlementProvider } from '@/services/entitlement-provider';
 
+import { StagedFailure } from './staged-failure';
+
 /** The fake store's toggles, and what it has been asked. */
 export interface Seller {
   paidTokens: Set<PurchaseToken>;
@@ -26,7 +28,7 @@ export function createStandInEntitlements(seller: Seller): EntitlementProvider {
     return new Promise((resolve, reject) => {
       signal.addEventListener('abort', () => reject(new Error('The request was cancelled')));
       if (seller.connection === 'up') resolve(value);
-      if (seller.connection === 'down') reject(new Error('The stand-in store is down'));
+      if (seller.connection === 'down') reject(new StagedFailure('The stand-in store is down'));
     });
   }
 

@@ -21,7 +21,7 @@ interface Props {
 /** The picture and the headline at the top of the sheet. */
 export function Hero({ title, detail, children }: Props): ReactNode {
   return (
-    <View testID="hero" style={styles.hero}>
+    <View style={styles.hero}>
       <View style={styles.picture}>{children}</View>
       <Text role="heading" variant="title" maxFontSizeMultiplier={1.4} style={styles.centred}>
         {title}

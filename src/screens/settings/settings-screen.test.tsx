@@ -1,0 +1,191 @@
+import { fireEvent, screen, within } from '@testing-library/react-native';
+
+import { createPhone } from '../../../dev/stand-ins/phone';
+import {
+  chooseMode,
+  face,
+  openApp,
+  perform,
+  press,
+  tapFace,
+  wait,
+} from '../../../dev/testing/drive-app';
+
+const HIDDEN_TOO = { includeHiddenElements: true };
+
+async function openOverRunningTimer(phone = createPhone()) {
+  const opened = await openApp(phone);
+  await chooseMode(/^Pomodoro/);
+  await tapFace();
+  await fireEvent(face(), 'accessibilityAction', { nativeEvent: { actionName: 'settings' } });
+  return opened;
+}
+
+/** The shapes and colours of the timer's face or of the live preview. */
+function drawing(of: 'timer' | 'preview') {
+  const shapes = screen.getByTestId(of, HIDDEN_TOO).queryAll(({ props }) => props.d !== undefined);
+  return shapes.map(({ props }) => [props.d, props.fill]);
+}
+
+async function pick(setting: string, name: string) {
+  await fireEvent.press(within(screen.getByTestId(setting)).getByRole('radio', { name }));
+  await wait(0);
+}
+
+async function set(name: string, value: boolean | number) {
+  await fireEvent(screen.getByLabelText(name), 'valueChange', value);
+  await wait(0);
+}
+
+async function typeColor(row: RegExp, ...texts: string[]) {
+  await press(row);
+  for (const text of texts) await fireEvent.changeText(screen.getByLabelText('Hex code'), text);
+  await fireEvent(screen.getByLabelText('Hex code'), 'blur');
+  await wait(0);
+}
+
+test.each([
+  [{ styleId: 'sixteenSeg' }, () => pick('styleId', '16-Segment')],
+  [{ dotWeight: 2 }, () => set('Dot weight', 2)],
+  [{ dotShape: 'round' }, () => set('Round dots', true)],
+  [{ schemeId: 'amber' }, () => pick('schemeId', 'Amber')],
+  [{ customText: '#FFBB00' }, () => typeColor(/^Text colour/, '#fb0')],
+  [{ customBackground: '#FFB000' }, () => typeColor(/^Background/, ' ffb000')],
+  [{ palette: 'rainbow' }, () => pick('palette', 'Rainbow')],
+  [{ colorByPhase: true }, () => set('Colour by phase', true)],
+])('%j changes the running face at once and survives a restart', async (expected, change) => {
+  const { phone, kill } = await openOverRunningTimer();
+  const before = drawing('timer');
+
+  await change();
+
+  expect(drawing('timer')).not.toEqual(before);
+  await kill();
+  expect((await openApp(phone)).app.state.$settings.get()).toMatchObject(expected);
+});
+
+test('the settings that are not about the digits survive a restart', async () => {
+  const { phone, kill } = await openOverRunningTimer();
+  await pick('endBehaviour', 'Overtime');
+  await pick('iconId', 'VFD Cyan');
+  await set('Haptics', false);
+  await set('Spoken phase names', true);
+  await set('3-2-1 beeps', true);
+  await set('Landscape', true);
+  await set('Start/Pause button', true);
+  await press('Only while charging');
+  await press(/^Completion sound/);
+  await press('Sonar');
+  await kill();
+
+  const { app } = await openApp(phone);
+
+  expect(app.state.$settings.get()).toMatchObject({
+    endBehaviour: 'overtime',
+    iconId: 'vfdCyan',
+    haptics: false,
+    speakPhases: true,
+    countdownBeeps: true,
+    landscape: true,
+    showButton: true,
+    keepAwake: 'charging',
+    soundId: 'sonar',
+  });
+});
+
+test('the icon, landscape and keep-awake reach the phone at once', async () => {
+  const { phone } = await openOverRunningTimer();
+
+  await pick('iconId', 'Terminal');
+  await set('Landscape', true);
+  await press('Off');
+
+  expect(phone).toMatchObject({ iconId: 'terminal', isLandscape: true, isKeptAwake: false });
+});
+
+test('a second that passes renders the preview and not the list', async () => {
+  await openOverRunningTimer();
+  const preview = drawing('preview');
+  const pickerProps = screen.getByTestId('styleId').props;
+
+  await wait(1000);
+
+  expect(drawing('preview')).not.toEqual(preview);
+  expect(screen.getByTestId('styleId').props).toBe(pickerProps);
+});
+
+test('a sound plays as it is chosen', async () => {
+  const { phone } = await openOverRunningTimer();
+  await press(/^Completion sound/);
+
+  await press('Fanfare');
+
+  expect(phone.sounds).toEqual(['fanfare']);
+});
+
+test('refused notifications are named, and their row opens the system’s page', async () => {
+  const { phone } = await openOverRunningTimer(createPhone({ grantsPermission: false }));
+
+  await press(/^Notifications off — open settings/);
+
+  expect(phone.opened).toEqual(['notification settings']);
+});
+
+test('a fresh install shows 14 days of trial', async () => {
+  await openOverRunningTimer();
+
+  expect(screen.getByText('Free trial: 14 days left')).toBeVisible();
+});
+
+describe('custom colours', () => {
+  test('give way to a scheme that is chosen after them', async () => {
+    const { app } = await openOverRunningTimer();
+    const dark = drawing('timer');
+    await perform(() =>
+      app.changeSettings({ customText: '#FF0000', customBackground: '#FFFFFF', palette: 'neon' }),
+    );
+
+    await pick('schemeId', 'Dark');
+
+    expect(drawing('timer')).toEqual(dark);
+  });
+
+  test('can be cleared again', async () => {
+    const { app } = await openOverRunningTimer();
+    await typeColor(/^Text colour/, '#fb0');
+
+    await press('Use the scheme’s colour');
+
+    expect(app.state.$settings.get().customText).toBeUndefined();
+  });
+
+  test('come from the picker too', async () => {
+    const { app } = await openOverRunningTimer();
+    await perform(() => app.changeSettings({ customText: '#FF0000' }));
+    await press(/^Text colour/);
+
+    const nativeEvent = { actionName: 'increment' };
+    await fireEvent(screen.getByLabelText('Hue'), 'accessibilityAction', { nativeEvent });
+    await wait(100);
+
+    expect(app.state.$settings.get().customText).toBe('#FF0400');
+  });
+
+  test('are picked in a sheet that a drag cannot pull down', async () => {
+    await openOverRunningTimer();
+
+    await press(/^Text colour/);
+
+    const sheets = screen.container.queryAll(({ props }) => props.stackPresentation === 'modal');
+    expect(sheets.map(({ props }) => props.gestureEnabled)).toEqual([false]);
+  });
+
+  test('stay as they were when the typed text ends up as no colour', async () => {
+    const { app } = await openOverRunningTimer();
+
+    await typeColor(/^Text colour/, '123', '1234', '1234G');
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/^Use 3 or 6 of the characters/);
+    expect(app.state.$settings.get().customText).toBeUndefined();
+  });
+});

@@ -1,0 +1,175 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
+
+import { DAY_MS } from '@/core/time';
+
+import { createPhone, type Phone } from '../../../dev/stand-ins/phone';
+import { createSeller, type Seller } from '../../../dev/stand-ins/seller';
+import { openApp, perform, press, tapFace, wait } from '../../../dev/testing/drive-app';
+
+const CODE = /^(\w{4}-){4}\w{4}$/;
+
+function phoneAfterTrial(seller: Partial<Seller> = {}) {
+  const firstLaunchAt = Date.now() - 15 * DAY_MS;
+  return createPhone({ firstLaunchAt, seller: { ...createSeller(), ...seller } });
+}
+
+async function openAt(link: string, phone = phoneAfterTrial()) {
+  const opened = await openApp(phone);
+  await perform(() => router.navigate(link));
+  return opened;
+}
+
+async function buyAndPay(phone: Phone) {
+  await press('Buy Pro for $4.99');
+  await perform(() => phone.$isInFront.set(false));
+  phone.seller.entitlement = { purchased: true };
+  await perform(() => phone.$isInFront.set(true));
+}
+
+async function restoreWith(typed: string) {
+  await press('Restore purchase');
+  await fireEvent.changeText(screen.getByLabelText('Unlock code'), typed);
+  await press('Restore');
+}
+
+describe('a Pro choice without Pro', () => {
+  test('is marked, and opens the Upgrade sheet on it instead of applying', async () => {
+    const { app } = await openAt('/settings');
+
+    await fireEvent.press(screen.getByRole('radio', { name: 'Flip Clock, needs Pro' }));
+
+    expect(screen.getByRole('heading', { name: 'Flip Clock' })).toBeVisible();
+    expect(app.state.$chosenSettings.get().styleId).toBe('dotMatrix');
+  });
+
+  test('applies once Pro is bought', async () => {
+    const { app, phone } = await openAt('/upgrade?styleId=crt');
+
+    await buyAndPay(phone);
+
+    expect(app.state.$settings.get().styleId).toBe('crt');
+  });
+});
+
+test('a free scheme chosen without Pro leaves the stored Pro colours for a purchase', async () => {
+  const { app } = await openAt('/settings');
+  await perform(() => app.changeSettings({ palette: 'neon' }));
+
+  await fireEvent.press(screen.getByRole('radio', { name: 'Light' }));
+
+  expect(app.state.$chosenSettings.get()).toMatchObject({ schemeId: 'light', palette: 'neon' });
+});
+
+test('Settings alone causes no request', async () => {
+  const { phone } = await openAt('/settings');
+
+  expect(phone.seller.requests).toBe(0);
+});
+
+test('the price is written as in the person’s region', async () => {
+  await openAt('/upgrade', createPhone({ languageTags: ['en-GB'] }));
+
+  expect(screen.getByRole('button', { name: 'Buy Pro for US$4.99' })).toBeVisible();
+});
+
+describe('the unlock code', () => {
+  test('is offered to save after paying', async () => {
+    const { phone } = await openAt('/upgrade');
+    await buyAndPay(phone);
+
+    await press('Save code');
+
+    expect(phone.opened).toEqual(['https://checkout.example/', expect.stringMatching(CODE)]);
+  });
+
+  test('is offered once at the next launch when the app was killed in the checkout', async () => {
+    const { phone, kill } = await openAt('/upgrade');
+    await press(/^Buy Pro/);
+    await kill();
+    phone.seller.entitlement = { purchased: true };
+
+    await openApp(phone);
+
+    expect(screen.getByText(CODE)).toBeVisible();
+    await press('Done');
+    expect(screen.queryByText(CODE)).toBeNull();
+  });
+
+  test('is not put over a running timer', async () => {
+    const { app, phone } = await openAt('/upgrade');
+    await press(/^Buy Pro/);
+    await perform(router.back);
+    await tapFace();
+
+    phone.seller.entitlement = { purchased: true };
+    await wait(2000);
+
+    expect(app.state.$isPro.get()).toBe(true);
+    expect(screen.queryByText(CODE)).toBeNull();
+  });
+});
+
+describe('a store in trouble', () => {
+  test('is said to be unavailable', async () => {
+    await openAt('/upgrade', phoneAfterTrial({ connection: 'down' }));
+
+    expect(screen.getByText('Store unavailable, try later')).toBeVisible();
+  });
+
+  test('can be cancelled while the price is slow, and tried again', async () => {
+    const { phone } = await openAt('/upgrade', phoneAfterTrial({ connection: 'hanging' }));
+    await press('Cancel');
+    phone.seller.connection = 'up';
+
+    await press('Try again');
+
+    expect(screen.getByRole('button', { name: 'Buy Pro for $4.99' })).toBeVisible();
+  });
+
+  test('opens no checkout once the sheet has been closed', async () => {
+    const { app, phone } = await openAt('/upgrade');
+    const answer = { purchased: false, checkoutUrl: 'https://checkout.example/' };
+    app.services.entitlements.purchase = () =>
+      new Promise((resolve) => setTimeout(resolve, 5000, answer));
+    await press(/^Buy Pro/);
+
+    await perform(router.back);
+    await wait(5000);
+
+    expect(phone.opened).toEqual([]);
+  });
+
+  test('can be cancelled while Buy is slow, which is no error', async () => {
+    const { phone } = await openAt('/upgrade');
+    phone.seller.connection = 'hanging';
+    await press(/^Buy Pro/);
+
+    await press('Cancel');
+
+    expect(screen.getByRole('button', { name: /^Buy Pro/ })).toBeVisible();
+    expect(screen.queryByText('Store unavailable, try later')).toBeNull();
+  });
+});
+
+describe('restoring', () => {
+  test('a sloppily typed code unlocks Pro, and Settings then shows it', async () => {
+    await openAt('/settings', phoneAfterTrial({ paidTokens: new Set(['7K3M9QXA0B1CHJ5NPR6T']) }));
+
+    await restoreWith(' 7k3m 9qxa-oblc hj5npr6t');
+
+    expect(screen.getByText('Pro is unlocked')).toBeVisible();
+    expect(screen.getByText('7K3M-9QXA-0B1C-HJ5N-PR6T')).toBeVisible();
+  });
+
+  test.each([
+    ['7K3M-9QXA', 'An unlock code has 20 letters and digits.'],
+    ['7K3M-9QXA-0B1C-HJ5N-PR6X', 'No purchase has this code. Check it for typing mistakes.'],
+  ])('%s is refused with "%s"', async (typed, message) => {
+    await openAt('/upgrade');
+
+    await restoreWith(typed);
+
+    expect(screen.getByRole('alert')).toHaveTextContent(message);
+  });
+});

@@ -1,0 +1,124 @@
+import { DAY_MS, MINUTE_MS } from '@/core/time';
+import { trialDaysLeft } from '@/core/trial';
+
+import { createPhone, type Phone } from '../../dev/stand-ins/phone';
+import { launch, pass } from '../../dev/testing/launch';
+import { at } from '../../dev/testing/times';
+
+const INSTALLED_AT = at('09:00:00');
+const TRIAL_END = INSTALLED_AT + 14 * DAY_MS;
+const PRO_CHOICES = {
+  styleId: 'flip',
+  schemeId: 'amber',
+  soundId: 'coin',
+  iconId: 'terminal',
+} as const;
+
+beforeEach(() => jest.useFakeTimers({ now: INSTALLED_AT }));
+
+async function returnAt(phone: Phone, instant: number) {
+  phone.$isInFront.set(false);
+  jest.setSystemTime(instant);
+  phone.$isInFront.set(true);
+  await pass(0);
+}
+
+test('a fresh install has 14 days', async () => {
+  const { app } = await launch();
+
+  expect(trialDaysLeft(app.state.$trial.get())).toBe(14);
+});
+
+test('Pro lasts to the trial’s last millisecond', async () => {
+  const { app, phone } = await launch();
+
+  await returnAt(phone, TRIAL_END - 1);
+
+  expect(app.state.$isPro.get()).toBe(true);
+});
+
+test('at the trial’s end the Pro choices give way to the defaults', async () => {
+  const { app, phone } = await launch();
+  app.changeSettings(PRO_CHOICES);
+
+  await returnAt(phone, TRIAL_END);
+
+  expect(app.state.$settings.get()).toMatchObject({
+    styleId: 'dotMatrix',
+    schemeId: 'dark',
+    soundId: 'chime',
+    iconId: 'default',
+  });
+});
+
+test('at the trial’s end the free choices stay', async () => {
+  const { app, phone } = await launch();
+  app.changeSettings({ styleId: 'sevenSeg', schemeId: 'light' });
+
+  await returnAt(phone, TRIAL_END);
+
+  expect(app.state.$settings.get()).toMatchObject({ styleId: 'sevenSeg', schemeId: 'light' });
+});
+
+test('a purchase brings the Pro choices back', async () => {
+  const { app, phone } = await launch();
+  app.changeSettings(PRO_CHOICES);
+  await returnAt(phone, TRIAL_END);
+  phone.seller.entitlement = { purchased: true };
+
+  await app.purchase.buy(new AbortController().signal);
+
+  expect(app.state.$settings.get()).toMatchObject(PRO_CHOICES);
+});
+
+test('a clock set back does not reopen an ended trial', async () => {
+  const { phone, kill } = await launch();
+  await returnAt(phone, TRIAL_END);
+  kill();
+  jest.setSystemTime(INSTALLED_AT);
+
+  const { app } = await launch(phone);
+
+  expect(app.state.$isPro.get()).toBe(false);
+});
+
+test('a reinstall counts the trial from the first install', async () => {
+  const { phone, kill } = await launch();
+  kill();
+  jest.setSystemTime(INSTALLED_AT + 10 * DAY_MS);
+
+  const { app } = await launch(createPhone({ firstLaunchAt: phone.firstLaunchAt }));
+
+  expect(trialDaysLeft(app.state.$trial.get())).toBe(4);
+});
+
+describe('a trial that ends mid-run', () => {
+  async function runAcrossTheEnd() {
+    const { app, phone } = await launch();
+    app.changeSettings(PRO_CHOICES);
+    await returnAt(phone, TRIAL_END - 5 * MINUTE_MS);
+    app.run.toggle();
+    await returnAt(phone, TRIAL_END + 5 * MINUTE_MS);
+    return { app, phone };
+  }
+
+  test('does not interrupt the run', async () => {
+    const { app } = await runAcrossTheEnd();
+
+    expect(app.state.$reading.get()).toMatchObject({ status: 'running', time: '15:00' });
+  });
+
+  test('leaves the icon while the timer is live', async () => {
+    const { phone } = await runAcrossTheEnd();
+
+    expect(phone.iconId).toBe('terminal');
+  });
+
+  test('takes the icon back once the timer has finished', async () => {
+    const { phone } = await runAcrossTheEnd();
+
+    await pass(15 * MINUTE_MS);
+
+    expect(phone.iconId).toBe('default');
+  });
+});

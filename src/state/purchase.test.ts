@@ -1,0 +1,203 @@
+import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@/core/time';
+
+import { createPhone } from '../../dev/stand-ins/phone';
+import { launch, leaveFor, pass } from '../../dev/testing/launch';
+
+const OTHER_TOKEN = '7K3M9QXA0B1CHJ5NPR6T';
+const REFUNDED = { purchased: false, refunded: true };
+
+beforeEach(() => jest.useFakeTimers());
+
+async function launchBuyer(phone = createPhone()) {
+  const { app, kill } = await launch(phone);
+  return {
+    app,
+    phone,
+    kill,
+    buy: () => app.purchase.buy(new AbortController().signal),
+    restore: (token: string) => app.purchase.restore(token, new AbortController().signal),
+    token: () => String(app.state.$purchase.get().token),
+    isPurchased: () => app.state.$purchase.get().purchased,
+  };
+}
+
+async function launchAndPay() {
+  const launched = await launchBuyer();
+  await launched.buy();
+  launched.phone.seller.paidTokens.add(launched.token());
+  await leaveFor(launched.phone, MINUTE_MS);
+  return launched;
+}
+
+describe('buying', () => {
+  test('someone who never buys or restores causes no request', async () => {
+    const { phone } = await launchBuyer();
+
+    await leaveFor(phone, 20 * DAY_MS);
+
+    expect(phone.seller.requests).toBe(0);
+  });
+
+  test('Buy opens the checkout, and unlocks nothing by itself', async () => {
+    const { phone, buy, isPurchased } = await launchBuyer();
+
+    await buy();
+    await leaveFor(phone, MINUTE_MS);
+
+    expect(phone.opened).toEqual(['https://checkout.example/']);
+    expect(isPurchased()).toBe(false);
+  });
+
+  test('the token is on the disk before the checkout opens', async () => {
+    const { app, phone, buy, token } = await launchBuyer();
+    let diskAtCheckout;
+    app.services.browser.open = async () => void (diskAtCheckout = phone.disk.getItem('state'));
+
+    await buy();
+
+    expect(diskAtCheckout).toContain(token());
+  });
+
+  test('no checkout opens when the token cannot be saved', async () => {
+    const { phone, buy } = await launchBuyer();
+    phone.failing.add('save');
+
+    expect(await buy()).toBe('tokenNotSaved');
+    expect(phone.opened).toEqual([]);
+  });
+
+  test('no checkout opens in an app that runs from memory, though its banner was dismissed', async () => {
+    const { app, phone, buy } = await launchBuyer(createPhone({ failing: new Set(['load']) }));
+    app.chores.dismiss('load');
+
+    expect(await buy()).toBe('tokenNotSaved');
+    expect(phone.opened).toEqual([]);
+  });
+
+  test('a second Buy keeps the token of the first', async () => {
+    const { buy, token } = await launchBuyer();
+    await buy();
+    const first = token();
+
+    await buy();
+
+    expect(token()).toBe(first);
+  });
+});
+
+describe('after the checkout', () => {
+  test('the unlock is picked up on return', async () => {
+    const { isPurchased } = await launchAndPay();
+
+    expect(isPurchased()).toBe(true);
+  });
+
+  test('the unlock is picked up at the next launch when the app was killed', async () => {
+    const { phone, buy, token, kill } = await launchBuyer();
+    await buy();
+    await pass(0);
+    kill();
+    phone.seller.paidTokens.add(token());
+    await pass(3 * DAY_MS);
+
+    const { isPurchased } = await launchBuyer(phone);
+
+    expect(isPurchased()).toBe(true);
+  });
+
+  test('a late confirmation is picked up without leaving the app, also after an outage', async () => {
+    const { phone, buy, token, isPurchased } = await launchBuyer();
+    await buy();
+    phone.seller.connection = 'down';
+    await leaveFor(phone, MINUTE_MS);
+    await pass(10 * MINUTE_MS);
+
+    phone.seller.connection = 'up';
+    phone.seller.paidTokens.add(token());
+    await pass(MINUTE_MS);
+
+    expect(isPurchased()).toBe(true);
+  });
+
+  test('an abandoned checkout stops waking the app after an hour', async () => {
+    const { phone, buy } = await launchBuyer();
+    await buy();
+    await pass(HOUR_MS + MINUTE_MS);
+    phone.wakeUps = 0;
+
+    await pass(DAY_MS);
+
+    expect(phone.wakeUps).toBe(0);
+  });
+
+  test('the store is not asked from the background', async () => {
+    const { phone, buy } = await launchBuyer();
+    await buy();
+    phone.$isInFront.set(false);
+    phone.seller.requests = 0;
+
+    await pass(HOUR_MS);
+
+    expect(phone.seller.requests).toBe(0);
+  });
+});
+
+describe('a bought Pro', () => {
+  test.each(['down', 'hanging'] as const)(
+    'is there at a launch while the store is %s',
+    async (connection) => {
+      const { phone, kill } = await launchAndPay();
+      kill();
+      phone.seller.connection = connection;
+
+      const { isPurchased } = await launchBuyer(phone);
+
+      expect(isPurchased()).toBe(true);
+    },
+  );
+
+  test.each([
+    ['stays when the store has forgotten the token', { purchased: false }, true],
+    ['ends with a refund', REFUNDED, false],
+  ])('%s', async (_, entitlement, expected) => {
+    const { phone, isPurchased } = await launchAndPay();
+    phone.seller.paidTokens.clear();
+    phone.seller.entitlement = entitlement;
+
+    await leaveFor(phone, DAY_MS);
+
+    expect(isPurchased()).toBe(expected);
+  });
+
+  test('is not checked again at each return', async () => {
+    const { phone } = await launchAndPay();
+    phone.seller.requests = 0;
+
+    await leaveFor(phone, 30 * SECOND_MS);
+
+    expect(phone.seller.requests).toBe(0);
+  });
+});
+
+describe('restoring', () => {
+  test('the code of one phone unlocks another', async () => {
+    const first = await launchAndPay();
+    const second = await launchBuyer(createPhone({ seller: first.phone.seller }));
+
+    expect(await second.restore(first.token())).toBe('unlocked');
+    expect(second.isPurchased()).toBe(true);
+  });
+
+  test('a slow answer about the old token does not undo a restore', async () => {
+    const { app, phone, buy, restore, isPurchased } = await launchBuyer();
+    app.services.entitlements.readEntitlement = () =>
+      new Promise((resolve) => setTimeout(resolve, 5 * SECOND_MS, REFUNDED));
+    await buy();
+    phone.seller.paidTokens.add(OTHER_TOKEN);
+
+    await restore(OTHER_TOKEN);
+    await pass(5 * SECOND_MS);
+
+    expect(isPurchased()).toBe(true);
+  });
+});
