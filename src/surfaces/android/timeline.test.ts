@@ -1,0 +1,113 @@
+import fc from 'fast-check';
+
+import { boundariesToSchedule } from '@/core/boundaries';
+import { phasedTimer, singleTimer, STOPWATCH } from '@/core/modes';
+import { readingAt } from '@/core/reading';
+import { pause, start } from '@/core/run';
+
+import { timelineOf } from './timeline';
+import { at } from '../../../dev/testing/times';
+import { snapshotOf } from '../ios/testing/snapshots';
+
+const NINE = at('09:00:00');
+
+function running(durationsSec: number[], rounds = 1, hasGaps = true) {
+  const blocks = durationsSec.map((durationSec) => ({ name: 'Block', durationSec }));
+  const routine = { blocks, rounds, hasGaps, skipsLastBlock: false };
+  return start(phasedTimer({ name: 'Routine', routine }), NINE);
+}
+
+const largestRoutine = running(Array(100).fill(5), 99, false);
+
+const anyRun = fc
+  .tuple(
+    fc.array(fc.integer({ min: 5, max: 200 }), { minLength: 1, maxLength: 4 }),
+    fc.integer({ min: 1, max: 99 }),
+    fc.boolean(),
+  )
+  .map((routine) => running(...routine));
+
+test.each([
+  ['an idle', singleTimer(300)],
+  ['a paused', pause(running([300]), NINE)],
+])('%s timer needs no later redraw', (_, run) => {
+  expect(timelineOf(snapshotOf(run), NINE)).toEqual({ moments: [{ at: NINE, isBoundary: false }] });
+});
+
+test('a routine is redrawn at each whole minute left and at each boundary', () => {
+  const { moments } = timelineOf(snapshotOf(running([90, 60])), NINE);
+
+  expect(moments).toMatchObject([
+    { at: NINE, minutes: 2, isBoundary: false },
+    { at: at('09:00:30'), minutes: 1, isBoundary: false },
+    { at: at('09:01:30'), minutes: 1, isBoundary: true },
+    { at: at('09:02:31.500'), isBoundary: true },
+  ]);
+});
+
+test('a chronometer that rounds down reaches 0:00 with the chime', () => {
+  const [first] = timelineOf(snapshotOf(running([300])), NINE).moments;
+
+  expect(first?.chronometer).toEqual({ zeroAt: at('09:05:00.999'), countsDown: true });
+});
+
+test('the longest preset runs to its end without the app', () => {
+  const { moments, renewsAt } = timelineOf(snapshotOf(running([45 * 60])), NINE);
+
+  expect([moments.at(-1)?.at, renewsAt]).toEqual([at('09:45:00'), undefined]);
+});
+
+test('a stopwatch asks for a new plan after 48 minutes', () => {
+  expect(timelineOf(snapshotOf(start(STOPWATCH, NINE)), NINE).renewsAt).toBe(at('09:48:00'));
+});
+
+test('with no renewal, 9,900 phases give way to the whole run’s countdown and its finish', () => {
+  const { moments } = timelineOf(snapshotOf(largestRoutine), NINE);
+
+  expect(moments.slice(60)).toMatchObject([
+    { at: at('09:05:00'), isOverview: true, chronometer: { zeroAt: at('22:45:00.999') } },
+    { at: at('22:45:00'), isBoundary: true },
+  ]);
+});
+
+test('a run stands still while the clock is set back to before its start', () => {
+  const { moments } = timelineOf(snapshotOf(running([300])), at('08:00:00'));
+
+  expect(moments[0]).toEqual({ at: at('08:00:00'), isBoundary: false });
+  expect(moments[1]).toMatchObject({ at: NINE, minutes: 5 });
+});
+
+test('a Pro look is redrawn when the trial ends', () => {
+  const snapshot = snapshotOf(singleTimer(300), { schemeId: 'amber' });
+
+  expect(timelineOf(snapshot, NINE).moments[1]?.at).toBe(snapshot.trial.trialEndsAt);
+});
+
+test('a Pro look that has been bought is not', () => {
+  const snapshot = { ...snapshotOf(singleTimer(300), { schemeId: 'amber' }), purchased: true };
+
+  expect(timelineOf(snapshot, NINE).moments).toHaveLength(1);
+});
+
+test('at any instant, the minutes are the app’s own time, rounded up', () => {
+  const property = fc.property(anyRun, fc.nat(), (run, offsetMs) => {
+    const { moments } = timelineOf(snapshotOf(run), NINE);
+    const countedUntil = moments.find(({ minutes }) => minutes === undefined)?.at ?? NaN;
+    const now = NINE + (offsetMs % (countedUntil - NINE));
+
+    const shown = moments.findLast((moment) => moment.at <= now);
+
+    expect(shown?.minutes).toBe(Math.ceil(readingAt(run, now).seconds / 60));
+  });
+  fc.assert(property, { seed: 8 });
+});
+
+test('the renewal comes at least a minute before the pending alerts run out', () => {
+  const property = fc.property(fc.oneof(anyRun, fc.constant(largestRoutine)), (run) => {
+    const lastAlert = boundariesToSchedule(run, NINE).find((alert) => alert.isLastScheduled);
+    fc.pre(lastAlert !== undefined);
+
+    expect(timelineOf(snapshotOf(run), NINE).renewsAt).toBeLessThan(lastAlert.at - 60_000);
+  });
+  fc.assert(property, { seed: 8 });
+});
