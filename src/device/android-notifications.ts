@@ -2,21 +2,28 @@ import Constants from 'expo-constants';
 import {
   AndroidAudioUsage,
   AndroidImportance,
+  getAllScheduledNotificationsAsync,
   SchedulableTriggerInputTypes,
   scheduleNotificationAsync,
   setNotificationChannelAsync,
 } from 'expo-notifications';
 import { Linking } from 'react-native';
 
+import { SECOND_MS } from '@/core/time';
 import type { Alert } from '@/words/alerts';
 
 import type { NotificationPlatform } from './notifications';
+
+/** Android puts off an alarm that is set for sooner than this. */
+const SHORTEST_NOTICE_MS = 5 * SECOND_MS;
+
+const VIBRATION_MS = [0, 250, 250, 250];
 
 export const androidNotifications: NotificationPlatform = {
   async schedule(alerts) {
     const onePerChannel = new Map(alerts.map((alert) => [channelId(alert), alert]));
     await Promise.all([...onePerChannel.values()].map(createChannel));
-    await Promise.all(alerts.map(scheduleAlert));
+    await Promise.all((await withoutImminent(alerts)).map(scheduleAlert));
   },
 
   openSystemSettings: () =>
@@ -27,6 +34,18 @@ export const androidNotifications: NotificationPlatform = {
       },
     ]),
 };
+
+/**
+ * A pending alert that is about to sound is left alone. The others are set again, because a forced
+ * stop clears the alarms and leaves them listed as pending.
+ */
+async function withoutImminent(alerts: Alert[]): Promise<Alert[]> {
+  const pendingIds = (await getAllScheduledNotificationsAsync()).map(
+    ({ identifier }) => identifier,
+  );
+  const earliest = Date.now() + SHORTEST_NOTICE_MS;
+  return alerts.filter(({ id, at }) => at > earliest || !pendingIds.includes(id));
+}
 
 /** A channel's sound can't be changed later, so each sound has its own. */
 function channelId({ soundFile }: Alert): string {
@@ -47,7 +66,13 @@ async function createChannel(alert: Alert): Promise<void> {
 function scheduleAlert(alert: Alert): Promise<string> {
   return scheduleNotificationAsync({
     identifier: alert.id,
-    content: { title: alert.title, body: alert.body, sound: alert.soundFile ?? false },
+    content: {
+      title: alert.title,
+      body: alert.body,
+      sound: alert.soundFile ?? false,
+      // With neither a sound nor a pattern, an alert would not even vibrate or pop up.
+      vibrate: VIBRATION_MS,
+    },
     trigger: {
       type: SchedulableTriggerInputTypes.DATE,
       date: alert.at,

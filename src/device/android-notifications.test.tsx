@@ -1,0 +1,58 @@
+import {
+  getAllScheduledNotificationsAsync,
+  type NotificationRequest,
+  scheduleNotificationAsync,
+  setNotificationChannelAsync,
+} from 'expo-notifications';
+
+import { androidNotifications } from './android-notifications';
+import { at } from '../../dev/testing/times';
+
+jest.mock('expo-notifications', () => ({
+  AndroidAudioUsage: { ALARM: 4 },
+  AndroidImportance: { HIGH: 6 },
+  SchedulableTriggerInputTypes: { DATE: 'date' },
+  getAllScheduledNotificationsAsync: jest.fn(async () => []),
+  scheduleNotificationAsync: jest.fn(),
+  setNotificationChannelAsync: jest.fn(),
+}));
+
+function alertAt(time: string, soundFile?: string) {
+  return { id: time, at: at(time), title: 'Rest', body: '', soundFile, channelName: 'Alerts' };
+}
+
+function scheduled() {
+  return jest.mocked(scheduleNotificationAsync).mock.calls.map(([request]) => request);
+}
+
+beforeEach(jest.clearAllMocks);
+
+test('an alert is set as an alarm clock, on its sound’s channel', async () => {
+  await androidNotifications.schedule([alertAt('09:25:01.500', 'coin.wav')]);
+
+  expect(scheduled().map(({ trigger }) => trigger)).toEqual([
+    { type: 'date', date: at('09:25:01.500'), channelId: 'alert-coin.wav', delivery: 'alarmClock' },
+  ]);
+});
+
+test('each sound has one channel, and so has silence', async () => {
+  const alerts = [alertAt('09:01:00', 'coin.wav'), alertAt('09:02:00', 'coin.wav')];
+
+  await androidNotifications.schedule([...alerts, alertAt('09:03:00')]);
+
+  expect(jest.mocked(setNotificationChannelAsync).mock.calls).toMatchObject([
+    ['alert-coin.wav', { sound: 'coin.wav' }],
+    ['alert-silent', { sound: null }],
+  ]);
+});
+
+test('only an alert that is both pending and about to sound is not set again', async () => {
+  const pending = [{ identifier: '09:00:02' }, { identifier: '09:00:20' }] as NotificationRequest[];
+  jest.mocked(getAllScheduledNotificationsAsync).mockResolvedValueOnce(pending);
+
+  await androidNotifications.schedule(
+    ['09:00:02', '09:00:03', '09:00:20'].map((time) => alertAt(time)),
+  );
+
+  expect(scheduled().map(({ identifier }) => identifier)).toEqual(['09:00:03', '09:00:20']);
+});
