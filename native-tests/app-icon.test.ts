@@ -1,0 +1,77 @@
+import { readFileSync } from 'node:fs';
+import path from 'node:path';
+
+import { AndroidConfig, IOSConfig } from 'expo/config-plugins';
+import { PNG } from 'pngjs';
+
+import { ICON_IDS } from '@/core/settings';
+
+import { APP, readApplication, readManifest } from './android-project';
+
+describe('on Android', () => {
+  const aliases = async () => (await readApplication(APP))?.['activity-alias'] ?? [];
+
+  test('each icon is an alias with the shortcuts, and only the default is on', async () => {
+    expect(await aliases()).toMatchObject(
+      ICON_IDS.map((id) => ({
+        $: {
+          'android:name': `.Launcher_${id}`,
+          'android:targetActivity': 'app.dotmatrix.timer.MainActivity',
+          'android:enabled': id === 'default' ? 'true' : 'false',
+        },
+        'meta-data': [{ $: { 'android:resource': '@xml/shortcuts' } }],
+      })),
+    );
+  });
+
+  test('each alias has its own picture', async () => {
+    const endings = ['', '_amber', '_terminal', '_pocketlcd', '_vfdcyan'];
+
+    expect(await aliases()).toMatchObject(
+      endings.map((ending) => ({ $: { 'android:icon': `@mipmap/ic_launcher${ending}` } })),
+    );
+  });
+
+  test('`expo run:android` finds no alias to start, and falls back on MainActivity', async () => {
+    const manifest = await readManifest(APP);
+
+    expect(AndroidConfig.Manifest.getRunnableActivity(manifest)).toBeNull();
+    expect(AndroidConfig.Manifest.getMainActivity(manifest)?.$['android:exported']).toBe('true');
+  });
+
+  test('the app’s links and the development client’s still reach MainActivity', async () => {
+    expect(AndroidConfig.Scheme.getSchemesFromManifest(await readManifest(APP))).toEqual([
+      'dotmatrixtimer',
+      'exp+dot-matrix-timer',
+    ]);
+  });
+});
+
+describe('on iOS', () => {
+  const sources = () => IOSConfig.Paths.getSourceRoot(process.cwd());
+
+  test.each(['Debug', 'Release'])(
+    'a %s build has the four alternate icons',
+    (buildConfiguration) => {
+      const build = IOSConfig.Target.getXCBuildConfigurationFromPbxproj(
+        IOSConfig.XcodeUtils.getPbxproj(process.cwd()),
+        { targetName: path.basename(sources()), buildConfiguration },
+      );
+
+      expect(build?.buildSettings.ASSETCATALOG_COMPILER_ALTERNATE_APPICON_NAMES).toBe(
+        '"AppIcon-amber AppIcon-terminal AppIcon-pocketLcd AppIcon-vfdCyan"',
+      );
+    },
+  );
+
+  test.each(ICON_IDS.filter((id) => id !== 'default'))(
+    'the %s icon is 1024 pixels square and opaque, as the App Store demands',
+    (id) => {
+      const file = path.join(sources(), `Images.xcassets/AppIcon-${id}.appiconset/icon.png`);
+
+      const { width, height, alpha } = PNG.sync.read(readFileSync(file));
+
+      expect({ width, height, alpha }).toEqual({ width: 1024, height: 1024, alpha: false });
+    },
+  );
+});

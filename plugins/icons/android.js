@@ -1,0 +1,76 @@
+const fs = require('node:fs/promises');
+const path = require('node:path');
+
+const { XML } = require('expo/config-plugins');
+
+const { ALTERNATE_ICONS } = require('./alternate-icons');
+const { withApplication, withResourceFiles } = require('../android/project');
+
+const LAUNCHER = 'android.intent.category.LAUNCHER';
+
+function withAndroidIcons(config) {
+  return withResourceFiles(withAliases(config), (res) =>
+    Promise.all(ALTERNATE_ICONS.map((icon) => writeIcon(res, icon))),
+  );
+}
+
+/** Every icon is an alias, the default too, so that MainActivity and its links stay enabled. */
+function withAliases(config) {
+  return withApplication(config, (application) => {
+    const main = application.activity.find(({ $ }) => $['android:name'] === '.MainActivity');
+    main['intent-filter'] = main['intent-filter'].filter(
+      ({ category = [] }) => !category.some(({ $ }) => $['android:name'] === LAUNCHER),
+    );
+
+    // Given in full, the target keeps `expo run:android` from starting an alias that may be off.
+    const target = `${config.android.package}.MainActivity`;
+    application['activity-alias'] = [
+      alias('default', 'ic_launcher', target),
+      ...ALTERNATE_ICONS.map((icon) => alias(icon.id, resourceName(icon), target)),
+    ];
+  });
+}
+
+/** AppIconModule.kt finds an alias by its name. Home screens remember it, so it must not change. */
+function alias(id, mipmap, target) {
+  return {
+    $: {
+      'android:name': `.Launcher_${id}`,
+      'android:targetActivity': target,
+      'android:icon': `@mipmap/${mipmap}`,
+      'android:enabled': String(id === 'default'),
+      'android:exported': 'true',
+    },
+    'intent-filter': [
+      {
+        action: [{ $: { 'android:name': 'android.intent.action.MAIN' } }],
+        category: [{ $: { 'android:name': LAUNCHER } }],
+      },
+    ],
+    'meta-data': [
+      { $: { 'android:name': 'android.app.shortcuts', 'android:resource': '@xml/shortcuts' } },
+    ],
+  };
+}
+
+function resourceName({ id }) {
+  return `ic_launcher_${id.toLowerCase()}`;
+}
+
+/** An adaptive icon, and a plain picture for Android 7. */
+async function writeIcon(res, icon) {
+  const name = resourceName(icon);
+  await fs.cp(icon.image, path.join(res, `mipmap-xxxhdpi/${name}.png`));
+  await fs.cp(icon.foreground, path.join(res, `mipmap-xxxhdpi/${name}_foreground.png`));
+
+  const layers = {
+    $: { 'xmlns:android': 'http://schemas.android.com/apk/res/android' },
+    background: { color: { $: { 'android:color': icon.background } } },
+    foreground: { $: { 'android:drawable': `@mipmap/${name}_foreground` } },
+    monochrome: { $: { 'android:drawable': '@mipmap/ic_launcher_monochrome' } },
+  };
+  const file = path.join(res, `mipmap-anydpi-v26/${name}.xml`);
+  await XML.writeXMLAsync({ path: file, xml: { 'adaptive-icon': layers } });
+}
+
+module.exports = { withAndroidIcons };
