@@ -1,0 +1,88 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import path from 'node:path';
+
+import { AndroidConfig, XML } from 'expo/config-plugins';
+
+import { SOUND_IDS } from '@/core/sounds';
+import { TRANSLATIONS } from '@/surfaces/android/resources';
+
+import { APP, SURFACES_MODULE } from './android-project';
+
+const files = [APP, SURFACES_MODULE].flatMap((project) =>
+  readdirSync(`${project}/src/main`, { recursive: true, encoding: 'utf8' }).map(
+    (file) => `${project}/src/main/${file}`,
+  ),
+);
+
+/** What a pattern captures in the files whose names end so, its groups joined by slashes. */
+function found(ending: string, pattern: RegExp) {
+  return files
+    .filter((file) => file.endsWith(ending))
+    .flatMap((file) => [...readFileSync(file, 'utf8').matchAll(pattern)])
+    .map(([, ...groups]) => groups.join('/'));
+}
+
+const resources = [
+  ...files.flatMap((file) => /\/res\/([a-z]+)[^/]*\/(\w+)\./.exec(file)?.slice(1).join('/') ?? []),
+  ...found('.xml', /<(string|color|dimen|style) name="([\w.]+)"/g),
+  ...found('.xml', /"@\+(id)\/(\w+)"/g),
+];
+
+test.each(files.filter((file) => file.startsWith(SURFACES_MODULE) && file.endsWith('.xml')))(
+  '%s is well formed',
+  async (file) => {
+    expect(Object.keys(await XML.parseXMLAsync(readFileSync(file, 'utf8')))).toHaveLength(1);
+  },
+);
+
+test('every resource that XML or Kotlin names exists', () => {
+  const named = [
+    ...found('.xml', /"@([a-z]+)\/(?!abc_)([\w.]+)"/g),
+    ...found('.kt', /(?<!android\.)\bR\.(\w+)\.(\w+)/g),
+  ];
+
+  expect(named).toContain('layout/timer_widget');
+  expect(named.filter((name) => !resources.includes(name))).toEqual([]);
+});
+
+test('every class that the module’s manifest or a shortcut names exists', () => {
+  const named = [
+    ...found(`${SURFACES_MODULE}/src/main/AndroidManifest.xml`, /android:name="\.(\w+)"/g),
+    ...found('shortcuts.xml', /targetClass="app\.dotmatrix\.surfaces\.(\w+)"/g),
+  ];
+
+  expect(named).toHaveLength(12);
+  expect(found('.kt', /^(?:open )?class (\w+)/gm)).toEqual(expect.arrayContaining(named));
+});
+
+test('the launcher has a shortcut for Pomodoro, two presets and the stopwatch', () => {
+  expect(found('shortcuts.xml', /android:data="dotmatrixtimer:\/\/start\?([^"]+)"/g)).toEqual([
+    'mode=pomodoro',
+    'mode=duration&amp;durationSec=300',
+    'mode=duration&amp;durationSec=1500',
+    'mode=stopwatch',
+  ]);
+});
+
+test.each(SOUND_IDS.filter((id) => id !== 'none'))('an alert can sound as %s', (id) => {
+  expect(resources).toContain(`raw/${id}`);
+});
+
+test.each([
+  ['en', 'values'],
+  ['es', 'values-b+es'],
+  ['es-419', 'values-b+es+419'],
+  ['de', 'values-b+de'],
+  ['fr', 'values-b+fr'],
+  ['zh-Hans', 'values-b+zh+Hans'],
+])(
+  'the %s catalogue’s names for tiles, shortcuts and the widget are in %s',
+  async (locale, folder) => {
+    const file = path.join(APP, 'src/main/res', folder, 'timer_strings.xml');
+    const xml = await AndroidConfig.Resources.readResourcesXMLAsync({ path: file });
+
+    const strings = AndroidConfig.Resources.getResourceItemsAsObject(xml.resources.string ?? []);
+
+    expect(TRANSLATIONS).toContainEqual({ locale, strings });
+  },
+);
