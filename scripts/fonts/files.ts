@@ -1,0 +1,77 @@
+import {
+  DEFAULT_APPEARANCE,
+  DOT_SHAPES,
+  DOT_WEIGHTS,
+  STYLE_IDS,
+  type StyleId,
+} from '@/core/appearance';
+import { faceGlyphs } from '@/faces/face-scene';
+import { CHECKMARK, GLYPH_HEIGHT } from '@/faces/glyphs';
+import { type FontChoice, type FontLayer, fontName } from '@/surfaces/ios/font-name';
+
+import { fontOf } from './font';
+
+export const FONTS_DIR = 'targets/widget/fonts';
+
+const CHOICES = STYLE_IDS.flatMap((styleId): FontChoice[] =>
+  styleId === 'dotMatrix'
+    ? DOT_SHAPES.flatMap((dotShape) =>
+        DOT_WEIGHTS.map((dotWeight) => ({ styleId, dotShape, dotWeight })),
+      )
+    : [{ ...DEFAULT_APPEARANCE, styleId }],
+);
+
+export const FONTS = CHOICES.flatMap((choice) => {
+  const layers: FontLayer[] = hasUnlit(choice) ? ['lit', 'unlit'] : ['lit'];
+  return layers.map((layer) => ({ choice, layer, file: `${fontName(choice, layer)}.ttf` }));
+});
+
+/** The fonts, the list that registers them, and their measures, by path from the project's root. */
+export function fontFiles(): Record<string, Buffer> {
+  const metrics = Object.fromEntries(STYLE_IDS.map((styleId) => [styleId, metricsOf(styleId)]));
+  return {
+    ...Object.fromEntries(
+      FONTS.map(({ choice, layer, file }) => [`${FONTS_DIR}/${file}`, fontOf(choice, layer)]),
+    ),
+    'targets/widget/Info.plist': Buffer.from(infoPlist()),
+    'src/surfaces/ios/font-metrics.json': Buffer.from(`${JSON.stringify(metrics, null, 2)}\n`),
+  };
+}
+
+function hasUnlit(choice: FontChoice): boolean {
+  return faceGlyphs(choice)[8].unlit !== '';
+}
+
+/** Advances are in ems. With these the rules script lays out a face without loading its shapes. */
+function metricsOf(styleId: StyleId): object {
+  const choice = { ...DEFAULT_APPEARANCE, styleId };
+  const glyphs = faceGlyphs(choice);
+  return {
+    hasUnlit: hasUnlit(choice),
+    advances: {
+      digit: glyphs[8].advance / GLYPH_HEIGHT,
+      colon: glyphs[':'].advance / GLYPH_HEIGHT,
+      checkmark: glyphs[CHECKMARK].advance / GLYPH_HEIGHT,
+    },
+  };
+}
+
+function infoPlist(): string {
+  return `<?xml version="1.0" encoding="UTF-8"?>
+<!DOCTYPE plist PUBLIC "-//Apple//DTD PLIST 1.0//EN" "http://www.apple.com/DTDs/PropertyList-1.0.dtd">
+<!-- Written by \`npm run generate:fonts\`. -->
+<plist version="1.0">
+<dict>
+  <key>NSExtension</key>
+  <dict>
+    <key>NSExtensionPointIdentifier</key>
+    <string>com.apple.widgetkit-extension</string>
+  </dict>
+  <key>UIAppFonts</key>
+  <array>
+${FONTS.map(({ file }) => `    <string>${file}</string>`).join('\n')}
+  </array>
+</dict>
+</plist>
+`;
+}
