@@ -1,0 +1,42 @@
+import { DEFAULT_APPEARANCE } from '@/core/appearance';
+import { BLACK, contrast } from '@/faces/hex-color';
+
+import { lookOf } from './look';
+
+test('the Light scheme’s dark digits turn light in the Dynamic Island', () => {
+  expect(lookOf({ ...DEFAULT_APPEARANCE, schemeId: 'light' }).onBlack.inks).toEqual(['#F5F3EE']);
+});
+
+test('Pocket LCD’s dark segments take the scheme’s colour in the Dynamic Island', () => {
+  const look = lookOf({ ...DEFAULT_APPEARANCE, styleId: 'pocketLcd', schemeId: 'amber' });
+
+  expect(look.onBlack.inks).toEqual(['#FFB000']);
+});
+
+test('a dark custom colour is lightened until it can be read in the Dynamic Island', () => {
+  const look = lookOf({
+    ...DEFAULT_APPEARANCE,
+    customText: '#000040',
+    customBackground: '#FFFFFF',
+  });
+
+  expect(contrast(look.onBlack.inks[0], BLACK)).toBeGreaterThanOrEqual(4.5);
+});
+
+test('Transparent follows the system’s light and dark', () => {
+  expect(lookOf({ ...DEFAULT_APPEARANCE, schemeId: 'transparent' })).toMatchObject({
+    light: { isTransparent: true, inks: ['#1A1917'] },
+    dark: { isTransparent: true, inks: ['#F5F3EE'] },
+  });
+});
+
+test('the dots keep their chosen weight and shape', () => {
+  expect(lookOf({ ...DEFAULT_APPEARANCE, dotWeight: 2, dotShape: 'round' })).toMatchObject({
+    font: 'dotMatrix-round2-lit',
+    unlitFont: 'dotMatrix-round2-unlit',
+  });
+});
+
+test('a style with nothing unlit has no second font', () => {
+  expect(lookOf({ ...DEFAULT_APPEARANCE, styleId: 'flip' }).unlitFont).toBeUndefined();
+});

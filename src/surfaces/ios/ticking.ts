@@ -1,0 +1,45 @@
+import { lengthMs, totalMs } from '@/core/routine';
+import type { Run } from '@/core/run-schema';
+import { finalPhase, phasesAhead } from '@/core/schedule';
+import { DAY_MS, type EpochMs, HOUR_MS } from '@/core/time';
+
+import type { Ticking } from './digits';
+
+/** The system's count needs an end, even when it counts up. */
+const STOPWATCH_RANGE_MS = 365 * DAY_MS;
+const HOURS_THAT_ADD_A_DIGIT = [1, 10, 100, 1000];
+
+/** The count of the running phase or stopwatch. Before `from`, it waits at its full length. */
+export function currentTicking(run: Run, at: EpochMs): Ticking | undefined {
+  const zeroAt = stopwatchZero(run);
+  if (zeroAt !== undefined) {
+    return { from: zeroAt, to: zeroAt + STOPWATCH_RANGE_MS, countsDown: false };
+  }
+  const [phase] = phasesAhead(run, at, 1);
+  return phase && countdown(phase.startsAt, phase.endsAt, lengthMs(phase));
+}
+
+/** The count to the finish. There is none unless the running phase has others after it. */
+export function wholeRunTicking(run: Run, at: EpochMs): Ticking | undefined {
+  const [phase, next] = phasesAhead(run, at, 2);
+  const last = finalPhase(run, at);
+  if (run.mode === 'stopwatch' || !phase || !next || !last) return undefined;
+  return countdown(phase.startsAt, last.endsAt, totalMs(run.routine));
+}
+
+/** The coming instants at which a running stopwatch needs room for one more digit. */
+export function stopwatchWidenings(run: Run, now: EpochMs): EpochMs[] {
+  const zeroAt = stopwatchZero(run);
+  if (zeroAt === undefined) return [];
+  return HOURS_THAT_ADD_A_DIGIT.map((hours) => zeroAt + hours * HOUR_MS).filter((at) => at > now);
+}
+
+/** It spans the full length after a pause too, so that a progress bar goes on where it was. */
+function countdown(countsFrom: EpochMs, endsAt: EpochMs, fullMs: number): Ticking {
+  return { from: Math.min(countsFrom, endsAt - fullMs), to: endsAt, countsDown: true };
+}
+
+function stopwatchZero(run: Run): EpochMs | undefined {
+  if (run.mode !== 'stopwatch' || run.progress.status !== 'running') return undefined;
+  return run.progress.startedAt - run.progress.elapsedMs;
+}
