@@ -1,0 +1,77 @@
+import { pomodoro, PRESET_MINUTES, singleTimer, STOPWATCH } from '@/core/modes';
+import { pause, start } from '@/core/run';
+import { surfacesPlan } from '@/surfaces/ios/plan';
+import { answer, rulesRequestSchema } from '@/surfaces/ios/rules';
+import { snapshotOf } from '@/surfaces/ios/testing/snapshots';
+import { timerI18n } from '@/surfaces/timer-i18n';
+import { pomodoroNames } from '@/words/timer-names';
+
+import { expo } from '../app.json';
+import { swiftSchema, unfilledFields } from './testing/swift-schema';
+import { ALL_SWIFT, bodyOf } from './testing/swift-source';
+import { at } from '../dev/testing/times';
+
+const now = at('09:10:00');
+const asJson = (value: unknown) => JSON.parse(JSON.stringify(value));
+
+const RUNS = {
+  'an idle timer': singleTimer(300),
+  'a running routine': start(pomodoro(pomodoroNames(timerI18n('en'))), at('09:00:00')),
+  'a paused timer': pause(start(singleTimer(300), at('09:00:00')), at('09:01:00')),
+  'a finish': start(singleTimer(600), at('09:00:00')),
+  'a stopwatch': start(STOPWATCH, at('09:00:00')),
+};
+const COMMANDS = [
+  { type: 'start', timer: { mode: 'duration', durationSec: 90 }, isConfirmed: true },
+  { type: 'start', timer: { mode: 'pomodoro' }, isConfirmed: true },
+  { type: 'start', timer: { mode: 'stopwatch' } },
+  { type: 'pause' },
+  { type: 'resume' },
+  { type: 'reset' },
+];
+
+function requestFor(command: object) {
+  const snapshot = JSON.stringify(snapshotOf(RUNS['a stopwatch']));
+  return { command, snapshot, now, languageTags: ['en-GB'], mayNotify: true };
+}
+
+test.each(Object.entries(RUNS))('Swift has a field for all of the plan for %s', (_, run) => {
+  const plan = asJson(surfacesPlan(snapshotOf(run), now));
+
+  expect(swiftSchema('SurfacesPlan').parse(plan)).toEqual(plan);
+});
+
+test.each(COMMANDS)('Swift can send the rules %j', (command) => {
+  const request = requestFor(command);
+
+  expect(rulesRequestSchema.parse(swiftSchema('RulesRequest').parse(request))).toEqual(request);
+});
+
+test.each(COMMANDS)('Swift has a field for all of the answer to %j', (command) => {
+  const json = asJson(answer(rulesRequestSchema.parse(requestFor(command))));
+
+  expect(swiftSchema('RulesAnswer').parse(json)).toEqual(json);
+});
+
+test('Swift waits for no field that TypeScript never writes', () => {
+  const answers = [
+    ...COMMANDS.map((command) => answer(rulesRequestSchema.parse(requestFor(command)))),
+    ...Object.values(RUNS).map((run) => ({ change: { plan: surfacesPlan(snapshotOf(run), now) } })),
+  ];
+
+  expect(unfilledFields('RulesAnswer', answers)).toEqual([]);
+});
+
+test('Siri and the control offer the app’s presets', () => {
+  const rawValues = bodyOf('Preset').findAll({
+    rule: { kind: 'integer_literal', inside: { kind: 'enum_entry' } },
+  });
+
+  expect(rawValues.map((value) => Number(value.text()))).toEqual(PRESET_MINUTES);
+});
+
+test('Swift opens the app group that the app is entitled to', () => {
+  const [group] = expo.ios.entitlements['com.apple.security.application-groups'];
+
+  expect(ALL_SWIFT.match(/"group\..+"/g)).toEqual([`"${group}"`]);
+});
