@@ -1,5 +1,16 @@
-import { readLink } from '@/core/link-reader';
-import { readingAt } from '@/core/reading';
+import { atom } from 'nanostores';
 
-const link = readLink(location.hash.slice(1));
-if (link) document.querySelector('#time')?.append(readingAt(link.run, Date.now()).time);
+import { showFace } from './face';
+import { followLink } from './moment';
+import { showTimeAsText } from './time-text';
+
+const $clockOffsetMs = atom(0);
+const $moment = followLink($clockOffsetMs);
+
+showFace($moment);
+showTimeAsText($moment);
+
+// The digits need no word and no button, so they don't wait for them.
+void import('./surroundings').then(({ showSurroundings }) =>
+  showSurroundings($moment, $clockOffsetMs),
+);

@@ -1,0 +1,75 @@
+import { DEFAULT_APPEARANCE, type Appearance } from '@/core/appearance';
+import { faceColors, type Wash } from '@/faces/colors';
+import { composeScene } from '@/faces/compose-scene';
+import type { faceScene } from '@/faces/face-scene';
+import type { Scene, Size } from '@/faces/scene';
+import { dotMatrix } from '@/faces/styles/dot-matrix';
+
+import { byId } from './elements';
+import type { Moment, MomentStore } from './moment';
+import { createStage } from './stage';
+
+const NOTHING: Scene = { sprites: [], texts: [], hundredths: [] };
+
+/** Keeps the sharer's face and colours filling the window. */
+export function showFace($moment: MomentStore): void {
+  const container = byId('face');
+  const showScene = createStage(container);
+  const systemDark = matchMedia('(prefers-color-scheme: dark)');
+  let size = sizeOf(container);
+  let anyFaceScene: typeof faceScene | undefined;
+
+  /** Dot Matrix comes with the page. The other styles are fetched when a link asks for one. */
+  function sceneOf({ appearance, reading }: Moment): Scene {
+    const options = { ...size, isSystemDark: systemDark.matches };
+    if (appearance.styleId === 'dotMatrix') {
+      const style = dotMatrix(appearance.dotWeight, appearance.dotShape);
+      return composeScene(style, appearance, reading, options);
+    }
+    if (anyFaceScene) return anyFaceScene(appearance, reading, options);
+    void fetchOtherStyles();
+    return NOTHING;
+  }
+
+  async function fetchOtherStyles(): Promise<void> {
+    anyFaceScene = (await import('@/faces/face-scene')).faceScene;
+    drawFace();
+  }
+
+  function drawFace(): void {
+    const moment = $moment.get();
+    if (!document.hidden) showScene(moment ? sceneOf(moment) : NOTHING);
+  }
+
+  function drawAll(): void {
+    paintBackdrop($moment.get()?.appearance ?? DEFAULT_APPEARANCE, systemDark.matches);
+    drawFace();
+  }
+
+  new ResizeObserver(() => {
+    size = sizeOf(container);
+    drawFace();
+  }).observe(container);
+  systemDark.addEventListener('change', drawAll);
+  $moment.listen((moment, before) =>
+    moment?.appearance === before?.appearance ? drawFace() : drawAll(),
+  );
+  drawAll();
+}
+
+function sizeOf(element: HTMLElement): Size {
+  return { width: element.clientWidth, height: element.clientHeight };
+}
+
+function paintBackdrop(appearance: Appearance, isSystemDark: boolean): void {
+  const { background, washes, controls } = faceColors(appearance, { isSystemDark });
+  const { style } = document.documentElement;
+  style.color = controls;
+  style.background = [background, ...washes.map(cssGradient)].reverse().join();
+  byId('theme-color').setAttribute('content', background);
+}
+
+function cssGradient({ direction, colors, locations }: Wash): string {
+  const stops = locations.map((location, index) => `${colors[index]} ${location * 100}%`);
+  return `linear-gradient(to ${direction === 'down' ? 'bottom' : 'right'}, ${stops.join()})`;
+}

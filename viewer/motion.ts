@@ -1,0 +1,55 @@
+import type { Box, Motion, Shape, Sprite } from '@/faces/scene';
+
+import { paintShapes } from './canvas';
+
+const ENTRANCES: Record<Exclude<Motion, 'flip'>, Parameters<Element['animate']>> = {
+  wipe: [{ clipPath: ['inset(0 100% 0 0)', 'inset(0)'] }, { duration: 520, easing: 'steps(13)' }],
+  scan: [{ clipPath: ['inset(0 0 100%)', 'inset(0)'] }, { duration: 640, easing: 'steps(16)' }],
+  stamp: [
+    { transform: ['scale(0.2)', 'none'] },
+    { duration: 360, easing: 'cubic-bezier(0.3, 1.6, 0.6, 1)' },
+  ],
+  blink: [{ opacity: [0, 1, 0.1, 1, 0.1, 1] }, { duration: 1100 }],
+};
+
+const FALL = { duration: 340, easing: 'ease-in', fill: 'forwards' } as const;
+const TOP_HALF = 'inset(0 0 50%)';
+const BOTTOM_HALF = 'inset(50% 0 0)';
+/** How far away the eye is, in card heights. */
+const VIEWING_DISTANCE = 3;
+
+/** Plays the motion of a sprite that has just been painted in `layer`. */
+export async function play(layer: HTMLElement, sprite: Sprite, before?: Sprite): Promise<void> {
+  const { motion, frame, shapes, character, blank } = sprite;
+  if (!motion || document.hidden || matchMedia('(prefers-reduced-motion)').matches) return;
+
+  if (motion === 'flip') {
+    const isInPlace = before?.frame.x === frame.x && before.frame.y === frame.y;
+    const leaving = isInPlace ? before.shapes : blank;
+    if (leaving && before?.character !== character) await flip(layer, frame, leaving, shapes);
+  } else if (!before) {
+    layer.animate(...ENTRANCES[motion]);
+  }
+}
+
+/** The old card's top half falls over its bottom half, with the new card's on its back. */
+async function flip(layer: HTMLElement, frame: Box, old: Shape[], next: Shape[]): Promise<void> {
+  function addHalf(shapes: Shape[], clipPath: string): HTMLElement {
+    const half = layer.appendChild(document.createElement('canvas'));
+    Object.assign(half.style, { clipPath, backfaceVisibility: 'hidden' });
+    paintShapes(half, frame, shapes);
+    return half;
+  }
+
+  function swing(half: HTMLElement, degrees: number[]): Promise<Animation> {
+    const perspective = `perspective(${frame.height * VIEWING_DISTANCE}px)`;
+    const transform = degrees.map((angle) => `${perspective} rotateX(${angle}deg)`);
+    return half.animate({ transform, filter: ['none', 'brightness(0.4)', 'none'] }, FALL).finished;
+  }
+
+  const covered = addHalf(old, BOTTOM_HALF);
+  const front = addHalf(old, TOP_HALF);
+  const back = addHalf(next, BOTTOM_HALF);
+  await Promise.all([swing(front, [0, -180]), swing(back, [180, 0])]);
+  for (const half of [covered, front, back]) half.remove();
+}
