@@ -2,46 +2,67 @@ import { mkdir, readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { brotliCompressSync, constants, gzipSync } from 'node:zlib';
 
-import { build, type Metafile } from 'esbuild';
+import { build, type Plugin } from 'esbuild';
 
 import { linguiPlugin } from './lingui-plugin';
 
 const VIEWER_DIR = path.join(__dirname, '../viewer');
+const LINKED_FROM_PAGE = ['./main.ts', './style.css', './icon.svg'];
+const ASSETS_URL = '/assets';
 
 /** Writes `index.html`, and under `assets/` the files that it needs, named by their content. */
 export async function buildViewer(outDir: string): Promise<void> {
   const assetsDir = path.resolve(outDir, 'assets');
+  await mkdir(assetsDir, { recursive: true });
+
+  let page = await readFile(path.join(VIEWER_DIR, 'index.html'), 'utf8');
+  for (const source of LINKED_FROM_PAGE) {
+    page = page.replace(source, await bundle(source, VIEWER_DIR, assetsDir));
+  }
+  await writeWithTwins(path.join(outDir, 'index.html'), page);
+}
+
+/** Writes a source and all that it imports as one file, and gives that file's address. */
+async function bundle(source: string, fromDir: string, assetsDir: string): Promise<string> {
   const { outputFiles, metafile } = await build({
-    absWorkingDir: VIEWER_DIR,
-    entryPoints: ['main.ts', 'style.css', 'icon.svg'],
+    entryPoints: [source],
+    absWorkingDir: fromDir,
     outdir: assetsDir,
-    publicPath: '/assets',
+    publicPath: ASSETS_URL,
     entryNames: '[name]-[hash]',
     loader: { '.svg': 'copy', '.wav': 'file' },
-    plugins: [linguiPlugin],
-    target: ['chrome100', 'firefox100', 'safari15.4'],
+    plugins: [linguiPlugin, bundlePerDynamicImport(assetsDir)],
+    target: 'es2021',
     format: 'esm',
     charset: 'utf8',
     bundle: true,
-    splitting: true,
     minify: true,
     metafile: true,
     write: false,
   });
-  const page = await readFile(path.join(VIEWER_DIR, 'index.html'), 'utf8');
-
-  await mkdir(assetsDir, { recursive: true });
   await Promise.all(outputFiles.map((file) => writeWithTwins(file.path, file.contents)));
-  await writeWithTwins(path.join(outDir, 'index.html'), linkBuiltFiles(page, metafile));
+
+  const [built] = Object.entries(metafile.outputs).find(([, output]) => output.entryPoint) ?? [];
+  if (!built) throw new Error(`Nothing was built from ${source}`);
+  return `${ASSETS_URL}/${path.basename(built)}`;
 }
 
-/** The page names its sources, such as `./main.ts`. Each gives way to the file built from it. */
-function linkBuiltFiles(page: string, { outputs }: Metafile): string {
-  return page.replaceAll(/"\.\/(.+?)"/g, (_, source: string) => {
-    const built = Object.keys(outputs).find((file) => outputs[file]?.entryPoint === source);
-    if (!built) throw new Error(`index.html names ${source}, which is not an entry point`);
-    return `"/assets/${path.basename(built)}"`;
-  });
+/**
+ * esbuild's own splitting would scatter what the first digit needs over several files, which
+ * compress worse and cost another round trip. Here each bundle has its own copy of a module that
+ * two of them import, so modules must share state through arguments.
+ */
+function bundlePerDynamicImport(assetsDir: string): Plugin {
+  return {
+    name: 'bundle-per-dynamic-import',
+    setup(build) {
+      build.onResolve({ filter: /./ }, async ({ kind, path: source, resolveDir }) =>
+        kind === 'dynamic-import'
+          ? { path: await bundle(source, resolveDir, assetsDir), external: true }
+          : undefined,
+      );
+    },
+  };
 }
 
 /** The server sends a compressed twin as it is, so it compresses nothing itself. */
