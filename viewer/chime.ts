@@ -1,9 +1,9 @@
 import type { I18n } from '@lingui/core';
 import { msg } from '@lingui/core/macro';
 
-import chimeUrl from '../assets/sounds/chime.wav?url';
 import { byId } from './elements';
 import type { Moment, MomentStore } from './moment';
+import chimeUrl from '../assets/sounds/chime.wav?url';
 
 /** A page that slept for longer than this does not replay what it missed. */
 const MAX_LATENESS_MS = 3000;

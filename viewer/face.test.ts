@@ -7,9 +7,13 @@ import { openViewer, T, TEN_MINUTES } from '../dev/testing/drive-viewer';
 
 const STILL = { reducedMotion: 'reduce' } as const;
 
-async function pixels(page: Page) {
+async function picture(page: Page) {
   await page.locator('canvas').first().waitFor();
-  const { data } = PNG.sync.read(await page.screenshot());
+  return page.screenshot();
+}
+
+async function pixels(page: Page) {
+  const { data } = PNG.sync.read(await picture(page));
   return Array.from({ length: data.length / 4 }, (_, at) =>
     data.toString('hex', 4 * at, 4 * at + 3),
   );
@@ -27,6 +31,16 @@ test.each(STYLE_IDS)('%s is drawn in the sharer’s colour, with no error', asyn
 
   expect(reds.length).toBeGreaterThan(3000);
   expect([...(await page.pageErrors()), ...(await page.consoleMessages())]).toEqual([]);
+});
+
+test('a style that fails to load gives way to Dot Matrix', async () => {
+  const dotMatrix = await openViewer(TEN_MINUTES);
+
+  const page = await openViewer(`${TEN_MINUTES}&s=pocketLcd`, {
+    prepare: (tab) => tab.route(/face-scene/, (route) => route.abort()),
+  });
+
+  expect((await picture(page)).equals(await picture(dotMatrix))).toBe(true);
 });
 
 test('the sharer’s background fills the window', async () => {
@@ -52,7 +66,7 @@ test('ticks leave the same picture as a page opened at that time', async () => {
 
   await ticked.clock.runFor(12_000);
 
-  expect((await ticked.screenshot()).equals(await fresh.screenshot())).toBe(true);
+  expect((await picture(ticked)).equals(await picture(fresh))).toBe(true);
 });
 
 test('a tick repaints only the digit that changed', async () => {
@@ -77,7 +91,7 @@ test('a turned phone shows the same picture as one that was upright all along', 
 
   await turned.setViewportSize(viewport);
 
-  expect((await turned.screenshot()).equals(await upright.screenshot())).toBe(true);
+  expect((await picture(turned)).equals(await picture(upright))).toBe(true);
 });
 
 test('Flip Clock flips only the card that changed', async () => {

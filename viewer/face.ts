@@ -11,6 +11,11 @@ import { createStage } from './stage';
 
 const NOTHING: Scene = { sprites: [], texts: [], hundredths: [] };
 
+const dotMatrixScene: typeof faceScene = (appearance, reading, options) => {
+  const style = dotMatrix(appearance.dotWeight, appearance.dotShape);
+  return composeScene(style, { ...appearance, styleId: 'dotMatrix' }, reading, options);
+};
+
 /** Keeps the sharer's face and colours filling the window. */
 export function showFace($moment: MomentStore): void {
   const container = byId('face');
@@ -22,17 +27,16 @@ export function showFace($moment: MomentStore): void {
   /** Dot Matrix comes with the page. The other styles are fetched when a link asks for one. */
   function sceneOf({ appearance, reading }: Moment): Scene {
     const options = { ...size, isSystemDark: systemDark.matches };
-    if (appearance.styleId === 'dotMatrix') {
-      const style = dotMatrix(appearance.dotWeight, appearance.dotShape);
-      return composeScene(style, appearance, reading, options);
-    }
-    if (anyFaceScene) return anyFaceScene(appearance, reading, options);
+    const compose = appearance.styleId === 'dotMatrix' ? dotMatrixScene : anyFaceScene;
+    if (compose) return compose(appearance, reading, options);
     void fetchOtherStyles();
     return NOTHING;
   }
 
+  /** Dot Matrix stands in for a style that doesn't arrive, since the time matters more. */
   async function fetchOtherStyles(): Promise<void> {
-    anyFaceScene = (await import('@/faces/face-scene')).faceScene;
+    const styles = await import('@/faces/face-scene').catch(console.warn);
+    anyFaceScene = styles?.faceScene ?? dotMatrixScene;
     drawFace();
   }
 

@@ -2,6 +2,9 @@ import { isSameSprite, type Scene, type Sprite } from '@/faces/scene';
 
 import { paintShapes, place, textCanvas } from './canvas';
 
+// The face is whole without its motions, so it is drawn without waiting for them.
+const motions = import('./motion');
+
 interface Layer {
   element: HTMLElement;
   show: (sprite: Sprite) => void;
@@ -35,7 +38,7 @@ function createLayer(): Layer {
     shown = sprite;
     place(element, sprite.frame);
     paintShapes(canvas, sprite.frame, sprite.shapes);
-    if (sprite.motion) void import('./motion').then(({ play }) => play(element, sprite, before));
+    if (sprite.motion) void motions.then(({ play }) => play(element, sprite, before));
   }
 
   return { element, show };

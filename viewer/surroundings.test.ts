@@ -116,6 +116,14 @@ describe('the clock check', () => {
     expect(await page.getByText('This device').innerText()).toContain(warning);
   });
 
+  test('reads the real server’s Date header', async () => {
+    const now = Date.now() + 3 * 3_600_000;
+
+    const page = await openViewer(TEN_MINUTES, { now, prepare: (tab) => tab.unrouteAll() });
+
+    expect(await page.getByText('This device').innerText()).toContain('3 hours fast');
+  });
+
   test('corrects the timer with one tap', async () => {
     const page = await openViewer(TEN_MINUTES, { serverNow: T + 47_000 });
 
