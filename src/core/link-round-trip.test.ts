@@ -13,10 +13,11 @@ import { readLink } from './link-reader';
 import { linkFragment } from './link-writer';
 import { phasedTimer, singleTimer } from './modes';
 import { readingAt } from './reading';
-import { LIMITS, routineSchema } from './routine-schema';
-import { addMinute, isLive, pause, resume, skipPhase, start } from './run';
+import { LIMITS } from './routine-schema';
+import { pause, resume, start } from './run';
 import type { Run } from './run-schema';
 import { DAY_MS } from './time';
+import { characters, colors, liveRuns, waits } from '../../dev/testing/arbitraries';
 
 const T = 1_718_000_000_000;
 const SEEDED = { seed: 20_240_610, numRuns: 500 };
@@ -28,27 +29,6 @@ function shareAndOpen(run: Run, now: number, appearance = DEFAULT_APPEARANCE) {
   return link;
 }
 
-const optional = <T>(value: fc.Arbitrary<T>) => fc.option(value, { nil: undefined, freq: 2 });
-const colors = optional(fc.stringMatching(/^#[0-9A-F]{6}$/));
-const characters = fc.oneof(
-  fc.constantFrom(...',&=#%+*_ \n2C'),
-  fc.string({ unit: 'binary', minLength: 1, maxLength: 1 }),
-);
-const blocks = fc.record({
-  name: fc.string({ unit: characters, maxLength: 20, size: 'max' }).map((name) => name.trim()),
-  durationSec: fc.oneof(fc.integer({ min: 5, max: 8 }), fc.integer({ min: 5, max: 10_800 })),
-  colorHex: colors,
-});
-const routines = fc
-  .record({
-    warmUp: optional(blocks),
-    blocks: fc.array(blocks, { minLength: 1, maxLength: 5 }),
-    rounds: fc.oneof(fc.integer({ min: 1, max: 3 }), fc.integer({ min: 1, max: 99 })),
-    coolDown: optional(blocks),
-    skipsLastBlock: fc.boolean(),
-    hasGaps: fc.boolean(),
-  })
-  .filter((routine) => routineSchema.safeParse(routine).success);
 const appearances = fc.record({
   styleId: fc.constantFrom(...STYLE_IDS),
   schemeId: fc.constantFrom(...SCHEME_IDS),
@@ -60,19 +40,6 @@ const appearances = fc.record({
   colorByPhase: fc.boolean(),
   endBehaviour: fc.constantFrom(...END_BEHAVIOURS),
 });
-
-// Waits about as long as the short blocks often land in a gap.
-const waits = fc.oneof(fc.nat(20_000), fc.integer({ min: 5000, max: 9500 }), fc.nat(3_600_000));
-const steps = fc.array(fc.tuple(fc.constantFrom(pause, resume, skipPhase, addMinute), waits));
-const liveRuns = fc
-  .tuple(routines, steps)
-  .map(([routine, history]) =>
-    history.reduce(
-      ({ run, now }, [transition, waitMs]) => ({ run: transition(run, now), now: now + waitMs }),
-      { run: start(phasedTimer({ name: 'Mine', routine }), T), now: T },
-    ),
-  )
-  .filter(({ run, now }) => isLive(run, now));
 
 test.each(['running', 'paused', 'gap'])(
   'any run shared in the state "%s" reads back to the same display at any later time',
