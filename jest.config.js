@@ -19,6 +19,7 @@ const needsBabel = [
   'reanimated-color-picker',
   'standard-navigation',
   'tinybase',
+  'uqr',
 ];
 
 const common = {
@@ -26,7 +27,7 @@ const common = {
   // Expo and Reanimated read their globals while Jest is clearing them away.
   testEnvironmentOptions: { globalsCleanup: 'off' },
   modulePathIgnorePatterns: ['<rootDir>/(dist|ios|android)/'],
-  testPathIgnorePatterns: ['/node_modules/', '/native-tests/'],
+  testPathIgnorePatterns: ['/node_modules/', '/build-tests/'],
   transformIgnorePatterns: [`/node_modules/(?!${needsBabel.join('|')})`],
 };
 

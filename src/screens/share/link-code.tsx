@@ -1,7 +1,8 @@
 import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import QRCode from 'react-native-qrcode-svg';
+import { Path, Svg } from 'react-native-svg';
+import { encode } from 'uqr';
 
 import { Text } from '@/ui/text';
 import { RADIUS, SPACE } from '@/ui/theme';
@@ -25,8 +26,20 @@ export function LinkCode({ link }: { link: string }): ReactNode {
   }
   return (
     <View accessible role="img" aria-label={t`QR code of the link`} style={styles.card}>
-      <QRCode value={link} size={cardSize - 2 * QUIET_ZONE} ecl="L" />
+      <QrCode text={link} width={cardSize - 2 * QUIET_ZONE} />
     </View>
+  );
+}
+
+function QrCode({ text, width }: { text: string; width: number }): ReactNode {
+  const { data, size } = encode(text, { ecc: 'L', border: 0 });
+  const squares = data.flatMap((row, y) =>
+    row.map((isDark, x) => (isDark ? `M${x} ${y}h1v1h-1z` : '')),
+  );
+  return (
+    <Svg width={width} height={width} viewBox={`0 0 ${size} ${size}`}>
+      <Path d={squares.join('')} fill="black" />
+    </Svg>
   );
 }
 
