@@ -30,13 +30,15 @@ export interface Chores {
   repeatable(problem: Problem, task: () => Promise<void>): () => void;
   /** The trigger of the repeatable task behind a problem. */
   retryOf(problem: Problem): (() => void) | undefined;
+  /** Runs that task once more, and tells whether it worked. With no such task, it didn't. */
+  succeeds(problem: Problem): Promise<boolean>;
   /** Resolves when nothing is left to do. */
   settled(): Promise<void>;
 }
 
 export function createChores(log: Log): Chores {
   const $problems = atom<Problem[]>([]);
-  const triggers = new Map<Problem, () => void>();
+  const triggers = new Map<Problem, () => Promise<void>>();
   const unfinished = new Set<Promise<void>>();
 
   function report(problem: Problem): void {
@@ -67,18 +69,25 @@ export function createChores(log: Log): Chores {
     let latest = Promise.resolve();
     let isWaiting = false;
 
-    function trigger(): void {
-      if (isWaiting) return;
+    function trigger(): Promise<void> {
+      if (isWaiting) return latest;
       isWaiting = true;
       latest = latest.then(() => {
         isWaiting = false;
         return run(problem, task);
       });
       track(latest);
+      return latest;
     }
 
     triggers.set(problem, trigger);
-    return trigger;
+    return () => void trigger();
+  }
+
+  async function succeeds(problem: Problem): Promise<boolean> {
+    const trigger = triggers.get(problem);
+    await trigger?.();
+    return trigger !== undefined && !$problems.get().includes(problem);
   }
 
   async function settled(): Promise<void> {
@@ -92,6 +101,7 @@ export function createChores(log: Log): Chores {
     attempt: (problem, task) => track(run(problem, task)),
     repeatable,
     retryOf: (problem) => triggers.get(problem),
+    succeeds,
     settled,
   };
 }

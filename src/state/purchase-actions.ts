@@ -1,7 +1,6 @@
 import { withAnswer, withTypedCode } from '@/core/purchase';
 import { createToken, type PurchaseToken } from '@/core/unlock-code';
 
-import type { Chores } from './chores';
 import type { Context } from './context';
 
 export type BuyOutcome = 'unlocked' | 'checkoutOpened' | 'tokenNotSaved' | 'cancelled';
@@ -22,7 +21,7 @@ export function createPurchaseActions({ state, services, chores }: Context): Pur
     const token = $purchase.get().token ?? createToken(random.bytes);
     $purchase.set({ ...$purchase.get(), token });
     // The token is the only proof of payment, and the app may be killed behind the checkout.
-    if (!(await saveState(chores))) return 'tokenNotSaved';
+    if (!(await chores.succeeds('saveState'))) return 'tokenNotSaved';
 
     const answer = await entitlements.purchase(token, signal);
     if (signal.aborted) return 'cancelled';
@@ -50,13 +49,4 @@ export function createPurchaseActions({ state, services, chores }: Context): Pur
   }
 
   return { buy, restore, noteCodeSeen };
-}
-
-/** Whether the state is now on the disk. An app that runs from memory has no such chore. */
-async function saveState(chores: Chores): Promise<boolean> {
-  const save = chores.retryOf('saveState');
-  if (!save) return false;
-  save();
-  await chores.settled();
-  return !chores.$problems.get().includes('saveState');
 }
