@@ -36,7 +36,7 @@ export function createDeviceServices(backendUrl: string): Services {
     installRecord,
     language,
     log: console,
-    notifications: createNotifications(isIos ? iosNotifications : androidNotifications),
+    notifications: createNotifications(isIos ? iosNotifications : androidNotifications, presence),
     power,
     presence,
     random,

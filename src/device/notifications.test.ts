@@ -14,19 +14,20 @@ jest.mock('expo-notifications', () => ({
 }));
 
 const expo = jest.mocked(ExpoNotifications);
+const inFront = { isInFront: () => true, onChange: () => {} };
 const alert = { id: 'end', at: at('09:04:59.600'), title: 'Time is up', body: '', channelName: '' };
 
 beforeEach(fakeTheClock);
 beforeEach(() => jest.clearAllMocks());
 
 test('only the alerts that are no longer wanted are cancelled', async () => {
-  await createNotifications(iosNotifications).replaceAll([alert]);
+  await createNotifications(iosNotifications, inFront).replaceAll([alert]);
 
   expect(expo.cancelScheduledNotificationAsync.mock.calls.map(([id]) => id)).toEqual(['old']);
 });
 
 test('an alert on iOS keeps its fraction of a second', async () => {
-  await createNotifications(iosNotifications).replaceAll([alert]);
+  await createNotifications(iosNotifications, inFront).replaceAll([alert]);
 
   expect(expo.scheduleNotificationAsync.mock.lastCall?.[0].trigger).toEqual({
     type: 'timeInterval',
@@ -35,7 +36,7 @@ test('an alert on iOS keeps its fraction of a second', async () => {
 });
 
 test('an alert that arrives in front is silent and unseen', async () => {
-  createNotifications(iosNotifications);
+  createNotifications(iosNotifications, inFront);
   const handler = expo.setNotificationHandler.mock.lastCall?.[0];
 
   const behaviour = await handler?.handleNotification({

@@ -1,6 +1,7 @@
 import * as ExpoNotifications from 'expo-notifications';
 
 import type { Notifications } from '@/services/alerting';
+import type { Presence } from '@/services/system';
 import type { Alert } from '@/words/alerts';
 
 /** The parts of notifying that differ between iOS and Android. */
@@ -9,13 +10,16 @@ export interface NotificationPlatform {
   openSystemSettings(): Promise<void>;
 }
 
-export function createNotifications(platform: NotificationPlatform): Notifications {
-  // In front, the app plays the sound itself.
+export function createNotifications(
+  platform: NotificationPlatform,
+  presence: Presence,
+): Notifications {
+  // In front, the app plays the sound itself. Android also asks while a tile's command is running.
   ExpoNotifications.setNotificationHandler({
     handleNotification: async () => ({
-      shouldShowBanner: false,
-      shouldShowList: false,
-      shouldPlaySound: false,
+      shouldShowBanner: !presence.isInFront(),
+      shouldShowList: !presence.isInFront(),
+      shouldPlaySound: !presence.isInFront(),
       shouldSetBadge: false,
     }),
   });
