@@ -191,6 +191,7 @@ describe('leaving', () => {
 
   test.each([
     ['going back', () => router.back()],
+    ['a link that starts a timer', () => router.navigate('/start?mode=pomodoro')],
     ['a jump to the face', () => router.dismissTo('/')],
   ])('%s asks first, and Keep editing keeps the changes', async (_way, leave) => {
     const { phone } = await openNewTimer();

@@ -8,6 +8,9 @@ import { useTheme } from '@/ui/theme';
 import { ProblemBanner } from './problem-banner';
 import { HEADER_OPTIONS } from './sheet-layout';
 
+/** For a route that only acts on its link and leaves. */
+const UNSEEN = { presentation: 'transparentModal', headerShown: false, animation: 'none' } as const;
+
 export function RootLayout(): ReactNode {
   const { accent, ground, text } = useTheme();
   const base = useColorScheme() === 'dark' ? DarkTheme : DefaultTheme;
@@ -40,10 +43,8 @@ export function RootLayout(): ReactNode {
         />
         <Stack.Screen name="modes" options={{ headerShown: false }} />
         <Stack.Screen name="settings" options={{ headerShown: false }} />
-        <Stack.Screen
-          name="start"
-          options={{ presentation: 'card', headerShown: false, animation: 'none' }}
-        />
+        <Stack.Screen name="start" options={UNSEEN} />
+        <Stack.Screen name="+not-found" options={UNSEEN} />
       </Stack>
     </ThemeProvider>
   );

@@ -25,7 +25,7 @@ export function StartLinkScreen(): null {
   });
 
   useEffect(() => {
-    router.dismissTo('/');
+    router.back();
     void startRequested({ mode, durationSec });
   }, [mode, durationSec]);
 

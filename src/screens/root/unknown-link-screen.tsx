@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import { useEffect } from 'react';
 
-/** A link that names no screen leads to the timer. */
+/** A link that names no screen changes nothing. */
 export function UnknownLinkScreen(): null {
-  useEffect(() => router.dismissTo('/'), []);
+  useEffect(() => router.back(), []);
   return null;
 }
