@@ -8,9 +8,11 @@ import { runExpo } from './run-expo';
 export const PLATFORMS = ['ios', 'android'] as const;
 
 const OUT_DIR = 'dist/release';
-const sourceMapSchema = z.object({ sources: z.array(z.string()) });
+const sourceMapSchema = z.object({
+  sections: z.array(z.object({ map: z.object({ sources: z.array(z.string()) }) })),
+});
 
-/** Bundles the release entry for both phones. Hermes' compiler is left out: it has no Arm Linux build. */
+/** Bundles the release entry for both phones, as JavaScript and not yet Hermes bytecode. */
 export function exportReleaseBundles(): void {
   runExpo(['export', '--output-dir', OUT_DIR, '--source-maps', '--no-bytecode']);
 }
@@ -24,6 +26,6 @@ export function readReleaseBundle(platform: (typeof PLATFORMS)[number]): {
   if (!name) throw new Error(`There is no bundle in ${folder}`);
 
   const file = path.join(folder, name);
-  const { sources } = sourceMapSchema.parse(JSON.parse(readFileSync(`${file}.map`, 'utf8')));
-  return { code: readFileSync(file, 'utf8'), sources };
+  const { sections } = sourceMapSchema.parse(JSON.parse(readFileSync(`${file}.map`, 'utf8')));
+  return { code: readFileSync(file, 'utf8'), sources: sections.flatMap(({ map }) => map.sources) };
 }

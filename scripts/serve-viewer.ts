@@ -2,9 +2,9 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
-import { buildApp } from '../../../server/app';
-import { readSettings } from '../../../server/settings';
-import { buildViewer } from '../../build-viewer';
+import { buildViewer } from './build-viewer';
+import { buildApp } from '../server/app';
+import { readSettings } from '../server/settings';
 
 export interface Site {
   origin: string;
