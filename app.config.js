@@ -7,13 +7,12 @@ module.exports = ({ config }) => ({
 
 /** The address of the server that hosts the viewer and sells Pro. A development build needs none. */
 function backendUrl() {
-  const { BACKEND_URL, EAS_BUILD_PROFILE, NODE_ENV } = process.env;
-  const isRelease = EAS_BUILD_PROFILE
-    ? EAS_BUILD_PROFILE !== 'development'
-    : NODE_ENV === 'production';
-  if (!BACKEND_URL && !isRelease) return undefined;
+  const address = process.env.BACKEND_URL ?? '';
+  const profile = process.env.EAS_BUILD_PROFILE;
+  const isRelease = profile ? profile !== 'development' : process.env.NODE_ENV === 'production';
+  if (address === '' && !isRelease) return undefined;
 
-  const url = URL.parse(BACKEND_URL ?? '');
+  const url = URL.parse(address);
   if (url?.protocol !== 'https:' || url.href !== `${url.origin}/`) {
     throw new Error('Set BACKEND_URL to the server’s HTTPS address, such as https://timer.example');
   }

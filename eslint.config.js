@@ -36,7 +36,7 @@ const zones = [
 ];
 
 module.exports = defineConfig(
-  globalIgnores(['dist', 'ios', 'android', '**/.expo', '**/locales/*/*.ts', '**/expo-env.d.ts']),
+  globalIgnores(['**/dist', 'ios', 'android', '**/.expo', '**/locales/*/*.ts', '**/expo-env.d.ts']),
   expo,
   {
     settings: { 'import/resolver': { typescript: true }, 'import/ignore': ['node_modules'] },

@@ -3,8 +3,8 @@ import type { App } from '@/state/app';
 import { registerRootComponent } from 'expo';
 import { Platform } from 'react-native';
 
-// Required and not imported, because a browser can't even load the phone's native modules.
 const { launchDevApp }: { launchDevApp: () => Promise<App> } =
+  // eslint-disable-next-line @typescript-eslint/no-require-imports -- a browser can't load the phone's native modules
   Platform.OS === 'web' ? require('./in-browser') : require('./on-phone');
 
 const launch = launchDevApp();

@@ -1,3 +1,4 @@
+import { registerAndroidCommands } from '@/device/android-commands';
 import { createDeviceServices } from '@/device/device-services';
 import { type App, launchApp } from '@/state/app';
 import Constants from 'expo-constants';
@@ -6,8 +7,6 @@ import { registerDevMenuItems } from 'expo-dev-client';
 import { devCommands } from './commands';
 import { devEntitlements, devServerUrl } from './dev-store';
 import { createSeller } from './stand-ins/seller';
-
-import { registerAndroidCommands } from '@/device/android-commands';
 
 /** A development build has the phone's real services, but for the store. */
 export async function launchDevApp(): Promise<App> {

@@ -2,11 +2,10 @@ import { registerRootComponent } from 'expo';
 import Constants from 'expo-constants';
 import * as z from 'zod/mini';
 
+import { registerAndroidCommands } from '@/device/android-commands';
 import { createDeviceServices } from '@/device/device-services';
 import { Root } from '@/root';
 import { launchApp } from '@/state/app';
-
-import { registerAndroidCommands } from '@/device/android-commands';
 
 const { backendUrl } = z
   .object({ backendUrl: z.string('Set BACKEND_URL when building the app') })

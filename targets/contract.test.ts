@@ -2,13 +2,13 @@ import { pomodoro, PRESET_MINUTES, singleTimer, STOPWATCH } from '@/core/modes';
 import { pause, start } from '@/core/run';
 import { surfacesPlan } from '@/surfaces/ios/plan';
 import { answer, rulesRequestSchema } from '@/surfaces/ios/rules';
-import { snapshotOf } from '@/surfaces/ios/testing/snapshots';
 import { timerI18n } from '@/surfaces/timer-i18n';
 import { pomodoroNames } from '@/words/timer-names';
 
 import { expo } from '../app.json';
 import { swiftSchema, unfilledFields } from './testing/swift-schema';
 import { ALL_SWIFT, bodyOf } from './testing/swift-source';
+import { snapshotOf } from '../dev/testing/snapshots';
 import { at } from '../dev/testing/times';
 
 const now = at('09:10:00');

@@ -23,12 +23,12 @@ export function createSeller(): Seller {
 }
 
 export function createStandInEntitlements(seller: Seller): EntitlementProvider {
-  function answer<T>(value: T, signal: AbortSignal): Promise<T> {
+  async function answer<T>(value: T, signal: AbortSignal): Promise<T> {
     seller.requests += 1;
-    return new Promise((resolve, reject) => {
+    if (seller.connection === 'up') return value;
+    if (seller.connection === 'down') throw new StagedFailure('The stand-in store is down');
+    return new Promise((_resolve, reject) => {
       signal.addEventListener('abort', () => reject(new Error('The request was cancelled')));
-      if (seller.connection === 'up') resolve(value);
-      if (seller.connection === 'down') reject(new StagedFailure('The stand-in store is down'));
     });
   }
 

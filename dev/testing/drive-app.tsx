@@ -12,7 +12,7 @@ import { createStandIns } from '../stand-ins/services';
 
 // Drives the whole rendered app as a person would. Jest's clock starts each test at 09:00:00 UTC.
 
-const routes = requireContext(path.join(__dirname, '../../src/app'));
+export const routes = requireContext(path.join(__dirname, '../../src/app'));
 
 export interface OpenApp {
   app: App;
@@ -63,11 +63,18 @@ export function tapFace(): Promise<void> {
   return perform(() => fireGestureHandler(getByGestureTestId('tap')));
 }
 
-export function holdFace(): Promise<void> {
+function holdFace(): Promise<void> {
   return perform(() => fireGestureHandler(getByGestureTestId('hold')));
 }
 
 export async function chooseMode(name: string | RegExp): Promise<void> {
   await holdFace();
   await press(name);
+}
+
+export async function startPomodoro(phone = createPhone()): Promise<OpenApp> {
+  const opened = await openApp(phone);
+  await chooseMode(/^Pomodoro/);
+  await tapFace();
+  return opened;
 }

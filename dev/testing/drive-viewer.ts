@@ -1,7 +1,7 @@
 import type { Browser, BrowserContextOptions, Page } from 'playwright-core';
 
-import { serveViewer, type Site } from '../../scripts/bench/viewer/serve-viewer';
 import { launchChromium } from '../../scripts/chromium';
+import { serveViewer, type Site } from '../../scripts/serve-viewer';
 
 /** The instant that the tests' links count from. */
 export const T = 1_718_000_000_000;

@@ -3,19 +3,16 @@ import type { TimerDraft } from '@/core/saved-timer';
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { chooseMode, type OpenApp, openApp, press, wait } from './drive-app';
+import { tabata } from './timers';
 import { createPhone, type Phone } from '../stand-ins/phone';
 
 /** Work for 20 s and Rest for 10 s, 8 rounds with no gaps, unless changed. */
 export function intervals(name: string, change: Partial<Routine> = {}): TimerDraft {
-  const blocks = [
-    { name: 'Work', durationSec: 20 },
-    { name: 'Rest', durationSec: 10 },
-  ];
-  return { name, routine: { blocks, rounds: 8, skipsLastBlock: false, hasGaps: false, ...change } };
+  return { name, routine: tabata(change).routine };
 }
 
 /** A phone on which these were saved earlier, with the ids `timer-0`, `timer-1` and so on. */
-export function phoneWith(timers: object[]): Phone {
+function phoneWith(timers: object[]): Phone {
   const phone = createPhone();
   const createdAt = '2027-01-01T00:00:00.000Z';
   const rows = timers.map((timer, index) => {

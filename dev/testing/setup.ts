@@ -1,4 +1,4 @@
-import { setUpTests } from 'react-native-reanimated';
+import { configureReanimatedLogger, ReanimatedLogLevel, setUpTests } from 'react-native-reanimated';
 
 import { fakeTheClock } from './times';
 
@@ -13,5 +13,7 @@ jest.mock(
 );
 
 setUpTests();
+// react-native-sortables measures its views, and Reanimated warns that Jest has none.
+configureReanimatedLogger({ level: ReanimatedLogLevel.error });
 
 beforeEach(fakeTheClock);

@@ -4,7 +4,7 @@ import { finalPhase, phasesAhead, progressAt } from './schedule';
 import type { EpochMs } from './time';
 
 /** iOS keeps this many pending notifications, and drops the rest. */
-export const MAX_PENDING_ALERTS = 64;
+const MAX_PENDING_ALERTS = 64;
 
 /** The end of a phase. */
 export interface Boundary {

@@ -1,9 +1,9 @@
 import { EventEmitter } from 'node:events';
 
 import { STOPWATCH } from '@/core/modes';
-import { snapshotOf } from '@/surfaces/ios/testing/snapshots';
 
 import { createIosSurfaces } from './ios-surfaces';
+import { snapshotOf } from '../../dev/testing/snapshots';
 
 const LINK = 'dotmatrixtimer://start?mode=pomodoro';
 const QUESTION = { request: { content: { data: { questionLink: LINK } } } };

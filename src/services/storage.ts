@@ -5,7 +5,7 @@ import type { EpochMs } from '@/core/time';
 export type TableName = 'state' | 'timers';
 
 /** Both reject when they fail. */
-export interface StoredTable {
+interface StoredTable {
   load(): Promise<void>;
   save(): Promise<void>;
 }

@@ -10,7 +10,7 @@ export function ProBadge(): ReactNode {
   const theme = useTheme();
   return (
     <View style={[styles.badge, { backgroundColor: theme.accent }]}>
-      <Text tone="onAccent" style={styles.label}>
+      <Text tone="onAccent" maxFontSizeMultiplier={1.2} style={styles.label}>
         <Trans>Pro</Trans>
       </Text>
     </View>

@@ -16,6 +16,7 @@ export function Text({ variant = 'body', tone = 'text', style, ...rest }: Props)
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALE}
+      android_hyphenationFrequency="normal"
       style={[variants[variant], { color: theme[tone] }, style]}
       {...rest}
     />

@@ -1,13 +1,14 @@
 import { useLingui } from '@lingui/react/macro';
 import { Stack } from 'expo-router';
 import { type ReactNode, useState } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { singleTimer } from '@/core/modes';
 import { useApp } from '@/state/use-app';
 import { Button } from '@/ui/button';
 import { usePageStyle } from '@/ui/page';
 import { Section } from '@/ui/section';
+import { useIsSideways } from '@/ui/use-is-sideways';
 import { durationInWords } from '@/words/durations';
 
 import { MinutesWheel } from './minutes-wheel';
@@ -20,8 +21,7 @@ export function DurationScreen(): ReactNode {
   const chooseTimer = useChooseTimer();
   const [minutes, setMinutes] = useState(state.$lastCustomMinutes.get());
   const duration = durationInWords(minutes * 60, i18n);
-  const { width, height } = useWindowDimensions();
-  const isSideways = width > height;
+  const isSideways = useIsSideways();
 
   return (
     <View style={[usePageStyle(), isSideways && { flexDirection: 'row', alignItems: 'center' }]}>

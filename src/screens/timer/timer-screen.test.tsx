@@ -3,13 +3,13 @@ import { Dimensions } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
-import { createPhone } from '../../../dev/stand-ins/phone';
 import {
   chooseMode,
   face,
   openApp,
   perform,
   press,
+  startPomodoro,
   tapFace,
   wait,
 } from '../../../dev/testing/drive-app';
@@ -25,13 +25,6 @@ const buttons = () =>
 async function skipAhead(ms: number) {
   jest.setSystemTime(Date.now() + ms - 1000);
   await wait(1000);
-}
-
-async function startPomodoro(phone = createPhone()) {
-  const opened = await openApp(phone);
-  await chooseMode(/^Pomodoro/);
-  await tapFace();
-  return opened;
 }
 
 function swipe(end: { translationX: number; translationY: number; absoluteY: number }) {
@@ -230,55 +223,5 @@ describe('the end time', () => {
     await wait(60_000);
 
     expect(screen.getByText('Ends at 11:11')).toBeOnTheScreen();
-  });
-});
-
-describe('the phone', () => {
-  test('with notifications denied hears the end once, on return', async () => {
-    const { phone } = await openApp(createPhone({ grantsPermission: false }));
-    await tapFace();
-    await perform(() => phone.$isInFront.set(false));
-    await wait(1_600_000);
-    expect([phone.pendingAlerts, phone.sounds]).toEqual([[], []]);
-
-    await perform(() => phone.$isInFront.set(true));
-
-    expect(phone.sounds).toEqual(['chime']);
-  });
-
-  test('stays awake while the timer runs, and not while it is paused', async () => {
-    const { phone } = await startPomodoro();
-    expect(phone.isKeptAwake).toBe(true);
-
-    await tapFace();
-
-    expect(phone.isKeptAwake).toBe(false);
-  });
-
-  test('set to stay awake only while charging follows the plug', async () => {
-    const { app, phone } = await startPomodoro();
-    await perform(() => app.changeSettings({ keepAwake: 'charging' }));
-
-    await perform(() => phone.$isPluggedIn.set(true));
-    expect(phone.isKeptAwake).toBe(true);
-
-    await perform(() => phone.$isPluggedIn.set(false));
-    expect(phone.isKeptAwake).toBe(false);
-  });
-
-  test('that can’t schedule alerts has its owner told', async () => {
-    await startPomodoro(createPhone({ failing: new Set(['schedule']) }));
-
-    expect(screen.getByRole('alert')).toHaveTextContent(/Alerts couldn’t be scheduled/);
-  });
-
-  test('that couldn’t save can be told to try again', async () => {
-    const { phone } = await startPomodoro(createPhone({ failing: new Set(['save']) }));
-    phone.failing.clear();
-
-    await press('Try again');
-
-    expect(screen.queryByRole('alert')).toBeNull();
-    expect(phone.disk.getItem('state')).toContain('pomodoro');
   });
 });

@@ -6,9 +6,9 @@ import { faceGlyphs } from '@/faces/face-scene';
 
 import { buildPlan } from './build-plan';
 import type { Plan } from './plan';
+import { snapshotOf } from '../../../dev/testing/snapshots';
 import { POMODORO } from '../../../dev/testing/timers';
 import { at } from '../../../dev/testing/times';
-import { snapshotOf } from '../ios/testing/snapshots';
 
 const NINE = at('09:00:00');
 const runningPomodoro = start(POMODORO, NINE);

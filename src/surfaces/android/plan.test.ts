@@ -6,8 +6,8 @@ import { pause, start } from '@/core/run';
 import { alertsFor } from '@/words/alerts';
 
 import { buildPlan } from './build-plan';
+import { snapshotOf } from '../../../dev/testing/snapshots';
 import { at } from '../../../dev/testing/times';
-import { snapshotOf } from '../ios/testing/snapshots';
 import { timerI18n } from '../timer-i18n';
 
 const NINE = at('09:00:00');

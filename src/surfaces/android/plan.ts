@@ -57,7 +57,7 @@ export interface Notice {
   buttons: Button[];
 }
 
-export interface Button {
+interface Button {
   label: string;
   /** Comes back through the headless task. */
   link: string;

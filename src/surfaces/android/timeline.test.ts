@@ -6,8 +6,8 @@ import { readingAt } from '@/core/reading';
 import { pause, start } from '@/core/run';
 
 import { timelineOf } from './timeline';
+import { snapshotOf } from '../../../dev/testing/snapshots';
 import { at } from '../../../dev/testing/times';
-import { snapshotOf } from '../ios/testing/snapshots';
 
 const NINE = at('09:00:00');
 

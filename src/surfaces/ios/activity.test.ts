@@ -7,7 +7,7 @@ import { pomodoroNames } from '@/words/timer-names';
 import { at } from '../../../dev/testing/times';
 import { timerI18n } from '../timer-i18n';
 import { activityPlan } from './activity';
-import { largestRoutine, snapshotOf } from './testing/snapshots';
+import { largestRoutine, snapshotOf } from '../../../dev/testing/snapshots';
 
 const i18n = timerI18n('en');
 const TEN_MINUTES = start(singleTimer(600), at('09:00:00'));

@@ -9,7 +9,7 @@ import { at } from '../../../dev/testing/times';
 import { buildIosRules } from '../../../scripts/build-ios-rules';
 import { type Snapshot, snapshotSchema } from '../snapshot';
 import type { RulesAnswer, RulesRequest } from './rules';
-import { largestRoutine, snapshotOf } from './testing/snapshots';
+import { largestRoutine, snapshotOf } from '../../../dev/testing/snapshots';
 
 const IDLE = snapshotOf(singleTimer(1500));
 const RUNNING = snapshotOf(start(singleTimer(1500), at('09:00:00')));

@@ -7,9 +7,9 @@ import type { Run } from '@/core/run-schema';
 import type { Settings } from '@/core/settings';
 import { pomodoroNames } from '@/words/timer-names';
 
+import { snapshotOf } from '../../../dev/testing/snapshots';
 import { at } from '../../../dev/testing/times';
 import { timerI18n } from '../timer-i18n';
-import { snapshotOf } from './testing/snapshots';
 import { widgetTimeline } from './timeline';
 
 const i18n = timerI18n('en');

@@ -1,0 +1,125 @@
+import { screen } from '@testing-library/react-native';
+import * as fc from 'fast-check';
+
+import { STYLE_IDS } from '@/core/appearance';
+import { boundariesToSchedule } from '@/core/boundaries';
+import { phasedTimer, singleTimer, STOPWATCH } from '@/core/modes';
+import { readingAt } from '@/core/reading';
+import { pause, reset, resume, stamp, type Transition } from '@/core/run';
+import { stampedRunSchema } from '@/core/run-schema';
+import { describeReading } from '@/screens/timer/describe-reading';
+
+import { createPhone, type FailingCall } from '../dev/stand-ins/phone';
+import {
+  face,
+  type OpenApp,
+  openApp,
+  perform,
+  press,
+  tapFace,
+  wait,
+} from '../dev/testing/drive-app';
+import { POMODORO, tabata } from '../dev/testing/timers';
+
+type Event = (open: OpenApp) => Promise<unknown>;
+
+const action =
+  (act: (open: OpenApp) => unknown): Event =>
+  (open) =>
+    perform(() => act(open));
+const durations = fc.oneof(fc.nat(3000), fc.nat(60_000), fc.nat(4_000_000));
+
+const taps = fc.constant<Event>(tapFace);
+const buttons = fc
+  .constantFrom('addMinute', 'skipPhase', 'reset', 'undoReset')
+  .map((name) => action(({ app }) => app.run[name]()));
+const choices = fc
+  .constantFrom(singleTimer(6), POMODORO, STOPWATCH, tabata({ rounds: 99, hasGaps: true }))
+  .map((timer) => action(({ app }) => app.run.load(timer)));
+const edits = fc.oneof(
+  fc
+    .integer({ min: 1, max: 99 })
+    .map((rounds) => action(({ app }) => app.timers.save(tabata({ rounds }), 'mine'))),
+  fc.constant(action(({ app }) => app.run.load(phasedTimer(app.timers.save(tabata(), 'mine'))))),
+  fc.constant(action(({ app }) => app.timers.remove('mine'))),
+  fc
+    .constantFrom(...STYLE_IDS)
+    .map((styleId) => action(({ app }) => app.changeSettings({ styleId }))),
+);
+const actions = fc.oneof({ arbitrary: taps, weight: 3 }, buttons, choices, edits);
+
+const waits = fc.nat(25_000).map(
+  (ms): Event =>
+    () =>
+      wait(ms),
+);
+
+const absences = durations.map((ms): Event => async ({ phone }) => {
+  await perform(() => phone.$isInFront.set(false));
+  await wait(ms);
+  await perform(() => phone.$isInFront.set(true));
+});
+
+const kills = durations.map((ms): Event => async (open) => {
+  await open.kill();
+  await wait(ms);
+  Object.assign(open, await openApp(open.phone));
+});
+
+/** The app is not told of a new time. It finds out at its next wake-up. */
+const clockJumps = fc.integer({ min: -600_000, max: 600_000 }).map((ms): Event => async () => {
+  jest.setSystemTime(Date.now() + ms);
+  await wait(1500);
+});
+
+const voiceActions = fc.constantFrom<Transition>(pause, resume, reset).map((transition) =>
+  action(({ phone }) => {
+    const shown = stampedRunSchema.parse(phone.shownSnapshot);
+    phone.$outsideRun.set(stamp(transition(shown.run, Date.now()), shown, Date.now()));
+  }),
+);
+
+/** A service fails during an action. Once it works again, the person does as the banner says. */
+const failures = fc
+  .tuple(fc.constantFrom<FailingCall>('save', 'schedule', 'surfaces'), actions)
+  .map(([call, event]): Event => async (open) => {
+    open.phone.failing.add(call);
+    await event(open);
+    open.phone.failing.clear();
+    while (screen.queryByRole('alert')) await press('Try again');
+  });
+
+const events = fc.oneof(
+  { arbitrary: actions, weight: 6 },
+  waits,
+  absences,
+  kills,
+  clockJumps,
+  voiceActions,
+  failures,
+);
+
+function expectAgreement({ app, phone }: OpenApp) {
+  const now = Date.now();
+  const storedRow = JSON.parse(String(phone.disk.getItem('state'))).run;
+  const { run } = stampedRunSchema.parse(JSON.parse(storedRow.json));
+
+  expect(face()).toHaveAccessibleName(describeReading(readingAt(run, now), app.i18n));
+  expect(phone.shownSnapshot?.run).toEqual(run);
+  expect(phone.pendingAlerts.map((alert) => alert.at)).toEqual(
+    boundariesToSchedule(run, now).map((boundary) => boundary.at),
+  );
+}
+
+test.each([1, 2, 3])(
+  'through storm %i, the face, the stored run, the alerts and the surfaces agree',
+  async (seed) => {
+    const open = await openApp(createPhone({ permission: 'granted' }));
+    await tapFace();
+
+    for (const event of fc.sample(events, { seed, numRuns: 200, unbiased: true })) {
+      await event(open);
+      expectAgreement(open);
+    }
+  },
+);
