@@ -36,6 +36,7 @@ test('a sound ducks music, and plays with the silent switch on', async () => {
   expect(setAudioModeAsync).toHaveBeenCalledWith({
     interruptionMode: 'duckOthers',
     playsInSilentMode: true,
+    shouldPlayInBackground: true,
   });
 });
 
@@ -57,6 +58,15 @@ test('music comes back when the speech fails', async () => {
     .mockImplementation((_text, options) => options?.onError?.(new Error('No voice')));
 
   await expect(createSound().speak('Rest', 'en')).rejects.toThrow('No voice');
+
+  expect(isHoldingAudio()).toBe(false);
+});
+
+test('music comes back when the speech engine never answers', async () => {
+  jest.mocked(speak).mockImplementation(() => {});
+
+  void createSound().speak('Rest', 'en');
+  await jest.advanceTimersByTimeAsync(5000);
 
   expect(isHoldingAudio()).toBe(false);
 });

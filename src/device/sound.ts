@@ -3,6 +3,7 @@ import { speak } from 'expo-speech';
 
 import type { Locale } from '@/core/locale';
 import type { AudibleSound } from '@/core/sounds';
+import { SECOND_MS } from '@/core/time';
 import type { Sound } from '@/services/alerting';
 
 const FILES: Record<AudibleSound, number> = {
@@ -26,6 +27,9 @@ const VOICE_LANGUAGES: Record<Locale, string> = {
   'zh-Hans': 'zh-CN',
 };
 
+/** Android's engine never answers once the app's window has been closed and opened again. */
+const MAX_SPEECH_MS = 5 * SECOND_MS;
+
 export function createSound(): Sound {
   // Two players serve for the life of the app, and neither exists before it is needed.
   let soundPlayer: AudioPlayer | undefined;
@@ -44,11 +48,14 @@ export function createSound(): Sound {
       // Speech neither takes the audio focus nor gives it back, so a muted player does both.
       duckingPlayer ??= createMutedLoop();
       duckingPlayer.play();
+      let deadline: ReturnType<typeof setTimeout> | undefined;
       try {
         await new Promise<void>((onDone, onError) => {
+          deadline = setTimeout(onDone, MAX_SPEECH_MS);
           speak(text, { language: VOICE_LANGUAGES[locale], onDone, onStopped: onDone, onError });
         });
       } finally {
+        clearTimeout(deadline);
         duckingPlayer.pause();
       }
     },
@@ -56,7 +63,12 @@ export function createSound(): Sound {
 }
 
 function duckOthers(): Promise<void> {
-  return setAudioModeAsync({ interruptionMode: 'duckOthers', playsInSilentMode: true });
+  return setAudioModeAsync({
+    interruptionMode: 'duckOthers',
+    playsInSilentMode: true,
+    // Otherwise a player that the app was left in the middle of starts again on its return.
+    shouldPlayInBackground: true,
+  });
 }
 
 function createMutedLoop(): AudioPlayer {
