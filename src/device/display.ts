@@ -7,7 +7,10 @@ import type { Display } from '@/services/interaction';
 const KEEP_AWAKE_TAG = 'running-timer';
 
 export const display: Display = {
-  keepAwake: (isOn) =>
-    isOn ? activateKeepAwakeAsync(KEEP_AWAKE_TAG) : deactivateKeepAwake(KEEP_AWAKE_TAG),
+  async keepAwake(isOn) {
+    // On Android the tag outlives its window, and taking it again does nothing for a new one.
+    await deactivateKeepAwake(KEEP_AWAKE_TAG);
+    if (isOn) await activateKeepAwakeAsync(KEEP_AWAKE_TAG);
+  },
   lockLandscape: (isLocked) => (isLocked ? lockAsync(OrientationLock.LANDSCAPE) : unlockAsync()),
 };
