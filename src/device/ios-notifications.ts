@@ -8,7 +8,8 @@ import type { NotificationPlatform } from './notifications';
 
 export const iosNotifications: NotificationPlatform = {
   async schedule(alerts) {
-    await Promise.all(alerts.map(scheduleAlert));
+    // An alert that fell due on its way here has just sounded, and would sound again.
+    await Promise.all(alerts.filter(({ at }) => at > Date.now()).map(scheduleAlert));
   },
   openSystemSettings: () => Linking.openSettings(),
 };

@@ -11,6 +11,11 @@ jest.mock('expo-notifications', () => ({
   scheduleNotificationAsync: jest.fn(),
   cancelScheduledNotificationAsync: jest.fn(),
   getAllScheduledNotificationsAsync: async () => [{ identifier: 'old' }, { identifier: 'end' }],
+  dismissNotificationAsync: jest.fn(),
+  getPresentedNotificationsAsync: async () =>
+    ['alert-2', 'alert-3', 'countdown', 'alert-1'].map((identifier) => ({
+      request: { identifier },
+    })),
 }));
 
 const expo = jest.mocked(ExpoNotifications);
@@ -33,6 +38,23 @@ test('an alert on iOS keeps its fraction of a second', async () => {
     type: 'timeInterval',
     seconds: 299.6,
   });
+});
+
+test('an alert on iOS that has just fallen due is not set again', async () => {
+  jest.setSystemTime(at('09:04:59.610'));
+
+  await createNotifications(iosNotifications, inFront).replaceAll([alert]);
+
+  expect(expo.scheduleNotificationAsync).not.toHaveBeenCalled();
+});
+
+test('of the alerts on show, all but the latest are dismissed', async () => {
+  await createNotifications(iosNotifications, inFront).replaceAll([]);
+
+  expect(expo.dismissNotificationAsync.mock.calls.map(([id]) => id)).toEqual([
+    'alert-1',
+    'alert-2',
+  ]);
 });
 
 test('an alert that arrives in front is silent and unseen', async () => {

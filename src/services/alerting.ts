@@ -7,7 +7,7 @@ export type NotificationPermission = 'granted' | 'askable' | 'denied';
 export interface Notifications {
   permission(): Promise<NotificationPermission>;
   askPermission(): Promise<void>;
-  /** Cancels every pending alert, and schedules these. */
+  /** Makes these the only pending alerts. */
   replaceAll(alerts: Alert[]): Promise<void>;
   openSystemSettings(): Promise<void>;
 }
