@@ -54,6 +54,17 @@ test('coming back chimes once when the alerts could not be scheduled', async () 
   expect(phone.sounds).toEqual(['chime']);
 });
 
+test('coming back chimes once when notifications were only allowed while away', async () => {
+  const { phone } = await launchAndStart(tabata(), createPhone({ permission: 'denied' }));
+  phone.$isInFront.set(false);
+  await pass(0);
+  phone.permission = 'granted';
+
+  await leaveFor(phone, 100_000);
+
+  expect(phone.sounds).toEqual(['chime']);
+});
+
 test('with haptics off, nothing vibrates', async () => {
   const { app, phone } = await launch();
   app.changeSettings({ haptics: false });

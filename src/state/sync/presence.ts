@@ -12,9 +12,10 @@ export function followPresence(context: Context, cues: Cues): void {
   const { state, services, chores } = context;
 
   async function chimeIfUnheard(ended: Phase): Promise<void> {
-    const wasScheduled = !chores.$problems.get().includes('alerts');
-    const wasAllowed = (await services.notifications.permission()) === 'granted';
-    if (!wasScheduled || !wasAllowed) cues.phaseEnded(ended);
+    const hadFailed = chores.$problems.get().includes('alerts');
+    const wasDenied = state.$notificationPermission.get() === 'denied';
+    const isAllowed = (await services.notifications.permission()) === 'granted';
+    if (hadFailed || wasDenied || !isAllowed) cues.phaseEnded(ended);
   }
 
   function catchUp(): void {

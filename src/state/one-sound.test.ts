@@ -1,0 +1,50 @@
+import * as fc from 'fast-check';
+
+import { createPhone } from '../../dev/stand-ins/phone';
+import { launch, launchAndStart, pass } from '../../dev/testing/launch';
+import { tabata } from '../../dev/testing/timers';
+import { fakeTheClock } from '../../dev/testing/times';
+
+// Whole tens of seconds land on the very instant of a boundary, and the shortest just after it.
+const lengths = fc.oneof(fc.constantFrom(10_000, 20_000), fc.nat(50), fc.nat(70_000));
+const spells = fc.array(fc.tuple(fc.constantFrom('watched', 'paused', 'away', 'killed'), lengths));
+
+test('however the app is paused, left and killed, each of 16 boundaries sounds once', async () => {
+  const soundsOnce = fc.asyncProperty(spells, async (history) => {
+    fakeTheClock();
+    const phone = createPhone();
+    let launched = await launchAndStart(tabata(), phone);
+    let rungBySystem = 0;
+
+    async function passBehind(ms: number) {
+      const leftAt = Date.now();
+      await pass(ms);
+      rungBySystem += phone.pendingAlerts.filter(
+        ({ at }) => at > leftAt && at <= Date.now(),
+      ).length;
+    }
+
+    for (const [spell, ms] of history) {
+      if (spell === 'watched') {
+        await pass(ms);
+      } else if (spell === 'paused') {
+        launched.app.run.command({ type: 'pause' });
+        await pass(ms);
+        launched.app.run.command({ type: 'resume' });
+      } else if (spell === 'away') {
+        phone.$isInFront.set(false);
+        await passBehind(ms);
+        phone.$isInFront.set(true);
+      } else {
+        launched.kill();
+        await passBehind(ms);
+        launched = await launch(phone);
+      }
+    }
+    await pass(240_000);
+
+    expect(phone.sounds.length + rungBySystem).toBe(16);
+  });
+
+  await fc.assert(soundsOnce, { seed: 1, numRuns: 30 });
+});
