@@ -56,8 +56,11 @@ export function createRunActions(context: Context, cues: Cues): RunActions {
   }
 
   function rememberLength(timer: Run): void {
-    if (timer.mode === 'preset') state.$lastPresetMinutes.set(blocksTotalSec(timer.routine) / 60);
-    if (timer.mode === 'custom') state.$lastCustomMinutes.set(blocksTotalSec(timer.routine) / 60);
+    if (timer.mode === 'stopwatch') return;
+    const minutes = blocksTotalSec(timer.routine) / 60;
+    if (timer.mode === 'preset') state.$lastPresetMinutes.set(minutes);
+    // A voice can ask for 90 seconds, which the wheel doesn't have.
+    if (timer.mode === 'custom' && Number.isInteger(minutes)) state.$lastCustomMinutes.set(minutes);
   }
 
   effect(state.$undoableRun, (run) =>

@@ -99,6 +99,15 @@ describe('a link into the app', () => {
     expect(face()).toHaveAccessibleName('5 minutes left, running');
   });
 
+  test('for 90 seconds leaves the wheel on a whole minute', async () => {
+    await openApp();
+    await perform(() => router.navigate('/start?mode=duration&durationSec=90'));
+
+    await chooseMode(/^Custom duration/);
+
+    expect(wheel()).toHaveAccessibilityValue({ text: '15 minutes' });
+  });
+
   test.each(['/start?mode=duration&durationSec=999999', '/start?mode=egg', '/nowhere'])(
     'that makes no sense (%s) leads to the timer as it was',
     async (link) => {
