@@ -52,3 +52,13 @@ test('an older change from outside does not replace a newer one', async () => {
 
   expect(app.state.$run.get().mode).toBe('pomodoro');
 });
+
+test('a timer started outside does not inherit the link of a run that is over', async () => {
+  const { app, phone } = await launchAndStart(singleTimer(60));
+  app.run.noteShared();
+  await pass(120_000);
+
+  phone.$outsideRun.set({ run: start(POMODORO, Date.now()), changedAt: Date.now() });
+
+  expect(app.state.$sharedRun.get()).toBeNull();
+});

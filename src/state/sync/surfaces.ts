@@ -1,5 +1,7 @@
 import { computed, effect } from 'nanostores';
 
+import { isLive } from '@/core/run';
+
 import type { Context } from '../context';
 
 /** Takes over the surfaces' run when a voice action or a control has changed it since. */
@@ -7,6 +9,7 @@ export function adoptOutsideRun({ state, services, chores }: Context): void {
   try {
     const outside = services.surfaces.readRun();
     if (!outside || outside.changedAt <= state.$stampedRun.get().changedAt) return;
+    if (!isLive(state.$run.get(), outside.changedAt)) state.$sharedRun.set(null);
     state.$undoableRun.set(null);
     state.$stampedRun.set(outside);
   } catch (cause) {
