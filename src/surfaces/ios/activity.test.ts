@@ -1,5 +1,5 @@
 import { pomodoro, singleTimer, STOPWATCH } from '@/core/modes';
-import { addMinute, pause, resume, start } from '@/core/run';
+import { addMinute, pause, resume, skipPhase, start } from '@/core/run';
 import type { Run } from '@/core/run-schema';
 import type { Settings } from '@/core/settings';
 import { pomodoroNames } from '@/words/timer-names';
@@ -104,6 +104,14 @@ test('the whole run’s countdown lists when the coming phases begin', () => {
   ]);
 });
 
+test('a skip brings the next phase and the finish forward', () => {
+  expect(planAt('09:01:00', skipPhase(POMODORO, at('09:01:00')))?.cards.fresh).toMatchObject({
+    title: 'Break 1/4',
+    digits: { ticking: { from: at('09:01:00'), to: at('09:06:00') } },
+    total: { to: at('10:46:09') },
+  });
+});
+
 test('a phase’s colour lasts only as long as the phase', () => {
   const cards = planAt('09:01:00', POMODORO, { colorByPhase: true })?.cards;
 
@@ -115,6 +123,10 @@ test('a phase’s colour lasts only as long as the phase', () => {
 
 test('the phase before the last gives way to the last', () => {
   expect(planAt('10:40:00', POMODORO)?.cards.stale?.title).toBe('Long break');
+});
+
+test('the last phase, which may be left at zero, does not claim to be running', () => {
+  expect(planAt('10:40:00', POMODORO)?.cards.stale?.caption).toBe('Total left');
 });
 
 test('a stopwatch counts up, and makes room for the hours after one', () => {

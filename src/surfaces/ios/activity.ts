@@ -6,7 +6,7 @@ import { phasesAhead } from '@/core/schedule';
 import { type EpochMs, SECOND_MS } from '@/core/time';
 
 import { settingsAt, type Snapshot } from '../snapshot';
-import { type Card, phaseCard, wholeRunCard } from './card';
+import { type Card, lastCard, phaseCard } from './card';
 import { stopwatchWidenings } from './ticking';
 
 const FINISH_HOLD_MS = 4 * SECOND_MS;
@@ -38,7 +38,7 @@ export function activityPlan(
   const changesAt = phasesAhead(run, now, 1)[0]?.endsAt ?? stopwatchWidenings(run, now)[0];
   if (changesAt === undefined) return { cards: { fresh } };
 
-  const stale = wholeRunCard(run, changesAt, appearanceAt(snapshot, changesAt), i18n);
+  const stale = lastCard(run, changesAt, appearanceAt(snapshot, changesAt), i18n);
   // An activity that is already stale when it reaches the system does not appear.
   const staleAt = Math.max(changesAt, now + SECOND_MS);
   return { cards: { fresh, stale }, staleAt };

@@ -70,6 +70,12 @@ export function wholeRunCard(run: Run, at: EpochMs, appearance: Appearance, i18n
   };
 }
 
+/** For when no card can follow. It may be left at zero, so it must not say that the timer runs. */
+export function lastCard(run: Run, at: EpochMs, appearance: Appearance, i18n: I18n): Card {
+  const card = wholeRunCard(run, at, appearance, i18n);
+  return card.digits.ticking?.countsDown ? { ...card, caption: i18n._(TOTAL) } : card;
+}
+
 function symbolOf(run: Run, status: RunStatus): string {
   if (status === 'paused') return 'pause.fill';
   if (status === 'finished') return 'checkmark';
