@@ -1,6 +1,7 @@
 import type { I18n } from '@lingui/core';
 
 import { lengthMs } from '@/core/routine';
+import { advance } from '@/core/run';
 import type { Run } from '@/core/run-schema';
 import { finalPhase, phasesAhead } from '@/core/schedule';
 import { type EpochMs, MINUTE_MS } from '@/core/time';
@@ -37,7 +38,8 @@ export function widgetTimeline(snapshot: Snapshot, now: EpochMs, i18n: I18n): Ti
 
   return starts.map((at, index) => {
     const cardAt = phaseEnds.some((end) => at < end) ? phaseCard : wholeRunCard;
-    return { card: cardAt(run, at, settingsAt(snapshot, at), i18n), until: starts[index + 1] };
+    const card = cardAt(advance(run, at), at, settingsAt(snapshot, at), i18n);
+    return { card, until: starts[index + 1] };
   });
 }
 
