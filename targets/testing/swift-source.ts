@@ -5,7 +5,7 @@ import { parse, registerDynamicLanguage, type SgNode } from '@ast-grep/napi';
 
 registerDynamicLanguage({ swift });
 
-export const SWIFT_FILES = ['targets', 'modules/ios-surfaces'].flatMap((folder) =>
+export const SWIFT_FILES = ['targets', 'modules'].flatMap((folder) =>
   readdirSync(folder, { recursive: true, encoding: 'utf8' })
     .filter((file) => file.endsWith('.swift'))
     .map((file) => `${folder}/${file}`),
