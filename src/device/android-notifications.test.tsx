@@ -35,6 +35,12 @@ test('an alert is set as an alarm clock, on its sound’s channel', async () => 
   ]);
 });
 
+test('alerts are in a group of their own, apart from the ongoing notification', async () => {
+  await androidNotifications.schedule([alertAt('09:01:00')]);
+
+  expect(scheduled()).toMatchObject([{ content: { threadIdentifier: 'boundaries' } }]);
+});
+
 test('each sound has one channel, and so has silence', async () => {
   const alerts = [alertAt('09:01:00', 'coin.wav'), alertAt('09:02:00', 'coin.wav')];
 

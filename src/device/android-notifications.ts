@@ -72,6 +72,8 @@ function scheduleAlert(alert: Alert): Promise<string> {
       sound: alert.soundFile ?? false,
       // With neither a sound nor a pattern, an alert would not even vibrate or pop up.
       vibrate: VIBRATION_MS,
+      // Android 16 bundles an alert of no group with the ongoing notification, and may silence it.
+      threadIdentifier: 'boundaries',
     },
     trigger: {
       type: SchedulableTriggerInputTypes.DATE,
