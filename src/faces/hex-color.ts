@@ -1,5 +1,7 @@
 import type { HexColor } from '@/core/appearance';
 
+import { memoize } from './memoize';
+
 export const BLACK = '#000000';
 export const WHITE = '#FFFFFF';
 
@@ -28,15 +30,17 @@ export function isDarkColor(color: HexColor): boolean {
 }
 
 /** Lightens or darkens a colour just enough. Any ratio up to 4.5 can be reached on any ground. */
-export function readableOn(background: HexColor, color: HexColor, ratio: number): HexColor {
-  const extreme = isDarkColor(background) ? WHITE : BLACK;
-  for (let step = 0; step < SHIFT_STEPS; step++) {
-    const share = step / SHIFT_STEPS;
-    const shifted = extreme === WHITE ? mix(color, WHITE, share) : deepen(color, share);
-    if (contrast(shifted, background) >= ratio) return shifted;
-  }
-  return extreme;
-}
+export const readableOn = memoize(
+  (background: HexColor, color: HexColor, ratio: number): HexColor => {
+    const extreme = isDarkColor(background) ? WHITE : BLACK;
+    for (let step = 0; step < SHIFT_STEPS; step++) {
+      const share = step / SHIFT_STEPS;
+      const shifted = extreme === WHITE ? mix(color, WHITE, share) : deepen(color, share);
+      if (contrast(shifted, background) >= ratio) return shifted;
+    }
+    return extreme;
+  },
+);
 
 /** Darkens the weaker channels most, since plain black would turn a pastel to grey. */
 function deepen(color: HexColor, share: number): HexColor {

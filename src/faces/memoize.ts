@@ -1,6 +1,6 @@
 const MAX_RESULTS = 64;
 
-/** Keeps a pure function's recent results, so that a tick builds no path a second time. */
+/** Keeps a pure function's recent results, so that a tick works out no path or colour again. */
 export function memoize<Args extends (string | number)[], Result>(
   compute: (...args: Args) => Result,
 ): (...args: Args) => Result {

@@ -52,8 +52,8 @@ export function createPainter(style: FaceStyle, colors: FaceColors, fit: Placeme
     return place(style.card?.(cell, colors));
   }
 
-  function sprite(id: string, box: Box, shapes: Shape[]): Sprite {
-    return { id, frame: wholePoints(toPoints(grow(box, style.bleed))), shapes };
+  function sprite(id: string, box: Box, shapes: Shape[], scale = 1): Sprite {
+    return { id, frame: wholePoints(toPoints(grow(box, style.bleed * scale))), shapes };
   }
 
   function glyphSprite(id: string, cell: Cell, color: HexColor, opacity = 1): Sprite {
@@ -61,7 +61,7 @@ export function createPainter(style: FaceStyle, colors: FaceColors, fit: Placeme
     const glyph = style.glyphs[character ?? '0'];
     const box = { x, y, width: glyph.advance * scale, height: GLYPH_HEIGHT * scale };
     const print = character ? lit({ ...cell, path: glyph.lit }, color, opacity) : [];
-    return { ...sprite(id, box, [...card(cell), ...print]), character };
+    return { ...sprite(id, box, [...card(cell), ...print], scale), character };
   }
 
   return { toPoints, place, lit, unlit, card, sprite, glyphSprite };

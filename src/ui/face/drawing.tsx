@@ -42,7 +42,8 @@ function ShapePath({ path, color, opacity, fade, strokeWidth, x, y, scale }: Sha
       {fade && <Defs>{gradient(fadeId, color, fade)}</Defs>}
       <Path
         d={path}
-        transform={`translate(${x} ${y}) scale(${scale})`}
+        // A matrix, since a string would go through a parser at each render.
+        transform={[scale, 0, 0, scale, x, y]}
         strokeLinejoin="round"
         {...brush}
       />
