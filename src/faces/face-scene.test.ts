@@ -146,6 +146,25 @@ test('a label that the dots cannot spell is system text', () => {
   expect(sceneOf({ label: '工作 2/4' }).texts).toMatchObject([{ text: '工作 2/4' }]);
 });
 
+describe('beside the sign of a pause, a label', () => {
+  const stripOf = ({ sprites }: Scene) => sprites.find(({ id }) => id === 'strip')?.shapes ?? [];
+
+  test('stays where it was if there is room', () => {
+    const running = stripOf(sceneOf({ ...LANDSCAPE, label: 'Work 2/4' }));
+    const paused = stripOf(sceneOf({ ...LANDSCAPE, label: 'Work 2/4', status: 'paused' }));
+
+    expect(inkOf(paused.slice(1)).x).toBeCloseTo(inkOf(running).x);
+  });
+
+  test('moves clear of the sign if it is long', () => {
+    const label = 'Warm up slowly 12/99';
+    const paused = stripOf(sceneOf({ ...LANDSCAPE, label, status: 'paused' }));
+    const sign = inkOf(paused.slice(0, 1));
+
+    expect(inkOf(paused.slice(1)).x).toBeGreaterThan(sign.x + sign.width);
+  });
+});
+
 test('the hundredths round down', () => {
   const shown = hundredthsAt(sceneOf({ hasHundredths: true }).hundredths, 61_079);
 

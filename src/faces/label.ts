@@ -12,6 +12,11 @@ const WORTH_BREAKING = 1.3;
 const LETTER_LEADING = 1.72;
 const FONT_LEADING = 1.25;
 
+export interface LabelRoom extends Box {
+  /** What a sign took from the left. The label moves aside only as far as it must. */
+  signWidth?: number;
+}
+
 interface Line {
   text: string;
   box: Box;
@@ -21,7 +26,7 @@ interface Line {
 /** The label in a style's own capitals, or nothing if its alphabet lacks one of them. */
 export function spelledLines(
   label: string,
-  box: Box,
+  room: LabelRoom,
   lettering: Lettering | undefined,
 ): PlacedPath[] | undefined {
   const capitals = toCapitals(label);
@@ -29,16 +34,16 @@ export function spelledLines(
 
   const { advance, spell } = lettering;
   const widthOf = (text: string): number => (text.length * advance) / GLYPH_HEIGHT;
-  return setLines(capitals, box, MAX_LETTER_HEIGHT, LETTER_LEADING, widthOf).map((line) => ({
+  return setLines(capitals, room, MAX_LETTER_HEIGHT, LETTER_LEADING, widthOf).map((line) => ({
     path: spell(line.text) ?? '',
-    x: box.x + (box.width - widthOf(line.text) * line.size) / 2,
+    x: line.box.x + (line.box.width - widthOf(line.text) * line.size) / 2,
     y: line.box.y + (line.box.height - line.size) / 2,
     scale: line.size / GLYPH_HEIGHT,
   }));
 }
 
-export function systemLines(label: string, box: Box): Line[] {
-  return setLines(label, box, MAX_FONT_SIZE, FONT_LEADING, estimatedEms);
+export function systemLines(label: string, room: LabelRoom): Line[] {
+  return setLines(label, room, MAX_FONT_SIZE, FONT_LEADING, estimatedEms);
 }
 
 function toCapitals(label: string): string {
@@ -48,7 +53,7 @@ function toCapitals(label: string): string {
 /** One line, or two where that makes the letters much larger. */
 function setLines(
   label: string,
-  room: Box,
+  room: LabelRoom,
   maxSize: number,
   leading: number,
   widthOf: (text: string) => number,
@@ -68,7 +73,13 @@ function setLines(
   const size = sizeOf(lines);
   const height = size * leading;
   const top = box.y + (box.height - lines.length * height) / 2;
-  return lines.map((text, row) => ({ text, size, box: { ...box, y: top + row * height, height } }));
+  const textWidth = Math.max(...lines.map(widthOf)) * size;
+  const width = Math.max(textWidth, box.width - (room.signWidth ?? 0));
+  return lines.map((text, row) => ({
+    text,
+    size,
+    box: { x: box.x, y: top + row * height, width, height },
+  }));
 }
 
 /** Every way to break a label in two: at a space, or before a Chinese character. */

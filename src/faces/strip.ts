@@ -2,10 +2,10 @@ import type { HexColor } from '@/core/appearance';
 import type { Reading } from '@/core/reading';
 
 import type { FaceStyle, Layout } from './face-style';
-import { spelledLines, systemLines } from './label';
+import { type LabelRoom, spelledLines, systemLines } from './label';
 import type { Painter } from './painter';
 import { grow } from './path';
-import type { Box, PlacedPath, Sprite, SystemText } from './scene';
+import type { PlacedPath, Sprite, SystemText } from './scene';
 import { allSignsIn, signIn, SIGNS, stripesIn } from './signs';
 
 const SIGN_ASPECT = 4 / 3;
@@ -55,7 +55,7 @@ function divideStrip(
   style: FaceStyle,
   { strip, stripUse }: Layout,
   { status, label }: Reading,
-): { marks: PlacedPath[]; labelBox: Box } {
+): { marks: PlacedPath[]; labelBox: LabelRoom } {
   const sign = SIGNS[status];
   if (!sign) return { marks: [], labelBox: strip };
 
@@ -63,7 +63,8 @@ function divideStrip(
   const rest = { ...strip, x: signBox.width, width: strip.width - signBox.width };
   if (status !== 'overtime') {
     const isAlone = !label && stripUse === 'label';
-    return { marks: [signIn(style, sign, isAlone ? strip : signBox)], labelBox: rest };
+    const labelBox = { ...rest, signWidth: signBox.width };
+    return { marks: [signIn(style, sign, isAlone ? strip : signBox)], labelBox };
   }
 
   const height = rest.height * (label ? TAPE_SHARE.underLabel : TAPE_SHARE.alone);
