@@ -61,7 +61,9 @@ function LivePreview({ draft, ...size }: Size & Pick<Props, 'draft'>): ReactNode
   const settings = useStore(state.$settings);
   const reading = useStore(state.$reading);
   const appearance = draft ? { ...settings, ...uncovered(draft) } : settings;
-  return <FaceCard appearance={appearance} reading={reading} {...size} />;
+  // A pause would dim the colours that are being chosen, and a checkmark would hide the digits.
+  const status = reading.status === 'overtime' ? 'overtime' : 'running';
+  return <FaceCard appearance={appearance} reading={{ ...reading, status }} {...size} />;
 }
 
 function previewSize(window: Size, isSideways: boolean): Size {

@@ -24,7 +24,7 @@ async function openOverRunningTimer(phone = createPhone()) {
 /** The shapes and colours of the timer's face or of the live preview. */
 function drawing(of: 'timer' | 'preview') {
   const shapes = screen.getByTestId(of, HIDDEN_TOO).queryAll(({ props }) => props.d !== undefined);
-  return shapes.map(({ props }) => [props.d, props.fill]);
+  return shapes.map(({ props }) => [props.d, props.fill, props.fillOpacity]);
 }
 
 async function pick(setting: string, name: string) {
@@ -112,6 +112,15 @@ test('a second that passes renders the preview and not the list', async () => {
 
   expect(drawing('preview')).not.toEqual(preview);
   expect(screen.getByTestId('styleId').props).toBe(pickerProps);
+});
+
+test('a pause does not dim the preview', async () => {
+  const { app } = await openOverRunningTimer();
+  const running = drawing('preview');
+
+  await perform(() => app.run.toggle());
+
+  expect(drawing('preview')).toEqual(running);
 });
 
 test('a sound plays as it is chosen', async () => {
