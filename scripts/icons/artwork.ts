@@ -3,6 +3,7 @@ import type { IconId } from '@/core/settings';
 import { faceColors } from '@/faces/colors';
 import { faceStyle } from '@/faces/face-scene';
 import { GLYPH_HEIGHT } from '@/faces/glyphs';
+import { isDarkColor } from '@/faces/hex-color';
 import { createPainter } from '@/faces/painter';
 import { rectangle } from '@/faces/path';
 import type { Fade } from '@/faces/scene';
@@ -13,6 +14,7 @@ import { shapeSvg } from '../faces/svg';
 // The minutes of one Pomodoro.
 const DIGITS = ['2', '5'] as const;
 const UNLIT_OPACITY = 0.07;
+const BLOOM = { spread: 0.028, opacity: 0.6 };
 // Nine cells of 5 × 7 dots, edge to edge around the digits.
 const PANEL_CELLS = [-2, 3, 8].flatMap((column) =>
   [-7, 0, 7].map((row) => ({ x: column * DOT_PITCH, y: row * DOT_PITCH, scale: 1 })),
@@ -58,6 +60,18 @@ export function groundSvg(appearance: Appearance, size: number): string {
     opacities: [0.09, 0.04, 0],
   };
   return shapeSvg({ ...square, color: panel }) + shapeSvg({ ...square, color: text, fade });
+}
+
+/** The soft light around digits that shine. Unlike a face, a still picture can afford a blur. */
+export function bloomSvg(appearance: Appearance, { size, diagonal }: Framing): string {
+  if (!isDarkColor(groundColor(appearance))) return '';
+  const spread = size * diagonal * BLOOM.spread;
+  const digits = digitsSvg(appearance, { size, diagonal });
+  const region = `filterUnits="userSpaceOnUse" x="0" y="0" width="${size}" height="${size}"`;
+  return (
+    `<filter id="bloom" ${region}><feGaussianBlur stdDeviation="${spread}"/></filter>` +
+    `<g filter="url(#bloom)" opacity="${BLOOM.opacity}">${digits}</g>`
+  );
 }
 
 export function digitsSvg(appearance: Appearance, { size, diagonal, unlit }: Framing): string {

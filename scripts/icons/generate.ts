@@ -4,7 +4,7 @@ import { PNG } from 'pngjs';
 
 import { ICON_IDS } from '@/core/settings';
 
-import { digitsSvg, groundColor, groundSvg, ICON_LOOKS, SILHOUETTE } from './artwork';
+import { bloomSvg, digitsSvg, groundColor, groundSvg, ICON_LOOKS, SILHOUETTE } from './artwork';
 import { toPng } from '../faces/svg';
 
 const FOLDER = 'assets/icons';
@@ -24,11 +24,10 @@ mkdirSync(FOLDER, { recursive: true });
 
 for (const id of ICON_IDS) {
   const look = ICON_LOOKS[id];
-  const digits = (diagonal: number): string =>
-    digitsSvg(look, { size: SIZE, diagonal, unlit: 'toEdges' });
+  const framing = { size: SIZE, diagonal: 0.926, unlit: 'toEdges' } as const;
   // The App Store refuses an icon that has an alpha channel, even an opaque one.
-  save(id, groundSvg(look, SIZE) + digits(0.926), SIZE, RGB);
-  save(`${id}-foreground`, digits(SAFE_ZONE), SIZE, RGBA);
+  save(id, groundSvg(look, SIZE) + bloomSvg(look, framing) + digitsSvg(look, framing), SIZE, RGB);
+  save(`${id}-foreground`, digitsSvg(look, { ...framing, diagonal: SAFE_ZONE }), SIZE, RGBA);
 }
 
 const silhouette = (size: number, diagonal: number): string =>

@@ -66,9 +66,9 @@ export const crt: FaceStyle = {
   checkmarkMotion: 'scan',
   // Faint strokes make the glow, since a blur filter is slow on phones.
   light: (path, color, { isDark }) => [
-    { path, color, opacity: isDark ? 0.08 : 0.03, strokeWidth: 13 },
-    { path, color, opacity: isDark ? 0.3 : 0.12, strokeWidth: 4 },
-    { path, color: isDark ? mix(color, WHITE, 0.2) : color },
+    { path, color, opacity: isDark ? 0.11 : 0.05, strokeWidth: 8 },
+    { path, color, opacity: isDark ? 0.55 : 0.3, strokeWidth: 1.8 },
+    { path, color: isDark ? mix(color, WHITE, 0.25) : color },
   ],
   ground: ({ bounds }, colors) => tube(bounds, colors),
 };
