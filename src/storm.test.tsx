@@ -8,6 +8,7 @@ import { readingAt } from '@/core/reading';
 import { pause, reset, resume, stamp, type Transition } from '@/core/run';
 import { stampedRunSchema } from '@/core/run-schema';
 import { describeReading } from '@/screens/timer/describe-reading';
+import { snapshotSchema } from '@/surfaces/snapshot';
 
 import { createPhone, type FailingCall } from '../dev/stand-ins/phone';
 import {
@@ -61,9 +62,12 @@ const absences = durations.map((ms): Event => async ({ phone }) => {
 });
 
 const kills = durations.map((ms): Event => async (open) => {
+  const { changedAt } = open.app.state.$stampedRun.get();
   await open.kill();
   await wait(ms);
   Object.assign(open, await openApp(open.phone));
+  // An app that had lost the last change would still agree with itself.
+  expect(open.app.state.$stampedRun.get().changedAt).toBe(changedAt);
 });
 
 /** The app is not told of a new time. It finds out at its next wake-up. */
@@ -74,8 +78,10 @@ const clockJumps = fc.integer({ min: -600_000, max: 600_000 }).map((ms): Event =
 
 const voiceActions = fc.constantFrom<Transition>(pause, resume, reset).map((transition) =>
   action(({ phone }) => {
-    const shown = stampedRunSchema.parse(phone.shownSnapshot);
-    phone.$outsideRun.set(stamp(transition(shown.run, Date.now()), shown, Date.now()));
+    const shown = snapshotSchema.parse(phone.shownSnapshot);
+    const changed = stamp(transition(shown.run, Date.now()), shown, Date.now());
+    phone.shownSnapshot = { ...shown, ...changed };
+    phone.$outsideRun.set(changed);
   }),
 );
 
