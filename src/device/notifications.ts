@@ -2,7 +2,7 @@ import * as ExpoNotifications from 'expo-notifications';
 
 import type { Notifications } from '@/services/alerting';
 import type { Presence } from '@/services/system';
-import { type Alert, ALERT_ID_PREFIX } from '@/words/alerts';
+import type { Alert } from '@/words/alerts';
 
 /** The parts of notifying that differ between iOS and Android. */
 export interface NotificationPlatform {
@@ -46,22 +46,8 @@ export function createNotifications(
         .filter((id) => !alerts.some((alert) => alert.id === id));
       await Promise.all(unwanted.map(ExpoNotifications.cancelScheduledNotificationAsync));
       await platform.schedule(alerts);
-      await dismissOldAlerts();
     },
 
     openSystemSettings: platform.openSystemSettings,
   };
-}
-
-/**
- * Android drops a new alert, sound and all, once 25 or 50 of an app's are on show. The latest
- * stays, since dismissing it would cut its sound short.
- */
-async function dismissOldAlerts(): Promise<void> {
-  const onShow = await ExpoNotifications.getPresentedNotificationsAsync();
-  const oldestFirst = onShow
-    .map(({ request }) => request.identifier)
-    .filter((id) => id.startsWith(ALERT_ID_PREFIX))
-    .sort();
-  await Promise.all(oldestFirst.slice(0, -1).map(ExpoNotifications.dismissNotificationAsync));
 }

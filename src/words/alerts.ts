@@ -11,8 +11,6 @@ import { durationInWords } from './durations';
 import { SOUND_NAMES } from './sound-names';
 import { timerName } from './timer-names';
 
-export const ALERT_ID_PREFIX = 'alert-';
-
 /** A local notification. */
 export interface Alert {
   /** The same for as long as the boundary stays at the same instant. */
@@ -32,7 +30,7 @@ export function alertsFor(run: Run, now: EpochMs, sounds: SoundChoice, i18n: I18
     const soundId = endSound(boundary.ended, sounds);
     const sound = i18n._(SOUND_NAMES[soundId]);
     return {
-      id: `${ALERT_ID_PREFIX}${boundary.at}`,
+      id: `alert-${boundary.at}`,
       at: boundary.at,
       ...wording(run, boundary, i18n),
       soundFile: soundId === 'none' ? undefined : `${soundId}.wav`,
