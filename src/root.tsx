@@ -1,6 +1,6 @@
 import { I18nProvider } from '@lingui/react';
 import { ExpoRoot } from 'expo-router';
-import { type ComponentProps, type ReactNode, use } from 'react';
+import { type ComponentProps, type ReactNode, use, useEffect } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
@@ -15,6 +15,9 @@ interface RootProps {
 /** Draws nothing until the app has loaded, so the splash screen gives way straight to the face. */
 export function Root({ launch, routes }: RootProps): ReactNode {
   const app = use(launch);
+  // No sooner, since the router misses a link that arrives during its first render.
+  useEffect(() => app.services.surfaces.followQuestions?.(), [app]);
+
   return (
     <AppContext value={app}>
       <I18nProvider i18n={app.i18n}>

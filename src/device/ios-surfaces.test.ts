@@ -51,7 +51,7 @@ test('the run that was shown is read back with its stamp', async () => {
 });
 
 test('a tap on a control’s question opens it in the app', () => {
-  createIosSurfaces();
+  createIosSurfaces().followQuestions?.();
 
   tap(QUESTION);
 
@@ -61,14 +61,22 @@ test('a tap on a control’s question opens it in the app', () => {
 test('a tap that launched the app opens the question once, though its event comes too', () => {
   tap(QUESTION);
 
-  createIosSurfaces();
+  createIosSurfaces().followQuestions?.();
   mockPhone.events.emit('tap', { notification: QUESTION });
 
   expect(mockPhone.opened).toEqual([LINK]);
 });
 
-test('with the app in front, the question opens without a tap', () => {
+test('a tap that launched the app waits until there are screens to ask on', () => {
+  tap(QUESTION);
+
   createIosSurfaces();
+
+  expect(mockPhone.opened).toEqual([]);
+});
+
+test('with the app in front, the question opens without a tap', () => {
+  createIosSurfaces().followQuestions?.();
 
   mockPhone.events.emit('arrival', QUESTION);
 
@@ -76,7 +84,7 @@ test('with the app in front, the question opens without a tap', () => {
 });
 
 test('a tap on a timer’s alert opens no link', () => {
-  createIosSurfaces();
+  createIosSurfaces().followQuestions?.();
 
   tap(ALERT);
 

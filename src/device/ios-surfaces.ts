@@ -4,6 +4,7 @@ import * as ExpoNotifications from 'expo-notifications';
 
 import { parseJson } from '@/core/parse-json';
 import { stampedRunSchema } from '@/core/run-schema';
+import type { Cancel } from '@/services/system';
 import type { SystemSurfaces } from '@/services/system-surfaces';
 import { surfacesPlan } from '@/surfaces/ios/plan';
 
@@ -16,12 +17,12 @@ interface IosSurfacesModule {
 
 export function createIosSurfaces(): SystemSurfaces {
   const native = requireNativeModule<IosSurfacesModule>('IosSurfaces');
-  followQuestions();
 
   return {
     show: (snapshot) => native.show(JSON.stringify(surfacesPlan(snapshot, Date.now()))),
     readRun: () => parseJson(stampedRunSchema, native.storedSnapshot() ?? ''),
     onRunChanged: (listener) => native.addListener('onRunChanged', listener),
+    followQuestions,
   };
 }
 
@@ -29,10 +30,14 @@ export function createIosSurfaces(): SystemSurfaces {
  * A control that meets a running timer posts a notification with a link to the question. The app
  * follows it at a tap, which may be what launched it, or at once if it is in front.
  */
-function followQuestions(): void {
-  ExpoNotifications.addNotificationReceivedListener(openQuestion);
-  ExpoNotifications.addNotificationResponseReceivedListener(openTappedQuestion);
+function followQuestions(): Cancel {
+  const arrivals = ExpoNotifications.addNotificationReceivedListener(openQuestion);
+  const taps = ExpoNotifications.addNotificationResponseReceivedListener(openTappedQuestion);
   openTappedQuestion();
+  return () => {
+    arrivals.remove();
+    taps.remove();
+  };
 }
 
 function openTappedQuestion(): void {
