@@ -1,8 +1,10 @@
 import {
+  bearer,
   buy,
   getEntitlement,
   openOrder,
   putOrder,
+  SELLER_SETTINGS,
   TOKEN,
 } from '../../dev/server/testing/store-calls';
 import { setUpTestServers } from '../../dev/server/testing/test-servers';
@@ -25,6 +27,19 @@ test.each(['paid', 'refunded'])('"%s" answers 204, also when repeated', async (s
 
   expect(answers.map((answer) => answer.statusCode)).toEqual([204, 204]);
 });
+
+test.each(['text/plain;charset=UTF-8', 'application/x-www-form-urlencoded'])(
+  'a payment counts though its JSON is declared as %s',
+  async (type) => {
+    const app = start();
+    const url = `/api/orders/${await openOrder(app)}`;
+    const headers = { ...bearer(SELLER_SETTINGS.SELLER_SECRET), 'content-type': type };
+
+    await app.inject({ method: 'PUT', url, headers, body: '{"status": "paid"}' });
+
+    expect((await getEntitlement(app)).json()).toEqual({ purchased: true });
+  },
+);
 
 test('a refund takes Pro away, and says why', async () => {
   const app = start();
@@ -97,7 +112,7 @@ test('an order cannot be set back to open', async () => {
   expect(answer.json()).toEqual({
     statusCode: 400,
     error: 'Bad Request',
-    message: 'The status must be "paid" or "refunded"',
+    message: 'The body must be JSON whose status is "paid" or "refunded"',
   });
 });
 

@@ -1,6 +1,8 @@
 import type { FastifyInstance } from 'fastify';
 import * as z from 'zod';
 
+import { parseJson } from '@/core/parse-json';
+
 import { requireSeller } from '../bearer';
 import type { Database } from '../database';
 import { settleOrder } from '../orders';
@@ -15,9 +17,13 @@ export async function sellerRoutes(
 ): Promise<void> {
   app.addHook('onRequest', async (request) => requireSeller(request, secret));
 
-  app.put('/api/orders/:id', async (request, reply) => {
-    const { data: body } = bodySchema.safeParse(request.body);
-    if (!body) throw new Refusal(400, 'The status must be "paid" or "refunded"');
+  // `fetch` labels a JSON string as text and `curl` as a form, and no payment should be lost to that.
+  app.removeAllContentTypeParsers();
+  app.addContentTypeParser('*', { parseAs: 'string' }, (_request, text, done) => done(null, text));
+
+  app.put<{ Body?: string }>('/api/orders/:id', async (request, reply) => {
+    const body = parseJson(bodySchema, request.body ?? '');
+    if (!body) throw new Refusal(400, 'The body must be JSON whose status is "paid" or "refunded"');
 
     const { data: params } = paramsSchema.safeParse(request.params);
     const isKnown = params && (await settleOrder(database, params.id, body.status));
