@@ -20,7 +20,9 @@ export function requireSeller(request: FastifyRequest, secret: string | undefine
 }
 
 function bearerOf(request: FastifyRequest): string {
-  return request.headers.authorization?.match(/^Bearer +(.*)/i)?.[1] ?? '';
+  // Node reads a header as Latin-1, which garbles the long dashes of a pasted code.
+  const header = Buffer.from(request.headers.authorization ?? '', 'latin1').toString('utf8');
+  return header.match(/^Bearer +(.*)/i)?.[1] ?? '';
 }
 
 /** Hashes have one length, so the time taken tells nothing about the secret. */

@@ -75,6 +75,16 @@ test('the code is accepted as a person typed it', async () => {
   expect(answer.json()).toEqual({ purchased: true });
 });
 
+test('the code is accepted with the long dashes of a word processor, sent as UTF-8', async () => {
+  const app = start();
+  await buy(app);
+  const bytes = Buffer.from('7K3M–9QXA–0B1C–HJ5N–PR6T');
+
+  const answer = await getEntitlement(app, bytes.toString('latin1'));
+
+  expect(answer.json()).toEqual({ purchased: true });
+});
+
 test("the database holds the token's hash and no other trace of the buyer", async () => {
   const id = await buy(start());
 
