@@ -36,6 +36,12 @@ test('a currency is read in either case', () => {
   expect(offer?.price.currency).toBe('JPY');
 });
 
+test('the database may be at a Unix socket', () => {
+  const { databaseUrl } = readSettings({ DATABASE_URL: 'postgres://timer@/timer?host=/run/sql' });
+
+  expect(databaseUrl).toBe('postgres://timer@/timer?host=/run/sql');
+});
+
 test('trusted proxies are a list of addresses and ranges', () => {
   const { trustedProxies } = readSettings({ TRUSTED_PROXIES: '203.0.113.7, 2001:db8::/32' });
 
@@ -48,6 +54,11 @@ test.each([
   ['HOST', 'http://localhost', 'must be a host name or IP address'],
   ['TRUSTED_PROXIES', 'true', 'must list IP addresses or CIDR ranges, with commas between'],
   ['DATABASE_URL', 'mysql://localhost', 'must be an address that starts with postgres://'],
+  [
+    'DATABASE_URL',
+    'postgres://timer:pass/word@localhost/timer',
+    'must be a valid address, with any / ? or # in its password encoded',
+  ],
   ['CHECKOUT_URL', 'seller.example/pay', 'must be a full web address'],
   ['SELLER_SECRET', 'x'.repeat(31), 'must have at least 32 characters'],
   ['PRO_PRICE', '4.99', 'must be a price in minor units, such as 499'],

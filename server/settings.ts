@@ -34,6 +34,11 @@ function wholeNumber(min: number, max: number, error: string): z.ZodType<number,
   return z.string().regex(/^\d+$/, error).transform(Number).pipe(z.number(error).min(min).max(max));
 }
 
+/** The address of a Unix socket may leave its host out: `postgres://user@/db?host=/run/sql`. */
+function isDatabaseAddress(text: string): boolean {
+  return URL.canParse(text.replace('@/', '@localhost/'));
+}
+
 const proxySchema = z.union(
   [z.enum(PRIVATE_NETWORKS), z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()],
   'must list IP addresses or CIDR ranges, with commas between',
@@ -50,6 +55,7 @@ const environmentSchema = z.object({
   DATABASE_URL: z
     .string()
     .regex(/^postgres(ql)?:\/\//, 'must be an address that starts with postgres://')
+    .refine(isDatabaseAddress, 'must be a valid address, with any / ? or # in its password encoded')
     .optional(),
   CHECKOUT_URL: z.url({ protocol: /^https?$/, error: 'must be a full web address' }).optional(),
   SELLER_SECRET: z.string().min(32, 'must have at least 32 characters').optional(),
