@@ -83,6 +83,7 @@ export function RestoreScreen(): ReactNode {
             autoFocus
             keyboardType="ascii-capable"
             returnKeyType="go"
+            style={styles.code}
           />
         </View>
       </Section>
@@ -101,4 +102,6 @@ export function RestoreScreen(): ReactNode {
 
 const styles = StyleSheet.create({
   field: { padding: SPACE.l },
+  // So that a whole code shows on the narrowest phone.
+  code: { fontSize: 15, paddingHorizontal: SPACE.s },
 });
