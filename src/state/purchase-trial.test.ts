@@ -1,12 +1,12 @@
 import { DAY_MS, MINUTE_MS } from '@/core/time';
 import { trialDaysLeft } from '@/core/trial';
 
-import { createPhone, type Phone } from '../../dev/stand-ins/phone';
-import { launch, pass } from '../../dev/testing/launch';
+import { createPhone } from '../../dev/stand-ins/phone';
+import { launch, leaveFor, pass } from '../../dev/testing/launch';
 import { at } from '../../dev/testing/times';
 
 const INSTALLED_AT = at('09:00:00');
-const TRIAL_END = INSTALLED_AT + 14 * DAY_MS;
+const TRIAL_MS = 14 * DAY_MS;
 const PRO_CHOICES = {
   styleId: 'flip',
   schemeId: 'amber',
@@ -15,13 +15,6 @@ const PRO_CHOICES = {
 } as const;
 
 beforeEach(() => jest.useFakeTimers({ now: INSTALLED_AT }));
-
-async function returnAt(phone: Phone, instant: number) {
-  phone.$isInFront.set(false);
-  jest.setSystemTime(instant);
-  phone.$isInFront.set(true);
-  await pass(0);
-}
 
 test('a fresh install has 14 days', async () => {
   const { app } = await launch();
@@ -32,7 +25,7 @@ test('a fresh install has 14 days', async () => {
 test('Pro lasts to the trial’s last millisecond', async () => {
   const { app, phone } = await launch();
 
-  await returnAt(phone, TRIAL_END - 1);
+  await leaveFor(phone, TRIAL_MS - 1);
 
   expect(app.state.$isPro.get()).toBe(true);
 });
@@ -41,7 +34,7 @@ test('at the trial’s end the Pro choices give way to the defaults', async () =
   const { app, phone } = await launch();
   app.changeSettings(PRO_CHOICES);
 
-  await returnAt(phone, TRIAL_END);
+  await leaveFor(phone, TRIAL_MS);
 
   expect(app.state.$settings.get()).toMatchObject({
     styleId: 'dotMatrix',
@@ -55,7 +48,7 @@ test('at the trial’s end the free choices stay', async () => {
   const { app, phone } = await launch();
   app.changeSettings({ styleId: 'sevenSeg', schemeId: 'light' });
 
-  await returnAt(phone, TRIAL_END);
+  await leaveFor(phone, TRIAL_MS);
 
   expect(app.state.$settings.get()).toMatchObject({ styleId: 'sevenSeg', schemeId: 'light' });
 });
@@ -63,7 +56,7 @@ test('at the trial’s end the free choices stay', async () => {
 test('a purchase brings the Pro choices back', async () => {
   const { app, phone } = await launch();
   app.changeSettings(PRO_CHOICES);
-  await returnAt(phone, TRIAL_END);
+  await leaveFor(phone, TRIAL_MS);
   phone.seller.entitlement = { purchased: true };
 
   await app.purchase.buy(new AbortController().signal);
@@ -73,7 +66,7 @@ test('a purchase brings the Pro choices back', async () => {
 
 test('a clock set back does not reopen an ended trial', async () => {
   const { phone, kill } = await launch();
-  await returnAt(phone, TRIAL_END);
+  await leaveFor(phone, TRIAL_MS);
   kill();
   jest.setSystemTime(INSTALLED_AT);
 
@@ -96,9 +89,9 @@ describe('a trial that ends mid-run', () => {
   async function runAcrossTheEnd() {
     const { app, phone } = await launch();
     app.changeSettings(PRO_CHOICES);
-    await returnAt(phone, TRIAL_END - 5 * MINUTE_MS);
+    await leaveFor(phone, TRIAL_MS - 5 * MINUTE_MS);
     app.run.toggle();
-    await returnAt(phone, TRIAL_END + 5 * MINUTE_MS);
+    await leaveFor(phone, 10 * MINUTE_MS);
     return { app, phone };
   }
 
