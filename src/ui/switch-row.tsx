@@ -19,7 +19,8 @@ export function SwitchRow({ title, detail, value, onChange, children }: Props): 
     <RowContent title={title} detail={detail}>
       {children}
       <Switch
-        aria-label={title}
+        // Unlike a View, a Switch doesn't turn aria-label into this, and the phone reads only this.
+        accessibilityLabel={title}
         value={value}
         onValueChange={onChange}
         trackColor={{ true: theme.accent, false: theme.separator }}
