@@ -1,6 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import Trash from 'lucide-react-native/icons/trash';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 
@@ -17,11 +17,14 @@ interface Props {
 export function SwipeToDelete({ onDelete, children }: Props): ReactNode {
   const { t } = useLingui();
   const theme = useTheme();
+  const [isOpen, setIsOpen] = useState(false);
   return (
     <ReanimatedSwipeable
       overshootRight={false}
-      // A swipe to the right is left to the system, for which it means "back".
-      dragOffsetFromLeft={Number.MAX_SAFE_INTEGER}
+      // A closed card leaves a swipe to the right to the system, for which it means "back".
+      dragOffsetFromLeft={isOpen ? undefined : Number.MAX_SAFE_INTEGER}
+      onSwipeableWillOpen={() => setIsOpen(true)}
+      onSwipeableWillClose={() => setIsOpen(false)}
       containerStyle={styles.card}
       childrenContainerStyle={[styles.card, { backgroundColor: theme.card }]}
       renderRightActions={(_progress, _translation, swipeable) => (
