@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactNode, useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { useWindowDimensions } from 'react-native';
+import { Platform, useWindowDimensions } from 'react-native';
 import {
   KeyboardAwareScrollView,
   type KeyboardAwareScrollViewRef,
@@ -22,6 +22,9 @@ import { TimerNameField } from './timer-name-field';
 /** For the header, a field and the keyboard. With less, the bar stays behind the keyboard. */
 const MIN_ROOM_FOR_TYPING = 460;
 
+/** An iPad's sheet ends above the screen's edge, so a raised bar would float over the fields. */
+const IS_IPAD = Platform.OS === 'ios' && Platform.isPad;
+
 export function Editor({ id, draft }: { id: string; draft: TimerDraft }): ReactNode {
   const form = useForm<TimerDraft>({
     defaultValues: draft,
@@ -30,7 +33,8 @@ export function Editor({ id, draft }: { id: string; draft: TimerDraft }): ReactN
   const scrollRef = useAnimatedRef<KeyboardAwareScrollViewRef>();
   const homeBarHeight = useSafeAreaInsets().bottom;
   const [barHeight, setBarHeight] = useState(0);
-  const raisesBar = useWindowDimensions().height - barHeight >= MIN_ROOM_FOR_TYPING;
+  const room = useWindowDimensions().height - barHeight;
+  const raisesBar = !IS_IPAD && room >= MIN_ROOM_FOR_TYPING;
 
   return (
     <>
