@@ -1,8 +1,9 @@
 import type { Routine } from '@/core/routine-schema';
 import type { TimerDraft } from '@/core/saved-timer';
 import { fireEvent, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
-import { chooseMode, type OpenApp, openApp, press, wait } from './drive-app';
+import { chooseMode, type OpenApp, openApp, perform, press, wait } from './drive-app';
 import { tabata } from './timers';
 import { createPhone, type Phone } from '../stand-ins/phone';
 
@@ -29,9 +30,25 @@ export async function openMyTimers(timers: object[] = []): Promise<OpenApp> {
   return opened;
 }
 
+/** Goes straight to the editor of a saved timer, or of a new one, which is quicker than by taps. */
+export async function openEditor(timer?: TimerDraft): Promise<OpenApp> {
+  const opened = await openApp(phoneWith(timer ? [timer] : []));
+  await perform(() => router.navigate(timer ? '/editor?id=timer-0' : '/editor'));
+  return opened;
+}
+
 export async function pressTimerAction(timerName: string, action: string | RegExp): Promise<void> {
   await press(`Show actions for ${timerName}`);
   await press(action);
+}
+
+/** Two taps, with no redraw between them. */
+export async function doubleTap(name: string): Promise<void> {
+  const { onClick } = screen.getByRole('button', { name }).props;
+  await perform(() => {
+    onClick({ nativeEvent: {} });
+    onClick({ nativeEvent: {} });
+  });
 }
 
 /** Replaces a field's text, and stays in the field. */

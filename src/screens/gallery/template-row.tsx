@@ -1,6 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
 import { phasedTimer } from '@/core/modes';
@@ -19,7 +19,9 @@ const MIN_SUMMARY_WIDTH = 170;
 
 export function TemplateRow({ template }: { template: Template }): ReactNode {
   const { t, i18n } = useLingui();
-  const { timers } = useApp();
+  const { timers, services } = useApp();
+  // Settled beforehand, so that a double tap makes one copy.
+  const [copyId] = useState(() => services.random.uuid());
   const { needsPro, gated } = useEditorGate();
   const chooseTimer = useChooseTimer();
   const flexBasis = MIN_SUMMARY_WIDTH * useFontScale();
@@ -27,7 +29,7 @@ export function TemplateRow({ template }: { template: Template }): ReactNode {
   const { name } = timer;
 
   function saveCopy(): void {
-    timers.save(timer);
+    timers.save(timer, copyId);
     router.dismissTo('/modes/timers');
   }
 

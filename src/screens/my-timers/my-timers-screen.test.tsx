@@ -15,6 +15,7 @@ import {
 } from '../../../dev/testing/drive-app';
 import {
   chooseScreenReaderAction,
+  doubleTap,
   intervals,
   openMyTimers,
   pressTimerAction,
@@ -157,6 +158,15 @@ describe('the gallery', () => {
 
     expect(screen.getByText('Work 00:20 · Rest 00:10 · 8 rounds')).toBeVisible();
     expect(app.timers.$all.get()).toMatchObject([{ fromTemplateId: 'tabata' }]);
+  });
+
+  test('two quick taps on Use make one copy', async () => {
+    const { app } = await openApp();
+    await chooseMode('Gallery');
+
+    await doubleTap('Use Plank ladder');
+
+    expect(app.timers.$all.get()).toHaveLength(1);
   });
 
   test('a tap loads a timer without saving it, even without Pro', async () => {
