@@ -1,5 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { readDuration, type TypedDuration } from '@/core/typed-numbers';
@@ -8,6 +8,9 @@ import { SPACE } from '@/ui/theme';
 
 import { NumberBox } from './number-box';
 
+/** Long enough for the focus to pass from one field to the other. */
+const TIDY_DELAY_MS = 100;
+
 interface Props extends Pick<TextFieldProps, 'ref' | 'error'> {
   title: string;
   /** NaN while what is typed can't be read. */
@@ -15,10 +18,11 @@ interface Props extends Pick<TextFieldProps, 'ref' | 'error'> {
   onChange: (durationSec: number) => void;
 }
 
-/** Minutes and seconds. They stay as typed until a field is left: then 0 and 90 become 1 and 30. */
+/** Minutes and seconds. They stay as typed until both are left: then 0 and 90 become 1 and 30. */
 export function DurationInput({ ref, title, durationSec, onChange, error }: Props): ReactNode {
   const { t } = useLingui();
   const [typed, setTyped] = useState<TypedDuration>();
+  const tidyTimeout = useRef<ReturnType<typeof setTimeout>>(undefined);
   const shown = typed ?? tidyDuration(durationSec);
 
   function type(change: Partial<TypedDuration>): void {
@@ -27,8 +31,13 @@ export function DurationInput({ ref, title, durationSec, onChange, error }: Prop
     onChange(readDuration(next));
   }
 
-  function tidy(): void {
-    if (Number.isSafeInteger(durationSec)) setTyped(undefined);
+  function tidySoon(): void {
+    if (!Number.isSafeInteger(durationSec)) return;
+    tidyTimeout.current = setTimeout(() => setTyped(undefined), TIDY_DELAY_MS);
+  }
+
+  function keepAsTyped(): void {
+    clearTimeout(tidyTimeout.current);
   }
 
   return (
@@ -40,7 +49,8 @@ export function DurationInput({ ref, title, durationSec, onChange, error }: Prop
           label={t`${title}: minutes`}
           value={shown.minutes}
           onChangeText={(minutes) => type({ minutes })}
-          onBlur={tidy}
+          onFocus={keepAsTyped}
+          onBlur={tidySoon}
           error={error}
         />
       </View>
@@ -50,7 +60,8 @@ export function DurationInput({ ref, title, durationSec, onChange, error }: Prop
           label={t`${title}: seconds`}
           value={shown.seconds}
           onChangeText={(seconds) => type({ seconds })}
-          onBlur={tidy}
+          onFocus={keepAsTyped}
+          onBlur={tidySoon}
           error={error}
         />
       </View>

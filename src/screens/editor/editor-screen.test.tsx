@@ -10,20 +10,22 @@ import {
   tapFace,
   wait,
 } from '../../../dev/testing/drive-app';
-import { intervals, openMyTimers, pressTimerAction, type } from '../../../dev/testing/routines';
-
-async function openNewTimer() {
-  const opened = await openMyTimers();
-  await press('New timer');
-  return opened;
-}
+import {
+  doubleTap,
+  intervals,
+  openEditor,
+  openMyTimers,
+  pressTimerAction,
+  type,
+} from '../../../dev/testing/routines';
 
 function problems() {
   return screen.queryAllByRole('alert').map((alert) => alert.children.join(''));
 }
 
 test('three blocks for two rounds survive a kill, and run as six phases', async () => {
-  const { phone, kill } = await openNewTimer();
+  const { phone, kill } = await openMyTimers();
+  await press('New timer');
   await type('Timer name', 'Circuit');
   await press('Add block');
   await type('Block 3: name', 'Stretch');
@@ -54,7 +56,7 @@ test('three blocks for two rounds survive a kill, and run as six phases', async 
 });
 
 test('20 s of work and 10 s of rest for 8 rounds takes three numbers and Save', async () => {
-  await openNewTimer();
+  await openEditor();
 
   await type('Block 1: seconds', '20');
   await type('Block 2: seconds', '10');
@@ -73,38 +75,54 @@ test('a new timer gets a name that no other has', async () => {
 });
 
 test('two quick taps on Save make one timer', async () => {
-  await openNewTimer();
-  const save = screen.getByRole('button', { name: 'Save' });
+  await openEditor();
 
-  await perform(() => {
-    save.props.onClick({ nativeEvent: {} });
-    save.props.onClick({ nativeEvent: {} });
-  });
+  await doubleTap('Save');
 
   expect(screen.getAllByRole('button', { name: /^Timer 1/ })).toHaveLength(1);
 });
 
 describe('typing', () => {
   test('the total follows each keystroke, gaps included', async () => {
-    await openNewTimer();
+    await openEditor();
 
     await type('Block 1: minutes', '1');
 
     expect(screen.getByText('08:58')).toBeVisible();
   });
 
+  test('a key held down leaves the total open', async () => {
+    await openEditor();
+
+    await type('Block 1: minutes', '9'.repeat(25));
+
+    expect(screen.queryByLabelText(/in total$/)).toBeNull();
+  });
+
   test('90 seconds become 1 and 30 when the field is left', async () => {
-    await openNewTimer();
+    await openEditor();
 
     await type('Block 1: seconds', '90');
     await fireEvent(screen.getByLabelText('Block 1: seconds'), 'blur');
+    await wait(100);
 
     expect(screen.getByLabelText('Block 1: minutes')).toHaveDisplayValue('1');
     expect(screen.getByLabelText('Block 1: seconds')).toHaveDisplayValue('30');
   });
 
+  test('90 seconds stay as typed while the minutes are put right', async () => {
+    await openEditor();
+    await type('Block 1: seconds', '90');
+
+    await fireEvent(screen.getByLabelText('Block 1: seconds'), 'blur');
+    await fireEvent(screen.getByLabelText('Block 1: minutes'), 'focus');
+    await wait(100);
+
+    expect(screen.getByLabelText('Block 1: seconds')).toHaveDisplayValue('90');
+  });
+
   test('a pasted 1:30 is saved without leaving the field', async () => {
-    await openNewTimer();
+    await openEditor();
 
     await type('Block 1: minutes', '1:30');
     await press('Save');
@@ -113,7 +131,7 @@ describe('typing', () => {
   });
 
   test('stepping stops at 99 rounds', async () => {
-    await openNewTimer();
+    await openEditor();
     await type('Rounds', '98');
 
     await press('One round more');
@@ -134,7 +152,7 @@ describe('a refused Save', () => {
     ['Rounds', '', 'Enter 1 to 99 rounds.'],
     ['Rounds', '100', 'Enter 1 to 99 rounds.'],
   ])('keeps %s as "%s" and says: %s', async (label, text, problem) => {
-    const { app } = await openNewTimer();
+    const { app } = await openEditor();
 
     await type(label, text);
     await press('Save');
@@ -145,7 +163,7 @@ describe('a refused Save', () => {
   });
 
   test('stops complaining as soon as the field is put right', async () => {
-    await openNewTimer();
+    await openEditor();
     await type('Block 1: seconds', '4');
     await press('Save');
 
@@ -155,7 +173,7 @@ describe('a refused Save', () => {
   });
 
   test('names the limit of 24 hours', async () => {
-    await openNewTimer();
+    await openEditor();
 
     await type('Block 1: minutes', '60');
     await type('Rounds', '24');
@@ -168,7 +186,7 @@ describe('a refused Save', () => {
 });
 
 test('a timer that the phone fails to store is reported, and stored on a second try', async () => {
-  const { phone } = await openNewTimer();
+  const { phone } = await openEditor();
   phone.failing.add('save');
   await press('Save');
 
@@ -180,8 +198,7 @@ test('a timer that the phone fails to store is reported, and stored on a second 
 
 describe('leaving', () => {
   test('an untouched editor closes without a question', async () => {
-    const { phone } = await openMyTimers([intervals('Sprints')]);
-    await pressTimerAction('Sprints', 'Edit');
+    const { phone } = await openEditor(intervals('Sprints'));
 
     await perform(router.back);
 
@@ -194,7 +211,7 @@ describe('leaving', () => {
     ['a link that starts a timer', () => router.navigate('/start?mode=pomodoro')],
     ['a jump to the face', () => router.dismissTo('/')],
   ])('%s asks first, and Keep editing keeps the changes', async (_way, leave) => {
-    const { phone } = await openNewTimer();
+    const { phone } = await openEditor();
     await type('Timer name', 'Yoga');
     phone.confirms = false;
 
@@ -215,7 +232,7 @@ describe('leaving', () => {
   });
 
   test('Save asks nothing', async () => {
-    const { phone } = await openNewTimer();
+    const { phone } = await openEditor();
     await type('Timer name', 'Yoga');
 
     await press('Save');

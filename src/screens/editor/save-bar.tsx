@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { totalMs } from '@/core/routine';
 import type { Routine } from '@/core/routine-schema';
 import { timerDraftSchema } from '@/core/saved-timer';
+import { HOUR_MS } from '@/core/time';
 import { useApp } from '@/state/use-app';
 import { BottomBar } from '@/ui/bottom-bar';
 import { Button } from '@/ui/button';
@@ -19,6 +20,9 @@ import { SPACE } from '@/ui/theme';
 import { PROBLEMS, useHasProblem } from './problems';
 import type { TimerForm } from './timer-form';
 import { useLeaveGuard } from './use-leave-guard';
+
+/** Past this, a number is mistyped, and its total would not fit the bar. */
+const LONGEST_SHOWN_MS = 100 * HOUR_MS;
 
 /** Keeps the bar's place, in grey, while a half-typed number leaves the total open. */
 const UNKNOWN: Routine = {
@@ -36,7 +40,7 @@ export function SaveBar({ form, id }: { form: TimerForm; id: string }): ReactNod
   const { isDirty, isSubmitted } = useFormState({ control: form.control });
   const isTooLong = useHasProblem(form, 'totalTooLong');
   const isRefused = isSubmitted && !timerDraftSchema.safeParse({ name, routine }).success;
-  const hasTotal = routine.rounds > 0 && routine.blocks.length > 0 && totalMs(routine) > 0;
+  const hasTotal = canShowTotal(routine);
   const allowLeaving = useLeaveGuard(isDirty);
 
   const save = form.handleSubmit((draft) => {
@@ -71,6 +75,11 @@ export function SaveBar({ form, id }: { form: TimerForm; id: string }): ReactNod
       </View>
     </BottomBar>
   );
+}
+
+function canShowTotal(routine: Routine): boolean {
+  const total = totalMs(routine);
+  return routine.rounds > 0 && routine.blocks.length > 0 && total > 0 && total < LONGEST_SHOWN_MS;
 }
 
 const styles = StyleSheet.create({
