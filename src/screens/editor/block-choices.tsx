@@ -1,5 +1,6 @@
 import { msg } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
+import { useStore } from '@nanostores/react';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -9,6 +10,7 @@ import { endSound, playableSound, SOUND_IDS, type SoundId } from '@/core/sounds'
 import { soundChoice } from '@/state/cues';
 import { useApp } from '@/state/use-app';
 import { Chip, Chips } from '@/ui/chip';
+import { Text } from '@/ui/text';
 import { FieldLabel } from '@/ui/text-field';
 import { SOUND_NAMES } from '@/words/sound-names';
 
@@ -31,6 +33,7 @@ interface Props {
 
 export function ColorChoices({ value, onChange }: Props): ReactNode {
   const { t } = useLingui();
+  const { colorByPhase } = useStore(useApp().state.$settings);
   return (
     <View role="radiogroup" aria-label={t`Colour`}>
       <FieldLabel>{t`Colour`}</FieldLabel>
@@ -47,6 +50,11 @@ export function ColorChoices({ value, onChange }: Props): ReactNode {
           />
         ))}
       </View>
+      {!colorByPhase && (
+        <Text variant="caption" tone="secondary">
+          {t`To see it on the digits, switch on “Colour by phase” in Settings.`}
+        </Text>
+      )}
     </View>
   );
 }

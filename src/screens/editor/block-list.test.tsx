@@ -7,8 +7,7 @@ import { perform, press, wait } from '../../../dev/testing/drive-app';
 import {
   chooseScreenReaderAction,
   intervals,
-  openMyTimers,
-  pressTimerAction,
+  openEditor,
   type,
 } from '../../../dev/testing/routines';
 
@@ -16,8 +15,7 @@ const WORK = { name: 'Work', durationSec: 20 };
 const REST = { name: 'Rest', durationSec: 10 };
 
 async function edit(change: Partial<Routine> = {}) {
-  const { app, phone } = await openMyTimers([intervals('Sprints', change)]);
-  await pressTimerAction('Sprints', 'Edit');
+  const { app, phone } = await openEditor(intervals('Sprints', change));
 
   async function save() {
     await press('Save');
@@ -130,6 +128,14 @@ describe('colour and sound', () => {
       WORK,
       { ...REST, colorHex: '#3D9BFF', soundId: 'coin' },
     ]);
+  });
+
+  test('the colours name the setting that puts them on the digits, while it is off', async () => {
+    await edit();
+
+    await press('Block 1: options');
+
+    expect(screen.getByText(/switch on “Colour by phase”/)).toBeVisible();
   });
 
   test('a sound plays when it is picked', async () => {
