@@ -42,6 +42,10 @@ test.each([
   expect(shown(fragment, now)).toBe(expected);
 });
 
+test.each(['.', ').', '!', '%20'])('a link copied with "%s" after it reads the same', (ending) => {
+  expect(shown(EXAMPLE + ending, T)).toBe('Work 25:00 running');
+});
+
 test.each(['v', 'p', 't', 'st', 'r'])('a link without %s is invalid', (key) => {
   const keys = new URLSearchParams(EXAMPLE);
   keys.delete(key);

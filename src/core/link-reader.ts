@@ -16,6 +16,8 @@ import type { Countdown } from './run-schema';
 import { DAY_MS } from './time';
 
 const MAX_FRAGMENT_LENGTH = 32_000;
+/** What clings to a link that is copied out of a sentence. */
+const TRAILING_PUNCTUATION = /([.!?)]|%20){1,3}$/;
 
 /** What a share link carries. */
 export interface SharedTimer {
@@ -38,7 +40,7 @@ const linkSchema = z
 /** Reads the part of a share link after `#`. An invalid link gives nothing. */
 export function readLink(fragment: string): SharedTimer | undefined {
   if (fragment.length > MAX_FRAGMENT_LENGTH) return undefined;
-  const keys = new URLSearchParams(fragment);
+  const keys = new URLSearchParams(fragment.replace(TRAILING_PUNCTUATION, ''));
   if (keys.get('v') !== '1') return undefined;
 
   const link = linkSchema.safeParse({

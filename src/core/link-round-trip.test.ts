@@ -22,8 +22,14 @@ import { characters, colors, liveRuns, waits } from '../../dev/testing/arbitrari
 const T = 1_718_000_000_000;
 const SEEDED = { seed: 20_240_610, numRuns: 500 };
 
-function shareAndOpen(run: Run, now: number, appearance = DEFAULT_APPEARANCE) {
+function share(run: Run, now: number, appearance = DEFAULT_APPEARANCE) {
   const fragment = run.mode !== 'stopwatch' && linkFragment(run, appearance, now);
+  if (!fragment) throw new Error('The run has no link');
+  return fragment;
+}
+
+function shareAndOpen(run: Run, now: number, appearance = DEFAULT_APPEARANCE) {
+  const fragment = share(run, now, appearance);
   const link = readLink(new URL(`https://timer.example/#${fragment}`).hash.slice(1));
   if (!link) throw new Error(`The link is invalid: ${fragment}`);
   return link;
@@ -94,6 +100,14 @@ test('no fragment makes the reader throw, or gives a run that cannot be shown', 
     }),
     { ...SEEDED, numRuns: 2000 },
   );
+});
+
+test('a link cut short anywhere is invalid, and never another time', () => {
+  const fragment = share(start(singleTimer(600), T), T);
+
+  const cuts = [...fragment].map((_, length) => fragment.slice(0, length));
+
+  expect(cuts.filter((cut) => readLink(cut))).toEqual([]);
 });
 
 test('10 minutes, paused from 120 s to 180 s and then shared, show 06:00 at 300 s', () => {

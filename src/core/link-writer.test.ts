@@ -24,14 +24,14 @@ function fragmentNamed(name: string) {
 
 test('keys at their default are left out', () => {
   expect(linkFragment(running(singleTimer(600), 600_000), DEFAULT_APPEARANCE, T)).toBe(
-    'v=1&p=,600,&t=1718000000000&st=running&r=600000',
+    'v=1&p=,600,&t=1718000000000&r=600000&st=running',
   );
 });
 
 test('a Pomodoro is written as its two blocks, its rounds and its cool-down', () => {
   expect(linkFragment(running(classic, 1_500_000), DEFAULT_APPEARANCE, T)).toBe(
     'v=1&p=Work,1500,FF5A4E&p=Break,300,34C759&d=Long+break,900,3D9BFF&n=4&x=1' +
-      '&t=1718000000000&st=running&r=1500000',
+      '&t=1718000000000&r=1500000&st=running',
   );
 });
 
@@ -68,14 +68,14 @@ test('the link stays the same while a phase runs untouched', () => {
 test('a link made in a gap counts from the end of the gap', () => {
   const fragment = linkFragment(running(classic, 1_500_000), DEFAULT_APPEARANCE, T + 1_500_200);
 
-  expect(fragment).toContain('&i=1&t=1718001501500&st=running&r=300000');
+  expect(fragment).toContain('&i=1&t=1718001501500&r=300000&st=running');
 });
 
 test('a paused link has the time that was left', () => {
   const progress = { status: 'paused', phaseIndex: 2, pausedRemainingMs: 843_210 } as const;
 
   expect(linkFragment({ ...classic, progress }, DEFAULT_APPEARANCE, T)).toContain(
-    '&i=2&t=1718000000000&st=paused&r=843210',
+    '&i=2&t=1718000000000&r=843210&st=paused',
   );
 });
 
@@ -83,7 +83,7 @@ test('a phase lengthened past 24 hours is told from 24 hours before its end', ()
   const run = running(singleTimer(600), DAY_MS + MINUTE_MS);
 
   expect(linkFragment(run, DEFAULT_APPEARANCE, T + HOUR_MS)).toContain(
-    '&t=1718000060000&st=running&r=86400000',
+    '&t=1718000060000&r=86400000&st=running',
   );
 });
 
@@ -91,7 +91,7 @@ test('a fraction of a millisecond, which a native clock can give, is not written
   const run = running(singleTimer(600), 600_000, T + 0.25);
 
   expect(linkFragment(run, DEFAULT_APPEARANCE, T + 1)).toContain(
-    '&t=1718000000000&st=running&r=600000',
+    '&t=1718000000000&r=600000&st=running',
   );
 });
 

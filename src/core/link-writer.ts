@@ -9,10 +9,7 @@ type Value = string | number | undefined;
 /** A key is left out when its value is the one that a reader assumes. */
 type Field = [key: string, value: Value, assumed?: Value];
 
-/**
- * The part of a share link after `#`. There is none unless the countdown is running or paused.
- * It ends in a digit, because chats take punctuation at a link's end for part of the sentence.
- */
+/** The part of a share link after `#`. There is none unless the countdown is running or paused. */
 export function linkFragment(
   run: Countdown,
   appearance: Appearance,
@@ -65,8 +62,9 @@ function positionFields(run: Countdown, now: EpochMs): Field[] | undefined {
   return [
     ['i', progress.phaseIndex, 0],
     ['t', Math.round(at)],
-    ['st', progress.status],
     ['r', Math.round(leftMs)],
+    // Last, so that a link cut short is invalid. A number cut short would read as another time.
+    ['st', progress.status],
   ];
 }
 

@@ -5,7 +5,7 @@ import { createPhone } from '../../../dev/stand-ins/phone';
 import { chooseMode, openApp, perform, press, tapFace } from '../../../dev/testing/drive-app';
 import { tabata } from '../../../dev/testing/timers';
 
-const TEN_MINUTES_LINK = 'https://timer.example/#v=1&p=,600,&t=1803891600000&st=running&r=600000';
+const TEN_MINUTES_LINK = 'https://timer.example/#v=1&p=,600,&t=1803891600000&r=600000&st=running';
 
 async function shareTenMinutes() {
   const opened = await openApp();
