@@ -6,13 +6,22 @@ export function keepAwake($moment: MomentStore): void {
   if (!('wakeLock' in navigator)) return;
 
   let lock: Promise<WakeLockSentinel | void> | undefined;
-  $moment.subscribe((moment) => {
-    if (moment?.reading.changesAt !== undefined && !document.hidden) {
-      // A device that is saving power may refuse, and the timer counts on without it.
-      lock ??= navigator.wakeLock.request('screen').catch(console.warn);
-    } else {
-      void lock?.then((held) => held?.release());
-      lock = undefined;
-    }
+
+  function release(): void {
+    void lock?.then((held) => held?.release());
+    lock = undefined;
+  }
+
+  function update(): void {
+    if ($moment.get()?.reading.changesAt === undefined || document.hidden) return release();
+    // A device that is saving power may refuse, and the timer counts on without it.
+    lock ??= navigator.wakeLock.request('screen').catch(console.warn);
+  }
+
+  $moment.subscribe(update);
+  // Safari refuses until it is asked during a tap.
+  document.addEventListener('pointerup', () => {
+    release();
+    update();
   });
 }

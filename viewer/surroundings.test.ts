@@ -65,16 +65,15 @@ describe('the chime', () => {
 
 describe('the screen', () => {
   /** Chromium under test has no screen to keep awake, so this stands in for its lock. */
-  function watchWakeLock(page: Page) {
-    return page.addInitScript(() => {
-      navigator.wakeLock.request = () => {
-        sessionStorage.screen = 'awake';
-        const release = () => Promise.resolve(sessionStorage.clear());
-        return Promise.resolve({ release } as WakeLockSentinel);
-      };
-    });
+  function grantWakeLock() {
+    navigator.wakeLock.request = () => {
+      sessionStorage.screen = 'awake';
+      const release = () => Promise.resolve(sessionStorage.clear());
+      return Promise.resolve({ release } as WakeLockSentinel);
+    };
   }
 
+  const watchWakeLock = (page: Page) => page.addInitScript(grantWakeLock);
   const isAwake = (page: Page) => page.evaluate(() => sessionStorage.screen === 'awake');
 
   test('is kept awake until the finish', async () => {
@@ -92,6 +91,16 @@ describe('the screen', () => {
     expect(await isAwake(page)).toBe(false);
 
     await setHidden(page, false);
+
+    expect(await isAwake(page)).toBe(true);
+  });
+
+  test('is kept awake after a tap, in a browser that refused at first', async () => {
+    const refuse = 'navigator.wakeLock.request = () => Promise.reject(new Error("Tap first"))';
+    const page = await openViewer(TEN_MINUTES, { prepare: (tab) => tab.addInitScript(refuse) });
+    await page.evaluate(grantWakeLock);
+
+    await page.locator('main').click();
 
     expect(await isAwake(page)).toBe(true);
   });
