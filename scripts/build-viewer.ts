@@ -2,7 +2,8 @@ import { mkdir, readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { brotliCompressSync, constants, gzipSync } from 'node:zlib';
 
-import { build, type Plugin } from 'esbuild';
+import { build, type OutputFile, type Plugin } from 'esbuild';
+import { minify } from 'terser';
 
 import { linguiPlugin } from './lingui-plugin';
 
@@ -40,7 +41,7 @@ async function bundle(source: string, fromDir: string, assetsDir: string): Promi
     metafile: true,
     write: false,
   });
-  await Promise.all(outputFiles.map((file) => writeWithTwins(file.path, file.contents)));
+  for (const file of outputFiles) await writeWithTwins(file.path, await shrink(file));
 
   const [built] = Object.entries(metafile.outputs).find(([, output]) => output.entryPoint) ?? [];
   if (!built) throw new Error(`Nothing was built from ${source}`);
@@ -63,6 +64,14 @@ function bundlePerDynamicImport(assetsDir: string): Plugin {
       );
     },
   };
+}
+
+/** Terser is slow, but takes another twentieth off the script that the first digit waits for. */
+async function shrink(file: OutputFile): Promise<string | Uint8Array> {
+  if (!path.basename(file.path).startsWith('main-')) return file.contents;
+  const { code } = await minify(file.text, { module: true, compress: { passes: 2 } });
+  if (!code) throw new Error(`Terser gave no code for ${file.path}`);
+  return code;
 }
 
 /** The server sends a compressed twin as it is, so it compresses nothing itself. */

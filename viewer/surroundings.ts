@@ -14,6 +14,7 @@ import { messages as es419 } from './locales/es-419/viewer';
 import { messages as fr } from './locales/fr/viewer';
 import { messages as zhHans } from './locales/zh-Hans/viewer';
 import type { MomentStore } from './moment';
+import css from './surroundings.css' with { type: 'text' };
 import { showNotice, showStatus } from './words';
 
 // All six together are smaller than the cost of one more request.
@@ -27,6 +28,10 @@ export async function showSurroundings(
   const locale = chooseLocale(navigator.languages);
   const i18n = setupI18n({ locale, messages });
   document.documentElement.lang = locale;
+
+  const styles = new CSSStyleSheet();
+  styles.replaceSync(css);
+  document.adoptedStyleSheets = [styles];
 
   showStatus($moment, i18n);
   showNotice($moment, i18n);
