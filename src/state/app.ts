@@ -21,6 +21,7 @@ import { syncIdleRun } from './sync/idle-run';
 import { followPresence } from './sync/presence';
 import { announcePhases } from './sync/spoken-phases';
 import { adoptOutsideRun, syncSurfaces } from './sync/surfaces';
+import { watchTrialEnd } from './sync/trial-end';
 import { startTicker } from './ticker';
 
 /** The whole app but for its screens. It lives as long as the process, with or without them. */
@@ -51,6 +52,7 @@ export async function launchApp(services: Services): Promise<App> {
   syncDisplay(context);
   syncIcon(context);
   followPresence(context, cues);
+  watchTrialEnd(context);
   checkPurchase(context);
   // Best effort, and nothing that a person could put right.
   syncFirstLaunch(context).catch(services.log.error);

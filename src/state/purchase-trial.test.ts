@@ -30,6 +30,15 @@ test('Pro lasts to the trial’s last millisecond', async () => {
   expect(app.state.$isPro.get()).toBe(true);
 });
 
+test('the trial ends on time while the app lies open', async () => {
+  const { app, phone } = await launch();
+  await leaveFor(phone, TRIAL_MS - MINUTE_MS);
+
+  await pass(MINUTE_MS);
+
+  expect(app.state.$isPro.get()).toBe(false);
+});
+
 test('at the trial’s end the Pro choices give way to the defaults', async () => {
   const { app, phone } = await launch();
   app.changeSettings(PRO_CHOICES);
