@@ -2,22 +2,20 @@ import { useLingui } from '@lingui/react/macro';
 import { useStore } from '@nanostores/react';
 import { router, useIsFocused } from 'expo-router';
 import { type ReactNode, useMemo } from 'react';
-import { View } from 'react-native';
+import { View, type ViewProps } from 'react-native';
 
 import { elapsedMs } from '@/core/run';
 import { useApp } from '@/state/use-app';
-import { Face } from '@/ui/face/face';
+import { Face, type FaceProps } from '@/ui/face/face';
 
 import { describeReading } from './describe-reading';
 import type { Frame } from './timer-layout';
 import { useRunControls } from './use-run-controls';
 
-/** The only part of the screen that renders each second. To a screen reader it is one control. */
+/** To a screen reader the face is one control, with every button as a named action. */
 export function LiveFace({ frame }: { frame: Frame }): ReactNode {
-  const { state } = useApp();
-  const { t, i18n } = useLingui();
-  const reading = useStore(state.$reading);
-  const settings = useStore(state.$settings);
+  const { t } = useLingui();
+  const appearance = useStore(useApp().state.$settings);
   const hundredths = useHundredths();
   const { main, others } = useRunControls();
 
@@ -29,10 +27,8 @@ export function LiveFace({ frame }: { frame: Frame }): ReactNode {
   ];
 
   return (
-    <View
-      accessible
-      role="button"
-      aria-label={describeReading(reading, i18n)}
+    <TickingFace
+      face={{ appearance, hundredths, width: frame.width, height: frame.height }}
       accessibilityActions={actions.map(({ name, label }) => ({ name, label }))}
       onAccessibilityAction={({ nativeEvent }) =>
         actions.find(({ name }) => name === nativeEvent.actionName)?.perform()
@@ -40,20 +36,27 @@ export function LiveFace({ frame }: { frame: Frame }): ReactNode {
       onAccessibilityTap={main.perform}
       testID="timer"
       style={{ position: 'absolute', ...frame }}
-    >
-      <Face
-        appearance={settings}
-        reading={reading}
-        width={frame.width}
-        height={frame.height}
-        hundredths={hundredths}
-      />
+    />
+  );
+}
+
+interface TickingFaceProps extends ViewProps {
+  face: Omit<FaceProps, 'reading'>;
+}
+
+/** The only part of the screen that renders each second. */
+function TickingFace({ face, ...control }: TickingFaceProps): ReactNode {
+  const { i18n } = useLingui();
+  const reading = useStore(useApp().state.$reading);
+  return (
+    <View accessible role="button" aria-label={describeReading(reading, i18n)} {...control}>
+      <Face reading={reading} {...face} />
     </View>
   );
 }
 
 /** The stopwatch's hundredths only run while someone can see them. */
-function useHundredths(): { elapsedMs: () => number; isRunning: boolean } | undefined {
+function useHundredths(): FaceProps['hundredths'] {
   const { state, services } = useApp();
   const run = useStore(state.$run);
   const isInFront = useStore(state.$isInFront);
