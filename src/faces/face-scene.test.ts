@@ -8,9 +8,8 @@ import { formatTime } from '@/core/time';
 import type { SceneOptions } from './compose-scene';
 import { faceScene } from './face-scene';
 import { type Box, hundredthsAt, isSameSprite, type Scene, type Shape } from './scene';
+import { LANDSCAPE, PORTRAIT } from '../../dev/testing/face-room';
 
-const PORTRAIT = { width: 377, height: 603 };
-const LANDSCAPE = { width: 734, height: 308 };
 const STATUSES = ['idle', 'running', 'paused', 'gap', 'finished', 'overtime'] as const;
 
 function sceneOf(given: Partial<Appearance & Reading & SceneOptions>) {
