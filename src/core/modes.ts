@@ -1,3 +1,4 @@
+import { BLOCK_COLORS } from './block-colors';
 import type { Routine } from './routine-schema';
 import type { Countdown, Stopwatch } from './run-schema';
 
@@ -43,11 +44,11 @@ export function pomodoro(names: PomodoroNames): Countdown {
     name: names.pomodoro,
     routine: {
       blocks: [
-        { name: names.work, durationSec: 25 * 60, colorHex: '#FF5A4E' },
-        { name: names.shortBreak, durationSec: 5 * 60, colorHex: '#34C759' },
+        { name: names.work, durationSec: 25 * 60, colorHex: BLOCK_COLORS.red },
+        { name: names.shortBreak, durationSec: 5 * 60, colorHex: BLOCK_COLORS.green },
       ],
       rounds: 4,
-      coolDown: { name: names.longBreak, durationSec: 15 * 60, colorHex: '#3D9BFF' },
+      coolDown: { name: names.longBreak, durationSec: 15 * 60, colorHex: BLOCK_COLORS.blue },
       skipsLastBlock: true,
       hasGaps: true,
     },

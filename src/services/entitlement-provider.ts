@@ -9,7 +9,7 @@ export interface EntitlementProvider {
   fetchProduct(signal: AbortSignal): Promise<Product>;
   /** Opens an order, or finds the open one. Pro is unlocked once it is paid at `checkoutUrl`. */
   purchase(token: PurchaseToken, signal: AbortSignal): Promise<PurchaseAnswer>;
-  /** Checks a code that someone typed, or this device's own when they ask. */
+  /** Checks a code that someone typed. */
   restore(token: PurchaseToken, signal: AbortSignal): Promise<EntitlementAnswer>;
   /** Checks this device's token, at launch and on return from the checkout. */
   readEntitlement(token: PurchaseToken, signal: AbortSignal): Promise<EntitlementAnswer>;
