@@ -6,6 +6,7 @@ const typescript = require('typescript-eslint');
 const mayImport = {
   'src/core': [],
   'src/faces': ['src/core'],
+  'src/locales': ['src/core'],
   'src/words': ['src/core', 'src/locales'],
   'src/surfaces': ['src/core', 'src/faces', 'src/words', 'src/locales'],
   'src/services': ['src/core', 'src/surfaces', 'src/words'],
@@ -22,6 +23,8 @@ const mayImport = {
     'assets',
   ],
   'src/app': ['src/screens'],
+  'src/root.tsx': ['src/state'],
+  'src/main.tsx': ['src/device', 'src/state', 'src/root.tsx'],
   viewer: ['src/core', 'src/faces', 'assets'],
   server: ['src/core'],
 };
@@ -35,11 +38,37 @@ const zones = [
   { target: 'src', from: 'dev' },
 ];
 
+/** Keeps the phone out of these folders: they have only the packages named, and no clock. */
+function withoutPhone(files, packages) {
+  const otherPackages = {
+    regex: `^(?!\\.|@/|(${packages.join('|')})(/|$))`,
+    message: `This folder may use only ${packages.join(', ')}.`,
+  };
+  return {
+    files: [files],
+    rules: {
+      'no-restricted-imports': ['error', { patterns: [otherPackages] }],
+      'no-restricted-properties': [
+        'error',
+        {
+          object: 'Date',
+          property: 'now',
+          message: 'Take `now` as an argument, or ask the clock service.',
+        },
+      ],
+    },
+  };
+}
+
 module.exports = defineConfig(
   globalIgnores(['**/dist', 'ios', 'android', '**/.expo', '**/locales/*/*.ts', '**/expo-env.d.ts']),
   expo,
   {
-    settings: { 'import/resolver': { typescript: true }, 'import/ignore': ['node_modules'] },
+    settings: {
+      'import/resolver': { typescript: true },
+      'import/ignore': ['node_modules'],
+      'import/internal-regex': '^@/',
+    },
     rules: {
       'import/no-cycle': ['error', { ignoreExternal: true }],
       'import/no-restricted-paths': ['error', { zones }],
@@ -71,25 +100,22 @@ module.exports = defineConfig(
       '@typescript-eslint/no-non-null-assertion': 'error',
     },
   },
-  {
-    files: ['src/{core,faces}/**'],
-    rules: {
-      'no-restricted-imports': [
-        'error',
-        { patterns: [{ regex: '^(?!\\.|@/|zod/mini$)', message: 'The rules use zod/mini only.' }] },
-      ],
-      'no-restricted-properties': [
-        'error',
-        { object: 'Date', property: 'now', message: 'Take `now` as an argument.' },
-      ],
-    },
-  },
+  withoutPhone('src/{core,faces}/**', ['zod/mini']),
+  withoutPhone('src/{words,surfaces}/**', ['zod/mini', '@lingui/core']),
+  withoutPhone('src/{services,state}/**', [
+    'zod/mini',
+    '@lingui/core',
+    'nanostores',
+    'tinybase/store',
+    'react',
+  ]),
   {
     files: ['**/*.{test,bench}.{ts,tsx}'],
     rules: {
       '@typescript-eslint/explicit-function-return-type': 'off',
       'import/no-restricted-paths': 'off',
       'no-restricted-imports': 'off',
+      'no-restricted-properties': 'off',
     },
   },
 );
