@@ -1,22 +1,32 @@
+import { MOTIONS } from '@/faces/motions';
 import type { Box, Motion, Shape, Sprite } from '@/faces/scene';
 
 import { paintShapes } from './canvas';
 
+const { wipe, scan, stamp, blink } = MOTIONS;
+
 const ENTRANCES: Record<Exclude<Motion, 'flip'>, Parameters<Element['animate']>> = {
-  wipe: [{ clipPath: ['inset(0 100% 0 0)', 'inset(0)'] }, { duration: 520, easing: 'steps(13)' }],
-  scan: [{ clipPath: ['inset(0 0 100%)', 'inset(0)'] }, { duration: 640, easing: 'steps(16)' }],
-  stamp: [
-    { transform: ['scale(0.2)', 'none'] },
-    { duration: 360, easing: 'cubic-bezier(0.3, 1.6, 0.6, 1)' },
+  wipe: [
+    { clipPath: ['inset(0 100% 0 0)', 'inset(0)'] },
+    { duration: wipe.durationMs, easing: `steps(${wipe.steps})` },
   ],
-  blink: [{ opacity: [0, 1, 0.1, 1, 0.1, 1] }, { duration: 1100 }],
+  scan: [
+    { clipPath: ['inset(0 0 100%)', 'inset(0)'] },
+    { duration: scan.durationMs, easing: `steps(${scan.steps})` },
+  ],
+  stamp: [
+    { transform: [`scale(${stamp.fromScale})`, 'none'] },
+    { duration: stamp.durationMs, easing: 'cubic-bezier(0.3, 1.6, 0.6, 1)' },
+  ],
+  blink: [
+    { opacity: [0, ...blink.opacities] },
+    { duration: blink.stepMs * blink.opacities.length },
+  ],
 };
 
-const FALL = { duration: 340, easing: 'ease-in', fill: 'forwards' } as const;
+const FALL = { duration: MOTIONS.flip.durationMs, easing: 'ease-in', fill: 'forwards' } as const;
 const TOP_HALF = 'inset(0 0 50%)';
 const BOTTOM_HALF = 'inset(50% 0 0)';
-/** How far away the eye is, in card heights. */
-const VIEWING_DISTANCE = 3;
 
 /** Plays the motion of a sprite that has just been painted in `layer`. */
 export async function play(layer: HTMLElement, sprite: Sprite, before?: Sprite): Promise<void> {
@@ -42,7 +52,7 @@ async function flip(layer: HTMLElement, frame: Box, old: Shape[], next: Shape[])
   }
 
   function swing(half: HTMLElement, degrees: number[]): Promise<Animation> {
-    const perspective = `perspective(${frame.height * VIEWING_DISTANCE}px)`;
+    const perspective = `perspective(${frame.height * MOTIONS.flip.viewingDistance}px)`;
     const transform = degrees.map((angle) => `${perspective} rotateX(${angle}deg)`);
     return half.animate({ transform, filter: ['none', 'brightness(0.4)', 'none'] }, FALL).finished;
   }

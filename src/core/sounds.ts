@@ -1,5 +1,5 @@
 const FREE_SOUND_IDS = ['none', 'chime'] as const;
-const PRO_SOUND_IDS = ['coin', 'levelup', 'fanfare', 'sparkle', 'sonar', 'lullaby'] as const;
+export const PRO_SOUND_IDS = ['coin', 'levelup', 'fanfare', 'sparkle', 'sonar', 'lullaby'] as const;
 
 export const SOUND_IDS = [...FREE_SOUND_IDS, ...PRO_SOUND_IDS] as const;
 export type SoundId = (typeof SOUND_IDS)[number];

@@ -1,10 +1,17 @@
 import type { Appearance, HexColor } from '@/core/appearance';
 
-import { BLACK, contrast, isDarkColor, mix, readableOn, WHITE } from './hex-color';
+import {
+  BLACK,
+  contrast,
+  isDarkColor,
+  mix,
+  readableOn,
+  SMALL_TEXT_CONTRAST,
+  WHITE,
+} from './hex-color';
 import { type Inks, PALETTES, type Scheme, SCHEMES } from './schemes';
 
 const DIGIT_CONTRAST = 3;
-const CONTROL_CONTRAST = 4.5;
 const LCD_GLASS = '#B3BE9F';
 const LCD_CRYSTAL = '#171D1A';
 const NEGATIVE_LCD_GLASS = '#161B17';
@@ -59,7 +66,7 @@ export function faceColors(appearance: Appearance, context: ColorContext): FaceC
     background,
     washes: washesOf(appearance, scheme),
     text: inksOn(hardestGround, scheme.text)[0],
-    controls: readableOn(hardestGround, quietText, CONTROL_CONTRAST),
+    controls: readableOn(hardestGround, quietText, SMALL_TEXT_CONTRAST),
     isDark: isDarkColor(background),
     panel: panel ?? background,
     inks: inksOn(panel ?? hardestGround, panelInk),

@@ -5,6 +5,9 @@ import { memoize } from './memoize';
 export const BLACK = '#000000';
 export const WHITE = '#FFFFFF';
 
+/** What WCAG asks of small text. */
+export const SMALL_TEXT_CONTRAST = 4.5;
+
 const SHIFT_STEPS = 50;
 
 /** Reads hex as people type it: `#fb0`, ` ffb000 `, or in full-width characters. */

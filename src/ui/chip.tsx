@@ -1,12 +1,12 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
-import { Pressable, type PressableProps, StyleSheet, View, type ViewProps } from 'react-native';
+import { Pressable, type PressableProps, StyleSheet, View } from 'react-native';
 
 import { ProBadge } from './pro-badge';
 import { Text } from './text';
 import { PRESSED_OPACITY, SPACE, TOUCH_TARGET, useTheme } from './theme';
 
-interface Props extends Pick<PressableProps, 'role' | 'aria-label' | 'aria-checked' | 'disabled'> {
+interface Props extends Pick<PressableProps, 'role' | 'aria-label' | 'aria-checked'> {
   label: string;
   onPress: () => void;
   icon?: LucideIcon;
@@ -25,7 +25,7 @@ export function Chip({ label, icon: Icon, tone = 'accent', needsPro, ...rest }: 
       style={({ pressed }) => [
         styles.chip,
         { backgroundColor: isChecked ? theme.accent : theme.fill },
-        (pressed || rest.disabled) && { opacity: PRESSED_OPACITY },
+        pressed && { opacity: PRESSED_OPACITY },
       ]}
       {...rest}
     >
@@ -39,8 +39,8 @@ export function Chip({ label, icon: Icon, tone = 'accent', needsPro, ...rest }: 
 }
 
 /** Chips side by side, on as many lines as they need. */
-export function Chips({ style, ...rest }: ViewProps): ReactNode {
-  return <View style={[styles.chips, style]} {...rest} />;
+export function Chips({ children }: { children: ReactNode }): ReactNode {
+  return <View style={styles.chips}>{children}</View>;
 }
 
 const styles = StyleSheet.create({

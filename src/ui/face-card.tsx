@@ -4,16 +4,15 @@ import { StyleSheet, View } from 'react-native';
 import type { Reading } from '@/core/reading';
 
 import { FacePreview } from './face/face-preview';
+import { SAMPLE_READINGS } from './sample-readings';
 import { RADIUS, useTheme } from './theme';
-
-const SAMPLE: Reading = { status: 'running', seconds: 1500, time: '25:00', label: '' };
 
 interface Props extends Omit<ComponentProps<typeof FacePreview>, 'reading'> {
   reading?: Reading;
 }
 
 /** A picture of a face. Its outline parts a black face from a dark sheet, and a white from a light. */
-export function FaceCard({ reading = SAMPLE, ...face }: Props): ReactNode {
+export function FaceCard({ reading = SAMPLE_READINGS.running, ...face }: Props): ReactNode {
   const borderColor = useTheme().separator;
   const borderRadius = Math.min(RADIUS, face.height / 6);
   return (

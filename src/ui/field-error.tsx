@@ -1,14 +1,13 @@
-import { type ReactNode, useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Text } from './text';
 import { SPACE } from './theme';
+import { useAnnouncement } from './use-announcement';
 
 /** What is wrong with the field beside it. A screen reader says it as it appears. */
 export function FieldError({ message }: { message: string }): ReactNode {
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
+  useAnnouncement(message);
 
   return (
     <Text role="alert" variant="caption" tone="danger" style={styles.error}>

@@ -32,6 +32,10 @@ export const RADIUS = 14;
 export const TOUCH_TARGET = 44;
 export const PRESSED_OPACITY = 0.55;
 
+export function useIsSystemDark(): boolean {
+  return useColorScheme() === 'dark';
+}
+
 export function useTheme(): Theme {
-  return useColorScheme() === 'dark' ? DARK : LIGHT;
+  return useIsSystemDark() ? DARK : LIGHT;
 }

@@ -4,8 +4,8 @@ import { useLingui } from '@lingui/react/macro';
 import { useStore } from '@nanostores/react';
 import { useIsFocused } from 'expo-router';
 import X from 'lucide-react-native/icons/x';
-import { type ReactNode, useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Problem } from '@/state/chores';
@@ -14,6 +14,7 @@ import { Button } from '@/ui/button';
 import { IconButton } from '@/ui/icon-button';
 import { Text } from '@/ui/text';
 import { RADIUS, SPACE, useTheme } from '@/ui/theme';
+import { useAnnouncement } from '@/ui/use-announcement';
 
 const MESSAGES: Record<Problem, MessageDescriptor> = {
   load: msg`Your saved data couldn’t be opened. It is untouched, but changes won’t be kept. Try restarting the app.`,
@@ -44,7 +45,7 @@ function Banner({ problem }: { problem: Problem }): ReactNode {
   const message = t(MESSAGES[problem]);
   const retry = chores.retryOf(problem);
 
-  useEffect(() => AccessibilityInfo.announceForAccessibility(message), [message]);
+  useAnnouncement(message);
 
   const colors = { backgroundColor: theme.card, borderColor: theme.danger };
   return (

@@ -1,9 +1,8 @@
 import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useColorScheme } from 'react-native';
 
 import { CloseButton } from '@/ui/close-button';
-import { useTheme } from '@/ui/theme';
+import { useIsSystemDark, useTheme } from '@/ui/theme';
 
 import { ProblemBanner } from './problem-banner';
 import { HEADER_OPTIONS } from './sheet-layout';
@@ -13,7 +12,7 @@ const UNSEEN = { presentation: 'transparentModal', headerShown: false, animation
 
 export function RootLayout(): ReactNode {
   const { accent, ground, text } = useTheme();
-  const base = useColorScheme() === 'dark' ? DarkTheme : DefaultTheme;
+  const base = useIsSystemDark() ? DarkTheme : DefaultTheme;
   const colors = { ...base.colors, primary: accent, background: ground, card: ground, text };
 
   return (

@@ -4,8 +4,8 @@ import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 
 import { END_BEHAVIOURS, type EndBehaviour } from '@/core/appearance';
-import type { Reading } from '@/core/reading';
 import { FaceCard } from '@/ui/face-card';
+import { SAMPLE_READINGS } from '@/ui/sample-readings';
 import { Section } from '@/ui/section';
 
 import { PicturePicker, THUMBNAIL } from './picture-picker';
@@ -23,9 +23,6 @@ const EXPLANATIONS: Record<EndBehaviour, MessageDescriptor> = {
   overtime: msg`The timer chimes at zero, then counts up for an hour at most.`,
 };
 
-const FINISHED: Reading = { status: 'finished', seconds: 0, time: '00:00', label: '' };
-const OVERTIME: Reading = { status: 'overtime', seconds: 42, time: '00:42', label: '' };
-
 export function EndSection(): ReactNode {
   const { t } = useLingui();
   const { settings } = useSettings();
@@ -39,7 +36,9 @@ export function EndSection(): ReactNode {
         renderPicture={(endBehaviour) => (
           <FaceCard
             appearance={{ ...settings, endBehaviour }}
-            reading={endBehaviour === 'overtime' ? OVERTIME : FINISHED}
+            reading={
+              endBehaviour === 'overtime' ? SAMPLE_READINGS.overtime : SAMPLE_READINGS.finished
+            }
             {...THUMBNAIL}
           />
         )}

@@ -1,8 +1,8 @@
 import { useLingui } from '@lingui/react/macro';
-import { useColorScheme } from 'react-native';
 
 import type { HexColor } from '@/core/appearance';
 import { faceColors } from '@/faces/colors';
+import { useIsSystemDark } from '@/ui/theme';
 
 import { useSettings } from './use-settings';
 
@@ -19,7 +19,7 @@ interface CustomColor {
 export function useCustomColor(setting: ColorSetting): CustomColor {
   const { t } = useLingui();
   const { settings } = useSettings();
-  const isSystemDark = useColorScheme() === 'dark';
+  const isSystemDark = useIsSystemDark();
   const { inks, background } = faceColors({ ...settings, palette: 'none' }, { isSystemDark });
   const custom = settings[setting];
 

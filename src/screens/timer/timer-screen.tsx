@@ -2,13 +2,13 @@ import { useStore } from '@nanostores/react';
 import { useIsFocused } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
-import { StyleSheet, useColorScheme, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { faceColors } from '@/faces/colors';
 import { useApp } from '@/state/use-app';
 import { FaceBackdrop } from '@/ui/face/face-backdrop';
-import { SPACE } from '@/ui/theme';
+import { SPACE, useIsSystemDark } from '@/ui/theme';
 
 import { Caption } from './caption';
 import { FaceGestures } from './face-gestures';
@@ -21,7 +21,7 @@ import { useOfferUnlockCode } from '../upgrade/use-offer-unlock-code';
 export function TimerScreen(): ReactNode {
   const settings = useStore(useApp().state.$settings);
   const layout = timerLayout(useWindowDimensions(), useSafeAreaInsets());
-  const { controls } = faceColors(settings, { isSystemDark: useColorScheme() === 'dark' });
+  const { controls } = faceColors(settings, { isSystemDark: useIsSystemDark() });
   useOfferUnlockCode();
 
   return (

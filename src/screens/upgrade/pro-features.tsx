@@ -8,7 +8,7 @@ import { type Appearance, DEFAULT_APPEARANCE } from '@/core/appearance';
 import { pomodoro } from '@/core/modes';
 import { needsPro } from '@/core/pro';
 import { ICON_IDS } from '@/core/settings';
-import { SOUND_IDS } from '@/core/sounds';
+import { PRO_SOUND_IDS } from '@/core/sounds';
 import { useApp } from '@/state/use-app';
 import { Chip } from '@/ui/chip';
 import { FaceCard } from '@/ui/face-card';
@@ -41,7 +41,6 @@ const COLORS: Partial<Appearance>[] = [
   { styleId: 'sevenSeg', palette: 'neon' },
 ];
 
-const PRO_SOUND_IDS = SOUND_IDS.filter((soundId) => needsPro({ soundId }));
 const PRO_ICON_IDS = ICON_IDS.filter((iconId) => needsPro({ iconId }));
 
 /** What Pro holds, each part with the real thing beneath its name. */

@@ -1,10 +1,11 @@
 import { useLingui } from '@lingui/react/macro';
-import { type ReactNode, useEffect } from 'react';
-import { AccessibilityInfo, ActivityIndicator, StyleSheet, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { Button } from '@/ui/button';
 import { Text } from '@/ui/text';
 import { SPACE, useTheme } from '@/ui/theme';
+import { useAnnouncement } from '@/ui/use-announcement';
 
 export function WaitingForStore({ onCancel }: { onCancel: () => void }): ReactNode {
   const { t } = useLingui();
@@ -32,7 +33,7 @@ interface NoticeProps {
 
 /** A line of news, which a screen reader speaks as it appears. */
 export function Notice({ message, tone }: NoticeProps): ReactNode {
-  useEffect(() => AccessibilityInfo.announceForAccessibility(message), [message]);
+  useAnnouncement(message);
   return (
     <Text tone={tone} style={styles.notice}>
       {message}

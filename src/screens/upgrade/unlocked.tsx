@@ -2,17 +2,15 @@ import { useLingui } from '@lingui/react/macro';
 import { useStore } from '@nanostores/react';
 import { router } from 'expo-router';
 import { type ReactNode, useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
 
-import type { Reading } from '@/core/reading';
 import { useApp } from '@/state/use-app';
 import { Button } from '@/ui/button';
 import { Page } from '@/ui/page';
+import { SAMPLE_READINGS } from '@/ui/sample-readings';
+import { useAnnouncement } from '@/ui/use-announcement';
 
 import { Hero, HeroFace } from './hero';
 import { UnlockCode } from './unlock-code';
-
-const FINISHED: Reading = { status: 'finished', seconds: 0, time: '00:00', label: '' };
 
 /** Thanks a buyer, and offers the unlock code to save. */
 export function Unlocked(): ReactNode {
@@ -22,12 +20,12 @@ export function Unlocked(): ReactNode {
   const title = t`Pro is unlocked`;
 
   useEffect(() => purchase.noteCodeSeen(), [purchase]);
-  useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
+  useAnnouncement(title);
 
   return (
     <Page title={t`Pro`}>
       <Hero title={title} detail={t`Thank you. It is yours for good.`}>
-        <HeroFace look={{ endBehaviour: 'checkmark' }} reading={FINISHED} />
+        <HeroFace look={{ endBehaviour: 'checkmark' }} reading={SAMPLE_READINGS.finished} />
       </Hero>
       {token !== undefined && <UnlockCode token={token} />}
       <Button label={t`Done`} onPress={router.back} />

@@ -1,11 +1,9 @@
 import type { Appearance, HexColor } from '@/core/appearance';
-import { BLACK, readableOn } from '@/faces/hex-color';
+import { BLACK, readableOn, SMALL_TEXT_CONTRAST } from '@/faces/hex-color';
 
-import { surfaceColors, type SurfaceColors } from '../surface-colors';
 import FONT_METRICS from './font-metrics.json';
 import { fontName } from './font-name';
-
-const SMALL_DIGIT_CONTRAST = 4.5;
+import { surfaceColors, type SurfaceColors } from './surface-colors';
 
 export interface Look {
   font: string;
@@ -43,7 +41,7 @@ function colorsOnBlack(appearance: Appearance, phaseColor?: HexColor): SurfaceCo
     schemeId: appearance.schemeId === 'light' ? 'dark' : appearance.schemeId,
     customBackground: BLACK,
     customText:
-      appearance.customText && readableOn(BLACK, appearance.customText, SMALL_DIGIT_CONTRAST),
+      appearance.customText && readableOn(BLACK, appearance.customText, SMALL_TEXT_CONTRAST),
   };
   return surfaceColors(withoutPanel, { phaseColor, isSystemDark: true });
 }

@@ -4,14 +4,16 @@ import type { ReactElement } from 'react';
 import { StyleSheet, type ViewStyle } from 'react-native';
 import Animated, { Easing } from 'react-native-reanimated';
 
+import { MOTIONS } from '@/faces/motions';
 import type { Box, Motion, Sprite } from '@/faces/scene';
 
 import { Drawing } from './drawing';
 import { frameStyle } from './frame-style';
 
-// A step for each column of dots, and for each scan line, in a checkmark's frame.
-const BY_COLUMNS = Easing.steps(13);
-const BY_LINES = Easing.steps(16);
+const { wipe, scan, stamp, blink } = MOTIONS;
+
+const BY_COLUMNS = Easing.steps(wipe.steps);
+const BY_LINES = Easing.steps(scan.steps);
 const OVERSHOOT = Easing.out(Easing.back(2));
 
 type EntranceMotion = Exclude<Motion, 'flip'>;
@@ -43,25 +45,25 @@ function animationOf(motion: EntranceMotion, { width, height }: Box): Animation 
       return {
         from: { width: 0 },
         animate: { width },
-        transition: { type: 'timing', duration: 520, easing: BY_COLUMNS },
+        transition: { type: 'timing', duration: wipe.durationMs, easing: BY_COLUMNS },
       };
     case 'scan':
       return {
         from: { height: 0 },
         animate: { height },
-        transition: { type: 'timing', duration: 640, easing: BY_LINES },
+        transition: { type: 'timing', duration: scan.durationMs, easing: BY_LINES },
       };
     case 'stamp':
       return {
-        from: { scale: 0.2 },
+        from: { scale: stamp.fromScale },
         animate: { scale: 1 },
-        transition: { type: 'timing', duration: 360, easing: OVERSHOOT },
+        transition: { type: 'timing', duration: stamp.durationMs, easing: OVERSHOOT },
       };
     case 'blink':
       return {
         from: { opacity: 0 },
-        animate: { opacity: [1, 0.1, 1, 0.1, 1] },
-        transition: { type: 'timing', duration: 220 },
+        animate: { opacity: blink.opacities },
+        transition: { type: 'timing', duration: blink.stepMs },
       };
   }
 }

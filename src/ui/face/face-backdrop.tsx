@@ -1,9 +1,11 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { type ReactElement, type ReactNode, useMemo } from 'react';
-import { type StyleProp, StyleSheet, useColorScheme, View, type ViewStyle } from 'react-native';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import type { Appearance } from '@/core/appearance';
 import { faceColors } from '@/faces/colors';
+
+import { useIsSystemDark } from '../theme';
 
 const START = { x: 0, y: 0 };
 const ENDS = { down: { x: 0, y: 1 }, across: { x: 1, y: 0 } };
@@ -16,7 +18,7 @@ interface Props {
 
 /** What lies behind a face, from edge to edge. */
 export function FaceBackdrop({ appearance, style, children }: Props): ReactElement {
-  const isSystemDark = useColorScheme() === 'dark';
+  const isSystemDark = useIsSystemDark();
   const { background, washes } = useMemo(
     () => faceColors(appearance, { isSystemDark }),
     [appearance, isSystemDark],

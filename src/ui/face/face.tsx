@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, Text, useColorScheme, View } from 'react-native';
+import { StyleSheet, Text, View } from 'react-native';
 
 import type { Appearance } from '@/core/appearance';
 import type { Reading } from '@/core/reading';
@@ -9,6 +9,7 @@ import type { SystemText } from '@/faces/scene';
 import { frameStyle } from './frame-style';
 import { Hundredths, type HundredthsSource } from './hundredths';
 import { SpriteView } from './sprite-view';
+import { useIsSystemDark } from '../theme';
 
 export interface FaceProps {
   appearance: Appearance;
@@ -24,7 +25,7 @@ export interface FaceProps {
 /** A picture only: touches and screen readers go to whatever holds it. */
 export function Face(props: FaceProps): ReactElement {
   const { appearance, reading, width, height, hundredths, isCompact } = props;
-  const isSystemDark = useColorScheme() === 'dark';
+  const isSystemDark = useIsSystemDark();
   const hasHundredths = hundredths !== undefined;
   const options = { width, height, isSystemDark, hasHundredths, isCompact };
   const scene = faceScene(appearance, reading, options);

@@ -10,15 +10,14 @@ import Animated, {
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { BLACK } from '@/faces/hex-color';
+import { MOTIONS } from '@/faces/motions';
 import type { Box, Shape } from '@/faces/scene';
 
 import { Drawing } from './drawing';
 import { frameStyle } from './frame-style';
 
-const FALL = { duration: 340, easing: Easing.in(Easing.quad) };
+const FALL = { duration: MOTIONS.flip.durationMs, easing: Easing.in(Easing.quad) };
 const DEEPEST_SHADE = 0.6;
-// How far away the eye is, in card heights.
-const VIEWING_DISTANCE = 3;
 
 type Side = 'top' | 'bottom';
 
@@ -63,7 +62,7 @@ function FlapSide({
   ...half
 }: HalfProps & { degrees: SharedValue<number> }): ReactElement {
   const flatAt = half.side === 'top' ? 0 : 180;
-  const perspective = half.frame.height * VIEWING_DISTANCE;
+  const perspective = half.frame.height * MOTIONS.flip.viewingDistance;
   const turn = useAnimatedStyle(() => {
     const tilt = flatAt - degrees.get();
     return {

@@ -1,9 +1,7 @@
 import type { Appearance, HexColor } from '@/core/appearance';
 import { type ColorContext, faceColors } from '@/faces/colors';
-import { mix, readableOn } from '@/faces/hex-color';
+import { mix, readableOn, SMALL_TEXT_CONTRAST } from '@/faces/hex-color';
 import type { Inks } from '@/faces/schemes';
-
-const LABEL_CONTRAST = 4.5;
 
 export interface SurfaceColors {
   /** A surface is too small for a bezel or a card's edge, so the style's panel fills it. */
@@ -23,6 +21,6 @@ export function surfaceColors(appearance: Appearance, context: ColorContext): Su
     ground: panel,
     isTransparent: appearance.schemeId === 'transparent' && !hasOwnGround,
     inks,
-    label: readableOn(panel, mix(inks[0], panel, 0.25), LABEL_CONTRAST),
+    label: readableOn(panel, mix(inks[0], panel, 0.25), SMALL_TEXT_CONTRAST),
   };
 }
