@@ -1,7 +1,8 @@
-import { Root } from '@/root';
-import type { App } from '@/state/app';
 import { registerRootComponent } from 'expo';
 import { Platform } from 'react-native';
+
+import { Root } from '@/root';
+import type { App } from '@/state/app';
 
 const { launchDevApp }: { launchDevApp: () => Promise<App> } =
   // eslint-disable-next-line @typescript-eslint/no-require-imports -- a browser can't load the phone's native modules

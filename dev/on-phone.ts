@@ -1,8 +1,9 @@
+import Constants from 'expo-constants';
+import { registerDevMenuItems } from 'expo-dev-client';
+
 import { registerAndroidCommands } from '@/device/android-commands';
 import { createDeviceServices } from '@/device/device-services';
 import { type App, launchApp } from '@/state/app';
-import Constants from 'expo-constants';
-import { registerDevMenuItems } from 'expo-dev-client';
 
 import { devCommands } from './commands';
 import { devEntitlements, devServerUrl } from './dev-store';

@@ -1,14 +1,13 @@
-import { pomodoro, PRESET_MINUTES, singleTimer, STOPWATCH } from '@/core/modes';
+import { PRESET_MINUTES, singleTimer, STOPWATCH } from '@/core/modes';
 import { pause, start } from '@/core/run';
 import { surfacesPlan } from '@/surfaces/ios/plan';
 import { answer, rulesRequestSchema } from '@/surfaces/ios/rules';
-import { timerI18n } from '@/surfaces/timer-i18n';
-import { pomodoroNames } from '@/words/timer-names';
 
 import { expo } from '../app.json';
-import { swiftSchema, unfilledFields } from './testing/swift-schema';
-import { ALL_SWIFT, bodyOf } from './testing/swift-source';
 import { snapshotOf } from '../dev/testing/snapshots';
+import { swiftSchema, unfilledFields } from '../dev/testing/swift-schema';
+import { ALL_SWIFT, bodyOf } from '../dev/testing/swift-source';
+import { POMODORO } from '../dev/testing/timers';
 import { at } from '../dev/testing/times';
 
 const now = at('09:10:00');
@@ -16,7 +15,7 @@ const asJson = (value: unknown) => JSON.parse(JSON.stringify(value));
 
 const RUNS = {
   'an idle timer': singleTimer(300),
-  'a running routine': start(pomodoro(pomodoroNames(timerI18n('en'))), at('09:00:00')),
+  'a running routine': start(POMODORO, at('09:00:00')),
   'a paused timer': pause(start(singleTimer(300), at('09:00:00')), at('09:01:00')),
   'a finish': start(singleTimer(600), at('09:00:00')),
   'a stopwatch': start(STOPWATCH, at('09:00:00')),

@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 
-import { linesWithSyntaxErrors, SWIFT_FILES } from './testing/swift-source';
+import { linesWithSyntaxErrors, SWIFT_FILES } from '../dev/testing/swift-source';
 
 test.each(SWIFT_FILES)('%s parses', (file) => {
   expect(linesWithSyntaxErrors(readFileSync(file, 'utf8'))).toEqual([]);

@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 
 import { LOCALES } from '@/core/locale';
 
-import { ALL_SWIFT, bodyOf } from './testing/swift-source';
+import { ALL_SWIFT, bodyOf } from '../dev/testing/swift-source';
 
 const stringsIn = (file: string) => JSON.parse(readFileSync(file, 'utf8')).strings;
 const WORDS = stringsIn('targets/widget/_shared/Localizable.xcstrings');

@@ -117,9 +117,9 @@ describe('the screen', () => {
 
 describe('the clock check', () => {
   test.each([
-    [T + 47_000, 'This device’s clock is 47 seconds slow.'],
-    [T - 300_000, 'This device’s clock is 5 minutes fast.'],
-  ])('says how far out the clock is', async (serverNow, warning) => {
+    ['This device’s clock is 47 seconds slow.', T + 47_000],
+    ['This device’s clock is 5 minutes fast.', T - 300_000],
+  ])('says "%s"', async (warning, serverNow) => {
     const page = await openViewer(TEN_MINUTES, { now: T + 500, serverNow });
 
     expect(await page.getByText('This device').innerText()).toContain(warning);

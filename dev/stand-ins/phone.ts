@@ -1,3 +1,5 @@
+import { atom, type WritableAtom } from 'nanostores';
+
 import type { StampedRun } from '@/core/run-schema';
 import type { IconId } from '@/core/settings';
 import type { AudibleSound } from '@/core/sounds';
@@ -6,7 +8,6 @@ import type { NotificationPermission } from '@/services/alerting';
 import type { Question } from '@/services/interaction';
 import type { Snapshot } from '@/surfaces/snapshot';
 import type { Alert } from '@/words/alerts';
-import { atom, type WritableAtom } from 'nanostores';
 
 import { createSeller, type Seller } from './seller';
 import { createMemoryDisk, type Disk } from './storage';

@@ -1,5 +1,6 @@
-import type { Storage } from '@/services/storage';
 import type { Table } from 'tinybase/store';
+
+import type { Storage } from '@/services/storage';
 
 /** Where the tables are kept as text: the browser's `localStorage`, or a map in a test. */
 export interface Disk {

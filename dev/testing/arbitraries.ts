@@ -1,7 +1,8 @@
+import * as fc from 'fast-check';
+
 import { phasedTimer } from '@/core/modes';
 import { routineSchema } from '@/core/routine-schema';
 import { addMinute, isLive, pause, resume, skipPhase, start } from '@/core/run';
-import * as fc from 'fast-check';
 
 import { at } from './times';
 
@@ -11,7 +12,8 @@ function optional<T>(value: fc.Arbitrary<T>): fc.Arbitrary<T | undefined> {
   return fc.option(value, { nil: undefined, freq: 2 });
 }
 
-export const colors = optional(fc.stringMatching(/^#[0-9A-F]{6}$/));
+export const hexColors = fc.stringMatching(/^#[0-9A-F]{6}$/);
+export const optionalColors = optional(hexColors);
 
 export const characters = fc.oneof(
   fc.constantFrom(...',&=#%+*_ \n2C'),
@@ -21,7 +23,7 @@ export const characters = fc.oneof(
 const blocks = fc.record({
   name: fc.string({ unit: characters, maxLength: 20, size: 'max' }).map((name) => name.trim()),
   durationSec: fc.oneof(fc.integer({ min: 5, max: 8 }), fc.integer({ min: 5, max: 10_800 })),
-  colorHex: colors,
+  colorHex: optionalColors,
 });
 
 export const routines = fc

@@ -1,11 +1,12 @@
 import path from 'node:path';
 
-import { Root } from '@/root';
-import { type App, launchApp } from '@/state/app';
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
 import { requireContext } from 'expo-router/internal/testing';
 import type { ComponentType, ReactNode } from 'react';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+
+import { Root } from '@/root';
+import { type App, launchApp } from '@/state/app';
 
 import { createPhone, type Phone } from '../stand-ins/phone';
 import { createStandIns } from '../stand-ins/services';
@@ -51,6 +52,41 @@ export async function perform(action: () => unknown): Promise<void> {
 
 export async function press(name: string | RegExp): Promise<void> {
   await fireEvent.press(screen.getByRole('button', { name }));
+  await wait(0);
+}
+
+/** Picks a radio button, from the group with that test id if several have its name. */
+export async function pick(name: string, groupId?: string): Promise<void> {
+  const group = groupId ? within(screen.getByTestId(groupId)) : screen;
+  await fireEvent.press(group.getByRole('radio', { name }));
+  await wait(0);
+}
+
+export async function setSwitch(name: string, isOn: boolean): Promise<void> {
+  await fireEvent(screen.getByRole('switch', { name }), 'valueChange', isOn);
+  await wait(0);
+}
+
+/** Two taps, with no redraw between them. */
+export async function doubleTap(name: string): Promise<void> {
+  const { onClick } = screen.getByRole('button', { name }).props;
+  await perform(() => {
+    onClick({ nativeEvent: {} });
+    onClick({ nativeEvent: {} });
+  });
+}
+
+/** Replaces a field's text, and stays in the field. */
+export async function type(label: string, text: string): Promise<void> {
+  await fireEvent.changeText(screen.getByLabelText(label), text);
+  await wait(0);
+}
+
+export async function chooseScreenReaderAction(
+  element: ReturnType<typeof screen.getByLabelText>,
+  actionName: string,
+): Promise<void> {
+  await fireEvent(element, 'accessibilityAction', { nativeEvent: { actionName } });
   await wait(0);
 }
 

@@ -1,5 +1,3 @@
-import { phasedTimer } from '@/core/modes';
-import { LIMITS } from '@/core/routine-schema';
 import type { Run } from '@/core/run-schema';
 import { DEFAULT_SETTINGS, type Settings } from '@/core/settings';
 import { beginTrial } from '@/core/trial';
@@ -17,19 +15,4 @@ export function snapshotOf(run: Run, settings: Partial<Settings> = {}): Snapshot
     locale: 'en',
     lastPresetMinutes: 25,
   };
-}
-
-/** The most blocks and rounds, with every name made of one character at full length. */
-export function largestRoutine(character: string): Run {
-  const name = character.repeat(LIMITS.blockNameLength);
-  const block = { name, durationSec: 8, colorHex: '#FF5A4E' };
-  return phasedTimer({
-    name: character.repeat(LIMITS.timerNameLength),
-    routine: {
-      blocks: Array.from({ length: LIMITS.blocks }, () => block),
-      rounds: LIMITS.rounds,
-      skipsLastBlock: false,
-      hasGaps: true,
-    },
-  });
 }

@@ -17,7 +17,7 @@ import { LIMITS } from './routine-schema';
 import { pause, resume, start } from './run';
 import type { Run } from './run-schema';
 import { DAY_MS } from './time';
-import { characters, colors, liveRuns, waits } from '../../dev/testing/arbitraries';
+import { characters, liveRuns, optionalColors, waits } from '../../dev/testing/arbitraries';
 
 const T = 1_718_000_000_000;
 const SEEDED = { seed: 20_240_610, numRuns: 500 };
@@ -40,8 +40,8 @@ const appearances = fc.record({
   schemeId: fc.constantFrom(...SCHEME_IDS),
   dotWeight: fc.constantFrom(...DOT_WEIGHTS),
   dotShape: fc.constantFrom(...DOT_SHAPES),
-  customText: colors,
-  customBackground: colors,
+  customText: optionalColors,
+  customBackground: optionalColors,
   palette: fc.constantFrom(...PALETTE_IDS),
   colorByPhase: fc.boolean(),
   endBehaviour: fc.constantFrom(...END_BEHAVIOURS),

@@ -1,16 +1,11 @@
 import { DEFAULT_APPEARANCE } from './appearance';
 import { linkFragment } from './link-writer';
-import { phasedTimer, pomodoro, singleTimer } from './modes';
+import { phasedTimer, singleTimer } from './modes';
 import type { Countdown } from './run-schema';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from './time';
+import { POMODORO } from '../../dev/testing/timers';
 
 const T = 1_718_000_000_000;
-const classic = pomodoro({
-  pomodoro: 'Pomodoro',
-  work: 'Work',
-  shortBreak: 'Break',
-  longBreak: 'Long break',
-});
 
 function running(timer: Countdown, leftMs: number, startedAt = T): Countdown {
   const endsAt = startedAt + leftMs;
@@ -29,7 +24,7 @@ test('keys at their default are left out', () => {
 });
 
 test('a Pomodoro is written as its two blocks, its rounds and its cool-down', () => {
-  expect(linkFragment(running(classic, 1_500_000), DEFAULT_APPEARANCE, T)).toBe(
+  expect(linkFragment(running(POMODORO, 1_500_000), DEFAULT_APPEARANCE, T)).toBe(
     'v=1&p=Work,1500,FF5A4E&p=Break,300,34C759&d=Long+break,900,3D9BFF&n=4&x=1' +
       '&t=1718000000000&r=1500000&st=running',
   );
@@ -58,7 +53,7 @@ test('every appearance setting has a key', () => {
 });
 
 test('the link stays the same while a phase runs untouched', () => {
-  const run = running(classic, 1_500_000);
+  const run = running(POMODORO, 1_500_000);
 
   expect(linkFragment(run, DEFAULT_APPEARANCE, T + 1_499_999)).toBe(
     linkFragment(run, DEFAULT_APPEARANCE, T),
@@ -66,7 +61,7 @@ test('the link stays the same while a phase runs untouched', () => {
 });
 
 test('a link made in a gap counts from the end of the gap', () => {
-  const fragment = linkFragment(running(classic, 1_500_000), DEFAULT_APPEARANCE, T + 1_500_200);
+  const fragment = linkFragment(running(POMODORO, 1_500_000), DEFAULT_APPEARANCE, T + 1_500_200);
 
   expect(fragment).toContain('&i=1&t=1718001501500&r=300000&st=running');
 });
@@ -74,7 +69,7 @@ test('a link made in a gap counts from the end of the gap', () => {
 test('a paused link has the time that was left', () => {
   const progress = { status: 'paused', phaseIndex: 2, pausedRemainingMs: 843_210 } as const;
 
-  expect(linkFragment({ ...classic, progress }, DEFAULT_APPEARANCE, T)).toContain(
+  expect(linkFragment({ ...POMODORO, progress }, DEFAULT_APPEARANCE, T)).toContain(
     '&i=2&t=1718000000000&r=843210&st=paused',
   );
 });

@@ -2,7 +2,6 @@ import { readFileSync } from 'node:fs';
 
 import { AppRegistry, Linking, ToastAndroid } from 'react-native';
 
-import { phasedTimer } from '@/core/modes';
 import { launchApp } from '@/state/app';
 import { buildPlan } from '@/surfaces/android/build-plan';
 import { SHORTCUTS } from '@/surfaces/android/resources';
@@ -10,6 +9,7 @@ import { SHORTCUTS } from '@/surfaces/android/resources';
 import { registerAndroidCommands } from './android-commands';
 import { createPhone, type Phone } from '../../dev/stand-ins/phone';
 import { createStandIns } from '../../dev/stand-ins/services';
+import { blocksOf } from '../../dev/testing/timers';
 import { at } from '../../dev/testing/times';
 
 const POMODORO = 'dotmatrixtimer://start?mode=pomodoro';
@@ -206,14 +206,9 @@ test.each([null, 'no link', 'dotmatrixtimer://explode', 'dotmatrixtimer://start?
 test.each(['closed', 'in the background'])(
   'with the app %s, a renewal carries 9,900 phases on',
   async (appState) => {
-    const blocks = Array.from({ length: 100 }, (_, index) => ({
-      name: `B${index}`,
-      durationSec: 5,
-    }));
-    const routine = { blocks, rounds: 99, hasGaps: false, skipsLastBlock: false };
     const first = startProcess();
     const app = await first.launch;
-    app.run.load(phasedTimer({ name: 'Largest', routine }));
+    app.run.load(blocksOf(Array(100).fill(5), 99));
     app.run.toggle();
     await app.chores.settled();
     phone.shownSnapshot = undefined;
@@ -222,8 +217,8 @@ test.each(['closed', 'in the background'])(
     if (appState === 'closed') first.kill();
     await (appState === 'closed' ? sendCold : first.send)('dotmatrixtimer://renew');
 
-    expect(shownPlan()?.frames[0]?.title).toBe('B0 73/99');
-    expect(phone.pendingAlerts[0]).toMatchObject({ at: at('19:00:05'), title: 'B1 73/99' });
+    expect(shownPlan()?.frames[0]?.title).toBe('Block 0 73/99');
+    expect(phone.pendingAlerts[0]).toMatchObject({ at: at('19:00:05'), title: 'Block 1 73/99' });
     expect([...toasts(), ...phone.sounds]).toEqual([]);
   },
 );

@@ -10,6 +10,7 @@ import {
 
 import { faceColors } from './colors';
 import { contrast } from './hex-color';
+import { hexColors, optionalColors } from '../../dev/testing/arbitraries';
 
 const PHASE_GREEN = '#30D158';
 
@@ -65,13 +66,12 @@ test("a bright custom colour turns Pocket LCD's glass dark", () => {
 });
 
 describe('whatever is chosen', () => {
-  const anyColor = fc.stringMatching(/^#[0-9A-F]{6}$/);
   const anyChoices = fc.record({
     styleId: fc.constantFrom(...STYLE_IDS),
     schemeId: fc.constantFrom(...SCHEME_IDS),
     palette: fc.constantFrom(...PALETTE_IDS),
-    customText: fc.option(anyColor, { nil: undefined, freq: 2 }),
-    customBackground: fc.option(anyColor, { nil: undefined, freq: 2 }),
+    customText: optionalColors,
+    customBackground: optionalColors,
   });
 
   test('the controls have a contrast of 4.5 on the background', () => {
@@ -84,7 +84,7 @@ describe('whatever is chosen', () => {
   });
 
   test("a phase's colour has a contrast of 3 on what it is drawn on", () => {
-    const phaseShows = fc.property(anyChoices, anyColor, (choices, phaseColor) => {
+    const phaseShows = fc.property(anyChoices, hexColors, (choices, phaseColor) => {
       const colors = colorsOf({ ...choices, colorByPhase: true }, phaseColor);
       expect(contrast(colors.text, colors.background)).toBeGreaterThanOrEqual(3);
       expect(contrast(colors.inks[0], colors.panel)).toBeGreaterThanOrEqual(3);

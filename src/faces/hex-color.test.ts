@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 
 import { contrast, mix, parseHexColor, readableOn } from './hex-color';
+import { hexColors } from '../../dev/testing/arbitraries';
 
 test.each([
   ['#fb0', '#FFBB00'],
@@ -40,8 +41,7 @@ test('a colour is shifted no further than it needs', () => {
 });
 
 test('any colour can be made readable on any background', () => {
-  const colors = fc.stringMatching(/^#[0-9A-F]{6}$/);
-  const isReadable = fc.property(colors, colors, (background, color) => {
+  const isReadable = fc.property(hexColors, hexColors, (background, color) => {
     expect(contrast(readableOn(background, color, 4.5), background)).toBeGreaterThanOrEqual(4.5);
   });
 

@@ -2,11 +2,12 @@ import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@/core/time';
 
 import { createPhone } from '../../dev/stand-ins/phone';
 import { launch, leaveFor, pass } from '../../dev/testing/launch';
+import { fakeTheClock } from '../../dev/testing/times';
 
 const OTHER_TOKEN = '7K3M9QXA0B1CHJ5NPR6T';
 const REFUNDED = { purchased: false, refunded: true };
 
-beforeEach(() => jest.useFakeTimers());
+beforeEach(fakeTheClock);
 
 async function launchBuyer(phone = createPhone()) {
   const { app, kill } = await launch(phone);

@@ -1,15 +1,17 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import type { Routine } from '@/core/routine-schema';
 
-import { perform, press, wait } from '../../../dev/testing/drive-app';
 import {
   chooseScreenReaderAction,
-  intervals,
-  openEditor,
+  perform,
+  pick,
+  press,
+  setSwitch,
   type,
-} from '../../../dev/testing/routines';
+} from '../../../dev/testing/drive-app';
+import { intervals, openEditor } from '../../../dev/testing/drive-my-timers';
 
 const WORK = { name: 'Work', durationSec: 20 };
 const REST = { name: 'Rest', durationSec: 10 };
@@ -22,16 +24,6 @@ async function edit(change: Partial<Routine> = {}) {
     return app.timers.find('timer-0')?.routine;
   }
   return { phone, save };
-}
-
-async function setSwitch(name: string, isOn: boolean) {
-  await fireEvent(screen.getByRole('switch', { name }), 'valueChange', isOn);
-  await wait(0);
-}
-
-async function pick(name: string) {
-  await fireEvent.press(screen.getByRole('radio', { name }));
-  await wait(0);
 }
 
 test('added blocks carry on the turns of work and rest', async () => {

@@ -3,21 +3,21 @@ import { router } from 'expo-router';
 
 import {
   chooseMode,
+  doubleTap,
   face,
   openApp,
   perform,
   press,
   tapFace,
+  type,
   wait,
 } from '../../../dev/testing/drive-app';
 import {
-  doubleTap,
   intervals,
   openEditor,
   openMyTimers,
   pressTimerAction,
-  type,
-} from '../../../dev/testing/routines';
+} from '../../../dev/testing/drive-my-timers';
 
 function problems() {
   return screen.queryAllByRole('alert').map((alert) => alert.children.join(''));

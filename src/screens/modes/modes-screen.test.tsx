@@ -4,6 +4,7 @@ import { router } from 'expo-router';
 import { createPhone } from '../../../dev/stand-ins/phone';
 import {
   chooseMode,
+  chooseScreenReaderAction,
   face,
   openApp,
   perform,
@@ -11,7 +12,6 @@ import {
   tapFace,
   wait,
 } from '../../../dev/testing/drive-app';
-import { chooseScreenReaderAction } from '../../../dev/testing/routines';
 
 const wheel = () => screen.getByRole('slider', { name: 'Duration' });
 

@@ -6,21 +6,17 @@ import { DAY_MS } from '@/core/time';
 import type { Phone } from '../../../dev/stand-ins/phone';
 import {
   chooseMode,
+  chooseScreenReaderAction,
+  doubleTap,
   face,
   openApp,
   perform,
   press,
   tapFace,
+  type,
   wait,
 } from '../../../dev/testing/drive-app';
-import {
-  chooseScreenReaderAction,
-  doubleTap,
-  intervals,
-  openMyTimers,
-  pressTimerAction,
-  type,
-} from '../../../dev/testing/routines';
+import { intervals, openMyTimers, pressTimerAction } from '../../../dev/testing/drive-my-timers';
 
 const SPRINTS = intervals('Sprints');
 

@@ -1,23 +1,24 @@
-import { fireEvent, screen, within } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createPhone } from '../../../dev/stand-ins/phone';
 import {
-  chooseMode,
+  chooseScreenReaderAction,
   face,
   openApp,
   perform,
+  pick,
   press,
-  tapFace,
+  setSwitch,
+  startPomodoro,
+  type,
   wait,
 } from '../../../dev/testing/drive-app';
 
 const HIDDEN_TOO = { includeHiddenElements: true };
 
 async function openOverRunningTimer(phone = createPhone()) {
-  const opened = await openApp(phone);
-  await chooseMode(/^Pomodoro/);
-  await tapFace();
-  await fireEvent(face(), 'accessibilityAction', { nativeEvent: { actionName: 'settings' } });
+  const opened = await startPomodoro(phone);
+  await chooseScreenReaderAction(face(), 'settings');
   return opened;
 }
 
@@ -27,32 +28,27 @@ function drawing(of: 'timer' | 'preview') {
   return shapes.map(({ props }) => [props.d, props.fill, props.fillOpacity]);
 }
 
-async function pick(setting: string, name: string) {
-  await fireEvent.press(within(screen.getByTestId(setting)).getByRole('radio', { name }));
-  await wait(0);
-}
-
-async function set(name: string, value: boolean | number) {
-  await fireEvent(screen.getByLabelText(name), 'valueChange', value);
+async function slideDotWeight(weight: number) {
+  await fireEvent(screen.getByLabelText('Dot weight'), 'valueChange', weight);
   await wait(0);
 }
 
 async function typeColor(row: RegExp, ...texts: string[]) {
   await press(row);
-  for (const text of texts) await fireEvent.changeText(screen.getByLabelText('Hex code'), text);
+  for (const text of texts) await type('Hex code', text);
   await fireEvent(screen.getByLabelText('Hex code'), 'blur');
   await wait(0);
 }
 
 test.each([
-  [{ styleId: 'sixteenSeg' }, () => pick('styleId', '16-Segment')],
-  [{ dotWeight: 2 }, () => set('Dot weight', 2)],
-  [{ dotShape: 'round' }, () => set('Round dots', true)],
-  [{ schemeId: 'amber' }, () => pick('schemeId', 'Amber')],
+  [{ styleId: 'sixteenSeg' }, () => pick('16-Segment', 'styleId')],
+  [{ dotWeight: 2 }, () => slideDotWeight(2)],
+  [{ dotShape: 'round' }, () => setSwitch('Round dots', true)],
+  [{ schemeId: 'amber' }, () => pick('Amber', 'schemeId')],
   [{ customText: '#FFBB00' }, () => typeColor(/^Text colour/, '#fb0')],
   [{ customBackground: '#FFB000' }, () => typeColor(/^Background/, ' ffb000')],
-  [{ palette: 'rainbow' }, () => pick('palette', 'Rainbow')],
-  [{ colorByPhase: true }, () => set('Colour by phase', true)],
+  [{ palette: 'rainbow' }, () => pick('Rainbow', 'palette')],
+  [{ colorByPhase: true }, () => setSwitch('Colour by phase', true)],
 ])('%j changes the running face at once and survives a restart', async (expected, change) => {
   const { phone, kill } = await openOverRunningTimer();
   const before = drawing('timer');
@@ -66,13 +62,13 @@ test.each([
 
 test('the settings that are not about the digits survive a restart', async () => {
   const { phone, kill } = await openOverRunningTimer();
-  await pick('endBehaviour', 'Overtime');
-  await pick('iconId', 'VFD Cyan');
-  await set('Haptics', false);
-  await set('Spoken phase names', true);
-  await set('3-2-1 beeps', true);
-  await set('Landscape', true);
-  await set('Start/Pause button', true);
+  await pick('Overtime', 'endBehaviour');
+  await pick('VFD Cyan', 'iconId');
+  await setSwitch('Haptics', false);
+  await setSwitch('Spoken phase names', true);
+  await setSwitch('3-2-1 beeps', true);
+  await setSwitch('Landscape', true);
+  await setSwitch('Start/Pause button', true);
   await press('Only while charging');
   await press(/^Completion sound/);
   await press('Sonar');
@@ -93,14 +89,14 @@ test('the settings that are not about the digits survive a restart', async () =>
   });
 });
 
-test('the icon, landscape and keep-awake reach the phone at once', async () => {
+test.each([
+  [{ iconId: 'terminal' }, () => pick('Terminal', 'iconId')],
+  [{ isLandscape: true }, () => setSwitch('Landscape', true)],
+  [{ isKeptAwake: false }, () => press('Off')],
+])('%j reaches the phone at once', async (expected, change) => {
   const { phone } = await openOverRunningTimer();
-
-  await pick('iconId', 'Terminal');
-  await set('Landscape', true);
-  await press('Off');
-
-  expect(phone).toMatchObject({ iconId: 'terminal', isLandscape: true, isKeptAwake: false });
+  await change();
+  expect(phone).toMatchObject(expected);
 });
 
 test('a second that passes renders the preview and not the list', async () => {
@@ -154,7 +150,7 @@ describe('custom colours', () => {
       app.changeSettings({ customText: '#FF0000', customBackground: '#FFFFFF', palette: 'neon' }),
     );
 
-    await pick('schemeId', 'Dark');
+    await pick('Dark', 'schemeId');
 
     expect(drawing('timer')).toEqual(dark);
   });
@@ -173,8 +169,7 @@ describe('custom colours', () => {
     await perform(() => app.changeSettings({ customText: '#FF0000' }));
     await press(/^Text colour/);
 
-    const nativeEvent = { actionName: 'increment' };
-    await fireEvent(screen.getByLabelText('Hue'), 'accessibilityAction', { nativeEvent });
+    await chooseScreenReaderAction(screen.getByLabelText('Hue'), 'increment');
     await wait(100);
 
     expect(app.state.$settings.get().customText).toBe('#FF0400');

@@ -5,6 +5,7 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 
 import {
   chooseMode,
+  chooseScreenReaderAction,
   face,
   openApp,
   perform,
@@ -13,7 +14,6 @@ import {
   tapFace,
   wait,
 } from '../../../dev/testing/drive-app';
-import { chooseScreenReaderAction } from '../../../dev/testing/routines';
 
 const buttons = () =>
   screen

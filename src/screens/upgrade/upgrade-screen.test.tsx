@@ -1,11 +1,11 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { DAY_MS } from '@/core/time';
 
 import { createPhone, type Phone } from '../../../dev/stand-ins/phone';
 import { createSeller, type Seller } from '../../../dev/stand-ins/seller';
-import { openApp, perform, press, tapFace, wait } from '../../../dev/testing/drive-app';
+import { openApp, perform, pick, press, tapFace, type, wait } from '../../../dev/testing/drive-app';
 
 const CODE = /^(\w{4}-){4}\w{4}$/;
 
@@ -29,7 +29,7 @@ async function buyAndPay(phone: Phone) {
 
 async function restoreWith(typed: string) {
   await press('Restore purchase');
-  await fireEvent.changeText(screen.getByLabelText('Unlock code'), typed);
+  await type('Unlock code', typed);
   await press('Restore');
 }
 
@@ -37,7 +37,7 @@ describe('a Pro choice without Pro', () => {
   test('is marked, and opens the Upgrade sheet on it instead of applying', async () => {
     const { app } = await openAt('/settings');
 
-    await fireEvent.press(screen.getByRole('radio', { name: 'Flip Clock, needs Pro' }));
+    await pick('Flip Clock, needs Pro');
 
     expect(screen.getByRole('heading', { name: 'Flip Clock' })).toBeVisible();
     expect(app.state.$chosenSettings.get().styleId).toBe('dotMatrix');
@@ -56,7 +56,7 @@ test('a free scheme chosen without Pro leaves the stored Pro colours for a purch
   const { app } = await openAt('/settings');
   await perform(() => app.changeSettings({ palette: 'neon' }));
 
-  await fireEvent.press(screen.getByRole('radio', { name: 'Light' }));
+  await pick('Light');
 
   expect(app.state.$chosenSettings.get()).toMatchObject({ schemeId: 'light', palette: 'neon' });
 });

@@ -1,23 +1,22 @@
 import fc from 'fast-check';
 
 import { boundariesToSchedule } from '@/core/boundaries';
-import { phasedTimer, singleTimer, STOPWATCH } from '@/core/modes';
+import { singleTimer, STOPWATCH } from '@/core/modes';
 import { readingAt } from '@/core/reading';
 import { pause, start } from '@/core/run';
 
 import { timelineOf } from './timeline';
 import { snapshotOf } from '../../../dev/testing/snapshots';
+import { blocksOf } from '../../../dev/testing/timers';
 import { at } from '../../../dev/testing/times';
 
 const NINE = at('09:00:00');
 
 function running(durationsSec: number[], rounds = 1, hasGaps = true) {
-  const blocks = durationsSec.map((durationSec) => ({ name: 'Block', durationSec }));
-  const routine = { blocks, rounds, hasGaps, skipsLastBlock: false };
-  return start(phasedTimer({ name: 'Routine', routine }), NINE);
+  return start(blocksOf(durationsSec, rounds, hasGaps), NINE);
 }
 
-const largestRoutine = running(Array(100).fill(5), 99, false);
+const shortestPhases = running(Array(100).fill(5), 99, false);
 
 const anyRun = fc
   .tuple(
@@ -62,7 +61,7 @@ test('a stopwatch asks for a new plan after 48 minutes', () => {
 });
 
 test('with no renewal, 9,900 phases give way to the whole run’s countdown and its finish', () => {
-  const { moments } = timelineOf(snapshotOf(largestRoutine), NINE);
+  const { moments } = timelineOf(snapshotOf(shortestPhases), NINE);
 
   expect(moments.slice(60)).toMatchObject([
     { at: at('09:05:00'), isOverview: true, chronometer: { zeroAt: at('22:45:00.999') } },
@@ -103,7 +102,7 @@ test('at any instant, the minutes are the app’s own time, rounded up', () => {
 });
 
 test('the renewal comes at least a minute before the pending alerts run out', () => {
-  const property = fc.property(fc.oneof(anyRun, fc.constant(largestRoutine)), (run) => {
+  const property = fc.property(fc.oneof(anyRun, fc.constant(shortestPhases)), (run) => {
     const lastAlert = boundariesToSchedule(run, NINE).find((alert) => alert.isLastScheduled);
     fc.pre(lastAlert !== undefined);
 

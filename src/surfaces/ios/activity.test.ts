@@ -1,17 +1,17 @@
-import { pomodoro, singleTimer, STOPWATCH } from '@/core/modes';
+import { singleTimer, STOPWATCH } from '@/core/modes';
 import { addMinute, pause, resume, skipPhase, start } from '@/core/run';
 import type { Run } from '@/core/run-schema';
 import type { Settings } from '@/core/settings';
-import { pomodoroNames } from '@/words/timer-names';
 
 import { at } from '../../../dev/testing/times';
 import { timerI18n } from '../timer-i18n';
 import { activityPlan } from './activity';
-import { largestRoutine, snapshotOf } from '../../../dev/testing/snapshots';
+import { snapshotOf } from '../../../dev/testing/snapshots';
+import { largestRoutine, POMODORO } from '../../../dev/testing/timers';
 
 const i18n = timerI18n('en');
 const TEN_MINUTES = start(singleTimer(600), at('09:00:00'));
-const POMODORO = start(pomodoro(pomodoroNames(i18n)), at('09:00:00'));
+const RUNNING_POMODORO = start(POMODORO, at('09:00:00'));
 
 function planAt(time: string, run: Run, settings: Partial<Settings> = {}) {
   return activityPlan(snapshotOf(run, settings), at(time), i18n);
@@ -80,7 +80,7 @@ test('an older finish has no live activity', () => {
 });
 
 test('a routine shows its phase, with the whole run’s countdown beside it', () => {
-  expect(planAt('09:01:00', POMODORO)?.cards.fresh).toMatchObject({
+  expect(planAt('09:01:00', RUNNING_POMODORO)?.cards.fresh).toMatchObject({
     title: 'Work 1/4',
     digits: { ticking: { to: at('09:25:00') } },
     total: { to: at('11:10:10.500') },
@@ -88,7 +88,7 @@ test('a routine shows its phase, with the whole run’s countdown beside it', ()
 });
 
 test('after its phase, a routine counts down the whole run', () => {
-  expect(planAt('09:01:00', POMODORO)?.cards.stale).toMatchObject({
+  expect(planAt('09:01:00', RUNNING_POMODORO)?.cards.stale).toMatchObject({
     title: 'Pomodoro',
     caption: 'Total left',
     digits: { text: '8:88:88', ticking: { to: at('11:10:10.500') } },
@@ -96,7 +96,7 @@ test('after its phase, a routine counts down the whole run', () => {
 });
 
 test('the whole run’s countdown lists when the coming phases begin', () => {
-  expect(planAt('09:01:00', POMODORO)?.cards.stale?.agenda).toMatchObject([
+  expect(planAt('09:01:00', RUNNING_POMODORO)?.cards.stale?.agenda).toMatchObject([
     { title: 'Break 1/4', at: at('09:25:01.500') },
     { title: 'Work 2/4', at: at('09:30:03') },
     { title: 'Break 2/4', at: at('09:55:04.500') },
@@ -105,7 +105,9 @@ test('the whole run’s countdown lists when the coming phases begin', () => {
 });
 
 test('a skip brings the next phase and the finish forward', () => {
-  expect(planAt('09:01:00', skipPhase(POMODORO, at('09:01:00')))?.cards.fresh).toMatchObject({
+  expect(
+    planAt('09:01:00', skipPhase(RUNNING_POMODORO, at('09:01:00')))?.cards.fresh,
+  ).toMatchObject({
     title: 'Break 1/4',
     digits: { ticking: { from: at('09:01:00'), to: at('09:06:00') } },
     total: { to: at('10:46:09') },
@@ -113,7 +115,7 @@ test('a skip brings the next phase and the finish forward', () => {
 });
 
 test('a phase’s colour lasts only as long as the phase', () => {
-  const cards = planAt('09:01:00', POMODORO, { colorByPhase: true })?.cards;
+  const cards = planAt('09:01:00', RUNNING_POMODORO, { colorByPhase: true })?.cards;
 
   expect([cards?.fresh.look.dark.inks, cards?.stale?.look.dark.inks]).toEqual([
     ['#FF5A4E'],
@@ -122,11 +124,11 @@ test('a phase’s colour lasts only as long as the phase', () => {
 });
 
 test('the phase before the last gives way to the last', () => {
-  expect(planAt('10:40:00', POMODORO)?.cards.stale?.title).toBe('Long break');
+  expect(planAt('10:40:00', RUNNING_POMODORO)?.cards.stale?.title).toBe('Long break');
 });
 
 test('the last phase, which may be left at zero, does not claim to be running', () => {
-  expect(planAt('10:40:00', POMODORO)?.cards.stale?.caption).toBe('Total left');
+  expect(planAt('10:40:00', RUNNING_POMODORO)?.cards.stale?.caption).toBe('Total left');
 });
 
 test('a stopwatch counts up, and makes room for the hours after one', () => {

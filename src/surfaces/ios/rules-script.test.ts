@@ -9,7 +9,8 @@ import { at } from '../../../dev/testing/times';
 import { buildIosRules } from '../../../scripts/build-ios-rules';
 import { type Snapshot, snapshotSchema } from '../snapshot';
 import type { RulesAnswer, RulesRequest } from './rules';
-import { largestRoutine, snapshotOf } from '../../../dev/testing/snapshots';
+import { snapshotOf } from '../../../dev/testing/snapshots';
+import { largestRoutine } from '../../../dev/testing/timers';
 
 const IDLE = snapshotOf(singleTimer(1500));
 const RUNNING = snapshotOf(start(singleTimer(1500), at('09:00:00')));
@@ -90,7 +91,7 @@ test('a reset ends the live activity', () => {
 });
 
 test('the largest routine gets no more alerts than iOS keeps', () => {
-  const running = snapshotOf(start(largestRoutine('a'), at('09:00:00')));
+  const running = snapshotOf(start(largestRoutine(), at('09:00:00')));
 
   expect(ask({ type: 'resume' }, running).change?.alerts).toHaveLength(64);
 });

@@ -1,29 +1,23 @@
 import fc from 'fast-check';
 
-import { phasedTimer, pomodoro, singleTimer, STOPWATCH } from '@/core/modes';
+import { singleTimer, STOPWATCH } from '@/core/modes';
 import { readingAt } from '@/core/reading';
 import { projectedEnd, start } from '@/core/run';
 import type { Run } from '@/core/run-schema';
 import type { Settings } from '@/core/settings';
-import { pomodoroNames } from '@/words/timer-names';
 
 import { snapshotOf } from '../../../dev/testing/snapshots';
 import { at } from '../../../dev/testing/times';
 import { timerI18n } from '../timer-i18n';
 import { widgetTimeline } from './timeline';
+import { blocksOf, POMODORO } from '../../../dev/testing/timers';
 
 const i18n = timerI18n('en');
 const now = at('09:00:00');
-const POMODORO = start(pomodoro(pomodoroNames(i18n)), now);
+const RUNNING_POMODORO = start(POMODORO, now);
 
 function timelineOf(run: Run, settings: Partial<Settings> = {}, from = now) {
   return widgetTimeline({ ...snapshotOf(run, settings), purchased: true }, from, i18n);
-}
-
-function startedRoutine(seconds: number[], rounds = 1, hasGaps = false) {
-  const blocks = seconds.map((durationSec, index) => ({ name: `Block ${index}`, durationSec }));
-  const routine = { blocks, rounds, hasGaps, skipsLastBlock: false };
-  return start(phasedTimer({ name: 'Routine', routine }), now);
 }
 
 test('an idle widget shows the loaded timer, ready', () => {
@@ -45,7 +39,7 @@ test.each([
 
 test('a widget follows a Pomodoro phase by phase', () => {
   expect(
-    timelineOf(POMODORO)
+    timelineOf(RUNNING_POMODORO)
       .map(({ card }) => card.title)
       .join(', '),
   ).toBe(
@@ -54,7 +48,7 @@ test('a widget follows a Pomodoro phase by phase', () => {
 });
 
 test('from the first phase under five minutes on, a widget counts down the whole run', () => {
-  expect(timelineOf(startedRoutine([600, 240, 180]))).toMatchObject([
+  expect(timelineOf(start(blocksOf([600, 240, 180]), now))).toMatchObject([
     { card: { title: 'Block 0' }, until: at('09:10:00') },
     { card: { title: 'Routine', caption: 'Total left' }, until: at('09:17:00') },
     { card: { status: 'finished' } },
@@ -62,7 +56,7 @@ test('from the first phase under five minutes on, a widget counts down the whole
 });
 
 test('a routine of 198 long phases needs only 26 steps', () => {
-  expect(timelineOf(startedRoutine([300, 300], 99))).toHaveLength(26);
+  expect(timelineOf(start(blocksOf([300, 300], 99), now))).toHaveLength(26);
 });
 
 test('a stopwatch gets a wider face as its hours grow', () => {
@@ -90,7 +84,7 @@ test('a buyer’s widget keeps its look', () => {
 });
 
 test('an unchanged run gives the same timeline a minute later, so nothing reloads', () => {
-  expect(timelineOf(POMODORO, {}, at('09:01:00'))).toEqual(timelineOf(POMODORO));
+  expect(timelineOf(RUNNING_POMODORO, {}, at('09:01:00'))).toEqual(timelineOf(RUNNING_POMODORO));
 });
 
 test('at any instant a widget shows the app’s time, or the true time to the finish', () => {
@@ -102,7 +96,7 @@ test('at any instant a widget shows the app’s time, or the true time to the fi
   const shares = fc.integer({ min: 0, max: 9999 }).map((part) => part / 10_000);
 
   const isTrue = fc.property(routines, shares, (routine, share) => {
-    const run = startedRoutine(...routine);
+    const run = start(blocksOf(...routine), now);
     const finish = projectedEnd(run, now) ?? now;
     const instant = Math.floor(now + share * (finish - now));
     const card = timelineOf(run).find(({ until = Infinity }) => instant < until)?.card;

@@ -3,7 +3,7 @@ import { trialDaysLeft } from '@/core/trial';
 
 import { createPhone } from '../../dev/stand-ins/phone';
 import { launch, leaveFor, pass } from '../../dev/testing/launch';
-import { at } from '../../dev/testing/times';
+import { at, fakeTheClock } from '../../dev/testing/times';
 
 const INSTALLED_AT = at('09:00:00');
 const TRIAL_MS = 14 * DAY_MS;
@@ -14,7 +14,7 @@ const PRO_CHOICES = {
   iconId: 'terminal',
 } as const;
 
-beforeEach(() => jest.useFakeTimers({ now: INSTALLED_AT }));
+beforeEach(fakeTheClock);
 
 test('a fresh install has 14 days', async () => {
   const { app } = await launch();

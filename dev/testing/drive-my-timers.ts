@@ -1,9 +1,9 @@
-import type { Routine } from '@/core/routine-schema';
-import type { TimerDraft } from '@/core/saved-timer';
-import { fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
-import { chooseMode, type OpenApp, openApp, perform, press, wait } from './drive-app';
+import type { Routine } from '@/core/routine-schema';
+import type { TimerDraft } from '@/core/saved-timer';
+
+import { chooseMode, type OpenApp, openApp, perform, press } from './drive-app';
 import { tabata } from './timers';
 import { createPhone, type Phone } from '../stand-ins/phone';
 
@@ -40,27 +40,4 @@ export async function openEditor(timer?: TimerDraft): Promise<OpenApp> {
 export async function pressTimerAction(timerName: string, action: string | RegExp): Promise<void> {
   await press(`Show actions for ${timerName}`);
   await press(action);
-}
-
-/** Two taps, with no redraw between them. */
-export async function doubleTap(name: string): Promise<void> {
-  const { onClick } = screen.getByRole('button', { name }).props;
-  await perform(() => {
-    onClick({ nativeEvent: {} });
-    onClick({ nativeEvent: {} });
-  });
-}
-
-/** Replaces a field's text, and stays in the field. */
-export async function type(label: string, text: string): Promise<void> {
-  await fireEvent.changeText(screen.getByLabelText(label), text);
-  await wait(0);
-}
-
-export async function chooseScreenReaderAction(
-  element: ReturnType<typeof screen.getByLabelText>,
-  actionName: string,
-): Promise<void> {
-  await fireEvent(element, 'accessibilityAction', { nativeEvent: { actionName } });
-  await wait(0);
 }
