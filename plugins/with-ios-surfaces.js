@@ -1,3 +1,4 @@
+const { execFileSync } = require('node:child_process');
 const { readdirSync, writeFileSync } = require('node:fs');
 const path = require('node:path');
 
@@ -7,7 +8,6 @@ const {
   withPlugins,
   withXcodeProject,
 } = require('expo/config-plugins');
-const tsx = require('tsx/cjs/api');
 
 const { locales } = require('../lingui.config');
 
@@ -44,10 +44,10 @@ function withAppFiles(config) {
 }
 
 function withRulesScript(config) {
-  return withXcodeProject(config, async (mod) => {
-    const { buildIosRules } = tsx.require('../scripts/build-ios-rules.ts', module.filename);
-    const script = await buildIosRules();
-    writeFileSync(path.join(mod.modRequest.platformProjectRoot, RULES_SCRIPT), script);
+  return withXcodeProject(config, (mod) => {
+    const { projectRoot, platformProjectRoot } = mod.modRequest;
+    const script = execFileSync('npx', ['tsx', 'scripts/build-ios-rules.ts'], { cwd: projectRoot });
+    writeFileSync(path.join(platformProjectRoot, RULES_SCRIPT), script);
     addToApp(mod.modResults, RULES_SCRIPT);
     return mod;
   });

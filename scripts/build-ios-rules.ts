@@ -18,3 +18,6 @@ export async function buildIosRules(): Promise<string> {
   });
   return outputFiles.map((file) => file.text).join('');
 }
+
+// The config plugin, which can't import TypeScript, runs this file and keeps what it prints.
+if (require.main === module) void buildIosRules().then((script) => process.stdout.write(script));
