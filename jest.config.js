@@ -23,6 +23,7 @@ const needsBabel = [
 ];
 
 const common = {
+  clearMocks: true,
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
   // Expo and Reanimated read their globals while Jest is clearing them away.
   testEnvironmentOptions: { globalsCleanup: 'off' },
@@ -36,6 +37,9 @@ const nodeCaller = { name: 'metro', bundler: 'metro', platform: 'web', isServer:
 module.exports = {
   // The first render on a cold cache transforms all of React Native.
   testTimeout: 120_000,
+  // Jest would keep one core free, which is half of a small CI runner.
+  maxWorkers: '100%',
+  testSequencer: './dev/testing/sequencer.js',
   projects: [
     {
       ...common,

@@ -8,6 +8,7 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 import { Root } from '@/root';
 import { type App, launchApp } from '@/state/app';
 
+import { POMODORO } from './timers';
 import { createPhone, type Phone } from '../stand-ins/phone';
 import { createStandIns } from '../stand-ins/services';
 
@@ -110,7 +111,7 @@ export async function chooseMode(name: string | RegExp): Promise<void> {
 
 export async function startPomodoro(phone = createPhone()): Promise<OpenApp> {
   const opened = await openApp(phone);
-  await chooseMode(/^Pomodoro/);
+  await perform(() => opened.app.run.load(POMODORO));
   await tapFace();
   return opened;
 }

@@ -23,7 +23,6 @@ const toasts = () => toast.mock.calls.map(([text]) => text);
 let phone: Phone;
 
 beforeEach(() => {
-  jest.clearAllMocks();
   phone = createPhone({ permission: 'granted' });
   phone.$isInFront.set(false);
 });

@@ -25,8 +25,6 @@ function scheduled() {
   return jest.mocked(scheduleNotificationAsync).mock.calls.map(([request]) => request);
 }
 
-beforeEach(jest.clearAllMocks);
-
 test('an alert is set as an alarm clock, on its sound’s channel', async () => {
   await androidNotifications.schedule([alertAt('09:25:01.500', 'coin.wav')]);
 

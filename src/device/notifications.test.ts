@@ -18,7 +18,6 @@ const inFront = { isInFront: () => true, onChange: () => {} };
 const alert = { id: 'end', at: at('09:04:59.600'), title: 'Time is up', body: '', channelName: '' };
 
 beforeEach(fakeTheClock);
-beforeEach(() => jest.clearAllMocks());
 
 test('only the alerts that are no longer wanted are cancelled', async () => {
   await createNotifications(iosNotifications, inFront).replaceAll([alert]);

@@ -18,8 +18,6 @@ jest.mock('expo-audio', () => ({
   })),
 }));
 
-beforeEach(() => jest.clearAllMocks());
-
 const isHoldingAudio = () => jest.mocked(createAudioPlayer).mock.results[0]?.value.playing;
 
 test('198 chimes use one player', async () => {
