@@ -55,6 +55,14 @@ export function createRunActions(context: Context, cues: Cues): RunActions {
     store(transition(state.$run.get(), now), now);
   }
 
+  /** Offers Undo if the transition clears the run. */
+  function applyUndoably(transition: Transition): void {
+    const before = state.$run.get();
+    apply(transition);
+    const isCleared = state.$run.get().progress.status === 'idle';
+    if (isCleared && before.progress.status !== 'idle') state.$undoableRun.set(before);
+  }
+
   function rememberLength(timer: Run): void {
     if (timer.mode === 'stopwatch') return;
     const minutes = blocksTotalSec(timer.routine) / 60;
@@ -70,17 +78,12 @@ export function createRunActions(context: Context, cues: Cues): RunActions {
   return {
     toggle() {
       if (state.$run.get().progress.status === 'idle') state.$sharedRun.set(null);
-      apply(toggle);
+      applyUndoably(toggle);
       cues.tapped();
     },
     addMinute: () => apply(addMinute),
     skipPhase: () => apply(skipPhase),
-    reset() {
-      const now = catchUp();
-      const before = state.$run.get();
-      store(reset(before), now);
-      if (before.progress.status !== 'idle') state.$undoableRun.set(before);
-    },
+    reset: () => applyUndoably(reset),
     undoReset: () => apply((run, now) => advance(state.$undoableRun.get() ?? run, now)),
     load(timer) {
       rememberLength(timer);

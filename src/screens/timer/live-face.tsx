@@ -17,11 +17,11 @@ export function LiveFace({ frame }: { frame: Frame }): ReactNode {
   const { t } = useLingui();
   const appearance = useStore(useApp().state.$settings);
   const hundredths = useHundredths();
-  const { main, others } = useRunControls();
+  const { main, ...others } = useRunControls();
 
   const actions = [
     main,
-    ...others,
+    ...Object.values(others),
     { name: 'modes', label: t`Modes`, perform: () => router.navigate('/modes') },
     { name: 'settings', label: t`Settings`, perform: () => router.navigate('/settings') },
   ];

@@ -1,31 +1,39 @@
 import { useStore } from '@nanostores/react';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useApp } from '@/state/use-app';
 import { IconButton } from '@/ui/icon-button';
 
 import { useRunControls } from './use-run-controls';
 
+/** Each button has a place of its own, so a second tap on the same spot never hits another. */
 export function RunButtons({ color }: { color: string }): ReactNode {
   const { state } = useApp();
   const { showButton } = useStore(state.$settings);
   const isRunning = useStore(state.$run).progress.status === 'running';
-  const { main, others } = useRunControls();
-  const shown = [...(isRunning ? [] : others), ...(showButton ? [main] : [])];
+  const { main, ...others } = useRunControls();
+  const { resetOrUndo, addMinute, skip } = isRunning ? {} : others;
+  const places = showButton
+    ? [resetOrUndo, addMinute, main, skip, undefined]
+    : [resetOrUndo, addMinute, skip];
 
-  return shown.map(({ name, label, icon, perform }) => (
-    <IconButton
-      key={name}
-      label={label}
-      icon={icon}
-      color={color}
-      onPress={perform}
-      style={[styles.button, { borderColor: `${color}66` }]}
-    />
+  return places.map((control, place) => (
+    <View key={place} testID={`button-place-${place}`} style={styles.place}>
+      {control && (
+        <IconButton
+          label={control.label}
+          icon={control.icon}
+          color={color}
+          onPress={control.perform}
+          style={[styles.button, { borderColor: control === main ? color : `${color}66` }]}
+        />
+      )}
+    </View>
   ));
 }
 
 const styles = StyleSheet.create({
-  button: { width: 52, height: 52, borderRadius: 26, borderWidth: 1 },
+  place: { width: 52, pointerEvents: 'box-none' },
+  button: { height: 52, borderRadius: 26, borderWidth: 1 },
 });

@@ -5,7 +5,7 @@ const MARGIN = 8;
 const BAR_HEIGHT = 56;
 const CAPTION_HEIGHT = 44;
 const MENU_WIDTH = 132;
-const RUN_BUTTONS_WIDTH = 264;
+const RUN_BUTTONS_WIDTH = 292;
 
 export interface Frame {
   left: number;

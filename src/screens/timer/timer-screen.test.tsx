@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
@@ -25,6 +25,10 @@ const buttons = () =>
 async function skipAhead(ms: number) {
   jest.setSystemTime(Date.now() + ms - 1000);
   await wait(1000);
+}
+
+function pressPlace(place: number) {
+  return fireEvent.press(within(screen.getByTestId(`button-place-${place}`)).getByRole('button'));
 }
 
 function swipe(end: { translationX: number; translationY: number; absoluteY: number }) {
@@ -174,6 +178,16 @@ describe('the buttons', () => {
     expect(face()).toHaveAccessibleName('25 minutes left, running');
   });
 
+  test('keep Resume in the place of Pause', async () => {
+    const { app } = await startPomodoro();
+    await perform(() => app.changeSettings({ showButton: true }));
+
+    await pressPlace(2);
+    await pressPlace(2);
+
+    expect(face()).toHaveAccessibleName('Work 1 of 4, 25 minutes left, running');
+  });
+
   test('are named actions of the face for a screen reader', async () => {
     await startPomodoro();
 
@@ -194,6 +208,28 @@ describe('Undo', () => {
     await press('Undo');
 
     expect(face()).toHaveAccessibleName('Work 1 of 4, 24 minutes 56 seconds left, running');
+  });
+
+  test('takes the place of Reset, so a double tap loses nothing', async () => {
+    await startPomodoro();
+    await tapFace();
+
+    await pressPlace(0);
+    await pressPlace(0);
+
+    expect(face()).toHaveAccessibleName('Work 1 of 4, 25 minutes left, paused');
+  });
+
+  test('brings back overtime that a tap cleared', async () => {
+    const { app } = await openApp();
+    await perform(() => app.changeSettings({ endBehaviour: 'overtime' }));
+    await tapFace();
+    await skipAhead(1_530_000);
+    await tapFace();
+
+    await press('Undo');
+
+    expect(face()).toHaveAccessibleName('30 seconds over, finished');
   });
 
   test('goes away after a few seconds', async () => {

@@ -52,5 +52,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     pointerEvents: 'box-none',
   },
-  runBar: { justifyContent: 'center', gap: SPACE.l },
+  runBar: { justifyContent: 'center', gap: SPACE.s },
 });

@@ -20,8 +20,15 @@ interface RunControl {
   perform: () => void;
 }
 
+interface RunControls {
+  main: RunControl;
+  resetOrUndo?: RunControl;
+  addMinute?: RunControl;
+  skip?: RunControl;
+}
+
 /** What can be done to the run now: the buttons and the screen reader's actions alike. */
-export function useRunControls(): { main: RunControl; others: RunControl[] } {
+export function useRunControls(): RunControls {
   const { state, services, run: actions } = useApp();
   const { t } = useLingui();
   const run = useStore(state.$run);
@@ -35,22 +42,29 @@ export function useRunControls(): { main: RunControl; others: RunControl[] } {
     paused: { label: t`Resume`, icon: Play },
     finished: { label: t`Reset`, icon: RotateCcw },
   };
-  const main = { name: 'activate', ...mainLooks[status], perform: actions.toggle };
+  const controls: RunControls = {
+    main: { name: 'activate', ...mainLooks[status], perform: actions.toggle },
+  };
 
-  const others: RunControl[] = [];
-  if (canUndo) {
-    others.push({ name: 'undo', label: t`Undo`, icon: Undo2, perform: actions.undoReset });
-  }
   if (isLive(run, now)) {
-    others.push({ name: 'reset', label: t`Reset`, icon: RotateCcw, perform: actions.reset });
+    const label = t`Reset`;
+    controls.resetOrUndo = { name: 'reset', label, icon: RotateCcw, perform: actions.reset };
+  } else if (canUndo) {
+    const label = t`Undo`;
+    controls.resetOrUndo = { name: 'undo', label, icon: Undo2, perform: actions.undoReset };
   }
   if (canAddMinute(run, now)) {
     const label = t`One more minute`;
-    others.push({ name: 'addMinute', label, icon: PlusMinuteIcon, perform: actions.addMinute });
+    controls.addMinute = {
+      name: 'addMinute',
+      label,
+      icon: PlusMinuteIcon,
+      perform: actions.addMinute,
+    };
   }
   if (run.mode !== 'stopwatch' && phaseCount(run.routine) > 1 && isLive(run, now)) {
     const label = t`Skip this phase`;
-    others.push({ name: 'skip', label, icon: SkipForward, perform: actions.skipPhase });
+    controls.skip = { name: 'skip', label, icon: SkipForward, perform: actions.skipPhase };
   }
-  return { main, others };
+  return controls;
 }
