@@ -51,6 +51,12 @@ test("a light custom background turns the Dark scheme's digits dark", () => {
   expect(colorsOf({ customBackground: '#FFD400' }).text).toBe('#1A1917');
 });
 
+test('a custom colour that matches the background is shifted until it shows', () => {
+  const { text } = colorsOf({ customText: '#000000', customBackground: '#000000' });
+
+  expect(contrast(text, '#000000')).toBeGreaterThanOrEqual(1.5);
+});
+
 test("a custom background replaces Sunset's gradient", () => {
   expect(colorsOf({ schemeId: 'sunset', customBackground: '#102030' }).washes).toEqual([]);
 });

@@ -12,6 +12,8 @@ import {
 import { type Inks, PALETTES, type Scheme, SCHEMES } from './schemes';
 
 const DIGIT_CONTRAST = 3;
+/** A person's own colour may be dim, for a dark room, but never invisible. */
+const CUSTOM_CONTRAST = 1.5;
 const LCD_GLASS = '#B3BE9F';
 const LCD_CRYSTAL = '#171D1A';
 const NEGATIVE_LCD_GLASS = '#161B17';
@@ -55,9 +57,12 @@ export function faceColors(appearance: Appearance, context: ColorContext): FaceC
   function inksOn(ground: HexColor, schemeInk: HexColor): Inks {
     const readable = (color: HexColor): HexColor => readableOn(ground, color, DIGIT_CONTRAST);
     if (appearance.colorByPhase && context.phaseColor) return [readable(context.phaseColor)];
-    if (appearance.palette === 'none') return [appearance.customText ?? readable(schemeInk)];
-    const [first, ...others] = PALETTES[appearance.palette];
-    return [readable(first), ...others.map(readable)];
+    if (appearance.palette !== 'none') {
+      const [first, ...others] = PALETTES[appearance.palette];
+      return [readable(first), ...others.map(readable)];
+    }
+    if (appearance.customText) return [readableOn(ground, appearance.customText, CUSTOM_CONTRAST)];
+    return [readable(schemeInk)];
   }
 
   const panelInk = appearance.styleId === 'pocketLcd' ? LCD_CRYSTAL : scheme.text;
