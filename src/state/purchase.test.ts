@@ -121,7 +121,8 @@ describe('after the checkout', () => {
   });
 
   test('an abandoned checkout stops waking the app after an hour', async () => {
-    const { phone, buy } = await launchBuyer();
+    const pastItsTrial = createPhone({ firstLaunchAt: 0 });
+    const { phone, buy } = await launchBuyer(pastItsTrial);
     await buy();
     await pass(HOUR_MS + MINUTE_MS);
     phone.wakeUps = 0;

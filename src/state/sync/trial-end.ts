@@ -5,11 +5,12 @@ import { seeTime } from '@/core/trial';
 
 import type { Context } from '../context';
 
-/** Ends the trial on time for an app that lies open and untouched on its last day. */
+/** Counts the trial's days down, and ends it on time, while the app lies open and untouched. */
 export function watchTrialEnd({ state, services: { clock } }: Context): void {
   effect([state.$trial, state.$isInFront], (trial, isInFront) => {
     const leftMs = trial.trialEndsAt - clock.now();
-    if (!isInFront || leftMs <= 0 || leftMs > DAY_MS) return undefined;
-    return clock.wakeAfter(leftMs, () => state.$trial.set(seeTime(trial, clock.now())));
+    if (!isInFront || leftMs <= 0) return undefined;
+    const untilNextDayMs = leftMs % DAY_MS || DAY_MS;
+    return clock.wakeAfter(untilNextDayMs, () => state.$trial.set(seeTime(trial, clock.now())));
   });
 }
