@@ -3,6 +3,7 @@ import { msg } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import { useStore } from '@nanostores/react';
 import { useIsFocused } from 'expo-router';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -10,7 +11,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Problem } from '@/state/chores';
 import { useApp } from '@/state/use-app';
-import { Button } from '@/ui/button';
 import { IconButton } from '@/ui/icon-button';
 import { Text } from '@/ui/text';
 import { RADIUS, SPACE, useTheme } from '@/ui/theme';
@@ -50,10 +50,10 @@ function Banner({ problem }: { problem: Problem }): ReactNode {
   const colors = { backgroundColor: theme.card, borderColor: theme.danger };
   return (
     <View style={[styles.banner, colors, { bottom: bottom + 80 }]}>
-      <View style={styles.words}>
-        <Text role="alert">{message}</Text>
-        {retry && <Button variant="secondary" label={t`Try again`} onPress={retry} />}
-      </View>
+      <Text role="alert" variant="caption" style={styles.words}>
+        {message}
+      </Text>
+      {retry && <IconButton label={t`Try again`} icon={RefreshCw} onPress={retry} />}
       <IconButton label={t`Dismiss`} icon={X} onPress={() => chores.dismiss(problem)} />
     </View>
   );
@@ -66,9 +66,9 @@ const styles = StyleSheet.create({
     width: '92%',
     maxWidth: 560,
     flexDirection: 'row',
-    alignItems: 'flex-start',
+    alignItems: 'center',
     borderRadius: RADIUS,
     borderWidth: 1,
   },
-  words: { flex: 1, gap: SPACE.m, paddingVertical: SPACE.m, paddingLeft: SPACE.l },
+  words: { flex: 1, paddingVertical: SPACE.m, paddingLeft: SPACE.l },
 });

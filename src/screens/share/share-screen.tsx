@@ -30,7 +30,7 @@ export function ShareScreen(): ReactNode {
   if (!fragment) {
     return (
       <Page title={t`Share`}>
-        <Text tone="secondary" style={styles.empty}>{t`Start a countdown to share it.`}</Text>
+        <Text tone="secondary" style={styles.centred}>{t`Start a countdown to share it.`}</Text>
       </Page>
     );
   }
@@ -39,7 +39,7 @@ export function ShareScreen(): ReactNode {
   return (
     <PageWithActions title={t`Share`} actions={<LinkButtons link={link} />}>
       <LinkCode link={link} />
-      <Section footer={t`Pauses or changes after sharing need a new link.`}>
+      <Section>
         <Text variant="caption" selectable numberOfLines={3} style={styles.link}>
           {link}
         </Text>
@@ -61,6 +61,11 @@ function LinkButtons({ link }: { link: string }): ReactNode {
 
   return (
     <>
+      <Text
+        variant="caption"
+        tone="secondary"
+        style={styles.centred}
+      >{t`Pauses or changes after sharing need a new link.`}</Text>
       <Button
         icon={Share}
         label={t`Share link`}
@@ -77,6 +82,6 @@ function LinkButtons({ link }: { link: string }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  empty: { textAlign: 'center' },
+  centred: { textAlign: 'center' },
   link: { margin: SPACE.l },
 });
