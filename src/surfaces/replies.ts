@@ -4,6 +4,8 @@ import { msg } from '@lingui/core/macro';
 import type { Command, CommandResult } from '@/core/command';
 import { timerName } from '@/words/timer-names';
 
+export const CANNOT_RING = msg`The timer is running, but it can’t ring: notifications are off`;
+
 /** What to tell someone who gave a command from outside the app. */
 export function replyTo(command: Command, result: CommandResult, i18n: I18n): string {
   switch (result.outcome) {

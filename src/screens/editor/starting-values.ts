@@ -5,6 +5,8 @@ import { BLOCK_COLORS } from '@/core/block-colors';
 import type { Block } from '@/core/routine-schema';
 import type { TimerDraft } from '@/core/saved-timer';
 
+import { BLOCK_NAMES } from '../gallery/block-names';
+
 // Everything new comes filled in, so that it can be saved without typing a word.
 
 export function newTimer(others: TimerDraft[], i18n: I18n): TimerDraft {
@@ -20,22 +22,22 @@ export function nextBlock(blocks: Block[], i18n: I18n): Block {
 }
 
 export function newWarmUp(i18n: I18n): Block {
-  const name = i18n._(msg({ message: 'Warm-up', context: 'block name' }));
+  const name = i18n._(BLOCK_NAMES.warmUp);
   return { name, durationSec: 60, colorHex: BLOCK_COLORS.yellow };
 }
 
 export function newCoolDown(i18n: I18n): Block {
-  const name = i18n._(msg({ message: 'Cool-down', context: 'block name' }));
+  const name = i18n._(BLOCK_NAMES.coolDown);
   return { name, durationSec: 60, colorHex: BLOCK_COLORS.blue };
 }
 
 function work(i18n: I18n): Block {
-  const name = i18n._(msg({ message: 'Work', context: 'block name' }));
+  const name = i18n._(BLOCK_NAMES.work);
   return { name, durationSec: 30, colorHex: BLOCK_COLORS.red };
 }
 
 function rest(i18n: I18n): Block {
-  const name = i18n._(msg({ message: 'Rest', context: 'block name' }));
+  const name = i18n._(BLOCK_NAMES.rest);
   return { name, durationSec: 15, colorHex: BLOCK_COLORS.green };
 }
 

@@ -3,7 +3,7 @@ import { msg } from '@lingui/core/macro';
 
 import type { Command, CommandResult } from '@/core/command';
 
-import { replyTo } from '../replies';
+import { CANNOT_RING, replyTo } from '../replies';
 import { startLink } from '../start-link';
 import { MODES_SCREEN_LINK, readRequest, TIMER_SCREEN_LINK } from './links';
 
@@ -85,7 +85,7 @@ function replyOf(app: CommandedApp, command: Command, result: CommandResult): st
   const canAlert = state.$notificationPermission.get() === 'granted';
   return canAlert || command.timer.mode === 'stopwatch'
     ? replyTo(command, result, i18n)
-    : i18n._(msg`The timer is running, but it can’t ring: notifications are off`);
+    : i18n._(CANNOT_RING);
 }
 
 function failure(i18n: I18n): string {

@@ -1,4 +1,3 @@
-import { msg } from '@lingui/core/macro';
 import * as z from 'zod/mini';
 
 import { applyCommand, commandSchema } from '@/core/command';
@@ -13,7 +12,7 @@ import { beginTrial } from '@/core/trial';
 import { type Alert, alertsFor } from '@/words/alerts';
 import { pomodoroNames } from '@/words/timer-names';
 
-import { replyTo } from '../replies';
+import { CANNOT_RING, replyTo } from '../replies';
 import { isProAt, settingsAt, type Snapshot, snapshotSchema } from '../snapshot';
 import { startLink } from '../start-link';
 import { timerI18n } from '../timer-i18n';
@@ -58,7 +57,7 @@ export function answer(request: RulesRequest): RulesAnswer {
   const alerts = alertsFor(after.run, now, sounds, i18n).map(({ channelName, ...alert }) => alert);
   if (mayNotify || alerts.length === 0) return { reply, change: { plan, alerts } };
 
-  const warning = i18n._(msg`The timer is running, but it can’t ring: notifications are off`);
+  const warning = i18n._(CANNOT_RING);
   return { reply: warning, change: { plan, alerts: [] } };
 }
 
