@@ -43,6 +43,11 @@ footer {
   text-align: center;
 }
 
+/* With no timer, there is nothing to correct. */
+body:has(#notice-title:not(:empty)) #clock {
+  display: none;
+}
+
 button {
   min-width: 2.75rem;
   height: 2.75rem;
