@@ -45,6 +45,12 @@ export async function wait(ms: number): Promise<void> {
   await act(() => jest.advanceTimersByTimeAsync(ms));
 }
 
+/** Lets time pass with the app in front, but renders only its last second. */
+export async function skipAhead(ms: number): Promise<void> {
+  jest.setSystemTime(Date.now() + ms - 1000);
+  await wait(1000);
+}
+
 /** Does something to the app or the phone, and lets all that follows from it happen. */
 export async function perform(action: () => unknown): Promise<void> {
   await act(async () => void action());
