@@ -5,11 +5,11 @@ import { blocksTotalSec } from '@/core/routine';
 import { addMinute, advance, reset, skipPhase, stamp, toggle, type Transition } from '@/core/run';
 import type { Run } from '@/core/run-schema';
 import { type EpochMs, SECOND_MS } from '@/core/time';
-import { seeTime } from '@/core/trial';
 import { pomodoroNames } from '@/words/timer-names';
 
 import type { Context } from './context';
 import type { Cues } from './cues';
+import { noteTime } from './state';
 import { adoptOutsideRun } from './sync/surfaces';
 import { passBoundaries } from './ticker';
 
@@ -45,7 +45,7 @@ export function createRunActions(context: Context, cues: Cues): RunActions {
     if (run === state.$run.get()) return;
     batch(() => {
       state.$undoableRun.set(null);
-      state.$trial.set(seeTime(state.$trial.get(), now));
+      noteTime(state, now);
       state.$stampedRun.set(stamp(run, state.$stampedRun.get(), now));
     });
   }

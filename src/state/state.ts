@@ -8,6 +8,7 @@ import { NO_PURCHASE, type Purchase, purchaseSchema } from '@/core/purchase';
 import { type Reading, readingAt } from '@/core/reading';
 import { type Run, runSchema, type StampedRun, stampedRunSchema } from '@/core/run-schema';
 import { DEFAULT_SETTINGS, type Settings, settingsSchema } from '@/core/settings';
+import type { EpochMs } from '@/core/time';
 import { beginTrial, seeTime, type Trial, trialSchema } from '@/core/trial';
 import type { NotificationPermission } from '@/services/alerting';
 import type { Services } from '@/services/services';
@@ -76,4 +77,9 @@ export function createState(table: Table, services: Services): State {
     $notificationPermission: atom<NotificationPermission>('askable'),
     $undoableRun: atom<Run | null>(null),
   };
+}
+
+/** Moves the trial on to `now`. It never moves back. */
+export function noteTime({ $trial }: State, now: EpochMs): void {
+  $trial.set(seeTime($trial.get(), now));
 }

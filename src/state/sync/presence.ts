@@ -1,9 +1,9 @@
 import { chooseLocale } from '@/core/locale';
 import type { Phase } from '@/core/routine';
-import { seeTime } from '@/core/trial';
 
 import type { Context } from '../context';
 import type { Cues } from '../cues';
+import { noteTime } from '../state';
 import { passBoundaries } from '../ticker';
 import { adoptOutsideRun } from './surfaces';
 
@@ -28,7 +28,7 @@ export function followPresence(context: Context, cues: Cues): void {
   function update(): void {
     const isInFront = services.presence.isInFront();
     if (isInFront === state.$isInFront.get()) return;
-    state.$trial.set(seeTime(state.$trial.get(), services.clock.now()));
+    noteTime(state, services.clock.now());
     if (isInFront) catchUp();
     state.$isInFront.set(isInFront);
   }

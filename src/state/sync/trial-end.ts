@@ -1,9 +1,9 @@
 import { effect } from 'nanostores';
 
 import { DAY_MS } from '@/core/time';
-import { seeTime } from '@/core/trial';
 
 import type { Context } from '../context';
+import { noteTime } from '../state';
 
 /** Counts the trial's days down, and ends it on time, while the app lies open and untouched. */
 export function watchTrialEnd({ state, services: { clock } }: Context): void {
@@ -11,6 +11,6 @@ export function watchTrialEnd({ state, services: { clock } }: Context): void {
     const leftMs = trial.trialEndsAt - clock.now();
     if (!isInFront || leftMs <= 0) return undefined;
     const untilNextDayMs = leftMs % DAY_MS || DAY_MS;
-    return clock.wakeAfter(untilNextDayMs, () => state.$trial.set(seeTime(trial, clock.now())));
+    return clock.wakeAfter(untilNextDayMs, () => noteTime(state, clock.now()));
   });
 }
