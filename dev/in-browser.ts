@@ -1,6 +1,6 @@
+import { appState } from '@/device/app-state';
 import { browser } from '@/device/browser';
 import { clock } from '@/device/clock';
-import { presence } from '@/device/presence';
 import { createSharing } from '@/device/sharing';
 import { createSound } from '@/device/sound';
 import { type App, launchApp } from '@/state/app';
@@ -19,6 +19,7 @@ export async function launchDevApp(): Promise<App> {
 
   const app = await launchApp({
     ...services,
+    appState,
     browser,
     clock,
     dialogs: { confirm: async ({ title, message }) => confirm(`${title}\n\n${message}`) },
@@ -27,7 +28,6 @@ export async function launchDevApp(): Promise<App> {
       ...services.language,
       formatClockTime: (at) => new Date(at).toLocaleTimeString([], { timeStyle: 'short' }),
     },
-    presence,
     sharing: createSharing(backendUrl),
     sound: createSound(),
   });

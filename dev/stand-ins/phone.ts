@@ -4,10 +4,10 @@ import type { StampedRun } from '@/core/run-schema';
 import type { IconId } from '@/core/settings';
 import type { AudibleSound } from '@/core/sounds';
 import type { EpochMs } from '@/core/time';
-import type { NotificationPermission } from '@/services/alerting';
+import type { Permission } from '@/services/alerting';
 import type { Question } from '@/services/interaction';
+import type { Alert } from '@/surfaces/alerts';
 import type { Snapshot } from '@/surfaces/snapshot';
-import type { Alert } from '@/words/alerts';
 
 import { createSeller, type Seller } from './seller';
 import { createMemoryDisk, type Disk } from './storage';
@@ -18,7 +18,7 @@ export type FailingCall = 'load' | 'save' | 'schedule' | 'sound' | 'surfaces' | 
 export interface Phone {
   // How it is set, and how its owner answers.
   languageTags: string[];
-  permission: NotificationPermission;
+  permission: Permission;
   grantsPermission: boolean;
   confirms: boolean;
   $isInFront: WritableAtom<boolean>;

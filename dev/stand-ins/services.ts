@@ -69,7 +69,7 @@ export function createStandIns(phone: Phone): StandIns {
       isPluggedIn: async () => phone.$isPluggedIn.get(),
       onChange: (listener) => untilKilled(phone.$isPluggedIn.listen(listener)),
     },
-    presence: {
+    appState: {
       isInFront: () => phone.$isInFront.get(),
       onChange: (listener) => untilKilled(phone.$isInFront.listen(listener)),
     },
@@ -87,6 +87,7 @@ export function createStandIns(phone: Phone): StandIns {
         attempt(phone, 'sound');
         phone.sounds.push(sound);
       },
+      stop: async () => undefined,
       speak: async (text) => void phone.speech.push(text),
     },
     storage: createStandInStorage(phone.disk, (call) => attempt(phone, call)),
@@ -109,7 +110,14 @@ function createStandInNotifications(phone: Phone): Notifications {
     async askPermission() {
       phone.permission = phone.grantsPermission ? 'granted' : 'denied';
     },
-    async replaceAll(alerts) {
+    alarmPermission: async () => 'granted',
+    askAlarmPermission: async () => undefined,
+    canScheduleExactly: async () => true,
+    openExactAlarmSettings: async () => undefined,
+    cancelAllExcept: async () => undefined,
+    deliveredIds: async () => [],
+    dismissDelivered: async () => undefined,
+    async schedule(alerts) {
       if (phone.schedulingDelayMs > 0) {
         await new Promise((resolve) => setTimeout(resolve, phone.schedulingDelayMs));
       }

@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 
 import { phasedTimer } from '@/core/modes';
 import { routineSchema } from '@/core/routine-schema';
-import { addMinute, isLive, pause, resume, skipPhase, start } from '@/core/run';
+import { addMinute, goBack, isLive, pause, resume, skipPhase, start } from '@/core/run';
 
 import { at } from './times';
 
@@ -34,6 +34,10 @@ export const routines = fc
     coolDown: optional(blocks),
     skipsLastBlock: fc.boolean(),
     hasGaps: fc.boolean(),
+    sets: fc.oneof(fc.constant(1), fc.integer({ min: 1, max: 4 })),
+    setRest: optional(blocks),
+    waitsForTap: fc.constantFrom(false, false, true),
+    warningsSec: fc.uniqueArray(fc.integer({ min: 1, max: 600 }), { maxLength: 2 }),
   })
   .filter((routine) => routineSchema.safeParse(routine).success);
 
@@ -44,7 +48,9 @@ export const waits = fc.oneof(
   fc.nat(3_600_000),
 );
 
-const histories = fc.array(fc.tuple(fc.constantFrom(pause, resume, skipPhase, addMinute), waits));
+const histories = fc.array(
+  fc.tuple(fc.constantFrom(pause, resume, skipPhase, goBack, addMinute), waits),
+);
 
 /** A running or paused countdown with any past, and the time that it has come to. */
 export const liveRuns = fc

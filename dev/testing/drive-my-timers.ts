@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 
-import type { Routine } from '@/core/routine-schema';
+import type { Routine } from '@/core/routine';
 import type { TimerDraft } from '@/core/saved-timer';
 
 import { chooseMode, type OpenApp, openApp, perform, press } from './drive-app';

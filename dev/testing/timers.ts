@@ -1,5 +1,6 @@
-import { phasedTimer, pomodoro } from '@/core/modes';
-import { LIMITS, type Routine } from '@/core/routine-schema';
+import { phasedTimer, pomodoro, singleTimer } from '@/core/modes';
+import { DEFAULT_ROUTINE_OPTIONS, type Routine } from '@/core/routine';
+import { LIMITS } from '@/core/routine-schema';
 import type { Countdown } from '@/core/run-schema';
 
 export const POMODORO_NAMES = {
@@ -10,6 +11,10 @@ export const POMODORO_NAMES = {
 };
 
 export const POMODORO = pomodoro(POMODORO_NAMES);
+export const WAITING_POMODORO = pomodoro(POMODORO_NAMES, true);
+
+/** Twenty minutes, with warnings at 5:00 and 1:00. */
+export const TALK = singleTimer(1200, [300, 60]);
 
 /** Work for 20 s and Rest for 10 s, 8 rounds with no gaps, unless changed. */
 export function tabata(change: Partial<Routine> = {}): Countdown {
@@ -17,9 +22,16 @@ export function tabata(change: Partial<Routine> = {}): Countdown {
     { name: 'Work', durationSec: 20 },
     { name: 'Rest', durationSec: 10 },
   ];
-  const routine = { blocks, rounds: 8, skipsLastBlock: false, hasGaps: false, ...change };
+  const routine = { ...DEFAULT_ROUTINE_OPTIONS, blocks, rounds: 8, hasGaps: false, ...change };
   return phasedTimer({ name: 'Tabata', routine });
 }
+
+/** Three Tabatas with no rest at the end of each, and a minute between them. */
+export const THREE_TABATAS = tabata({
+  skipsLastBlock: true,
+  sets: 3,
+  setRest: { name: 'Recover', durationSec: 60 },
+});
 
 /** "Routine", of "Block 0", "Block 1" and so on. */
 export function blocksOf(durationsSec: number[], rounds = 1, hasGaps = false): Countdown {
@@ -29,7 +41,7 @@ export function blocksOf(durationsSec: number[], rounds = 1, hasGaps = false): C
   }));
   return phasedTimer({
     name: 'Routine',
-    routine: { blocks, rounds, hasGaps, skipsLastBlock: false },
+    routine: { ...DEFAULT_ROUTINE_OPTIONS, blocks, rounds, hasGaps },
   });
 }
 
@@ -40,10 +52,9 @@ export function largestRoutine(character = 'W'): Countdown {
   return phasedTimer({
     name: character.repeat(LIMITS.timerNameLength),
     routine: {
+      ...DEFAULT_ROUTINE_OPTIONS,
       blocks: Array.from({ length: LIMITS.blocks }, () => block),
       rounds: LIMITS.rounds,
-      skipsLastBlock: false,
-      hasGaps: true,
     },
   });
 }

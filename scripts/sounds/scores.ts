@@ -65,11 +65,21 @@ function echo(notes: Note[], delaySec: number, gains: number[]): Note[] {
   );
 }
 
+const STEP: Voice = { timbre: SQUARE, lengthSec: 0.12, halfLifeSec: 0.5 };
 const TONGUED: Voice = { timbre: BRASS, lengthSec: 0.1, halfLifeSec: 0.3 };
 const MUSIC_BOX: Voice = { timbre: TRIANGLE, lengthSec: 0.55, halfLifeSec: 0.25, vibrato: 0.005 };
 
 export const SCORES: Record<AudibleSound, Note[]> = {
   chime: [{ timbre: BELL, hz: G5, atSec: 0, lengthSec: 2.4, halfLifeSec: 0.45 }],
+  rising: [
+    ...scale([G5, C6, E6], 0.11, STEP),
+    { ...STEP, hz: G6, atSec: 0.33, lengthSec: 0.55, halfLifeSec: 0.3 },
+  ],
+  falling: [
+    ...scale([E6, C6, G5], 0.16, { ...STEP, timbre: TRIANGLE, lengthSec: 0.17 }),
+    { timbre: TRIANGLE, hz: E5, atSec: 0.48, lengthSec: 0.5, halfLifeSec: 0.25 },
+  ],
+  warning: scale([B5, B5], 0.2, { ...STEP, lengthSec: 0.14 }),
   coin: [
     { timbre: SQUARE, hz: C6, atSec: 0, lengthSec: 0.09, halfLifeSec: 1 },
     { timbre: SQUARE, hz: G6, atSec: 0.08, lengthSec: 0.72, halfLifeSec: 0.18 },

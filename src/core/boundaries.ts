@@ -1,7 +1,8 @@
-import { type Phase, phaseAt, phaseCount } from './routine';
+import { type Phase, phaseAfter, type Routine } from './routine';
 import type { Run } from './run-schema';
-import { finalPhase, phasesAhead, progressAt } from './schedule';
-import type { EpochMs } from './time';
+import { lastPhaseAhead, lastPhasePassed, phasesAhead, type ScheduledPhase } from './schedule';
+import { type EpochMs, SECOND_MS } from './time';
+import { warningsFor } from './warnings';
 
 /** iOS keeps this many pending notifications, and drops the rest. */
 const MAX_PENDING_ALERTS = 64;
@@ -12,31 +13,54 @@ export interface Boundary {
   ended: Phase;
   /** Absent at the finish. */
   next?: Phase;
-  /** Boundaries follow this one that the system has no room for. */
+}
+
+export interface ScheduledBoundary extends Boundary {
+  /** More boundaries follow this one than the system has room for. */
   isLastScheduled: boolean;
 }
 
-/** The coming boundaries that the system can hold, the finish always among them. */
-export function boundariesToSchedule(run: Run, now: EpochMs): Boundary[] {
-  const last = finalPhase(run, now);
-  if (!last) return [];
-
-  const phases = phasesAhead(run, now, MAX_PENDING_ALERTS);
-  const allFit = phases.at(-1)?.index === last.index;
-  const changes = phases.slice(0, -1).map((ended, position) => ({
-    at: ended.endsAt,
-    ended,
-    next: phases[position + 1],
-    isLastScheduled: !allFit && position === phases.length - 2,
-  }));
-  return [...changes, { at: last.endsAt, ended: last, isLastScheduled: false }];
+export interface ScheduledWarning {
+  at: EpochMs;
+  phase: Phase;
+  secondsLeft: number;
 }
 
-/** The latest phase to have ended since the run was stored, if any has. */
-export function phaseEndedSince(run: Run, now: EpochMs): Phase | undefined {
+/** The coming boundaries that the system can hold. The last one of the run is always among them. */
+export function boundariesToSchedule(run: Run, now: EpochMs): ScheduledBoundary[] {
+  const last = lastPhaseAhead(run, now);
+  if (run.mode === 'stopwatch' || !last) return [];
+
+  const earlier = phasesAhead(run, now, MAX_PENDING_ALERTS).slice(0, -1);
+  return [...earlier, last].map((phase) => ({
+    ...endOf(run.routine, phase),
+    isLastScheduled: phase === earlier.at(-1) && phase.index + 1 < last.index,
+  }));
+}
+
+/** The coming warnings, as many as fit in the room that the boundaries leave. */
+export function warningsToSchedule(run: Run, now: EpochMs): ScheduledWarning[] {
+  if (run.mode === 'stopwatch') return [];
+  const phases = phasesAhead(run, now, MAX_PENDING_ALERTS);
+  return phases
+    .flatMap((phase) =>
+      warningsFor(run.routine, phase).map(({ secondsLeft }) => ({
+        at: phase.endsAt - secondsLeft * SECOND_MS,
+        phase,
+        secondsLeft,
+      })),
+    )
+    .filter(({ at }) => at > now)
+    .slice(0, MAX_PENDING_ALERTS - phases.length);
+}
+
+/** The latest boundary that the run has passed since it was stored, if it has passed any. */
+export function boundaryPassed(run: Run, now: EpochMs): Boundary | undefined {
   if (run.mode === 'stopwatch') return undefined;
-  const progress = progressAt(run, now);
-  if (progress === run.progress) return undefined;
-  const reached = progress.status === 'running' ? progress.phaseIndex : phaseCount(run.routine);
-  return phaseAt(run.routine, reached - 1);
+  const phase = lastPhasePassed(run, now);
+  return phase && endOf(run.routine, phase);
+}
+
+function endOf(routine: Routine, phase: ScheduledPhase): Boundary {
+  return { at: phase.endsAt, ended: phase, next: phaseAfter(routine, phase) };
 }

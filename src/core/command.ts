@@ -1,9 +1,9 @@
 import * as z from 'zod/mini';
 
-import { pomodoro, type PomodoroNames, singleTimer, STOPWATCH } from './modes';
+import { singleTimer, STOPWATCH } from './modes';
 import { blockSchema } from './routine-schema';
-import { isLive, pause, reset, resume, start, statusAt } from './run';
-import type { Run } from './run-schema';
+import { isLive, pause, reset, resume, start } from './run';
+import type { Countdown, Run } from './run-schema';
 import type { EpochMs } from './time';
 
 /** A timer asked for from outside the app: by voice, a control, a tile or a shortcut. */
@@ -16,7 +16,7 @@ export const commandSchema = z.discriminatedUnion('type', [
   z.object({
     type: z.literal('start'),
     timer: timerRequestSchema,
-    /** The person has agreed to replace the running timer. */
+    /** The person has agreed to replace the running or paused timer. */
     isConfirmed: z.optional(z.boolean()),
   }),
   z.object({ type: z.enum(['pause', 'resume', 'reset']) }),
@@ -29,16 +29,17 @@ export type CommandResult =
   | { outcome: 'done'; run: Run }
   | { outcome: 'needsConfirmation' | 'noTimerRunning' | 'durationOutOfRange' };
 
+/** `pomodoro` is the idle Pomodoro, in the person's language and with their settings. */
 export function applyCommand(
   run: Run,
   command: Command,
   now: EpochMs,
-  names: PomodoroNames,
+  pomodoro: Countdown,
 ): CommandResult {
   if (command.type === 'start') {
-    const timer = requestedTimer(command.timer, names);
+    const timer = requestedTimer(command.timer, pomodoro);
     if (!timer) return { outcome: 'durationOutOfRange' };
-    const mustAsk = statusAt(run, now) === 'running' && !command.isConfirmed;
+    const mustAsk = isLive(run, now) && !command.isConfirmed;
     return mustAsk ? { outcome: 'needsConfirmation' } : { outcome: 'done', run: start(timer, now) };
   }
   const applies = command.type === 'reset' ? run.progress.status !== 'idle' : isLive(run, now);
@@ -48,8 +49,8 @@ export function applyCommand(
 }
 
 /** The idle run that a request stands for. There is none for a duration out of range. */
-export function requestedTimer(request: TimerRequest, names: PomodoroNames): Run | undefined {
-  if (request.mode !== 'duration') return request.mode === 'pomodoro' ? pomodoro(names) : STOPWATCH;
+export function requestedTimer(request: TimerRequest, pomodoro: Countdown): Run | undefined {
+  if (request.mode !== 'duration') return request.mode === 'pomodoro' ? pomodoro : STOPWATCH;
   const duration = blockSchema.shape.durationSec.safeParse(request.durationSec);
   return duration.success ? singleTimer(duration.data) : undefined;
 }

@@ -10,8 +10,8 @@ import {
   SCHEME_IDS,
   STYLE_IDS,
 } from './appearance';
-import { phaseCount } from './routine';
-import { type Block, hexColorSchema, routineSchema } from './routine-schema';
+import { type Block, phaseCount } from './routine';
+import { hexColorSchema, routineSchema } from './routine-schema';
 import type { Countdown } from './run-schema';
 import { DAY_MS } from './time';
 

@@ -1,5 +1,5 @@
 import { type Appearance, DEFAULT_APPEARANCE, type HexColor } from './appearance';
-import type { Block, Routine } from './routine-schema';
+import type { Block, Routine } from './routine';
 import type { Countdown } from './run-schema';
 import { progressAt } from './schedule';
 import { DAY_MS, type EpochMs } from './time';

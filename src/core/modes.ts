@@ -1,5 +1,5 @@
 import { BLOCK_COLORS } from './block-colors';
-import type { Routine } from './routine-schema';
+import { DEFAULT_ROUTINE_OPTIONS, type Routine } from './routine';
 import type { Countdown, Stopwatch } from './run-schema';
 
 // The timers that a person can choose, each as an idle run.
@@ -12,17 +12,12 @@ const IDLE = { status: 'idle' } as const;
 export const STOPWATCH: Stopwatch = { mode: 'stopwatch', progress: IDLE };
 
 /** A preset or a custom duration. */
-export function singleTimer(durationSec: number): Countdown {
+export function singleTimer(durationSec: number, warningsSec: number[] = []): Countdown {
   const isPreset = PRESET_MINUTES.some((minutes) => minutes * 60 === durationSec);
   return {
-    mode: isPreset ? 'preset' : 'custom',
+    mode: isPreset && warningsSec.length === 0 ? 'preset' : 'custom',
     name: '',
-    routine: {
-      blocks: [{ name: '', durationSec }],
-      rounds: 1,
-      skipsLastBlock: false,
-      hasGaps: true,
-    },
+    routine: { ...DEFAULT_ROUTINE_OPTIONS, blocks: [{ name: '', durationSec }], warningsSec },
     progress: IDLE,
   };
 }
@@ -38,11 +33,12 @@ export interface PomodoroNames {
   longBreak: string;
 }
 
-export function pomodoro(names: PomodoroNames): Countdown {
+export function pomodoro(names: PomodoroNames, waitsForTap = false): Countdown {
   return {
     mode: 'pomodoro',
     name: names.pomodoro,
     routine: {
+      ...DEFAULT_ROUTINE_OPTIONS,
       blocks: [
         { name: names.work, durationSec: 25 * 60, colorHex: BLOCK_COLORS.red },
         { name: names.shortBreak, durationSec: 5 * 60, colorHex: BLOCK_COLORS.green },
@@ -50,7 +46,7 @@ export function pomodoro(names: PomodoroNames): Countdown {
       rounds: 4,
       coolDown: { name: names.longBreak, durationSec: 15 * 60, colorHex: BLOCK_COLORS.blue },
       skipsLastBlock: true,
-      hasGaps: true,
+      waitsForTap,
     },
     progress: IDLE,
   };

@@ -1,6 +1,6 @@
 import type { SchemeId, StyleId } from './appearance';
 import { DEFAULT_SETTINGS, type Settings } from './settings';
-import { playableSound } from './sounds';
+import { isProSound } from './sounds';
 import { type Trial, trialDaysLeft } from './trial';
 
 const FREE_STYLES: readonly StyleId[] = ['dotMatrix', 'sevenSeg'];
@@ -25,7 +25,7 @@ export function settingsInEffect(chosen: Settings, isPro: boolean): Settings {
     customBackground: undefined,
     palette: 'none',
     colorByPhase: false,
-    soundId: playableSound(chosen.soundId, false),
+    soundId: isProSound(chosen.soundId) ? DEFAULT_SETTINGS.soundId : chosen.soundId,
     iconId: 'default',
   };
 }

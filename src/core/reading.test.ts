@@ -1,7 +1,7 @@
 import { singleTimer, STOPWATCH } from './modes';
 import { readingAt } from './reading';
 import { start } from './run';
-import { POMODORO, tabata } from '../../dev/testing/timers';
+import { POMODORO, tabata, TALK, THREE_TABATAS, WAITING_POMODORO } from '../../dev/testing/timers';
 import { at } from '../../dev/testing/times';
 
 const fiveMinutes = start(singleTimer(300), at('09:00:00'));
@@ -70,4 +70,44 @@ test('overtime stops at an hour', () => {
   const { time, changesAt } = readingAt(fiveMinutes, at('12:00:00'), 'overtime');
 
   expect({ time, changesAt }).toEqual({ time: '1:00:00', changesAt: undefined });
+});
+
+test('three Tabatas are in Work 2/8 of the second set at 325 s', () => {
+  expect(readingAt(start(THREE_TABATAS, 0), 325_000)).toMatchObject({
+    label: 'Work 2/8',
+    time: '00:15',
+    phase: { set: { current: 2, total: 3 } },
+  });
+});
+
+test('a Pomodoro that waits for a tap is still before its first break 40 minutes on', () => {
+  const run = start(WAITING_POMODORO, at('09:00:00'));
+
+  expect(readingAt(run, at('09:40:00'))).toMatchObject({
+    status: 'paused',
+    label: 'Break 1/4',
+    time: '05:00',
+  });
+});
+
+describe('warnings', () => {
+  test.each([
+    ['09:14:59.999', '05:01', undefined],
+    ['09:15:00', '05:00', 'first'],
+    ['09:18:59.999', '01:01', 'first'],
+    ['09:19:00', '01:00', 'second'],
+    ['09:20:00', '00:00', undefined],
+  ])('at %s, a talk shows %s with the warning %s', (now, time, warning) => {
+    expect(readingAt(start(TALK, at('09:00:00')), at(now))).toMatchObject({ time, warning });
+  });
+
+  test('come in the order of time, however they were entered', () => {
+    expect(readingAt(start(singleTimer(1200, [60, 300]), 0), 900_000).warning).toBe('first');
+  });
+
+  test('leave out a phase that is no longer than they are', () => {
+    const run = start(tabata({ warningsSec: [10] }), 0);
+
+    expect(readingAt(run, 25_000)).toMatchObject({ label: 'Rest 1/8', warning: undefined });
+  });
 });

@@ -4,6 +4,7 @@ import { currentPhaseIndex, elapsedMs, remainingMs, type RunStatus } from './run
 import type { Countdown, Run, Stopwatch } from './run-schema';
 import { progressAt } from './schedule';
 import { type EpochMs, formatTime, HOUR_MS, SECOND_MS } from './time';
+import { warningAt, type WarningLevel } from './warnings';
 
 const MAX_OVERTIME_MS = HOUR_MS;
 
@@ -20,6 +21,8 @@ export interface Reading {
   label: string;
   /** Absent for the stopwatch. */
   phase?: Phase;
+  /** The latest warning that the phase has reached. */
+  warning?: WarningLevel;
   /** When the reading next changes by itself. Absent when it never does. */
   changesAt?: EpochMs;
 }
@@ -34,7 +37,9 @@ export function readingAt(run: Run, now: EpochMs, endBehaviour: EndBehaviour = '
   const current = { ...run, progress: progressAt(run, now) };
   const count = countdownCount(current, now, endBehaviour);
   const phase = phaseAt(run.routine, currentPhaseIndex(current, now));
-  return { ...count, time: formatTime(count.seconds), label: phaseLabel(phase), phase };
+  const isOver = current.progress.status === 'finished';
+  const warning = isOver ? undefined : warningAt(run.routine, phase, count.seconds);
+  return { ...count, time: formatTime(count.seconds), label: phaseLabel(phase), phase, warning };
 }
 
 /** A countdown rounds up, so that 00:00 appears at the instant of the chime. */

@@ -1,4 +1,5 @@
-import { type Routine, routineSchema } from './routine-schema';
+import type { Routine } from './routine';
+import { routineSchema } from './routine-schema';
 
 const block = (durationSec: number, name = 'Work') => ({ name, durationSec });
 
@@ -28,6 +29,10 @@ test.each([
   ['101 blocks', 'tooManyBlocks', { blocks: Array(101).fill(block(5)) }],
   ['no rounds', 'roundsOutOfRange', { rounds: 0 }],
   ['100 rounds', 'roundsOutOfRange', { rounds: 100 }],
+  ['21 sets', 'setsOutOfRange', { sets: 21 }],
+  ['sets that pass 24 hours', 'totalTooLong', { blocks: [block(10_800)], rounds: 3, sets: 3 }],
+  ['a warning at zero', 'warningOutOfRange', { warningsSec: [0] }],
+  ['the same warning twice', 'warningsAlike', { warningsSec: [10, 10] }],
   ['half a round', 'roundsOutOfRange', { rounds: 1.5 }],
   ['its only block left out', 'nothingToLeaveOut', { skipsLastBlock: true }],
   [

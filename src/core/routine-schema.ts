@@ -1,6 +1,6 @@
 import * as z from 'zod/mini';
 
-import { blocksTotalSec } from './routine';
+import { type Block, blocksTotalSec, DEFAULT_ROUTINE_OPTIONS, type Routine } from './routine';
 
 /** The limits of a timer. The editor, the store and the share link all hold these. */
 export const LIMITS = {
@@ -10,6 +10,8 @@ export const LIMITS = {
   maxBlockSec: 3 * 3600,
   blocks: 100,
   rounds: 99,
+  sets: 20,
+  warnings: 2,
   totalSec: 24 * 3600,
 } as const;
 
@@ -22,6 +24,9 @@ export type RoutineProblem =
   | 'noBlocks'
   | 'tooManyBlocks'
   | 'roundsOutOfRange'
+  | 'setsOutOfRange'
+  | 'warningOutOfRange'
+  | 'warningsAlike'
   | 'nothingToLeaveOut'
   | 'totalTooLong';
 
@@ -42,7 +47,6 @@ export const isNamed = z.minLength(1, problem('nameMissing'));
 export const hexColorSchema = z.string().check(z.regex(/^#[0-9A-F]{6}$/));
 
 export const blockSchema = z.object({
-  /** Empty for a preset's only block. */
   name: nameSchema(LIMITS.blockNameLength),
   durationSec: z
     .int()
@@ -51,25 +55,19 @@ export const blockSchema = z.object({
       z.lte(LIMITS.maxBlockSec, problem('blockTooLong')),
     ),
   colorHex: z.optional(hexColorSchema),
-  /** Any text, so that a timer still loads when its sound is gone. */
   soundId: z.optional(z.string()),
 });
 
-export type Block = z.infer<typeof blockSchema>;
-
-/** The one shape of every countdown. A preset is one block for one round. */
-export interface Routine {
-  warmUp?: Block;
-  blocks: Block[];
-  rounds: number;
-  coolDown?: Block;
-  /** "No rest at the end": the last round leaves out its last block. */
-  skipsLastBlock: boolean;
-  hasGaps: boolean;
+function countSchema(max: number, error: RoutineProblem): z.ZodMiniNumberFormat {
+  return z.int(problem(error)).check(z.gte(1, problem(error)), z.lte(max, problem(error)));
 }
 
+const warningsSchema = z.array(countSchema(LIMITS.maxBlockSec, 'warningOutOfRange')).check(
+  z.maxLength(LIMITS.warnings),
+  z.refine((warnings) => new Set(warnings).size === warnings.length, problem('warningsAlike')),
+);
+
 export function routineOf(block: z.ZodMiniType<Block, Block>): z.ZodMiniType<Routine, Routine> {
-  const outOfRange = problem('roundsOutOfRange');
   return z
     .object({
       warmUp: z.optional(block),
@@ -79,10 +77,14 @@ export function routineOf(block: z.ZodMiniType<Block, Block>): z.ZodMiniType<Rou
           z.minLength(1, problem('noBlocks')),
           z.maxLength(LIMITS.blocks, problem('tooManyBlocks')),
         ),
-      rounds: z.int(outOfRange).check(z.gte(1, outOfRange), z.lte(LIMITS.rounds, outOfRange)),
+      rounds: countSchema(LIMITS.rounds, 'roundsOutOfRange'),
+      sets: countSchema(LIMITS.sets, 'setsOutOfRange'),
+      setRest: z.optional(block),
       coolDown: z.optional(block),
       skipsLastBlock: z.boolean(),
       hasGaps: z.boolean(),
+      waitsForTap: z.boolean(),
+      warningsSec: warningsSchema,
     })
     .check(
       z.refine((routine) => !routine.skipsLastBlock || routine.blocks.length > 1, {
@@ -93,4 +95,16 @@ export function routineOf(block: z.ZodMiniType<Block, Block>): z.ZodMiniType<Rou
     );
 }
 
-export const routineSchema = routineOf(blockSchema);
+/** A stored routine may lack its sets, its wait and its warnings, which then take their defaults. */
+export function storedRoutineOf(block: z.ZodMiniType<Block, Block>): z.ZodMiniType<Routine> {
+  const { sets, waitsForTap, warningsSec } = DEFAULT_ROUTINE_OPTIONS;
+  const withDefaults = z.transform((stored) => ({
+    sets,
+    waitsForTap,
+    warningsSec,
+    ...Object(stored),
+  }));
+  return z.pipe(withDefaults, routineOf(block));
+}
+
+export const routineSchema = storedRoutineOf(blockSchema);

@@ -1,7 +1,6 @@
 import { singleTimer } from './modes';
-import { phaseAt, phaseCount, phaseLabel, totalMs } from './routine';
-import type { Routine } from './routine-schema';
-import { POMODORO, tabata } from '../../dev/testing/timers';
+import { phaseAt, phaseCount, phaseLabel, type Routine, totalMs } from './routine';
+import { POMODORO, tabata, THREE_TABATAS } from '../../dev/testing/timers';
 
 function labels(routine: Routine) {
   return Array.from({ length: phaseCount(routine) }, (_, i) => phaseLabel(phaseAt(routine, i)));
@@ -44,4 +43,25 @@ test('no rest at the end shortens the total by the last block', () => {
 
 test('there is no phase after the last', () => {
   expect(() => phaseAt(POMODORO.routine, 8)).toThrow(RangeError);
+});
+
+test('waiting for a tap adds nothing to the total', () => {
+  expect(totalMs(tabata({ hasGaps: true, waitsForTap: true }).routine)).toBe(240_000);
+});
+
+test('three Tabatas with a minute between them take 13:30', () => {
+  expect(totalMs(THREE_TABATAS.routine)).toBe(810_000);
+});
+
+test('each set counts its rounds anew, and the warm-up and cool-down run once', () => {
+  const { routine } = tabata({
+    ...THREE_TABATAS.routine,
+    rounds: 2,
+    sets: 2,
+    warmUp: { name: 'Jog', durationSec: 60 },
+    coolDown: { name: 'Stretch', durationSec: 60 },
+  });
+  const oneSet = ['Work 1/2', 'Rest 1/2', 'Work 2/2'];
+
+  expect(labels(routine)).toEqual(['Jog', ...oneSet, 'Recover', ...oneSet, 'Stretch']);
 });

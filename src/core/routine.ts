@@ -1,33 +1,88 @@
-import type { Block, Routine } from './routine-schema';
+import type { HexColor } from './appearance';
 import { SECOND_MS } from './time';
 
 export const GAP_MS = 1500;
 
+export interface Block {
+  /** Empty for a preset's only block. */
+  name: string;
+  durationSec: number;
+  colorHex?: HexColor;
+  /** The sound at the block's end. Any text is allowed, so a timer outlives a removed sound. */
+  soundId?: string;
+}
+
+/** The one shape of every countdown. A preset is one block for one round. */
+export interface Routine {
+  warmUp?: Block;
+  blocks: Block[];
+  rounds: number;
+  /** How many times all the rounds are done. */
+  sets: number;
+  /** The rest between two sets. */
+  setRest?: Block;
+  coolDown?: Block;
+  /** "No rest at the end": the last round of each set leaves out its last block. */
+  skipsLastBlock: boolean;
+  hasGaps: boolean;
+  /** The run pauses after each phase. The pause takes the place of the gap. */
+  waitsForTap: boolean;
+  /** Up to two warnings, each as the time left in a phase. */
+  warningsSec: number[];
+}
+
+/** With these options, a routine runs its blocks once, with a gap between them. */
+export const DEFAULT_ROUTINE_OPTIONS: Omit<Routine, 'blocks'> = {
+  rounds: 1,
+  sets: 1,
+  skipsLastBlock: false,
+  hasGaps: true,
+  waitsForTap: false,
+  warningsSec: [],
+};
+
+interface Ordinal {
+  current: number;
+  total: number;
+}
+
 /** A block in its place in the running order. */
 export interface Phase extends Block {
   index: number;
-  /** Absent where there is only one round, and for the warm-up and the cool-down. */
-  round?: { current: number; total: number };
+  kind: 'warmUp' | 'repeated' | 'setRest' | 'coolDown';
+  /** Only a repeated block has this, and only where there are several rounds. */
+  round?: Ordinal;
+  /** Only a repeated block has this, and only where there are several sets. */
+  set?: Ordinal;
 }
 
-// A routine can have 9,900 phases, so nothing here lists them: each answer is worked out from
+// A routine can have over 17,000 phases, so nothing here lists them. Each answer is worked out from
 // the blocks of one round.
 
 export function phaseCount(routine: Routine): number {
-  return warmUpCount(routine) + repeatedCount(routine) + (routine.coolDown ? 1 : 0);
+  const { warmUp, sets, setRest, coolDown } = routine;
+  const inSets = sets * phasesPerSet(routine) + (sets - 1) * countOf(setRest);
+  return countOf(warmUp) + inSets + countOf(coolDown);
 }
 
 export function phaseAt(routine: Routine, index: number): Phase {
-  const { warmUp, blocks, rounds, coolDown } = routine;
-  if (warmUp && index === 0) return { ...warmUp, index };
-  if (coolDown && index === phaseCount(routine) - 1) return { ...coolDown, index };
+  const { warmUp, blocks, rounds, sets, setRest, coolDown } = routine;
+  const count = phaseCount(routine);
+  if (warmUp && index === 0) return { ...warmUp, index, kind: 'warmUp' };
+  if (coolDown && index === count - 1) return { ...coolDown, index, kind: 'coolDown' };
 
-  const position = index - warmUpCount(routine);
+  const { setsBefore, position } = placeInSets(routine, index);
   const block = blocks[position % blocks.length];
-  if (!block || index >= phaseCount(routine)) throw new RangeError(`There is no phase ${index}`);
+  if (!block || index < 0 || index >= count) throw new RangeError(`There is no phase ${index}`);
+  if (setRest && position === phasesPerSet(routine)) return { ...setRest, index, kind: 'setRest' };
 
-  const current = Math.floor(position / blocks.length) + 1;
-  return { ...block, index, round: rounds > 1 ? { current, total: rounds } : undefined };
+  const round = ordinal(Math.floor(position / blocks.length) + 1, rounds);
+  return { ...block, index, kind: 'repeated', round, set: ordinal(setsBefore + 1, sets) };
+}
+
+/** There is no phase after the last. */
+export function phaseAfter(routine: Routine, { index }: Phase): Phase | undefined {
+  return index + 1 < phaseCount(routine) ? phaseAt(routine, index + 1) : undefined;
 }
 
 /** "Work 2/4". Empty for a preset. */
@@ -39,10 +94,10 @@ export function lengthMs(block: Block): number {
   return block.durationSec * SECOND_MS;
 }
 
-/** How long after the routine's start a phase ends, gaps included. */
+/** How long after the routine's start a phase ends. Gaps are counted, and waits for a tap are not. */
 export function phaseEndMs(routine: Routine, index: number): number {
-  const gapsMs = routine.hasGaps ? index * GAP_MS : 0;
-  return firstPhasesSec(routine, index + 1) * SECOND_MS + gapsMs;
+  const gapsMs = routine.hasGaps && !routine.waitsForTap ? index * GAP_MS : 0;
+  return secondsThrough(routine, phaseAt(routine, index)) * SECOND_MS + gapsMs;
 }
 
 /** The first phase that ends later than `offsetMs` after the routine's start. */
@@ -62,30 +117,60 @@ export function totalMs(routine: Routine): number {
   return phaseEndMs(routine, phaseCount(routine) - 1);
 }
 
-/** Every block with its repeats, without the gaps. */
+/** Every block with its rounds and sets, without the gaps. */
 export function blocksTotalSec(routine: Routine): number {
-  return firstPhasesSec(routine, phaseCount(routine));
+  const { warmUp, sets, setRest, coolDown } = routine;
+  const inSetsSec = sets * secondsPerSet(routine) + (sets - 1) * secondsOf(setRest);
+  return secondsOf(warmUp) + inSetsSec + secondsOf(coolDown);
 }
 
-function firstPhasesSec(routine: Routine, count: number): number {
-  const { warmUp, blocks, coolDown } = routine;
-  const repeated = Math.min(count - warmUpCount(routine), repeatedCount(routine));
-  const wholeRounds = blocks.length > 0 ? Math.floor(repeated / blocks.length) : 0;
-  const partRound = blocks.slice(0, repeated - wholeRounds * blocks.length);
-  const coolDownSec = coolDown && count === phaseCount(routine) ? coolDown.durationSec : 0;
-  return (
-    (warmUp?.durationSec ?? 0) + wholeRounds * sumSec(blocks) + sumSec(partRound) + coolDownSec
-  );
+/** The length of a phase and of all the phases before it. */
+function secondsThrough(routine: Routine, phase: Phase): number {
+  if (phase.kind === 'warmUp') return phase.durationSec;
+  if (phase.kind === 'coolDown') return blocksTotalSec(routine);
+
+  const { setsBefore, position } = placeInSets(routine, phase.index);
+  const earlierSetsSec = setsBefore * (secondsPerSet(routine) + secondsOf(routine.setRest));
+  const earlierInSetSec = repeatedSec(routine.blocks, position);
+  return secondsOf(routine.warmUp) + earlierSetsSec + earlierInSetSec + phase.durationSec;
+}
+
+/** Which set a phase is in, and where in that set. A set's rest comes last in it. */
+function placeInSets(routine: Routine, index: number): { setsBefore: number; position: number } {
+  const phasesWithRest = phasesPerSet(routine) + countOf(routine.setRest);
+  const sinceWarmUp = index - countOf(routine.warmUp);
+  return {
+    setsBefore: Math.floor(sinceWarmUp / phasesWithRest),
+    position: sinceWarmUp % phasesWithRest,
+  };
+}
+
+function phasesPerSet({ blocks, rounds, skipsLastBlock }: Routine): number {
+  return blocks.length * rounds - (skipsLastBlock ? 1 : 0);
+}
+
+function secondsPerSet({ blocks, rounds, skipsLastBlock }: Routine): number {
+  return rounds * sumSec(blocks) - (skipsLastBlock ? secondsOf(blocks.at(-1)) : 0);
+}
+
+/** The length of the first `count` phases, when the blocks repeat round after round. */
+function repeatedSec(blocks: Block[], count: number): number {
+  const wholeRounds = Math.floor(count / blocks.length);
+  return wholeRounds * sumSec(blocks) + sumSec(blocks.slice(0, count % blocks.length));
 }
 
 function sumSec(blocks: Block[]): number {
   return blocks.reduce((sum, block) => sum + block.durationSec, 0);
 }
 
-function warmUpCount(routine: Routine): number {
-  return routine.warmUp ? 1 : 0;
+function countOf(block: Block | undefined): number {
+  return block ? 1 : 0;
 }
 
-function repeatedCount({ blocks, rounds, skipsLastBlock }: Routine): number {
-  return blocks.length * rounds - (skipsLastBlock ? 1 : 0);
+function secondsOf(block: Block | undefined): number {
+  return block?.durationSec ?? 0;
+}
+
+function ordinal(current: number, total: number): Ordinal | undefined {
+  return total > 1 ? { current, total } : undefined;
 }

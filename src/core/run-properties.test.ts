@@ -4,8 +4,7 @@ import { boundariesToSchedule } from './boundaries';
 import { phasedTimer } from './modes';
 import { parseJson } from './parse-json';
 import { readingAt } from './reading';
-import { phaseCount } from './routine';
-import type { Routine } from './routine-schema';
+import { phaseCount, type Routine } from './routine';
 import { addMinute, advance, pause, projectedEnd, resume, skipPhase, start } from './run';
 import { type Countdown, runSchema } from './run-schema';
 import { phasesAhead } from './schedule';
@@ -13,13 +12,16 @@ import { liveRuns, routines, waits } from '../../dev/testing/arbitraries';
 
 fc.configureGlobal({ seed: 20_270_301, numRuns: 200 });
 
+const unbrokenRoutines = routines.map((routine) => ({ ...routine, waitsForTap: false }));
 const countingRuns = liveRuns.filter(({ run, now }) => readingAt(run, now).status === 'running');
 
 /** The slow and obvious way: list every phase, and add up. */
-function endsByListing({ warmUp, blocks, rounds, coolDown, skipsLastBlock, hasGaps }: Routine) {
-  const repeated = Array.from({ length: rounds }, () => blocks).flat();
-  if (skipsLastBlock) repeated.pop();
-  const phases = [warmUp, ...repeated, coolDown].filter((block) => block !== undefined);
+function endsByListing(routine: Routine) {
+  const { warmUp, blocks, rounds, sets, setRest, coolDown, skipsLastBlock, hasGaps } = routine;
+  const oneSet = Array.from({ length: rounds }, () => blocks).flat();
+  if (skipsLastBlock) oneSet.pop();
+  const allSets = Array.from({ length: sets }, () => [...oneSet, setRest]).flat();
+  const phases = [warmUp, ...allSets.slice(0, -1), coolDown].filter((block) => block !== undefined);
   let end = 0;
   return phases.map((phase, index) => {
     end += phase.durationSec * 1000 + (hasGaps && index > 0 ? 1500 : 0);
@@ -29,7 +31,7 @@ function endsByListing({ warmUp, blocks, rounds, coolDown, skipsLastBlock, hasGa
 
 test('every phase ends when a plain list of the phases says', () => {
   fc.assert(
-    fc.property(routines, (routine) => {
+    fc.property(unbrokenRoutines, (routine) => {
       const run = start(phasedTimer({ name: 'Mine', routine }), 0);
 
       const ends = phasesAhead(run, 0, Infinity).map((phase) => phase.endsAt);
@@ -41,7 +43,7 @@ test('every phase ends when a plain list of the phases says', () => {
 
 test('a run woken at any time is in the phase that the list says', () => {
   fc.assert(
-    fc.property(routines, waits, (routine, now) => {
+    fc.property(unbrokenRoutines, waits, (routine, now) => {
       const run = start(phasedTimer({ name: 'Mine', routine }), 0);
       const expected = endsByListing(routine).findIndex((end) => end > now);
       fc.pre(expected >= 0);

@@ -3,6 +3,7 @@ import { readingAt } from './reading';
 import {
   addMinute,
   elapsedMs,
+  goBack,
   pause,
   projectedEnd,
   resume,
@@ -12,7 +13,7 @@ import {
   toggle,
 } from './run';
 import type { Stopwatch } from './run-schema';
-import { POMODORO } from '../../dev/testing/timers';
+import { POMODORO, WAITING_POMODORO } from '../../dev/testing/timers';
 import { at } from '../../dev/testing/times';
 
 const pomodoro = start(POMODORO, at('09:00:00'));
@@ -101,5 +102,43 @@ describe('skipping', () => {
     const skipped = skipPhase(pomodoro, at('11:00:00'));
 
     expect(skipped.progress).toEqual({ status: 'finished', finishedAt: at('11:00:00') });
+  });
+});
+
+describe('going back', () => {
+  test.each([
+    ['09:00:01', 'Work 1/4', '25:00'],
+    ['09:25:01', 'Work 1/4', '25:00'],
+    ['09:25:04.499', 'Work 1/4', '25:00'],
+    ['09:25:04.500', 'Break 1/4', '05:00'],
+  ])('at %s starts %s from %s', (now, label, time) => {
+    const reading = readingAt(goBack(pomodoro, at(now)), at(now));
+
+    expect(reading).toMatchObject({ status: 'running', label, time });
+  });
+
+  test('restarts a phase that was lengthened past its own length', () => {
+    const longer = addMinute(pomodoro, at('09:25:30'));
+
+    const reading = readingAt(goBack(longer, at('09:25:30')), at('09:25:30'));
+
+    expect(reading).toMatchObject({ label: 'Break 1/4', time: '05:00' });
+  });
+});
+
+describe('a run that waits for a tap', () => {
+  const waiting = start(WAITING_POMODORO, at('09:00:00'));
+
+  test('resumes into the next phase at full length', () => {
+    const { progress } = resume(waiting, at('09:40:00'));
+
+    expect(progress).toMatchObject({ status: 'running', phaseIndex: 1, endsAt: at('09:45:00') });
+  });
+
+  test('still waits after a skip', () => {
+    expect(skipPhase(waiting, at('09:40:00')).progress).toMatchObject({
+      status: 'paused',
+      phaseIndex: 2,
+    });
   });
 });

@@ -1,7 +1,9 @@
-import { lengthMs, phaseAt, phaseCount } from './routine';
+import { lengthMs, phaseAt, phaseCount, phaseEndMs, totalMs } from './routine';
 import type { Countdown, Run, StampedRun, Stopwatch } from './run-schema';
-import { finalPhase, progressAt } from './schedule';
-import { DAY_MS, type EpochMs, MINUTE_MS } from './time';
+import { progressAt } from './schedule';
+import { DAY_MS, type EpochMs, MINUTE_MS, SECOND_MS } from './time';
+
+const JUST_STARTED_MS = 3 * SECOND_MS;
 
 // Each transition gives back the very run that it was given when it has nothing to do.
 
@@ -45,9 +47,17 @@ export function elapsedMs({ progress }: Stopwatch, now: EpochMs): number {
   return progress.elapsedMs + Math.max(0, now - progress.startedAt);
 }
 
+/** Time left in the whole countdown. Gaps are counted, and waits for a tap are not. */
+export function totalRemainingMs(run: Countdown, now: EpochMs): number {
+  const laterMs = totalMs(run.routine) - phaseEndMs(run.routine, currentPhaseIndex(run, now));
+  const progress = progressAt(run, now);
+  return laterMs + (progress.status === 'running' ? progress.endsAt - now : remainingMs(run, now));
+}
+
 /** When the whole countdown ends if it runs from `now` on. */
 export function projectedEnd(run: Run, now: EpochMs): EpochMs | undefined {
-  return finalPhase(resume(start(run, now), now), now)?.endsAt;
+  if (run.mode === 'stopwatch' || statusAt(run, now) === 'finished') return undefined;
+  return now + totalRemainingMs(run, now);
 }
 
 /** Whether two copies of a run show the same from `now` on. */
@@ -67,7 +77,7 @@ export function start(run: Run, now: EpochMs): Run {
 }
 
 export function resume(run: Run, now: EpochMs): Run {
-  return run.progress.status === 'paused' ? countOn(run, now) : run;
+  return statusAt(run, now) === 'paused' ? countOn(run, now) : run;
 }
 
 export function pause(run: Run, now: EpochMs): Run {
@@ -114,10 +124,17 @@ export function skipPhase(run: Run, now: EpochMs): Run {
   if (nextIndex === phaseCount(run.routine)) {
     return { ...run, progress: { status: 'finished', finishedAt: now } };
   }
-  const fullMs = lengthMs(phaseAt(run.routine, nextIndex));
-  return run.progress.status === 'paused'
-    ? pausedIn(run, nextIndex, fullMs)
-    : runningIn(run, nextIndex, fullMs, now);
+  return restartPhase(run, nextIndex, now);
+}
+
+/** Restarts the phase, or within its first three seconds goes to the one before. */
+export function goBack(run: Run, now: EpochMs): Run {
+  if (run.mode === 'stopwatch' || !isLive(run, now)) return run;
+  const index = currentPhaseIndex(run, now);
+  const countedMs = lengthMs(phaseAt(run.routine, index)) - remainingMs(run, now);
+  // Added minutes can make the count negative. Back then restarts the phase without them.
+  const hasJustStarted = countedMs >= 0 && countedMs < JUST_STARTED_MS;
+  return restartPhase(run, hasJustStarted ? Math.max(0, index - 1) : index, now);
 }
 
 /** Marks a change as later than the one before it, even when the clock has been set back. */
@@ -133,6 +150,14 @@ function countOn(run: Run, now: EpochMs): Run {
     };
   }
   return runningIn(run, currentPhaseIndex(run, now), remainingMs(run, now), now);
+}
+
+/** The phase at its full length. A paused run stays paused. */
+function restartPhase(run: Countdown, phaseIndex: number, now: EpochMs): Countdown {
+  const fullMs = lengthMs(phaseAt(run.routine, phaseIndex));
+  return statusAt(run, now) === 'paused'
+    ? pausedIn(run, phaseIndex, fullMs)
+    : runningIn(run, phaseIndex, fullMs, now);
 }
 
 function runningIn(run: Countdown, phaseIndex: number, leftMs: number, now: EpochMs): Countdown {

@@ -1,8 +1,9 @@
+import { DEFAULT_ROUTINE_OPTIONS } from './routine';
 import { timerDraftSchema } from './saved-timer';
 
 function parse(name: string, blockName = 'Work') {
   const blocks = [{ name: blockName, durationSec: 20 }];
-  const routine = { blocks, rounds: 1, skipsLastBlock: false, hasGaps: true };
+  const routine = { blocks, ...DEFAULT_ROUTINE_OPTIONS };
   return timerDraftSchema.safeParse({ name, routine });
 }
 

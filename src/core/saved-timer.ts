@@ -1,6 +1,13 @@
 import * as z from 'zod/mini';
 
-import { blockSchema, isNamed, LIMITS, nameSchema, routineOf } from './routine-schema';
+import {
+  blockSchema,
+  isNamed,
+  LIMITS,
+  nameSchema,
+  routineOf,
+  storedRoutineOf,
+} from './routine-schema';
 
 const namedBlockSchema = z.extend(blockSchema, { name: blockSchema.shape.name.check(isNamed) });
 
@@ -12,6 +19,7 @@ export const timerDraftSchema = z.object({
 });
 
 export const savedTimerSchema = z.extend(timerDraftSchema, {
+  routine: storedRoutineOf(namedBlockSchema),
   id: z.string(),
   createdAt: z.iso.datetime(),
   updatedAt: z.iso.datetime(),

@@ -1,5 +1,12 @@
-import { lengthMs, type Phase, phaseAt, phaseCount, phaseEndMs, phaseIndexAt } from './routine';
-import type { Routine } from './routine-schema';
+import {
+  lengthMs,
+  type Phase,
+  phaseAt,
+  phaseCount,
+  phaseEndMs,
+  phaseIndexAt,
+  type Routine,
+} from './routine';
 import type { Countdown, Run } from './run-schema';
 import type { EpochMs } from './time';
 
@@ -13,35 +20,56 @@ export interface ScheduledPhase extends Phase {
 }
 
 /** Where a countdown stands at `now`, however long ago it was stored. */
-export function progressAt({ routine, progress }: Countdown, now: EpochMs): Progress {
-  if (progress.status !== 'running' || now < progress.endsAt) return progress;
+export function progressAt(run: Countdown, now: EpochMs): Progress {
+  const { routine, progress } = run;
+  const passed = lastPhasePassed(run, now);
+  if (progress.status !== 'running' || !passed) return progress;
 
-  const finishedAt = scheduled(routine, progress, phaseCount(routine) - 1).endsAt;
-  if (now >= finishedAt) return { status: 'finished', finishedAt };
+  const phaseIndex = passed.index + 1;
+  if (phaseIndex === phaseCount(routine)) return { status: 'finished', finishedAt: passed.endsAt };
 
-  const phaseIndex = phaseIndexAt(routine, now - origin(routine, progress));
-  const { startsAt, endsAt } = scheduled(routine, progress, phaseIndex);
-  return { status: 'running', phaseIndex, startedAt: startsAt, endsAt };
+  const next = scheduled(routine, progress, phaseIndex);
+  return routine.waitsForTap
+    ? { status: 'paused', phaseIndex, pausedRemainingMs: lengthMs(next) }
+    : { status: 'running', phaseIndex, startedAt: next.startsAt, endsAt: next.endsAt };
 }
 
-/** The current phase and those after it, `limit` at most. None unless a countdown is running. */
+/** The latest phase to have ended since the countdown was stored, if any has. */
+export function lastPhasePassed(
+  { routine, progress }: Countdown,
+  now: EpochMs,
+): ScheduledPhase | undefined {
+  if (progress.status !== 'running' || now < progress.endsAt) return undefined;
+  const last = scheduled(routine, progress, lastIndexAhead(routine, progress));
+  if (now >= last.endsAt) return last;
+  return scheduled(routine, progress, phaseIndexAt(routine, now - origin(routine, progress)) - 1);
+}
+
+/**
+ * The current phase and those that follow by themselves, `limit` at most. There are none unless a
+ * countdown is running.
+ */
 export function phasesAhead(run: Run, now: EpochMs, limit: number): ScheduledPhase[] {
   if (run.mode === 'stopwatch') return [];
   const progress = progressAt(run, now);
   if (progress.status !== 'running') return [];
 
-  const length = Math.min(limit, phaseCount(run.routine) - progress.phaseIndex);
-  return Array.from({ length }, (_, ahead) =>
+  const count = lastIndexAhead(run.routine, progress) - progress.phaseIndex + 1;
+  return Array.from({ length: Math.min(limit, count) }, (_, ahead) =>
     scheduled(run.routine, progress, progress.phaseIndex + ahead),
   );
 }
 
-/** The phase that ends the run. There is none unless a countdown is running. */
-export function finalPhase(run: Run, now: EpochMs): ScheduledPhase | undefined {
+/** The phase after which a running countdown stops by itself, to finish or to wait for a tap. */
+export function lastPhaseAhead(run: Run, now: EpochMs): ScheduledPhase | undefined {
   if (run.mode === 'stopwatch') return undefined;
   const progress = progressAt(run, now);
   if (progress.status !== 'running') return undefined;
-  return scheduled(run.routine, progress, phaseCount(run.routine) - 1);
+  return scheduled(run.routine, progress, lastIndexAhead(run.routine, progress));
+}
+
+function lastIndexAhead(routine: Routine, progress: Running): number {
+  return routine.waitsForTap ? progress.phaseIndex : phaseCount(routine) - 1;
 }
 
 function scheduled(routine: Routine, progress: Running, index: number): ScheduledPhase {

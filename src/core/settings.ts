@@ -31,6 +31,8 @@ export const settingsSchema = z.object({
   endBehaviour: z.catch(z.enum(END_BEHAVIOURS), DEFAULT_APPEARANCE.endBehaviour),
   soundId: z.catch(z.enum(SOUND_IDS), DEFAULT_SOUND),
   haptics: z.catch(z.boolean(), true),
+  ringUntilStopped: z.catch(z.boolean(), false),
+  pomodoroWaitsForTap: z.catch(z.boolean(), false),
   speakPhases: z.catch(z.boolean(), false),
   countdownBeeps: z.catch(z.boolean(), false),
   keepAwake: z.catch(z.enum(KEEP_AWAKE_CHOICES), 'always'),

@@ -5,7 +5,7 @@ import {
   setNotificationChannelAsync,
 } from 'expo-notifications';
 
-import { androidNotifications } from './android-notifications';
+import { createAndroidNotifications } from './android-notifications';
 import { at } from '../../dev/testing/times';
 
 jest.mock('expo-notifications', () => ({
@@ -18,7 +18,15 @@ jest.mock('expo-notifications', () => ({
 }));
 
 function alertAt(time: string, soundFile?: string) {
-  return { id: time, at: at(time), title: 'Rest', body: '', soundFile, channelName: 'Alerts' };
+  return {
+    id: time,
+    at: at(time),
+    title: 'Rest',
+    body: '',
+    soundFile,
+    channelName: 'Alerts',
+    ringsUntilStopped: false,
+  };
 }
 
 function scheduled() {
@@ -26,7 +34,7 @@ function scheduled() {
 }
 
 test('an alert is set as an alarm clock, on its sound’s channel', async () => {
-  await androidNotifications.schedule([alertAt('09:25:01.500', 'coin.wav')]);
+  await createAndroidNotifications().schedule([alertAt('09:25:01.500', 'coin.wav')]);
 
   expect(scheduled().map(({ trigger }) => trigger)).toEqual([
     { type: 'date', date: at('09:25:01.500'), channelId: 'alert-coin.wav', delivery: 'alarmClock' },
@@ -34,7 +42,7 @@ test('an alert is set as an alarm clock, on its sound’s channel', async () => 
 });
 
 test('alerts are in a group of their own, apart from the ongoing notification', async () => {
-  await androidNotifications.schedule([alertAt('09:01:00')]);
+  await createAndroidNotifications().schedule([alertAt('09:01:00')]);
 
   expect(scheduled()).toMatchObject([{ content: { threadIdentifier: 'boundaries' } }]);
 });
@@ -42,7 +50,7 @@ test('alerts are in a group of their own, apart from the ongoing notification', 
 test('each sound has one channel, and so has silence', async () => {
   const alerts = [alertAt('09:01:00', 'coin.wav'), alertAt('09:02:00', 'coin.wav')];
 
-  await androidNotifications.schedule([...alerts, alertAt('09:03:00')]);
+  await createAndroidNotifications().schedule([...alerts, alertAt('09:03:00')]);
 
   expect(jest.mocked(setNotificationChannelAsync).mock.calls).toMatchObject([
     ['alert-coin.wav', { sound: 'coin.wav' }],
@@ -54,7 +62,7 @@ test('only an alert that is both pending and about to sound is not set again', a
   const pending = [{ identifier: '09:00:02' }, { identifier: '09:00:20' }] as NotificationRequest[];
   jest.mocked(getAllScheduledNotificationsAsync).mockResolvedValueOnce(pending);
 
-  await androidNotifications.schedule(
+  await createAndroidNotifications().schedule(
     ['09:00:02', '09:00:03', '09:00:20'].map((time) => alertAt(time)),
   );
 

@@ -2,6 +2,7 @@ import Constants from 'expo-constants';
 import {
   AndroidAudioUsage,
   AndroidImportance,
+  dismissNotificationAsync,
   getAllScheduledNotificationsAsync,
   SchedulableTriggerInputTypes,
   scheduleNotificationAsync,
@@ -10,30 +11,47 @@ import {
 import { Linking } from 'react-native';
 
 import { SECOND_MS } from '@/core/time';
-import type { Alert } from '@/words/alerts';
+import type { Notifications } from '@/services/alerting';
+import type { Alert } from '@/surfaces/alerts';
 
-import type { NotificationPlatform } from './notifications';
+import { commonNotifications } from './notifications';
 
 /** Android puts off an alarm that is set for sooner than this. */
 const SHORTEST_NOTICE_MS = 5 * SECOND_MS;
 
 const VIBRATION_MS = [0, 250, 250, 250];
 
-export const androidNotifications: NotificationPlatform = {
-  async schedule(alerts) {
-    const onePerChannel = new Map(alerts.map((alert) => [channelId(alert), alert]));
-    await Promise.all([...onePerChannel.values()].map(createChannel));
-    await Promise.all((await withoutImminent(alerts)).map(scheduleAlert));
-  },
+export function createAndroidNotifications(): Notifications {
+  return {
+    ...commonNotifications,
+    alarmPermission: async () => 'granted',
+    askAlarmPermission: async () => undefined,
+    canScheduleExactly: async () => true,
+    openExactAlarmSettings: () =>
+      Linking.sendIntent('android.settings.REQUEST_SCHEDULE_EXACT_ALARM'),
 
-  openSystemSettings: () =>
-    Linking.sendIntent('android.settings.APP_NOTIFICATION_SETTINGS', [
-      {
-        key: 'android.provider.extra.APP_PACKAGE',
-        value: String(Constants.expoConfig?.android?.package),
-      },
-    ]),
-};
+    async dismissDelivered() {
+      const ids = (await commonNotifications.deliveredIds()).filter((id) =>
+        id.startsWith('alert-'),
+      );
+      await Promise.all(ids.map(dismissNotificationAsync));
+    },
+
+    async schedule(alerts) {
+      const onePerChannel = new Map(alerts.map((alert) => [channelId(alert), alert]));
+      await Promise.all([...onePerChannel.values()].map(createChannel));
+      await Promise.all((await withoutImminent(alerts)).map(scheduleAlert));
+    },
+
+    openSystemSettings: () =>
+      Linking.sendIntent('android.settings.APP_NOTIFICATION_SETTINGS', [
+        {
+          key: 'android.provider.extra.APP_PACKAGE',
+          value: String(Constants.expoConfig?.android?.package),
+        },
+      ]),
+  };
+}
 
 /**
  * A pending alert that is about to sound is left alone. The others are set again, because a forced

@@ -2,9 +2,10 @@ import { Platform } from 'react-native';
 
 import type { Services } from '@/services/services';
 
-import { androidNotifications } from './android-notifications';
+import { createAndroidNotifications } from './android-notifications';
 import { createAndroidSurfaces } from './android-surfaces';
 import { createAppIcon } from './app-icon';
+import { appState } from './app-state';
 import { browser } from './browser';
 import { clock } from './clock';
 import { dialogs } from './dialogs';
@@ -12,12 +13,11 @@ import { display } from './display';
 import { createEntitlementProvider } from './entitlement-provider';
 import { haptics } from './haptics';
 import { installRecord } from './install-record';
-import { iosNotifications } from './ios-notifications';
+import { createIosNotifications } from './ios-notifications';
 import { createIosSurfaces } from './ios-surfaces';
 import { language } from './language';
-import { createNotifications } from './notifications';
+import { silenceNotificationsInFront } from './notifications';
 import { power } from './power';
-import { presence } from './presence';
 import { random } from './random';
 import { createSharing } from './sharing';
 import { createSound } from './sound';
@@ -25,8 +25,10 @@ import { createStorage } from './storage';
 
 export function createDeviceServices(backendUrl: string): Services {
   const isIos = Platform.OS === 'ios';
+  silenceNotificationsInFront(appState);
   return {
     appIcon: createAppIcon(),
+    appState,
     browser,
     clock,
     dialogs,
@@ -36,9 +38,8 @@ export function createDeviceServices(backendUrl: string): Services {
     installRecord,
     language,
     log: console,
-    notifications: createNotifications(isIos ? iosNotifications : androidNotifications, presence),
+    notifications: isIos ? createIosNotifications() : createAndroidNotifications(),
     power,
-    presence,
     random,
     sharing: createSharing(backendUrl),
     sound: createSound(),

@@ -1,18 +1,31 @@
-import { SchedulableTriggerInputTypes, scheduleNotificationAsync } from 'expo-notifications';
+import {
+  dismissAllNotificationsAsync,
+  SchedulableTriggerInputTypes,
+  scheduleNotificationAsync,
+} from 'expo-notifications';
 import { Linking } from 'react-native';
 
 import { SECOND_MS } from '@/core/time';
-import type { Alert } from '@/words/alerts';
+import type { Notifications } from '@/services/alerting';
+import type { Alert } from '@/surfaces/alerts';
 
-import type { NotificationPlatform } from './notifications';
+import { commonNotifications } from './notifications';
 
-export const iosNotifications: NotificationPlatform = {
-  async schedule(alerts) {
-    // An alert that fell due on its way here has just sounded, and would sound again.
-    await Promise.all(alerts.filter(({ at }) => at > Date.now()).map(scheduleAlert));
-  },
-  openSystemSettings: () => Linking.openSettings(),
-};
+export function createIosNotifications(): Notifications {
+  return {
+    ...commonNotifications,
+    alarmPermission: async () => 'unavailable',
+    askAlarmPermission: async () => undefined,
+    canScheduleExactly: async () => true,
+    openExactAlarmSettings: () => Linking.openSettings(),
+    dismissDelivered: dismissAllNotificationsAsync,
+    async schedule(alerts) {
+      // An alert that fell due on its way here has just sounded, and would sound again.
+      await Promise.all(alerts.filter(({ at }) => at > Date.now()).map(scheduleAlert));
+    },
+    openSystemSettings: () => Linking.openSettings(),
+  };
+}
 
 function scheduleAlert({ id, at, title, body, soundFile }: Alert): Promise<string> {
   // A date trigger is floored to the second. An interval is exact, but must be above zero.

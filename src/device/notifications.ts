@@ -1,53 +1,44 @@
 import * as ExpoNotifications from 'expo-notifications';
 
 import type { Notifications } from '@/services/alerting';
-import type { Presence } from '@/services/system';
-import type { Alert } from '@/words/alerts';
+import type { AppState } from '@/services/system';
 
-/** The parts of notifying that differ between iOS and Android. */
-export interface NotificationPlatform {
-  schedule(alerts: Alert[]): Promise<void>;
-  openSystemSettings(): Promise<void>;
-}
-
-export function createNotifications(
-  platform: NotificationPlatform,
-  presence: Presence,
-): Notifications {
-  // In front, the app plays the sound itself. Android also asks while a tile's command is running.
+/** In front, the app plays the sound itself. Android also asks while a tile's command is running. */
+export function silenceNotificationsInFront({ isInFront }: Pick<AppState, 'isInFront'>): void {
   ExpoNotifications.setNotificationHandler({
     handleNotification: async () => ({
-      shouldShowBanner: !presence.isInFront(),
-      shouldShowList: !presence.isInFront(),
-      shouldPlaySound: !presence.isInFront(),
+      shouldShowBanner: !isInFront(),
+      shouldShowList: !isInFront(),
+      shouldPlaySound: !isInFront(),
       shouldSetBadge: false,
     }),
   });
-
-  return {
-    async permission() {
-      const { granted, canAskAgain } = await ExpoNotifications.getPermissionsAsync();
-      if (granted) return 'granted';
-      return canAskAgain ? 'askable' : 'denied';
-    },
-
-    async askPermission() {
-      await ExpoNotifications.requestPermissionsAsync({
-        ios: { allowAlert: true, allowSound: true },
-      });
-    },
-
-    // An alert that is still wanted is replaced by its id and never cancelled, so it survives
-    // even if the app is suspended halfway through.
-    async replaceAll(alerts) {
-      const pending = await ExpoNotifications.getAllScheduledNotificationsAsync();
-      const unwanted = pending
-        .map((request) => request.identifier)
-        .filter((id) => !alerts.some((alert) => alert.id === id));
-      await Promise.all(unwanted.map(ExpoNotifications.cancelScheduledNotificationAsync));
-      await platform.schedule(alerts);
-    },
-
-    openSystemSettings: platform.openSystemSettings,
-  };
 }
+
+/** The calls that are the same on iOS and Android. */
+export const commonNotifications = {
+  async permission() {
+    const { granted, canAskAgain } = await ExpoNotifications.getPermissionsAsync();
+    if (granted) return 'granted';
+    return canAskAgain ? 'askable' : 'denied';
+  },
+
+  async askPermission() {
+    await ExpoNotifications.requestPermissionsAsync({
+      ios: { allowAlert: true, allowSound: true },
+    });
+  },
+
+  async cancelAllExcept(alerts) {
+    const pending = await ExpoNotifications.getAllScheduledNotificationsAsync();
+    const unwanted = pending
+      .map((request) => request.identifier)
+      .filter((id) => !alerts.some((alert) => alert.id === id));
+    await Promise.all(unwanted.map(ExpoNotifications.cancelScheduledNotificationAsync));
+  },
+
+  async deliveredIds() {
+    const delivered = await ExpoNotifications.getPresentedNotificationsAsync();
+    return delivered.map(({ request }) => request.identifier);
+  },
+} satisfies Partial<Notifications>;

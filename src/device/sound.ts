@@ -9,6 +9,9 @@ import type { Sound } from '@/services/alerting';
 const FILES: Record<AudibleSound, number> = {
   beep: require('../../assets/sounds/beep.wav'),
   chime: require('../../assets/sounds/chime.wav'),
+  rising: require('../../assets/sounds/rising.wav'),
+  falling: require('../../assets/sounds/falling.wav'),
+  warning: require('../../assets/sounds/warning.wav'),
   coin: require('../../assets/sounds/coin.wav'),
   fanfare: require('../../assets/sounds/fanfare.wav'),
   levelup: require('../../assets/sounds/levelup.wav'),
@@ -42,6 +45,8 @@ export function createSound(): Sound {
       soundPlayer.replace(FILES[sound]);
       soundPlayer.play();
     },
+
+    stop: async () => soundPlayer?.pause(),
 
     async speak(text, locale) {
       await duckOthers();

@@ -2,12 +2,13 @@ import type { Haptics, Notifications, Sound } from './alerting';
 import type { EntitlementProvider } from './entitlement-provider';
 import type { AppIcon, Browser, Dialogs, Display, Sharing } from './interaction';
 import type { InstallRecord, Storage } from './storage';
-import type { Clock, Language, Log, Power, Presence, Random } from './system';
+import type { AppState, Clock, Language, Log, Power, Random } from './system';
 import type { SystemSurfaces } from './system-surfaces';
 
 /** Everything outside the app. An entry point hands these in: real ones, or stand-ins. */
 export interface Services {
   appIcon: AppIcon;
+  appState: AppState;
   browser: Browser;
   clock: Clock;
   dialogs: Dialogs;
@@ -19,7 +20,6 @@ export interface Services {
   log: Log;
   notifications: Notifications;
   power: Power;
-  presence: Presence;
   random: Random;
   sharing: Sharing;
   sound: Sound;

@@ -8,7 +8,7 @@ export interface Clock {
 }
 
 /** In front, the app sounds its own alerts. Behind, the system does. */
-export interface Presence {
+export interface AppState {
   isInFront(): boolean;
   onChange(listener: () => void): void;
 }

@@ -1,3 +1,4 @@
+import type { Boundary } from '@/core/boundaries';
 import type { Reading } from '@/core/reading';
 import type { Phase } from '@/core/routine';
 import { type AudibleSound, endSound, type SoundChoice } from '@/core/sounds';
@@ -11,7 +12,7 @@ const BEEPING_SECONDS = 3;
 export interface Cues {
   play(sound: AudibleSound | 'none'): void;
   tapped(): void;
-  phaseEnded(phase: Phase): void;
+  phaseEnded(boundary: Boundary): void;
   phaseBegan(phase: Phase): void;
   secondPassed(reading: Reading): void;
 }

@@ -5,7 +5,7 @@ import { blocksTotalSec } from '@/core/routine';
 import { addMinute, advance, reset, skipPhase, stamp, toggle, type Transition } from '@/core/run';
 import type { Run } from '@/core/run-schema';
 import { type EpochMs, SECOND_MS } from '@/core/time';
-import { pomodoroNames } from '@/words/timer-names';
+import { pomodoroFor } from '@/words/timer-names';
 
 import type { Context } from './context';
 import type { Cues } from './cues';
@@ -91,7 +91,12 @@ export function createRunActions(context: Context, cues: Cues): RunActions {
     },
     command(command) {
       const now = catchUp();
-      const result = applyCommand(state.$run.get(), command, now, pomodoroNames(i18n));
+      const result = applyCommand(
+        state.$run.get(),
+        command,
+        now,
+        pomodoroFor(state.$settings.get(), i18n),
+      );
       if (result.outcome !== 'done') return result;
       if (command.type === 'start') state.$sharedRun.set(null);
       store(result.run, now);

@@ -10,7 +10,7 @@ import { type Run, runSchema, type StampedRun, stampedRunSchema } from '@/core/r
 import { DEFAULT_SETTINGS, type Settings, settingsSchema } from '@/core/settings';
 import type { EpochMs } from '@/core/time';
 import { beginTrial, seeTime, type Trial, trialSchema } from '@/core/trial';
-import type { NotificationPermission } from '@/services/alerting';
+import type { Permission } from '@/services/alerting';
 import type { Services } from '@/services/services';
 
 import type { Table } from './database';
@@ -37,7 +37,7 @@ export interface State {
   $reading: WritableAtom<Reading>;
   $isInFront: WritableAtom<boolean>;
   $locale: WritableAtom<Locale>;
-  $notificationPermission: WritableAtom<NotificationPermission>;
+  $notificationPermission: WritableAtom<Permission>;
   /** The run from before Reset, while Undo is on offer. */
   $undoableRun: WritableAtom<Run | null>;
 }
@@ -74,7 +74,7 @@ export function createState(table: Table, services: Services): State {
     $reading: atom(readingAt($stampedRun.get().run, now)),
     $isInFront: atom(false),
     $locale: atom(chooseLocale(services.language.preferredTags())),
-    $notificationPermission: atom<NotificationPermission>('askable'),
+    $notificationPermission: atom<Permission>('askable'),
     $undoableRun: atom<Run | null>(null),
   };
 }

@@ -1,8 +1,8 @@
 import { effect } from 'nanostores';
 
-import { phaseEndedSince } from '@/core/boundaries';
+import { type Boundary, boundaryPassed } from '@/core/boundaries';
 import { type Reading, readingAt } from '@/core/reading';
-import { GAP_MS, type Phase } from '@/core/routine';
+import { GAP_MS } from '@/core/routine';
 import { advance } from '@/core/run';
 import type { EpochMs } from '@/core/time';
 import type { Cancel } from '@/services/system';
@@ -15,9 +15,9 @@ import type { State } from './state';
  * Stores how far the run has come, and gives the phase that ended on the way, if any. So the
  * stored run also records which boundaries the app has dealt with.
  */
-export function passBoundaries({ $stampedRun }: State, now: EpochMs): Phase | undefined {
+export function passBoundaries({ $stampedRun }: State, now: EpochMs): Boundary | undefined {
   const { run, changedAt } = $stampedRun.get();
-  const ended = phaseEndedSince(run, now);
+  const ended = boundaryPassed(run, now);
   if (ended) $stampedRun.set({ run: advance(run, now), changedAt });
   return ended;
 }
@@ -58,7 +58,7 @@ export function startTicker({ state, services: { clock } }: Context, cues: Cues)
     const now = clock.now();
     const reading = read(now);
     state.$reading.set(reading);
-    const isBoundaryDue = phaseEndedSince(run, now) !== undefined;
+    const isBoundaryDue = boundaryPassed(run, now) !== undefined;
     sleepUntil(isBoundaryDue ? now : reading.changesAt, now);
   });
 }

@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { phaseAt, phaseCount } from '@/core/routine';
-import type { Routine } from '@/core/routine-schema';
+import { phaseAt, phaseCount, type Routine } from '@/core/routine';
 
 import { useTheme } from './theme';
 

@@ -2,8 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { totalMs } from '@/core/routine';
-import type { Routine } from '@/core/routine-schema';
+import { type Routine, totalMs } from '@/core/routine';
 import { formatTime, SECOND_MS } from '@/core/time';
 import { durationInWords } from '@/words/durations';
 

@@ -1,11 +1,14 @@
 import type { MessageDescriptor } from '@lingui/core';
 import { msg } from '@lingui/core/macro';
 
-import type { SoundId } from '@/core/sounds';
+import type { BlockSoundId } from '@/core/sounds';
 
-export const SOUND_NAMES: Record<SoundId, MessageDescriptor> = {
+export const SOUND_NAMES: Record<BlockSoundId | 'warning', MessageDescriptor> = {
   none: msg({ message: 'None', context: 'sound' }),
   chime: msg`Chime`,
+  rising: msg`Rising`,
+  falling: msg`Falling`,
+  warning: msg`Warning`,
   coin: msg`Coin`,
   levelup: msg`Level up`,
   fanfare: msg`Fanfare`,

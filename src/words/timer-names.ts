@@ -1,9 +1,10 @@
 import type { I18n } from '@lingui/core';
 import { msg } from '@lingui/core/macro';
 
-import type { PomodoroNames } from '@/core/modes';
+import { pomodoro, type PomodoroNames } from '@/core/modes';
 import { blocksTotalSec } from '@/core/routine';
-import type { Run } from '@/core/run-schema';
+import type { Countdown, Run } from '@/core/run-schema';
+import type { Settings } from '@/core/settings';
 
 import { durationInWords } from './durations';
 
@@ -14,6 +15,11 @@ export function pomodoroNames(i18n: I18n): PomodoroNames {
     shortBreak: i18n._(msg`Break`),
     longBreak: i18n._(msg`Long break`),
   };
+}
+
+/** The idle Pomodoro, in the person's language and with their settings. */
+export function pomodoroFor(settings: Settings, i18n: I18n): Countdown {
+  return pomodoro(pomodoroNames(i18n), settings.pomodoroWaitsForTap);
 }
 
 /** "Pomodoro", "25 minutes", "Stopwatch" or a saved timer's own name. */

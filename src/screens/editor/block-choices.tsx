@@ -6,7 +6,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { BLOCK_COLORS } from '@/core/block-colors';
-import { endSound, playableSound, SOUND_IDS, type SoundId } from '@/core/sounds';
+import { endSound, SOUND_IDS, type SoundId } from '@/core/sounds';
 import { soundChoice } from '@/state/cues';
 import { useApp } from '@/state/use-app';
 import { Chip, Chips } from '@/ui/chip';
@@ -63,11 +63,12 @@ export function ColorChoices({ value, onChange }: Props): ReactNode {
 export function SoundChoices({ value, onChange }: Props): ReactNode {
   const { t } = useLingui();
   const { state, cues } = useApp();
-  const chosen = value === undefined ? undefined : playableSound(value, true);
+  const chosen =
+    value === undefined ? undefined : (SOUND_IDS.find((id) => id === value) ?? 'chime');
 
   function choose(soundId: SoundId | undefined): void {
     onChange(soundId);
-    cues.play(endSound({ soundId }, soundChoice(state)));
+    cues.play(endSound({ ended: { soundId } }, soundChoice(state)));
   }
 
   return (

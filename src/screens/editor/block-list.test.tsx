@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
-import type { Routine } from '@/core/routine-schema';
+import type { Routine } from '@/core/routine';
 
 import {
   chooseScreenReaderAction,

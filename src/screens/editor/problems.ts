@@ -6,7 +6,7 @@ import { LIMITS, type RoutineProblem, routineSchema } from '@/core/routine-schem
 
 import type { TimerForm } from './timer-form';
 
-const { minBlockSec, blocks: maxBlocks, rounds: maxRounds } = LIMITS;
+const { minBlockSec, blocks: maxBlocks, rounds: maxRounds, sets: maxSets } = LIMITS;
 const maxBlockMinutes = LIMITS.maxBlockSec / 60;
 const maxHours = LIMITS.totalSec / 3600;
 
@@ -17,6 +17,9 @@ export const PROBLEMS = {
   noBlocks: msg`Add at least one block.`,
   tooManyBlocks: msg`A timer holds at most ${maxBlocks} blocks.`,
   roundsOutOfRange: msg`Enter 1 to ${maxRounds} rounds.`,
+  setsOutOfRange: msg`Enter 1 to ${maxSets} sets.`,
+  warningOutOfRange: msg`A warning comes 1 second to ${maxBlockMinutes} minutes before the end.`,
+  warningsAlike: msg`Give the two warnings different times.`,
   nothingToLeaveOut: msg`This needs at least two blocks. Add one, or switch it off.`,
   totalTooLong: msg`A timer lasts at most ${maxHours} hours. Use fewer rounds or shorter blocks.`,
 } satisfies Record<Exclude<RoutineProblem, 'nameTooLong'>, MessageDescriptor>;

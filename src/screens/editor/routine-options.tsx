@@ -3,7 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
-import type { Block } from '@/core/routine-schema';
+import type { Block } from '@/core/routine';
 import { FieldError } from '@/ui/field-error';
 import { Section } from '@/ui/section';
 import { SwitchRow } from '@/ui/switch-row';

@@ -4,8 +4,7 @@ import type { ReactNode } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
-import { totalMs } from '@/core/routine';
-import type { Routine } from '@/core/routine-schema';
+import { blocksTotalSec, DEFAULT_ROUTINE_OPTIONS, type Routine } from '@/core/routine';
 import { timerDraftSchema } from '@/core/saved-timer';
 import { HOUR_MS } from '@/core/time';
 import { useApp } from '@/state/use-app';
@@ -26,9 +25,9 @@ const LONGEST_SHOWN_MS = 100 * HOUR_MS;
 
 /** Keeps the bar's place, in grey, while a half-typed number leaves the total open. */
 const UNKNOWN: Routine = {
+  ...DEFAULT_ROUTINE_OPTIONS,
   blocks: [{ name: '', durationSec: 1 }],
   rounds: 1,
-  skipsLastBlock: false,
   hasGaps: false,
 };
 
@@ -78,7 +77,7 @@ export function SaveBar({ form, id }: { form: TimerForm; id: string }): ReactNod
 }
 
 function canShowTotal(routine: Routine): boolean {
-  const total = totalMs(routine);
+  const total = blocksTotalSec(routine) * 1000;
   return routine.rounds > 0 && routine.blocks.length > 0 && total > 0 && total < LONGEST_SHOWN_MS;
 }
 

@@ -2,7 +2,7 @@ import type { I18n } from '@lingui/core';
 import { msg } from '@lingui/core/macro';
 
 import { BLOCK_COLORS } from '@/core/block-colors';
-import type { Block } from '@/core/routine-schema';
+import { type Block, DEFAULT_ROUTINE_OPTIONS } from '@/core/routine';
 import type { TimerDraft } from '@/core/saved-timer';
 
 import { BLOCK_NAMES } from '../gallery/block-names';
@@ -12,7 +12,7 @@ import { BLOCK_NAMES } from '../gallery/block-names';
 export function newTimer(others: TimerDraft[], i18n: I18n): TimerDraft {
   return {
     name: unusedName(others, i18n),
-    routine: { blocks: [work(i18n), rest(i18n)], rounds: 5, skipsLastBlock: false, hasGaps: true },
+    routine: { ...DEFAULT_ROUTINE_OPTIONS, blocks: [work(i18n), rest(i18n)], rounds: 5 },
   };
 }
 

@@ -1,7 +1,7 @@
 import type { I18n, MessageDescriptor } from '@lingui/core';
 
 import { BLOCK_COLORS, type BlockColor } from '@/core/block-colors';
-import type { Block } from '@/core/routine-schema';
+import { type Block, DEFAULT_ROUTINE_OPTIONS } from '@/core/routine';
 import type { TimerDraft } from '@/core/saved-timer';
 
 import { BLOCK_NAMES } from './block-names';
@@ -36,6 +36,7 @@ export function timerFromTemplate(template: Template, i18n: I18n): TimerDraft {
   return {
     name: i18n._(name),
     routine: {
+      ...DEFAULT_ROUTINE_OPTIONS,
       warmUp: warmUp && toBlock(warmUp),
       blocks: blocks.map(toBlock),
       rounds,

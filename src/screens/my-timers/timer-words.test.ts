@@ -11,7 +11,18 @@ test('the copy of a long name is cut to 40 whole characters', () => {
 test('the outline of one long round only counts its blocks', () => {
   const blocks = Array(7).fill({ name: 'Plank', durationSec: 30 });
 
-  const outline = routineOutline({ blocks, rounds: 1, skipsLastBlock: false, hasGaps: true }, i18n);
+  const outline = routineOutline(
+    {
+      blocks,
+      rounds: 1,
+      skipsLastBlock: false,
+      hasGaps: true,
+      sets: 1,
+      waitsForTap: false,
+      warningsSec: [],
+    },
+    i18n,
+  );
 
   expect(outline).toBe('7 blocks');
 });

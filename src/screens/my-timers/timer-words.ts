@@ -1,7 +1,8 @@
 import type { I18n } from '@lingui/core';
 import { msg, plural } from '@lingui/core/macro';
 
-import { LIMITS, type Routine } from '@/core/routine-schema';
+import type { Routine } from '@/core/routine';
+import { LIMITS } from '@/core/routine-schema';
 import { formatTime } from '@/core/time';
 
 const MAX_LISTED_BLOCKS = 2;

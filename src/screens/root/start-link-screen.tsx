@@ -4,7 +4,7 @@ import { useEffect, useEffectEvent } from 'react';
 
 import { requestedTimer, timerRequestSchema } from '@/core/command';
 import { useApp } from '@/state/use-app';
-import { pomodoroNames } from '@/words/timer-names';
+import { pomodoroFor } from '@/words/timer-names';
 
 import { useChooseTimer } from '../modes/use-choose-timer';
 
@@ -13,14 +13,15 @@ import { useChooseTimer } from '../modes/use-choose-timer';
  * before it replaces a running timer, so it sends the person here.
  */
 export function StartLinkScreen(): null {
-  const { run } = useApp();
+  const { run, state } = useApp();
   const { i18n } = useLingui();
   const { mode, durationSec } = useLocalSearchParams();
   const chooseTimer = useChooseTimer();
 
   const startRequested = useEffectEvent(async (params: unknown) => {
     const request = timerRequestSchema.safeParse(params);
-    const timer = request.success && requestedTimer(request.data, pomodoroNames(i18n));
+    const timer =
+      request.success && requestedTimer(request.data, pomodoroFor(state.$settings.get(), i18n));
     if (timer && (await chooseTimer(timer))) run.toggle();
   });
 

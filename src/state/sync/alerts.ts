@@ -1,23 +1,22 @@
 import { effect } from 'nanostores';
 
-import { finalPhase } from '@/core/schedule';
-import type { NotificationPermission } from '@/services/alerting';
-import { alertsFor } from '@/words/alerts';
+import { lastPhaseAhead } from '@/core/schedule';
+import type { Permission } from '@/services/alerting';
+import { alertsFor } from '@/surfaces/alerts';
 
 import type { Context } from '../context';
-import { soundChoice } from '../cues';
 
 /** Keeps the pending notifications those of the present run, and asks for them at a Start. */
-export function syncAlerts({ state, services, chores, i18n }: Context): void {
+export function syncAlerts({ state, services, chores }: Context): void {
   const { notifications, clock } = services;
   let hasAsked = false;
 
-  async function obtainPermission(): Promise<NotificationPermission> {
+  async function obtainPermission(): Promise<Permission> {
     const permission = await notifications.permission();
     if (permission !== 'askable') return permission;
     if (hasAsked) return 'denied';
 
-    const isCountingDown = finalPhase(state.$run.get(), clock.now()) !== undefined;
+    const isCountingDown = lastPhaseAhead(state.$run.get(), clock.now()) !== undefined;
     if (!isCountingDown || !state.$isInFront.get()) return 'askable';
 
     hasAsked = true;
@@ -28,8 +27,19 @@ export function syncAlerts({ state, services, chores, i18n }: Context): void {
   const reschedule = chores.repeatable('alerts', async () => {
     const permission = await obtainPermission();
     state.$notificationPermission.set(permission);
-    const alerts = alertsFor(state.$run.get(), clock.now(), soundChoice(state), i18n);
-    await notifications.replaceAll(permission === 'granted' ? alerts : []);
+    const alerts = alertsFor(
+      {
+        ...state.$stampedRun.get(),
+        chosenSettings: state.$chosenSettings.get(),
+        trial: state.$trial.get(),
+        purchased: state.$purchase.get().purchased,
+        locale: state.$locale.get(),
+        lastPresetMinutes: state.$lastPresetMinutes.get(),
+      },
+      clock.now(),
+    );
+    await notifications.cancelAllExcept(alerts);
+    await notifications.schedule(permission === 'granted' ? alerts : []);
   });
 
   // Coming and going also catch a changed permission or clock.

@@ -1,5 +1,5 @@
+import type { Boundary } from '@/core/boundaries';
 import { chooseLocale } from '@/core/locale';
-import type { Phase } from '@/core/routine';
 
 import type { Context } from '../context';
 import type { Cues } from '../cues';
@@ -11,7 +11,7 @@ import { adoptOutsideRun } from './surfaces';
 export function followPresence(context: Context, cues: Cues): void {
   const { state, services, chores } = context;
 
-  async function chimeIfUnheard(ended: Phase): Promise<void> {
+  async function chimeIfUnheard(ended: Boundary): Promise<void> {
     const hadFailed = chores.$problems.get().includes('alerts');
     const wasDenied = state.$notificationPermission.get() === 'denied';
     const isAllowed = (await services.notifications.permission()) === 'granted';
@@ -26,13 +26,13 @@ export function followPresence(context: Context, cues: Cues): void {
   }
 
   function update(): void {
-    const isInFront = services.presence.isInFront();
+    const isInFront = services.appState.isInFront();
     if (isInFront === state.$isInFront.get()) return;
     noteTime(state, services.clock.now());
     if (isInFront) catchUp();
     state.$isInFront.set(isInFront);
   }
 
-  services.presence.onChange(update);
+  services.appState.onChange(update);
   update();
 }

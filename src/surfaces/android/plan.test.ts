@@ -3,12 +3,11 @@ import { readFileSync } from 'node:fs';
 import { STYLE_IDS } from '@/core/appearance';
 import { singleTimer, STOPWATCH } from '@/core/modes';
 import { pause, start } from '@/core/run';
-import { alertsFor } from '@/words/alerts';
+import { alertsFor } from '@/surfaces/alerts';
 
 import { buildPlan } from './build-plan';
 import { snapshotOf } from '../../../dev/testing/snapshots';
 import { at } from '../../../dev/testing/times';
-import { timerI18n } from '../timer-i18n';
 
 const NINE = at('09:00:00');
 const running = start(singleTimer(60), NINE);
@@ -88,7 +87,7 @@ test('each field holds what Kotlin’s getter for it accepts', () => {
 });
 
 test('Kotlin knows an alert by the start of its id', () => {
-  const [alert] = alertsFor(running, NINE, { soundId: 'chime', isPro: false }, timerI18n('en'));
+  const [alert] = alertsFor(snapshotOf(running), NINE);
 
   expect(alert?.id).toMatch(/^alert-/);
   expect(kotlin('TimerNotification')).toContain('ALERT_TAG_PREFIX = "alert-"');

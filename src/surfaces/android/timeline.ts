@@ -2,7 +2,7 @@ import { readingAt } from '@/core/reading';
 import { GAP_MS } from '@/core/routine';
 import { elapsedMs } from '@/core/run';
 import type { Run } from '@/core/run-schema';
-import { finalPhase, phasesAhead } from '@/core/schedule';
+import { lastPhaseAhead, phasesAhead } from '@/core/schedule';
 import { type EpochMs, MINUTE_MS, SECOND_MS } from '@/core/time';
 
 import { settingsAt, type Snapshot } from '../snapshot';
@@ -76,7 +76,7 @@ function overview(run: Run, at: EpochMs, isBoundary: boolean): Moment[] {
   if (run.mode === 'stopwatch') {
     return [{ at, isBoundary, isOverview: true, chronometer: spanFrom(run, at).chronometer }];
   }
-  const last = finalPhase(run, at);
+  const last = lastPhaseAhead(run, at);
   if (!last) return [{ at, isBoundary }];
   return [
     { at, isBoundary, isOverview: true, chronometer: countdownTo(last.endsAt) },

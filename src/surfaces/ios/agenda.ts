@@ -3,7 +3,7 @@ import { msg } from '@lingui/core/macro';
 
 import { phaseLabel } from '@/core/routine';
 import type { Run } from '@/core/run-schema';
-import { finalPhase, phasesAhead } from '@/core/schedule';
+import { lastPhaseAhead, phasesAhead } from '@/core/schedule';
 import type { EpochMs } from '@/core/time';
 
 /** As many as fit across the lock screen beside the finish. */
@@ -23,7 +23,7 @@ export function agendaAt(
   from: 'running' | 'next',
   i18n: I18n,
 ): AgendaItem[] {
-  const last = finalPhase(run, at);
+  const last = lastPhaseAhead(run, at);
   if (!last) return [];
 
   const ahead = phasesAhead(run, at, 1 + LISTED_PHASES);

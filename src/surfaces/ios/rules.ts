@@ -9,11 +9,11 @@ import { stamp } from '@/core/run';
 import { DEFAULT_SETTINGS } from '@/core/settings';
 import type { EpochMs } from '@/core/time';
 import { beginTrial } from '@/core/trial';
-import { type Alert, alertsFor } from '@/words/alerts';
-import { pomodoroNames } from '@/words/timer-names';
+import { pomodoroFor } from '@/words/timer-names';
 
+import { type Alert, alertsFor } from '../alerts';
 import { CANNOT_RING, replyTo } from '../replies';
-import { isProAt, settingsAt, type Snapshot, snapshotSchema } from '../snapshot';
+import { type Snapshot, snapshotSchema } from '../snapshot';
 import { startLink } from '../start-link';
 import { timerI18n } from '../timer-i18n';
 import { surfacesPlan, type SurfacesPlan } from './plan';
@@ -34,7 +34,7 @@ export interface RulesAnswer {
   reply: string;
   /** The reply asks whether to replace the running timer. This link asks the same in the app. */
   questionLink?: string;
-  change?: { plan: SurfacesPlan; alerts: Omit<Alert, 'channelName'>[] };
+  change?: { plan: SurfacesPlan; alerts: Omit<Alert, 'channelName' | 'ringsUntilStopped'>[] };
 }
 
 /** All that follows from a voice action or a control, which run without the app's JavaScript. */
@@ -44,7 +44,7 @@ export function answer(request: RulesRequest): RulesAnswer {
   const locale = chooseLocale(request.languageTags);
   const i18n = timerI18n(locale);
 
-  const result = applyCommand(before.run, command, now, pomodoroNames(i18n));
+  const result = applyCommand(before.run, command, now, pomodoroFor(before.chosenSettings, i18n));
   const reply = replyTo(command, result, i18n);
   if (result.outcome === 'needsConfirmation' && command.type === 'start') {
     return { reply, questionLink: startLink(command.timer) };
@@ -53,8 +53,7 @@ export function answer(request: RulesRequest): RulesAnswer {
 
   const after = { ...before, ...stamp(result.run, before, now), locale };
   const plan = surfacesPlan(after, now);
-  const sounds = { soundId: settingsAt(after, now).soundId, isPro: isProAt(after, now) };
-  const alerts = alertsFor(after.run, now, sounds, i18n).map(({ channelName, ...alert }) => alert);
+  const alerts = alertsFor(after, now).map(({ channelName, ringsUntilStopped, ...alert }) => alert);
   if (mayNotify || alerts.length === 0) return { reply, change: { plan, alerts } };
 
   const warning = i18n._(CANNOT_RING);

@@ -1,6 +1,6 @@
 import { lengthMs, totalMs } from '@/core/routine';
 import type { Run } from '@/core/run-schema';
-import { finalPhase, phasesAhead } from '@/core/schedule';
+import { lastPhaseAhead, phasesAhead } from '@/core/schedule';
 import { DAY_MS, type EpochMs, HOUR_MS } from '@/core/time';
 
 import type { Ticking } from './digits';
@@ -22,7 +22,7 @@ export function currentTicking(run: Run, at: EpochMs): Ticking | undefined {
 /** The count to the finish. There is none unless the running phase has others after it. */
 export function wholeRunTicking(run: Run, at: EpochMs): Ticking | undefined {
   const [phase, next] = phasesAhead(run, at, 2);
-  const last = finalPhase(run, at);
+  const last = lastPhaseAhead(run, at);
   if (run.mode === 'stopwatch' || !phase || !next || !last) return undefined;
   return countdown(phase.startsAt, last.endsAt, totalMs(run.routine));
 }

@@ -3,7 +3,7 @@ import type { I18n } from '@lingui/core';
 import { lengthMs } from '@/core/routine';
 import { advance } from '@/core/run';
 import type { Run } from '@/core/run-schema';
-import { finalPhase, phasesAhead } from '@/core/schedule';
+import { lastPhaseAhead, phasesAhead } from '@/core/schedule';
 import { type EpochMs, MINUTE_MS } from '@/core/time';
 
 import { isProAt, settingsAt, type Snapshot } from '../snapshot';
@@ -30,7 +30,7 @@ export function widgetTimeline(snapshot: Snapshot, now: EpochMs, i18n: I18n): Ti
   const phaseEnds = endsOfFollowedPhases(run, now);
   const changes = [
     ...phaseEnds,
-    finalPhase(run, now)?.endsAt,
+    lastPhaseAhead(run, now)?.endsAt,
     ...stopwatchWidenings(run, now),
     comingEndOfPro(snapshot, now),
   ].filter((at) => at !== undefined);
