@@ -77,7 +77,7 @@ export function bloomSvg(appearance: Appearance, { size, diagonal }: Framing): s
 export function digitsSvg(appearance: Appearance, { size, diagonal, unlit }: Framing): string {
   const style = faceStyle(appearance);
   const colors = faceColors(appearance, { isSystemDark: true });
-  const [ink] = colors.inks;
+  const [ink] = colors.digitColors;
   const cell = style.glyphs[0];
   const scale = (size * diagonal) / Math.hypot(2 * cell.advance, GLYPH_HEIGHT);
   const fit = { x: size / 2 - cell.advance * scale, y: (size - GLYPH_HEIGHT * scale) / 2, scale };

@@ -20,21 +20,21 @@ function colorsOf(choices: Partial<Appearance>, phaseColor = PHASE_GREEN) {
 
 describe('the digits take', () => {
   test("the scheme's colour by default", () => {
-    expect(colorsOf({ schemeId: 'amber' }).inks).toEqual(['#FFB000']);
+    expect(colorsOf({ schemeId: 'amber' }).digitColors).toEqual(['#FFB000']);
   });
 
   test('a custom colour before the scheme', () => {
-    expect(colorsOf({ schemeId: 'amber', customText: '#123456' }).inks).toEqual(['#123456']);
+    expect(colorsOf({ schemeId: 'amber', customText: '#123456' }).digitColors).toEqual(['#123456']);
   });
 
   test('a palette before a custom colour', () => {
-    const { inks } = colorsOf({ palette: 'rainbow', customText: '#123456' });
+    const { digitColors } = colorsOf({ palette: 'rainbow', customText: '#123456' });
 
-    expect(inks.slice(0, 4)).toEqual(['#FF4B44', '#FFC61A', '#35D461', '#2E9BFF']);
+    expect(digitColors.slice(0, 4)).toEqual(['#FF4B44', '#FFC61A', '#35D461', '#2E9BFF']);
   });
 
   test("the phase's colour before a palette", () => {
-    expect(colorsOf({ palette: 'rainbow', colorByPhase: true }).inks).toEqual([PHASE_GREEN]);
+    expect(colorsOf({ palette: 'rainbow', colorByPhase: true }).digitColors).toEqual([PHASE_GREEN]);
   });
 });
 
@@ -58,17 +58,20 @@ test('a custom colour that matches the background is shifted until it shows', ()
 });
 
 test("a custom background replaces Sunset's gradient", () => {
-  expect(colorsOf({ schemeId: 'sunset', customBackground: '#102030' }).washes).toEqual([]);
+  expect(colorsOf({ schemeId: 'sunset', customBackground: '#102030' }).gradients).toEqual([]);
 });
 
 test('Pocket LCD has dark segments on grey-green glass', () => {
-  expect(colorsOf({ styleId: 'pocketLcd' })).toMatchObject({ panel: '#B3BE9F', inks: ['#171D1A'] });
+  expect(colorsOf({ styleId: 'pocketLcd' })).toMatchObject({
+    panel: '#B3BE9F',
+    digitColors: ['#171D1A'],
+  });
 });
 
 test("a bright custom colour turns Pocket LCD's glass dark", () => {
   const colors = colorsOf({ styleId: 'pocketLcd', customText: '#FFFFFF' });
 
-  expect(colors).toMatchObject({ panel: '#161B17', inks: ['#FFFFFF'] });
+  expect(colors).toMatchObject({ panel: '#161B17', digitColors: ['#FFFFFF'] });
 });
 
 describe('whatever is chosen', () => {
@@ -93,7 +96,7 @@ describe('whatever is chosen', () => {
     const phaseShows = fc.property(anyChoices, hexColors, (choices, phaseColor) => {
       const colors = colorsOf({ ...choices, colorByPhase: true }, phaseColor);
       expect(contrast(colors.text, colors.background)).toBeGreaterThanOrEqual(3);
-      expect(contrast(colors.inks[0], colors.panel)).toBeGreaterThanOrEqual(3);
+      expect(contrast(colors.digitColors[0], colors.panel)).toBeGreaterThanOrEqual(3);
     });
 
     fc.assert(phaseShows, { seed: 1, numRuns: 500 });
@@ -102,8 +105,8 @@ describe('whatever is chosen', () => {
   test('every colour of a palette has a contrast of 3 on the panel', () => {
     const paletteShows = fc.property(anyChoices, (choices) => {
       fc.pre(choices.palette !== 'none');
-      const { inks, panel } = colorsOf(choices);
-      expect(inks.filter((ink) => contrast(ink, panel) < 3)).toEqual([]);
+      const { digitColors, panel } = colorsOf(choices);
+      expect(digitColors.filter((ink) => contrast(ink, panel) < 3)).toEqual([]);
     });
 
     fc.assert(paletteShows, { seed: 1 });

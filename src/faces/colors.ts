@@ -9,7 +9,7 @@ import {
   SMALL_TEXT_CONTRAST,
   WHITE,
 } from './hex-color';
-import { type Inks, PALETTES, type Scheme, SCHEMES } from './schemes';
+import { type DigitColors, PALETTES, type Scheme, SCHEMES } from './schemes';
 
 const DIGIT_CONTRAST = 3;
 /** A person's own colour may be dim, for a dark room, but never invisible. */
@@ -17,7 +17,7 @@ const CUSTOM_CONTRAST = 1.5;
 const LCD_GLASS = '#B3BE9F';
 const LCD_CRYSTAL = '#171D1A';
 const NEGATIVE_LCD_GLASS = '#161B17';
-const CRT_RIM: Wash['colors'] = ['#00000059', '#00000000', '#00000000', '#00000059'];
+const CRT_RIM: BackgroundGradient['colors'] = ['#00000059', '#00000000', '#00000000', '#00000059'];
 
 export interface ColorContext {
   /** The running phase's own colour. It counts only with colour by phase on. */
@@ -26,7 +26,7 @@ export interface ColorContext {
 }
 
 /** A gradient from one edge of the background to the other. Colours may end in an alpha pair. */
-export interface Wash {
+export interface BackgroundGradient {
   direction: 'down' | 'across';
   colors: [string, string, ...string[]];
   locations: [number, number, ...number[]];
@@ -35,7 +35,7 @@ export interface Wash {
 export interface FaceColors {
   background: HexColor;
   /** Gradients that lie over the background, in order. */
-  washes: Wash[];
+  gradients: BackgroundGradient[];
   /** For digits drawn straight on the background. */
   text: HexColor;
   /** For buttons and small text on the background. */
@@ -44,7 +44,7 @@ export interface FaceColors {
   /** What the style puts its digits on: the LCD's glass, a flip card, or else the background. */
   panel: HexColor;
   /** The digits' colours on the panel, from the left and repeating. Labels take the first. */
-  inks: Inks;
+  digitColors: DigitColors;
 }
 
 /** The colours of every surface: phase colour, then palette, then custom colour, then scheme. */
@@ -54,7 +54,7 @@ export function faceColors(appearance: Appearance, context: ColorContext): FaceC
   const hardestGround = scheme.sky?.horizon ?? background;
   const panel = panelOf(appearance, scheme);
 
-  function inksOn(ground: HexColor, schemeInk: HexColor): Inks {
+  function digitColorsOn(ground: HexColor, schemeColor: HexColor): DigitColors {
     const readable = (color: HexColor): HexColor => readableOn(ground, color, DIGIT_CONTRAST);
     if (appearance.colorByPhase && context.phaseColor) return [readable(context.phaseColor)];
     if (appearance.palette !== 'none') {
@@ -62,19 +62,19 @@ export function faceColors(appearance: Appearance, context: ColorContext): FaceC
       return [readable(first), ...others.map(readable)];
     }
     if (appearance.customText) return [readableOn(ground, appearance.customText, CUSTOM_CONTRAST)];
-    return [readable(schemeInk)];
+    return [readable(schemeColor)];
   }
 
-  const panelInk = appearance.styleId === 'pocketLcd' ? LCD_CRYSTAL : scheme.text;
+  const colorOnPanel = appearance.styleId === 'pocketLcd' ? LCD_CRYSTAL : scheme.text;
   const quietText = mix(appearance.customText ?? scheme.text, background, 0.25);
   return {
     background,
-    washes: washesOf(appearance, scheme),
-    text: inksOn(hardestGround, scheme.text)[0],
+    gradients: gradientsOf(appearance, scheme),
+    text: digitColorsOn(hardestGround, scheme.text)[0],
     controls: readableOn(hardestGround, quietText, SMALL_TEXT_CONTRAST),
     isDark: isDarkColor(background),
     panel: panel ?? background,
-    inks: inksOn(panel ?? hardestGround, panelInk),
+    digitColors: digitColorsOn(panel ?? hardestGround, colorOnPanel),
   };
 }
 
@@ -108,17 +108,17 @@ function glassColor(
   return palette !== 'none' || isTextBright ? NEGATIVE_LCD_GLASS : backlight;
 }
 
-function washesOf({ styleId }: Appearance, { background, sky }: Scheme): Wash[] {
-  const washes: Wash[] = [];
+function gradientsOf({ styleId }: Appearance, { background, sky }: Scheme): BackgroundGradient[] {
+  const gradients: BackgroundGradient[] = [];
   if (sky) {
-    const colors: Wash['colors'] = [sky.zenith, background, sky.horizon];
-    washes.push({ direction: 'down', colors, locations: [0, 0.55, 1] });
+    const colors: BackgroundGradient['colors'] = [sky.zenith, background, sky.horizon];
+    gradients.push({ direction: 'down', colors, locations: [0, 0.55, 1] });
   }
   // On a light ground a dark rim would take contrast from the dark buttons that lie on it.
   if (styleId === 'crt' && isDarkColor(background)) {
     for (const direction of ['down', 'across'] as const) {
-      washes.push({ direction, colors: CRT_RIM, locations: [0, 0.25, 0.75, 1] });
+      gradients.push({ direction, colors: CRT_RIM, locations: [0, 0.25, 0.75, 1] });
     }
   }
-  return washes;
+  return gradients;
 }

@@ -1,12 +1,12 @@
 import type { Appearance, HexColor } from '@/core/appearance';
-import type { Reading, ReadingStatus } from '@/core/reading';
+import type { ReadingStatus } from '@/core/reading';
 
 import { faceColors } from './colors';
 import type { FaceStyle, StripUse } from './face-style';
 import { DIGITS } from './glyphs';
 import { checkmarkCell, layOut } from './layout';
 import { createPainter } from './painter';
-import type { Scene, Size, Sprite } from './scene';
+import type { FaceContent, Scene, Size, Sprite } from './scene';
 import { SIGNS } from './signs';
 import { drawStrip } from './strip';
 
@@ -24,20 +24,20 @@ export interface SceneOptions extends Size {
 export function composeScene(
   style: FaceStyle,
   appearance: Appearance,
-  reading: Reading,
+  reading: FaceContent,
   options: SceneOptions,
 ): Scene {
   const { width, height, isSystemDark } = options;
   if (width <= 0 || height <= 0) return { sprites: [], texts: [], hundredths: [] };
 
   const colors = faceColors(appearance, { phaseColor: reading.phase?.colorHex, isSystemDark });
-  const inkAt = (index: number): HexColor =>
-    colors.inks[index % colors.inks.length] ?? colors.inks[0];
+  const colorAt = (index: number): HexColor =>
+    colors.digitColors[index % colors.digitColors.length] ?? colors.digitColors[0];
   // Without a case, whatever is not a digit lies on the background, and not on the panel.
-  const signColor = style.hasCase ? inkAt(0) : colors.text;
+  const signColor = style.hasCase ? colorAt(0) : colors.text;
   const opacity = WAITING_OPACITY[reading.status];
 
-  const layout = layOut(style, reading, options, stripUse(reading, options));
+  const layout = layOut(style, reading.time, options, stripUse(reading, options));
   const isChecked = reading.status === 'finished' && appearance.endBehaviour === 'checkmark';
   if (isChecked) layout.cells = [checkmarkCell(style, layout, reading.label !== '')];
   const colons = layout.cells.filter(({ character }) => character === ':');
@@ -47,7 +47,7 @@ export function composeScene(
   const ground = painter.sprite('ground', layout.bounds, [
     ...painter.place(style.ground?.(layout, colors)),
     ...[...cells, ...layout.hundredths].flatMap((cell, index) =>
-      painter.unlit({ ...cell, path: style.glyphs[cell.character ?? '0'].unlit }, inkAt(index)),
+      painter.unlit({ ...cell, path: style.glyphs[cell.character ?? '0'].unlit }, colorAt(index)),
     ),
     ...colons.flatMap((cell) =>
       painter.lit({ ...cell, path: style.glyphs[':'].lit }, signColor, opacity),
@@ -56,12 +56,12 @@ export function composeScene(
   const glyphs = cells.map((cell, index): Sprite =>
     isChecked
       ? {
-          ...painter.glyphSprite('checkmark', cell, inkAt(0)),
+          ...painter.glyphSprite('checkmark', cell, colorAt(0)),
           motion: style.checkmarkMotion,
           blank: painter.card(cell),
         }
       : {
-          ...painter.glyphSprite(`digit-${index}`, cell, inkAt(index), opacity),
+          ...painter.glyphSprite(`digit-${index}`, cell, colorAt(index), opacity),
           motion: style.digitMotion,
         },
   );
@@ -76,7 +76,7 @@ export function composeScene(
     sprites: [ground, ...glyphs, strip.sprite, cover].filter(({ shapes }) => shapes.length > 0),
     texts: strip.texts,
     hundredths: layout.hundredths.map((cell, place) => {
-      const ink = inkAt(cells.length + place);
+      const ink = colorAt(cells.length + place);
       return DIGITS.map((character) =>
         painter.glyphSprite(`hundredths-${place}`, { ...cell, character }, ink, opacity),
       );
@@ -85,7 +85,7 @@ export function composeScene(
 }
 
 function stripUse(
-  { status, label }: Reading,
+  { status, label }: FaceContent,
   { hasHundredths, isCompact }: SceneOptions,
 ): StripUse {
   if (hasHundredths) return 'hundredths';

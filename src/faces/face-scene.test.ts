@@ -20,7 +20,7 @@ function sceneOf(given: Partial<Appearance & Reading & SceneOptions>) {
 }
 
 const digitsOf = ({ sprites }: Scene) => sprites.filter(({ id }) => id.startsWith('digit'));
-const framesOf = (scene: Scene) => digitsOf(scene).map(({ frame }) => frame);
+const boxesOf = (scene: Scene) => digitsOf(scene).map(({ box }) => box);
 const charactersOf = ({ sprites }: Scene) =>
   sprites.flatMap(({ character }) => character ?? []).join(' ');
 
@@ -60,7 +60,7 @@ describe.each(STYLE_IDS)('%s', (styleId) => {
         label: 'Work',
         endBehaviour: 'freeze',
       });
-      expect(framesOf(scene)).toEqual(framesOf(sceneOf({ styleId })));
+      expect(boxesOf(scene)).toEqual(boxesOf(sceneOf({ styleId })));
     }
   });
 
@@ -73,7 +73,7 @@ describe.each(STYLE_IDS)('%s', (styleId) => {
     expect(changed.map(({ id }) => id)).toEqual(['digit-3']);
   });
 
-  test('keeps every shape within its frame and the face, from a thumbnail to a tablet', () => {
+  test('keeps every shape within its box and the face, from a thumbnail to a tablet', () => {
     const anyFace = fc.record({
       width: fc.integer({ min: 60, max: 1366 }),
       height: fc.integer({ min: 60, max: 1366 }),
@@ -84,9 +84,9 @@ describe.each(STYLE_IDS)('%s', (styleId) => {
       isCompact: fc.boolean(),
     });
     const fits = fc.property(anyFace, (face) => {
-      for (const { shapes, frame } of sceneOf({ styleId, ...face }).sprites) {
+      for (const { shapes, box } of sceneOf({ styleId, ...face }).sprites) {
         const ink = inkOf(shapes);
-        expect(overflow(ink, frame)).toBeLessThan(0.5);
+        expect(overflow(ink, box)).toBeLessThan(0.5);
         expect(overflow(ink, { x: 0, y: 0, ...face })).toBeLessThan(0.5);
       }
     });
@@ -100,7 +100,7 @@ test.each([
   [PORTRAIT, 3600, 3],
   [LANDSCAPE, 1500, 1],
 ])('in %j, %d seconds take %d rows', (size, seconds, rows) => {
-  expect(new Set(framesOf(sceneOf({ ...size, seconds })).map(({ y }) => y)).size).toBe(rows);
+  expect(new Set(boxesOf(sceneOf({ ...size, seconds })).map(({ y }) => y)).size).toBe(rows);
 });
 
 test.each([
@@ -129,7 +129,7 @@ test.each([
   [59, '59'],
 ])('at %d seconds, the big digits of Small & Big are %s', (seconds, expected) => {
   const big = digitsOf(sceneOf({ styleId: 'smallBig', seconds })).filter(
-    ({ frame }) => frame.height > 190,
+    ({ box }) => box.height > 190,
   );
 
   expect(big.map(({ character }) => character).join('')).toBe(expected);

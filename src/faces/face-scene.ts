@@ -1,10 +1,9 @@
 import type { Appearance } from '@/core/appearance';
-import type { Reading } from '@/core/reading';
 
 import { composeScene, type SceneOptions } from './compose-scene';
 import type { FaceStyle } from './face-style';
 import type { Glyphs } from './glyphs';
-import type { Scene } from './scene';
+import type { FaceContent, Scene } from './scene';
 import { crt } from './styles/crt';
 import { dotMatrix } from './styles/dot-matrix';
 import { flipClock } from './styles/flip-clock';
@@ -25,7 +24,11 @@ const FIXED_STYLES = {
 type StyleChoice = Pick<Appearance, 'styleId' | 'dotWeight' | 'dotShape'>;
 
 /** Everything that a face shows at one instant, for a renderer that knows nothing of styles. */
-export function faceScene(appearance: Appearance, reading: Reading, options: SceneOptions): Scene {
+export function faceScene(
+  appearance: Appearance,
+  reading: FaceContent,
+  options: SceneOptions,
+): Scene {
   return composeScene(faceStyle(appearance), appearance, reading, options);
 }
 

@@ -60,7 +60,7 @@ export interface FaceStyle {
   checkmarkMotion: Motion;
   digitMotion?: Motion;
   /** The sizes of the time's parts, from the left. Without this, all are full size. */
-  groupScales?: (seconds: number) => number[];
+  groupScales?: (parts: string[]) => number[];
   /** Paints a lit path, where a flat fill is not enough. */
   light?: (path: string, color: HexColor, colors: FaceColors) => Paint[];
   /** What a glyph is printed on, and moves with. */

@@ -73,10 +73,12 @@ test.each(['dotMatrix', 'sevenSeg', 'pocketLcd', 'sixteenSeg'] as const)(
 test.each(DOT_SHAPES)(
   'each weight of %s dots has at least a fifth more ink than the last',
   (dotShape) => {
-    const inks = DOT_WEIGHTS.map((dotWeight) =>
+    const digitColors = DOT_WEIGHTS.map((dotWeight) =>
       coverage(glyphsOf({ dotShape, dotWeight })[8].lit).reduce((sum, alpha) => sum + alpha, 0),
     );
 
-    inks.forEach((ink, index) => expect(ink).toBeGreaterThan((inks[index - 1] ?? 0) * 1.2));
+    digitColors.forEach((ink, index) =>
+      expect(ink).toBeGreaterThan((digitColors[index - 1] ?? 0) * 1.2),
+    );
   },
 );

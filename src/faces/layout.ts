@@ -1,5 +1,3 @@
-import type { Reading } from '@/core/reading';
-
 import type { Cell, FaceStyle, Layout, StripUse } from './face-style';
 import { type Character, CHECKMARK, DIGITS, GLYPH_HEIGHT, SIGN_HEIGHT } from './glyphs';
 import { grow } from './path';
@@ -17,14 +15,10 @@ interface Group {
 }
 
 /** One row or a stack, whichever gives larger digits. The run's status and label move nothing. */
-export function layOut(
-  style: FaceStyle,
-  { time, seconds }: Pick<Reading, 'time' | 'seconds'>,
-  size: Size,
-  stripUse: StripUse,
-): Layout {
-  const scales = style.groupScales?.(seconds);
-  const groups = time.split(':').map((text, index) => ({ text, scale: scales?.[index] ?? 1 }));
+export function layOut(style: FaceStyle, time: string, size: Size, stripUse: StripUse): Layout {
+  const parts = time.split(':');
+  const scales = style.groupScales?.(parts);
+  const groups = parts.map((text, index) => ({ text, scale: scales?.[index] ?? 1 }));
   const row = fitInto(size, style, inRow(style, groups), stripUse);
   const stack = fitInto(size, style, inStack(style, groups), stripUse);
   return stack.fit.scale > row.fit.scale ? stack : row;

@@ -4,7 +4,7 @@ import type { Motion } from './scene';
 export const MOTIONS = {
   /** The eye is `viewingDistance` card heights away. */
   flip: { durationMs: 340, viewingDistance: 3 },
-  /** A step for each column of dots in a checkmark's frame. */
+  /** A step for each column of dots in a checkmark's box. */
   wipe: { durationMs: 520, steps: 13 },
   /** A step for each scan line in it. */
   scan: { durationMs: 640, steps: 16 },

@@ -53,7 +53,7 @@ export function createPainter(style: FaceStyle, colors: FaceColors, fit: Placeme
   }
 
   function sprite(id: string, box: Box, shapes: Shape[], scale = 1): Sprite {
-    return { id, frame: wholePoints(toPoints(grow(box, style.bleed * scale))), shapes };
+    return { id, box: wholePoints(toPoints(grow(box, style.bleed * scale))), shapes };
   }
 
   function glyphSprite(id: string, cell: Cell, color: HexColor, opacity = 1): Sprite {

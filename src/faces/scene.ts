@@ -1,4 +1,8 @@
 import type { HexColor } from '@/core/appearance';
+import type { Reading } from '@/core/reading';
+
+/** What a face is asked to show. Its `time` may be the minutes alone, and a dash leaves a place empty. */
+export type FaceContent = Pick<Reading, 'status' | 'time' | 'label' | 'phase' | 'warning'>;
 
 export interface Size {
   width: number;
@@ -50,8 +54,8 @@ export interface Sprite {
   /** Names the place, such as `digit-0`, and stays the same from tick to tick. */
   id: string;
   /** Whole points that hold all the shapes. */
-  frame: Box;
-  /** Placed in the scene, not in the frame. */
+  box: Box;
+  /** Placed in the scene, not in the box. */
   shapes: Shape[];
   character?: string;
   motion?: Motion;
@@ -59,10 +63,10 @@ export interface Sprite {
   blank?: Shape[];
 }
 
-/** One line in the system font, centred in its frame and narrowed if it would not fit. */
+/** One line in the system font, centred in its box and narrowed if it would not fit. */
 export interface SystemText {
   text: string;
-  frame: Box;
+  box: Box;
   fontSize: number;
   fontWeight: 500 | 700 | 900;
   color: HexColor;

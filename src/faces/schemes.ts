@@ -1,6 +1,6 @@
 import type { HexColor, PaletteId, SchemeId } from '@/core/appearance';
 
-export type Inks = [HexColor, ...HexColor[]];
+export type DigitColors = [HexColor, ...HexColor[]];
 
 export interface Scheme {
   text: HexColor;
@@ -28,7 +28,7 @@ export const SCHEMES: Record<Exclude<SchemeId, 'transparent'>, Scheme> = {
 };
 
 /** Four colours span each palette for `MM:SS`. The rest are for times with hours. */
-export const PALETTES: Record<Exclude<PaletteId, 'none'>, Inks> = {
+export const PALETTES: Record<Exclude<PaletteId, 'none'>, DigitColors> = {
   rainbow: ['#FF4B44', '#FFC61A', '#35D461', '#2E9BFF', '#B565FF', '#FF5FB4'],
   pastel: ['#FFB0C4', '#FFE3A1', '#ADEBCB', '#AECBFF', '#D8B9FF', '#FFC8A8'],
   neon: ['#FF2BD1', '#14F1FF', '#C3FF14', '#A45CFF', '#FF7A14', '#14FF9C'],

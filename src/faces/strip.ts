@@ -1,11 +1,10 @@
 import type { HexColor } from '@/core/appearance';
-import type { Reading } from '@/core/reading';
 
 import type { FaceStyle, Layout } from './face-style';
 import { type LabelRoom, spelledLines, systemLines } from './label';
 import type { Painter } from './painter';
 import { grow } from './path';
-import type { PlacedPath, Sprite, SystemText } from './scene';
+import type { FaceContent, PlacedPath, Sprite, SystemText } from './scene';
 import { allSignsIn, signIn, SIGNS, stripesIn } from './signs';
 
 const SIGN_ASPECT = 4 / 3;
@@ -16,7 +15,7 @@ const TAPE_SHARE = { alone: 0.6, underLabel: 0.3 };
 export function drawStrip(
   style: FaceStyle,
   layout: Layout,
-  reading: Reading,
+  reading: FaceContent,
   color: HexColor,
   painter: Painter,
 ): { sprite: Sprite; texts: SystemText[] } {
@@ -43,7 +42,7 @@ export function drawStrip(
     texts: (spelled ? [] : systemLines(label, labelBox)).map(({ text, box, size }) => ({
       text,
       color,
-      frame: painter.toPoints(box),
+      box: painter.toPoints(box),
       fontSize: size * layout.fit.scale,
       fontWeight: style.labelWeight,
     })),
@@ -54,7 +53,7 @@ export function drawStrip(
 function divideStrip(
   style: FaceStyle,
   { strip, stripUse }: Layout,
-  { status, label }: Reading,
+  { status, label }: FaceContent,
 ): { marks: PlacedPath[]; labelBox: LabelRoom } {
   const sign = SIGNS[status];
   if (!sign) return { marks: [], labelBox: strip };

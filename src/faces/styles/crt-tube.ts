@@ -32,7 +32,10 @@ const tubePaths = memoize(
 );
 
 /** The glass with its idle raster, brightest in the middle, and the rim around it. */
-export function tube(bounds: Box, { background, controls, inks, isDark }: FaceColors): Paint[] {
+export function tube(
+  bounds: Box,
+  { background, controls, digitColors, isDark }: FaceColors,
+): Paint[] {
   const { width, height } = grow(bounds, -RIM_WIDTH / 2);
   const x = bounds.x + bounds.width / 2;
   const y = bounds.y + bounds.height / 2;
@@ -40,7 +43,7 @@ export function tube(bounds: Box, { background, controls, inks, isDark }: FaceCo
   const opacities = isDark ? [0.22, 0.19, 0.12, 0.02] : [0.02, 0.04, 0.09, 0.24];
   const fade: Fade = { kind: 'radial', x, y, radius: Math.hypot(width, height) / 2, opacities };
   return [
-    { path: glass, color: inks.length > 1 ? controls : inks[0], fade },
+    { path: glass, color: digitColors.length > 1 ? controls : digitColors[0], fade },
     { path: lines, color: BLACK, opacity: isDark ? 0.45 : 0.06 },
     {
       path: glass,

@@ -53,7 +53,7 @@ export const pocketLcd: FaceStyle = {
     { path, color: BLACK, opacity: 0.17, offset: SHADOW_OFFSET },
     { path, color },
   ],
-  ground: ({ bounds, digits, stripUse }, { background, panel, inks: [ink] }) => {
+  ground: ({ bounds, digits, stripUse }, { background, panel, digitColors: [ink] }) => {
     const resin = mix(RESIN, background, 0.08);
     const glass = grow(bounds, -BEZEL);
     const glassPath = outline(glass, 12);

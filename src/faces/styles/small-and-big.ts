@@ -1,5 +1,3 @@
-import { timeParts } from '@/core/time';
-
 import type { FaceStyle } from '../face-style';
 import { type Digit, glyph, GLYPH_HEIGHT, glyphSet } from '../glyphs';
 import { mapPoints, move, rectangle } from '../path';
@@ -51,9 +49,9 @@ export const smallAndBig: FaceStyle = {
   padding: { x: 0, y: 0 },
   bleed: 1,
   checkmarkMotion: 'stamp',
-  groupScales: (seconds) => {
-    const { hours, minutes } = timeParts(seconds);
-    if (hours > 0) return [1, 1, SMALL];
-    return minutes > 0 ? [1, SMALL] : [SMALL, 1];
+  groupScales: (parts) => {
+    if (parts.length === 1) return [1];
+    if (parts.length === 3) return [1, 1, SMALL];
+    return Number(parts[0]) > 0 ? [1, SMALL] : [SMALL, 1];
   },
 };

@@ -7,14 +7,14 @@ import type { Box, Fade, Shape } from '@/faces/scene';
 interface Props {
   shapes: Shape[];
   /** The part of the scene to show. */
-  frame: Box;
+  box: Box;
   style?: StyleProp<ViewStyle>;
   testID?: string;
 }
 
 /** One native canvas. A change to any of its shapes repaints all of them, and nothing else. */
-export function Drawing({ shapes, frame, style, testID }: Props): ReactElement {
-  const { x, y, width, height } = frame;
+export function Drawing({ shapes, box, style, testID }: Props): ReactElement {
+  const { x, y, width, height } = box;
   return (
     <Svg
       width={width}

@@ -8,7 +8,7 @@ import { MOTIONS } from '@/faces/motions';
 import type { Box, Motion, Sprite } from '@/faces/scene';
 
 import { Drawing } from './drawing';
-import { frameStyle } from './frame-style';
+import { boxStyle } from './box-style';
 
 const { wipe, scan, stamp, blink } = MOTIONS;
 
@@ -25,16 +25,11 @@ interface Props {
 }
 
 /** Brings a sprite in, once. */
-export function Entrance({ sprite: { id, shapes, frame }, motion }: Props): ReactElement {
-  const { style } = useMotify(animationOf(motion, frame));
+export function Entrance({ sprite: { id, shapes, box }, motion }: Props): ReactElement {
+  const { style } = useMotify(animationOf(motion, box));
   return (
-    <Animated.View style={[frameStyle(frame), styles.window, style]}>
-      <Drawing
-        shapes={shapes}
-        frame={frame}
-        style={frameStyle({ ...frame, x: 0, y: 0 })}
-        testID={id}
-      />
+    <Animated.View style={[boxStyle(box), styles.window, style]}>
+      <Drawing shapes={shapes} box={box} style={boxStyle({ ...box, x: 0, y: 0 })} testID={id} />
     </Animated.View>
   );
 }

@@ -19,14 +19,14 @@ interface Props {
 /** What lies behind a face, from edge to edge. */
 export function FaceBackdrop({ appearance, style, children }: Props): ReactElement {
   const isSystemDark = useIsSystemDark();
-  const { background, washes } = useMemo(
+  const { background, gradients } = useMemo(
     () => faceColors(appearance, { isSystemDark }),
     [appearance, isSystemDark],
   );
 
   return (
     <View style={[{ backgroundColor: background }, style]}>
-      {washes.map(({ direction, colors, locations }, index) => (
+      {gradients.map(({ direction, colors, locations }, index) => (
         <LinearGradient
           key={index}
           colors={colors}

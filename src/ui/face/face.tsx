@@ -6,7 +6,7 @@ import type { Reading } from '@/core/reading';
 import { faceScene } from '@/faces/face-scene';
 import type { SystemText } from '@/faces/scene';
 
-import { frameStyle } from './frame-style';
+import { boxStyle } from './box-style';
 import { Hundredths, type HundredthsSource } from './hundredths';
 import { SpriteView } from './sprite-view';
 import { useIsSystemDark } from '../theme';
@@ -43,9 +43,9 @@ export function Face(props: FaceProps): ReactElement {
   );
 }
 
-function LabelLine({ text, frame, fontSize, fontWeight, color }: SystemText): ReactElement {
+function LabelLine({ text, box, fontSize, fontWeight, color }: SystemText): ReactElement {
   return (
-    <View style={[frameStyle(frame), styles.line]}>
+    <View style={[boxStyle(box), styles.line]}>
       {/* The label already takes all the room that there is, so it ignores the text size setting. */}
       <Text
         adjustsFontSizeToFit

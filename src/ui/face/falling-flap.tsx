@@ -14,7 +14,7 @@ import { MOTIONS } from '@/faces/motions';
 import type { Box, Shape } from '@/faces/scene';
 
 import { Drawing } from './drawing';
-import { frameStyle } from './frame-style';
+import { boxStyle } from './box-style';
 
 const FALL = { duration: MOTIONS.flip.durationMs, easing: Easing.in(Easing.quad) };
 const DEEPEST_SHADE = 0.6;
@@ -22,7 +22,7 @@ const DEEPEST_SHADE = 0.6;
 type Side = 'top' | 'bottom';
 
 interface Props {
-  frame: Box;
+  box: Box;
   /** The old card, whose top half falls away. */
   front: Shape[];
   /** The new card, whose bottom half is on the flap's other side. */
@@ -30,8 +30,8 @@ interface Props {
   onLand: () => void;
 }
 
-/** Swings half a turn towards the viewer about the frame's middle, gathering speed. */
-export function FallingFlap({ frame, front, back, onLand }: Props): ReactElement {
+/** Swings half a turn towards the viewer about the box's middle, gathering speed. */
+export function FallingFlap({ box, front, back, onLand }: Props): ReactElement {
   const degrees = useSharedValue(0);
 
   useEffect(() => {
@@ -43,17 +43,17 @@ export function FallingFlap({ frame, front, back, onLand }: Props): ReactElement
   }, [degrees, onLand]);
 
   return (
-    <View collapsable={false} style={frameStyle(frame)} testID="falling-flap">
-      <Half side="bottom" frame={frame} shapes={front} />
-      <FlapSide side="top" frame={frame} shapes={front} degrees={degrees} />
-      <FlapSide side="bottom" frame={frame} shapes={back} degrees={degrees} />
+    <View collapsable={false} style={boxStyle(box)} testID="falling-flap">
+      <Half side="bottom" box={box} shapes={front} />
+      <FlapSide side="top" box={box} shapes={front} degrees={degrees} />
+      <FlapSide side="bottom" box={box} shapes={back} degrees={degrees} />
     </View>
   );
 }
 
 interface HalfProps {
   side: Side;
-  frame: Box;
+  box: Box;
   shapes: Shape[];
 }
 
@@ -62,7 +62,7 @@ function FlapSide({
   ...half
 }: HalfProps & { degrees: SharedValue<number> }): ReactElement {
   const flatAt = half.side === 'top' ? 0 : 180;
-  const perspective = half.frame.height * MOTIONS.flip.viewingDistance;
+  const perspective = half.box.height * MOTIONS.flip.viewingDistance;
   const turn = useAnimatedStyle(() => {
     const tilt = flatAt - degrees.get();
     return {
@@ -84,14 +84,14 @@ function FlapSide({
   );
 }
 
-function Half({ side, frame, shapes }: HalfProps): ReactElement {
-  const height = frame.height / 2;
+function Half({ side, box, shapes }: HalfProps): ReactElement {
+  const height = box.height / 2;
   const top = side === 'top' ? 0 : height;
   return (
     <Drawing
       shapes={shapes}
-      frame={{ ...frame, y: frame.y + top, height }}
-      style={frameStyle({ x: 0, y: top, width: frame.width, height })}
+      box={{ ...box, y: box.y + top, height }}
+      style={boxStyle({ x: 0, y: top, width: box.width, height })}
     />
   );
 }

@@ -4,7 +4,7 @@ import type { Shape, Sprite } from '@/faces/scene';
 
 import { Drawing } from './drawing';
 import { FallingFlap } from './falling-flap';
-import { frameStyle } from './frame-style';
+import { boxStyle } from './box-style';
 
 /** A card that shows its new character at once, under a flap that is there only while it falls. */
 export function SplitFlap({ sprite }: { sprite: Sprite }): ReactElement {
@@ -18,17 +18,17 @@ export function SplitFlap({ sprite }: { sprite: Sprite }): ReactElement {
     else if (sprite.character !== shown.character) setLeaving(shown.shapes);
   }
 
-  const { id, shapes, frame, character } = sprite;
+  const { id, shapes, box, character } = sprite;
   return (
     <>
-      <Drawing shapes={shapes} frame={frame} style={frameStyle(frame)} testID={id} />
+      <Drawing shapes={shapes} box={box} style={boxStyle(box)} testID={id} />
       {leaving && (
-        <FallingFlap key={character} frame={frame} front={leaving} back={shapes} onLand={land} />
+        <FallingFlap key={character} box={box} front={leaving} back={shapes} onLand={land} />
       )}
     </>
   );
 }
 
-function hasMoved({ frame: before }: Sprite, { frame: after }: Sprite): boolean {
+function hasMoved({ box: before }: Sprite, { box: after }: Sprite): boolean {
   return before.x !== after.x || before.y !== after.y || before.width !== after.width;
 }

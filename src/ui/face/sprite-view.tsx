@@ -5,17 +5,17 @@ import { isSameSprite, type Sprite } from '@/faces/scene';
 
 import { Drawing } from './drawing';
 import { Entrance } from './entrance';
-import { frameStyle } from './frame-style';
+import { boxStyle } from './box-style';
 import { SplitFlap } from './split-flap';
 
 /** Renders again only when its own sprite looks different. */
 export const SpriteView = memo(
   function SpriteView({ sprite }: { sprite: Sprite }): ReactElement {
-    const { id, shapes, frame, motion } = sprite;
+    const { id, shapes, box, motion } = sprite;
     const isMotionReduced = useReducedMotion();
 
     if (!motion || isMotionReduced) {
-      return <Drawing shapes={shapes} frame={frame} style={frameStyle(frame)} testID={id} />;
+      return <Drawing shapes={shapes} box={box} style={boxStyle(box)} testID={id} />;
     }
     if (motion === 'flip') return <SplitFlap sprite={sprite} />;
     return <Entrance key={motion} sprite={sprite} motion={motion} />;

@@ -1,6 +1,6 @@
 import type { Box } from '@/faces/scene';
 
-interface FrameStyle {
+interface BoxStyle {
   position: 'absolute';
   left: number;
   top: number;
@@ -8,6 +8,6 @@ interface FrameStyle {
   height: number;
 }
 
-export function frameStyle({ x, y, width, height }: Box): FrameStyle {
+export function boxStyle({ x, y, width, height }: Box): BoxStyle {
   return { position: 'absolute', left: x, top: y, width, height };
 }
