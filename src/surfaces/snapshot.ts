@@ -1,7 +1,7 @@
 import * as z from 'zod/mini';
 
 import { LOCALES } from '@/core/locale';
-import { hasPro, settingsInEffect } from '@/core/pro';
+import { hasPro, needsPro, settingsInEffect } from '@/core/pro';
 import { stampedRunSchema } from '@/core/run-schema';
 import { type Settings, settingsSchema } from '@/core/settings';
 import type { EpochMs } from '@/core/time';
@@ -24,4 +24,11 @@ export function isProAt(snapshot: Snapshot, at: EpochMs): boolean {
 
 export function settingsAt(snapshot: Snapshot, at: EpochMs): Settings {
   return settingsInEffect(snapshot.chosenSettings, isProAt(snapshot, at));
+}
+
+/** The coming instant at which the end of the trial takes a chosen setting away, if it does. */
+export function proSettingsEndAt(snapshot: Snapshot, now: EpochMs): EpochMs | undefined {
+  const { trialEndsAt } = snapshot.trial;
+  const losesPro = isProAt(snapshot, now) && !isProAt(snapshot, trialEndsAt);
+  return losesPro && needsPro(snapshot.chosenSettings) ? trialEndsAt : undefined;
 }

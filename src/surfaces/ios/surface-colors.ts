@@ -3,6 +3,8 @@ import { type ColorContext, faceColors } from '@/faces/colors';
 import { mix, readableOn, SMALL_TEXT_CONTRAST } from '@/faces/hex-color';
 import type { Inks } from '@/faces/schemes';
 
+import { isTransparent } from '../transparency';
+
 export interface SurfaceColors {
   /** A surface is too small for a bezel or a card's edge, so the style's panel fills it. */
   ground: HexColor;
@@ -15,11 +17,10 @@ export interface SurfaceColors {
 }
 
 export function surfaceColors(appearance: Appearance, context: ColorContext): SurfaceColors {
-  const { background, panel, inks } = faceColors(appearance, context);
-  const hasOwnGround = appearance.customBackground !== undefined || panel !== background;
+  const { panel, inks } = faceColors(appearance, context);
   return {
     ground: panel,
-    isTransparent: appearance.schemeId === 'transparent' && !hasOwnGround,
+    isTransparent: isTransparent(appearance),
     inks,
     label: readableOn(panel, mix(inks[0], panel, 0.25), SMALL_TEXT_CONTRAST),
   };

@@ -3,6 +3,7 @@ import type { Run } from '@/core/run-schema';
 import { lastPhaseAhead, phasesAhead } from '@/core/schedule';
 import { DAY_MS, type EpochMs, HOUR_MS } from '@/core/time';
 
+import { stopwatchZeroAt } from '../stopwatch';
 import type { Ticking } from './digits';
 
 /** The system's count needs an end, even when it counts up. */
@@ -11,7 +12,7 @@ const HOURS_THAT_ADD_A_DIGIT = [1, 10, 100, 1000];
 
 /** The count of the running phase or stopwatch. Before `from`, it waits at its full length. */
 export function currentTicking(run: Run, at: EpochMs): Ticking | undefined {
-  const zeroAt = stopwatchZero(run);
+  const zeroAt = stopwatchZeroAt(run);
   if (zeroAt !== undefined) {
     return { from: zeroAt, to: zeroAt + STOPWATCH_RANGE_MS, countsDown: false };
   }
@@ -29,7 +30,7 @@ export function wholeRunTicking(run: Run, at: EpochMs): Ticking | undefined {
 
 /** The coming instants at which a running stopwatch needs room for one more digit. */
 export function stopwatchWidenings(run: Run, now: EpochMs): EpochMs[] {
-  const zeroAt = stopwatchZero(run);
+  const zeroAt = stopwatchZeroAt(run);
   if (zeroAt === undefined) return [];
   return HOURS_THAT_ADD_A_DIGIT.map((hours) => zeroAt + hours * HOUR_MS).filter((at) => at > now);
 }
@@ -37,9 +38,4 @@ export function stopwatchWidenings(run: Run, now: EpochMs): EpochMs[] {
 /** It spans the full length after a pause too, so that a progress bar goes on where it was. */
 function countdown(countsFrom: EpochMs, endsAt: EpochMs, fullMs: number): Ticking {
   return { from: Math.min(countsFrom, endsAt - fullMs), to: endsAt, countsDown: true };
-}
-
-function stopwatchZero(run: Run): EpochMs | undefined {
-  if (run.mode !== 'stopwatch' || run.progress.status !== 'running') return undefined;
-  return run.progress.startedAt - run.progress.elapsedMs;
 }

@@ -6,7 +6,7 @@ import type { Run } from '@/core/run-schema';
 import { lastPhaseAhead, phasesAhead } from '@/core/schedule';
 import { type EpochMs, MINUTE_MS } from '@/core/time';
 
-import { isProAt, settingsAt, type Snapshot } from '../snapshot';
+import { proSettingsEndAt, settingsAt, type Snapshot } from '../snapshot';
 import { type Card, phaseCard, wholeRunCard } from './card';
 import { stopwatchWidenings } from './ticking';
 
@@ -32,7 +32,7 @@ export function widgetTimeline(snapshot: Snapshot, now: EpochMs, i18n: I18n): Ti
     ...phaseEnds,
     lastPhaseAhead(run, now)?.endsAt,
     ...stopwatchWidenings(run, now),
-    comingEndOfPro(snapshot, now),
+    proSettingsEndAt(snapshot, now),
   ].filter((at) => at !== undefined);
   const starts = [...new Set([now, ...changes])].sort((a, b) => a - b);
 
@@ -48,9 +48,4 @@ function endsOfFollowedPhases(run: Run, now: EpochMs): EpochMs[] {
   const phases = phasesAhead(run, now, MAX_PHASE_STEPS);
   const firstShort = phases.findIndex((phase) => lengthMs(phase) < MIN_STEP_MS);
   return (firstShort === -1 ? phases : phases.slice(0, firstShort)).map((phase) => phase.endsAt);
-}
-
-function comingEndOfPro(snapshot: Snapshot, now: EpochMs): EpochMs | undefined {
-  const { trialEndsAt } = snapshot.trial;
-  return isProAt(snapshot, now) && !isProAt(snapshot, trialEndsAt) ? trialEndsAt : undefined;
 }
