@@ -5,6 +5,7 @@ import { readingAt } from './reading';
 const T = 1_718_000_000_000;
 const EXAMPLE = 'v=1&s=dotMatrix&c=amber&p=Work,1500,FFB000&t=1718000000000&st=running&r=1500000';
 const INTERVALS = `v=1&p=Work,20,&p=Rest,10,&n=2&t=${T}&st=running&r=20000`;
+const VERSION_2 = INTERVALS.replace('v=1', 'v=2');
 
 function shown(fragment: string, now: number) {
   const link = readLink(fragment);
@@ -38,12 +39,60 @@ test.each([
   ['ends early with x=1', `${INTERVALS}&g=0&x=1`, T + 50_000, 'Work 2/2 00:00 finished'],
   ['counts the warm-up as phase 0', `${INTERVALS}&w=Warm,30,`, T, 'Warm 00:20 running'],
   ['ends with the cool-down', `${INTERVALS}&g=0&d=Cool,30,`, T + 60_000, 'Cool 00:30 running'],
+  ['has sets in version 2', `${VERSION_2}&g=0&k=2&b=Off,30,`, T + 60_000, 'Off 00:30 running'],
+  ['counts i through the sets', `${VERSION_2}&k=2&b=Off,30,&i=5`, T, 'Work 1/2 00:20 running'],
+  ['waits for a tap with g=2', `${VERSION_2}&g=2`, T + 900_000, 'Rest 1/2 00:10 paused'],
+  ['may be ready to start', 'v=2&p=Work,20,&st=ready', T, 'Work 00:20 idle'],
+  ['of version 1 knows no sets', `${INTERVALS}&g=0&k=2&b=x`, T + 60_000, 'Rest 2/2 00:00 finished'],
 ])('a link %s', (_, fragment, now, expected) => {
   expect(shown(fragment, now)).toBe(expected);
 });
 
-test.each(['.', ').', '!', '%20'])('a link copied with "%s" after it reads the same', (ending) => {
-  expect(shown(EXAMPLE + ending, T)).toBe('Work 25:00 running');
+describe.each([
+  '',
+  '.',
+  ').',
+  '!!!!',
+  ',',
+  ';',
+  '"',
+  '%22',
+  '。',
+  '%E3%80%82',
+  '>',
+  '%20',
+  '+',
+  '%0A',
+  '%C2%A0',
+  ', ',
+])('with "%s" after it', (ending) => {
+  test.each([
+    ['a number', EXAMPLE],
+    ['its status', exampleWith('st=running')],
+    ['a scheme', exampleWith('c=amber')],
+    ['a colour', exampleWith('p=Work,1500,FFB000')],
+  ])('a link that ends in %s reads the same', (_, fragment) => {
+    expect(readLink(fragment + ending)).toEqual(readLink(EXAMPLE));
+  });
+
+  test('a link that ends in a block without a colour still reads', () => {
+    expect(shown(exampleWith('p=1,2,1500,') + ending, T)).toBe('1,2 25:00 running');
+  });
+});
+
+test('a version 1 link may have a name and warnings', () => {
+  expect(readLink(exampleWith('a=300&a=60&nm=演讲'))?.run).toMatchObject({
+    name: '演讲',
+    routine: { warningsSec: [300, 60] },
+  });
+});
+
+test('the letters of the sounds keep their meaning, and an unknown one is no sound', () => {
+  const link = readLink(`v=2&${'p=,5,&'.repeat(12)}so=ncrfouaksl0z&st=ready`);
+
+  expect(link?.run.routine.blocks.map(({ soundId }) => soundId ?? '-').join(' ')).toBe(
+    'none chime rising falling coin levelup fanfare sparkle sonar lullaby - -',
+  );
 });
 
 test.each(['v', 'p', 't', 'st', 'r'])('a link without %s is invalid', (key) => {
@@ -54,7 +103,15 @@ test.each(['v', 'p', 't', 'st', 'r'])('a link without %s is invalid', (key) => {
 });
 
 test.each([
-  ['an unknown version', 'v=2'],
+  ['an unknown version', 'v=3'],
+  ['a wait for a tap in version 1', 'g=2'],
+  ['a ready timer in version 1', 'st=ready'],
+  ['no sets', 'v=2&k=0'],
+  ['21 sets', 'v=2&k=21'],
+  ['more than 24 hours in all its sets', 'v=2&n=3&k=20'],
+  ['three warnings', 'a=1&a=2&a=3'],
+  ['a warning at 0 seconds', 'a=0'],
+  ['a timer name of 41 characters', `nm=${'a'.repeat(41)}`],
   ['a block with one comma', 'p=1500,FFB000'],
   ['a block of 4 seconds', 'p=Work,4,'],
   ['a block of over 3 hours', 'p=Work,10801,'],

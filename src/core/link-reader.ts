@@ -10,65 +10,108 @@ import {
   SCHEME_IDS,
   STYLE_IDS,
 } from './appearance';
-import { type Block, phaseCount } from './routine';
-import { hexColorSchema, routineSchema } from './routine-schema';
+import { withSounds } from './link-sounds';
+import { type Block, DEFAULT_ROUTINE_OPTIONS, phaseCount, type Routine } from './routine';
+import { blockSchema, hexColorSchema, LIMITS, nameSchema, routineOf } from './routine-schema';
 import type { Countdown } from './run-schema';
 import { DAY_MS } from './time';
 
 const MAX_FRAGMENT_LENGTH = 32_000;
-/** What clings to a link that is copied out of a sentence. */
-const TRAILING_PUNCTUATION = /([.!?)]|%20){1,3}$/;
 
-/** What a share link carries. */
+/** What a share link carries. The run is idle in the link of a timer that has not been started. */
 export interface SharedTimer {
   run: Countdown;
   appearance: Appearance;
 }
 
-const linkSchema = z
-  .object({
-    routine: routineSchema,
-    phaseIndex: z.int(),
-    at: z.int(),
-    isPaused: z.boolean(),
-    leftMs: z.int().check(z.lte(DAY_MS)),
-    customText: z.optional(hexColorSchema),
-    customBackground: z.optional(hexColorSchema),
-  })
-  .check(z.refine(({ routine, phaseIndex }) => phaseIndex < phaseCount(routine)));
+const timerSchema = z.object({
+  name: nameSchema(LIMITS.timerNameLength),
+  routine: routineOf(blockSchema),
+  customText: z.optional(hexColorSchema),
+  customBackground: z.optional(hexColorSchema),
+});
 
 /** Reads the part of a share link after `#`. An invalid link gives nothing. */
 export function readLink(fragment: string): SharedTimer | undefined {
   if (fragment.length > MAX_FRAGMENT_LENGTH) return undefined;
-  const keys = new URLSearchParams(fragment.replace(TRAILING_PUNCTUATION, ''));
-  if (keys.get('v') !== '1') return undefined;
+  const fields = [...new URLSearchParams(fragment)];
+  const [lastKey, lastValue] = fields.pop() ?? ['', ''];
+  return withoutPunctuation(lastKey, lastValue)
+    .map((value) => readKeys(new URLSearchParams([...fields, [lastKey, value]])))
+    .find((timer) => timer !== undefined);
+}
 
-  const link = linkSchema.safeParse({
-    routine: {
-      warmUp: keys.getAll('w').map(block)[0],
-      blocks: keys.getAll('p').map(block),
-      coolDown: keys.getAll('d').map(block)[0],
-      rounds: wholeNumber(keys.get('n') ?? '1'),
-      skipsLastBlock: yesOrNo(keys.get('x') ?? '0', '1', '0'),
-      hasGaps: yesOrNo(keys.get('g') ?? '1', '1', '0'),
-    },
-    phaseIndex: wholeNumber(keys.get('i') ?? '0'),
-    at: wholeNumber(keys.get('t')),
-    isPaused: yesOrNo(keys.get('st'), 'paused', 'running'),
-    leftMs: wholeNumber(keys.get('r')),
+/**
+ * A link that is copied out of a sentence has punctuation or white space stuck to its last value.
+ * This gives what the value may have been. Every value ends in a letter or a digit, except a name,
+ * which is free text, and a block without a colour, which ends in a comma.
+ */
+function withoutPunctuation(key: string, value: string): string[] {
+  if (key === 'nm') return [value];
+  const [bare = ''] = /^.*[a-z\d]/is.exec(value) ?? [];
+  return value.startsWith(`${bare},`) ? [bare, `${bare},`] : [bare];
+}
+
+function readKeys(keys: URLSearchParams): SharedTimer | undefined {
+  const version = keys.get('v');
+  if (version !== '1' && version !== '2') return undefined;
+
+  const timer = timerSchema.safeParse({
+    name: keys.get('nm') ?? '',
+    routine: version === '1' ? version1Routine(keys) : version2Routine(keys),
     customText: color(keys.get('fg')),
     customBackground: color(keys.get('bg')),
   });
-  if (!link.success) return undefined;
+  if (!timer.success) return undefined;
 
-  const { routine, phaseIndex, at, isPaused, leftMs, ...customColors } = link.data;
-  const progress: Countdown['progress'] = isPaused
-    ? { status: 'paused', phaseIndex, pausedRemainingMs: leftMs }
-    : { status: 'running', phaseIndex, startedAt: at, endsAt: at + leftMs };
+  const { name, routine, ...customColors } = timer.data;
+  const isReady = version === '2' && keys.get('st') === 'ready';
+  const progress = isReady ? ({ status: 'idle' } as const) : liveProgress(keys, routine);
+  if (!progress) return undefined;
   return {
-    run: { mode: 'phased', name: '', routine, progress },
+    run: { mode: 'phased', name, routine, progress },
     appearance: { ...chosenAppearance(keys), ...customColors },
   };
+}
+
+/** A routine as a link gives it, before the schema has checked it. */
+type UncheckedRoutine = Partial<Routine> & Pick<Routine, 'blocks'>;
+
+/** To version 1 the keys of version 2 are unknown, so that every viewer reads its links alike. */
+function version1Routine(keys: URLSearchParams): UncheckedRoutine {
+  return {
+    ...DEFAULT_ROUTINE_OPTIONS,
+    warmUp: keys.getAll('w').map(block)[0],
+    blocks: keys.getAll('p').map(block),
+    coolDown: keys.getAll('d').map(block)[0],
+    rounds: wholeNumber(keys.get('n') ?? '1'),
+    skipsLastBlock: yesOrNo(keys.get('x') ?? '0', '1', '0'),
+    hasGaps: yesOrNo(keys.get('g') ?? '1', '1', '0'),
+    warningsSec: keys.getAll('a').map(wholeNumber),
+  };
+}
+
+function version2Routine(keys: URLSearchParams): UncheckedRoutine {
+  const routine = {
+    ...version1Routine(keys),
+    sets: wholeNumber(keys.get('k') ?? '1'),
+    setRest: keys.getAll('b').map(block)[0],
+    ...(keys.get('g') === '2' && { waitsForTap: true, hasGaps: true }),
+  };
+  return { ...routine, ...withSounds(routine, keys.get('so') ?? '') };
+}
+
+/** At the instant `t`, phase `i` had `r` milliseconds left. */
+function liveProgress(keys: URLSearchParams, routine: Routine): Countdown['progress'] | undefined {
+  const status = keys.get('st');
+  const phaseIndex = wholeNumber(keys.get('i') ?? '0');
+  const at = wholeNumber(keys.get('t'));
+  const leftMs = wholeNumber(keys.get('r'));
+  const isValid = phaseIndex < phaseCount(routine) && Number.isSafeInteger(at) && leftMs <= DAY_MS;
+  if (!isValid) return undefined;
+  if (status === 'paused') return { status, phaseIndex, pausedRemainingMs: leftMs };
+  if (status === 'running') return { status, phaseIndex, startedAt: at, endsAt: at + leftMs };
+  return undefined;
 }
 
 /** A choice that this version doesn't know falls back, since the time matters more. */
@@ -86,7 +129,7 @@ function chosenAppearance(keys: URLSearchParams): Appearance {
   };
 }
 
-// Each of these turns malformed text into a value that the schema refuses.
+// Each of these turns malformed text into a value that the checks above refuse.
 
 /** The last two commas separate, so a name may hold commas. */
 function block(text: string): Block {

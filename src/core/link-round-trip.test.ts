@@ -13,11 +13,19 @@ import { readLink } from './link-reader';
 import { linkFragment } from './link-writer';
 import { phasedTimer, singleTimer } from './modes';
 import { readingAt } from './reading';
+import type { Block } from './routine';
 import { LIMITS } from './routine-schema';
 import { pause, resume, start } from './run';
 import type { Run } from './run-schema';
+import { BLOCK_SOUND_IDS } from './sounds';
 import { DAY_MS } from './time';
-import { characters, liveRuns, optionalColors, waits } from '../../dev/testing/arbitraries';
+import {
+  characters,
+  liveRuns,
+  optionalColors,
+  routines,
+  waits,
+} from '../../dev/testing/arbitraries';
 
 const T = 1_718_000_000_000;
 const SEEDED = { seed: 20_240_610, numRuns: 500 };
@@ -77,7 +85,9 @@ test('any appearance reads back the same', () => {
 });
 
 test('no fragment makes the reader throw, or gives a run that cannot be shown', () => {
-  const keys = fc.constantFrom(...'v p w d n x g i t st r s c fg bg dw ds pl cp e'.split(' '));
+  const keys = fc.constantFrom(
+    ...'v nm p w b d n k x g a so i t st r s c fg bg dw ds pl cp e'.split(' '),
+  );
   const values = fc.oneof(
     fc.string({ unit: characters }),
     fc.constantFrom('', '%', '%E0%A4', ',,', 'A,5,', 'A,10800,ffffff', 'paused', '__proto__'),
@@ -102,12 +112,37 @@ test('no fragment makes the reader throw, or gives a run that cannot be shown', 
   );
 });
 
-test('a link cut short anywhere is invalid, and never another time', () => {
-  const fragment = share(start(singleTimer(600), T), T);
+test('any timer that has not been started reads back whole, with its name and sounds', () => {
+  const sounds = fc.infiniteStream(fc.constantFrom(undefined, ...BLOCK_SOUND_IDS));
+
+  fc.assert(
+    fc.property(routines, sounds, (silent, soundIds) => {
+      const withSound = (block: Block) => ({ ...block, soundId: soundIds.next().value });
+      const routine = {
+        ...silent,
+        warmUp: silent.warmUp && withSound(silent.warmUp),
+        blocks: silent.blocks.map(withSound),
+        setRest: silent.setRest && silent.sets > 1 ? withSound(silent.setRest) : undefined,
+        coolDown: silent.coolDown && withSound(silent.coolDown),
+        hasGaps: silent.hasGaps || silent.waitsForTap,
+      };
+      const timer = phasedTimer({ name: 'Legs & core', routine });
+
+      expect(shareAndOpen(timer, T).run).toEqual(timer);
+    }),
+    { ...SEEDED, numRuns: 100 },
+  );
+});
+
+test.each([
+  ['running', start(singleTimer(600), T)],
+  ['ready', singleTimer(600, [60])],
+])('a %s link cut short anywhere is invalid, and never another time', (_, run) => {
+  const fragment = share(run, T);
 
   const cuts = [...fragment].map((_, length) => fragment.slice(0, length));
 
-  expect(cuts.filter((cut) => readLink(cut))).toEqual([]);
+  expect(cuts.filter((cut) => readLink(cut) ?? readLink(`${cut},`))).toEqual([]);
 });
 
 test('10 minutes, paused from 120 s to 180 s and then shared, show 06:00 at 300 s', () => {

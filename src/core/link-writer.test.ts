@@ -3,7 +3,7 @@ import { linkFragment } from './link-writer';
 import { phasedTimer, singleTimer } from './modes';
 import type { Countdown } from './run-schema';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from './time';
-import { POMODORO } from '../../dev/testing/timers';
+import { POMODORO, tabata, TALK, THREE_TABATAS, WAITING_POMODORO } from '../../dev/testing/timers';
 
 const T = 1_718_000_000_000;
 
@@ -25,7 +25,7 @@ test('keys at their default are left out', () => {
 
 test('a Pomodoro is written as its two blocks, its rounds and its cool-down', () => {
   expect(linkFragment(running(POMODORO, 1_500_000), DEFAULT_APPEARANCE, T)).toBe(
-    'v=1&p=Work,1500,FF5A4E&p=Break,300,34C759&d=Long+break,900,3D9BFF&n=4&x=1' +
+    'v=1&nm=Pomodoro&p=Work,1500,FF5A4E&p=Break,300,34C759&d=Long+break,900,3D9BFF&n=4&x=1' +
       '&t=1718000000000&r=1500000&st=running',
   );
 });
@@ -90,8 +90,31 @@ test('a fraction of a millisecond, which a native clock can give, is not written
   );
 });
 
-test('an idle timer has no link', () => {
-  expect(linkFragment(singleTimer(600), DEFAULT_APPEARANCE, T)).toBeUndefined();
+test('an idle timer is written as ready, with a letter for each block’s sound', () => {
+  const timer = tabata({
+    warmUp: { name: 'Warm', durationSec: 10 },
+    blocks: [
+      { name: 'Work', durationSec: 20, soundId: 'falling' },
+      { name: 'Rest', durationSec: 10, soundId: 'rising' },
+    ],
+  });
+
+  expect(linkFragment(timer, DEFAULT_APPEARANCE, T)).toBe(
+    'v=2&nm=Tabata&w=Warm,10,&p=Work,20,&p=Rest,10,&n=8&g=0&so=0fr&st=ready',
+  );
+});
+
+test.each([
+  ['warnings', TALK, /^v=1&.*&a=300&a=60&/],
+  [
+    'a rest between sets but one set',
+    tabata({ setRest: { name: 'R', durationSec: 5 } }),
+    /^v=1&(?!.*&b=)/,
+  ],
+  ['sets', THREE_TABATAS, /^v=2&.*&b=Recover,60,&n=8&k=3&/],
+  ['waits for a tap', WAITING_POMODORO, /^v=2&.*&g=2&/],
+])('a run with %s is written in the oldest version that can say it', (_, timer, expected) => {
+  expect(linkFragment(running(timer, 20_000), DEFAULT_APPEARANCE, T)).toMatch(expected);
 });
 
 test('a timer that has run out has no link', () => {

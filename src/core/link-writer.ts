@@ -1,4 +1,5 @@
 import { type Appearance, DEFAULT_APPEARANCE, type HexColor } from './appearance';
+import { soundLetters } from './link-sounds';
 import type { Block, Routine } from './routine';
 import type { Countdown } from './run-schema';
 import { progressAt } from './schedule';
@@ -9,7 +10,10 @@ type Value = string | number | undefined;
 /** A key is left out when its value is the one that a reader assumes. */
 type Field = [key: string, value: Value, assumed?: Value];
 
-/** The part of a share link after `#`. There is none unless the countdown is running or paused. */
+/**
+ * The part of a share link after `#`. An idle countdown gives a link that anyone can start, and a
+ * finished one gives none.
+ */
 export function linkFragment(
   run: Countdown,
   appearance: Appearance,
@@ -17,10 +21,17 @@ export function linkFragment(
 ): string | undefined {
   const position = positionFields(run, now);
   if (!position) return undefined;
+
+  const hasSets = run.routine.sets > 1;
+  const routine = hasSets ? run.routine : { ...run.routine, setRest: undefined };
+  const isReady = run.progress.status === 'idle';
   return encode([
-    ['v', 1],
+    // A viewer that knows only version 1 would show these wrongly, so it must refuse them.
+    ['v', hasSets || routine.waitsForTap || isReady ? 2 : 1],
+    ['nm', run.name, ''],
     ...appearanceFields(appearance),
-    ...routineFields(run.routine),
+    ...routineFields(routine),
+    ['so', isReady ? soundLetters(routine) : '', ''],
     ...position,
   ]);
 }
@@ -43,16 +54,21 @@ function routineFields(routine: Routine): Field[] {
   return [
     ['w', routine.warmUp && blockText(routine.warmUp)],
     ...routine.blocks.map((block): Field => ['p', blockText(block)]),
+    ['b', routine.setRest && blockText(routine.setRest)],
     ['d', routine.coolDown && blockText(routine.coolDown)],
     ['n', routine.rounds, 1],
+    ['k', routine.sets, 1],
     ['x', Number(routine.skipsLastBlock), 0],
-    ['g', Number(routine.hasGaps), 1],
+    ['g', routine.waitsForTap ? 2 : Number(routine.hasGaps), 1],
+    ...routine.warningsSec.map((seconds): Field => ['a', seconds]),
   ];
 }
 
+/** `st` comes last, so that a link cut short is invalid. A number cut short would still be a number. */
 function positionFields(run: Countdown, now: EpochMs): Field[] | undefined {
   const progress = progressAt(run, now);
-  if (progress.status === 'idle' || progress.status === 'finished') return undefined;
+  if (progress.status === 'finished') return undefined;
+  if (progress.status === 'idle') return [['st', 'ready']];
 
   // A running phase is told from its start and not from `now`, so that its QR code holds still.
   // Added minutes can put that start further from the end than the 24 hours that `r` allows.
@@ -63,7 +79,6 @@ function positionFields(run: Countdown, now: EpochMs): Field[] | undefined {
     ['i', progress.phaseIndex, 0],
     ['t', Math.round(at)],
     ['r', Math.round(leftMs)],
-    // Last, so that a link cut short is invalid. A number cut short would read as another time.
     ['st', progress.status],
   ];
 }
