@@ -117,7 +117,7 @@ test('a skip brings the next phase and the finish forward', () => {
 test('a phase’s colour lasts only as long as the phase', () => {
   const cards = planAt('09:01:00', RUNNING_POMODORO, { colorByPhase: true })?.cards;
 
-  expect([cards?.fresh.look.dark.inks, cards?.stale?.look.dark.inks]).toEqual([
+  expect([cards?.fresh.look.dark.digitColors, cards?.stale?.look.dark.digitColors]).toEqual([
     ['#FF5A4E'],
     ['#F5F3EE'],
   ]);

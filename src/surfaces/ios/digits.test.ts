@@ -5,5 +5,5 @@ test('Dot Matrix minutes and seconds are 26 dots wide and 7 tall', () => {
 });
 
 test('a palette changes colour after each digit, and not at the colon', () => {
-  expect(digitsOf('25:00', 'dotMatrix').inkEdges).toEqual([0.231, 0.462, 0.769, 1]);
+  expect(digitsOf('25:00', 'dotMatrix').colorEdges).toEqual([0.231, 0.462, 0.769, 1]);
 });

@@ -18,12 +18,12 @@ export interface Digits {
   /** Width over height. Ticking text takes all the width that it gets, so it needs a frame. */
   aspectRatio: number;
   /** Where each digit's colour ends, as a share of the width. */
-  inkEdges: number[];
+  colorEdges: number[];
 }
 
 export function digitsOf(text: string, styleId: StyleId, ticking?: Ticking): Digits {
   const { digit, colon, checkmark } = FONT_METRICS[styleId].advances;
-  if (text === CHECKMARK) return { text, aspectRatio: checkmark, inkEdges: [1] };
+  if (text === CHECKMARK) return { text, aspectRatio: checkmark, colorEdges: [1] };
 
   const digitEnds: number[] = [];
   let width = 0;
@@ -35,7 +35,7 @@ export function digitsOf(text: string, styleId: StyleId, ticking?: Ticking): Dig
     text: ticking ? text.replace(/\d/g, '8') : text,
     ticking,
     aspectRatio: toThousandths(width),
-    inkEdges: digitEnds.map((end) => toThousandths(end / width)),
+    colorEdges: digitEnds.map((end) => toThousandths(end / width)),
   };
 }
 

@@ -8,3 +8,9 @@ export function fontName({ styleId, dotWeight, dotShape }: FontChoice, layer: Fo
   const face = styleId === 'dotMatrix' ? `${styleId}-${dotShape}${dotWeight}` : styleId;
   return `${face}-${layer}`;
 }
+
+/** For very small surfaces, where Dot Matrix has fewer and larger dots. */
+export function smallFontName(choice: FontChoice): string {
+  const { styleId, dotShape } = choice;
+  return styleId === 'dotMatrix' ? `${styleId}-${dotShape}-small` : fontName(choice, 'lit');
+}

@@ -4,13 +4,13 @@ import { BLACK, contrast } from '@/faces/hex-color';
 import { lookOf } from './look';
 
 test('the Light scheme’s dark digits turn light in the Dynamic Island', () => {
-  expect(lookOf({ ...DEFAULT_APPEARANCE, schemeId: 'light' }).onBlack.inks).toEqual(['#F5F3EE']);
+  expect(lookOf({ ...DEFAULT_APPEARANCE, schemeId: 'light' }).onBlack.digitColors).toEqual(['#F5F3EE']);
 });
 
 test('Pocket LCD’s dark segments take the scheme’s colour in the Dynamic Island', () => {
   const look = lookOf({ ...DEFAULT_APPEARANCE, styleId: 'pocketLcd', schemeId: 'amber' });
 
-  expect(look.onBlack.inks).toEqual(['#FFB000']);
+  expect(look.onBlack.digitColors).toEqual(['#FFB000']);
 });
 
 test('a dark custom colour is lightened until it can be read in the Dynamic Island', () => {
@@ -20,13 +20,13 @@ test('a dark custom colour is lightened until it can be read in the Dynamic Isla
     customBackground: '#FFFFFF',
   });
 
-  expect(contrast(look.onBlack.inks[0], BLACK)).toBeGreaterThanOrEqual(4.5);
+  expect(contrast(look.onBlack.digitColors[0], BLACK)).toBeGreaterThanOrEqual(4.5);
 });
 
 test('Transparent follows the system’s light and dark', () => {
   expect(lookOf({ ...DEFAULT_APPEARANCE, schemeId: 'transparent' })).toMatchObject({
-    light: { isTransparent: true, inks: ['#1A1917'] },
-    dark: { isTransparent: true, inks: ['#F5F3EE'] },
+    light: { isTransparent: true, digitColors: ['#1A1917'] },
+    dark: { isTransparent: true, digitColors: ['#F5F3EE'] },
   });
 });
 

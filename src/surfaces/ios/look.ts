@@ -2,13 +2,13 @@ import type { Appearance, HexColor } from '@/core/appearance';
 import { BLACK, readableOn, SMALL_TEXT_CONTRAST } from '@/faces/hex-color';
 
 import FONT_METRICS from './font-metrics.json';
-import { fontName } from './font-name';
+import { fontName, smallFontName } from './font-name';
 import { surfaceColors, type SurfaceColors } from './surface-colors';
 
 export interface Look {
   font: string;
   /** For the smallest faces, in which light dots would vanish. */
-  heavyFont: string;
+  smallFont: string;
   /** Absent where the style has no unlit dots or segments. */
   unlitFont?: string;
   hasHinge: boolean;
@@ -24,7 +24,7 @@ export function lookOf(appearance: Appearance, phaseColor?: HexColor): Look {
   const { styleId } = appearance;
   return {
     font: fontName(appearance, 'lit'),
-    heavyFont: fontName({ ...appearance, dotWeight: 5 }, 'lit'),
+    smallFont: smallFontName(appearance),
     unlitFont: FONT_METRICS[styleId].hasUnlit ? fontName(appearance, 'unlit') : undefined,
     hasHinge: styleId === 'flip',
     hasGlow: styleId === 'crt',

@@ -7,8 +7,8 @@ const BY_DAY = { isSystemDark: false };
 
 test.each(SCHEME_IDS)('small text can be read in every style of the %s scheme', (schemeId) => {
   const contrasts = STYLE_IDS.map((styleId) => {
-    const { label, ground } = surfaceColors({ ...DEFAULT_APPEARANCE, styleId, schemeId }, BY_DAY);
-    return contrast(label, ground);
+    const { label, background } = surfaceColors({ ...DEFAULT_APPEARANCE, styleId, schemeId }, BY_DAY);
+    return contrast(label, background);
   });
 
   expect(Math.min(...contrasts)).toBeGreaterThanOrEqual(4.5);

@@ -70,10 +70,10 @@ test('a widget falls back to the free look at the instant the trial ends', () =>
 
   expect(widgetTimeline(onTrial, now, i18n)).toMatchObject([
     {
-      card: { look: { font: 'crt-lit', dark: { inks: ['#FFB000'] } } },
+      card: { look: { font: 'crt-lit', dark: { digitColors: ['#FFB000'] } } },
       until: Date.parse('2027-03-15T08:00:00Z'),
     },
-    { card: { look: { font: 'dotMatrix-square4-lit', dark: { inks: ['#F5F3EE'] } } } },
+    { card: { look: { font: 'dotMatrix-square4-lit', dark: { digitColors: ['#F5F3EE'] } } } },
   ]);
 });
 
