@@ -4,12 +4,12 @@ import type { Box, Fade, Shape, SystemText } from '@/faces/scene';
 const pathOf = memoize((data: string) => new Path2D(data));
 
 export function place(element: HTMLElement, { x, y, width, height }: Box): void {
-  const frame = { left: `${x}px`, top: `${y}px`, width: `${width}px`, height: `${height}px` };
-  Object.assign(element.style, frame);
+  const box = { left: `${x}px`, top: `${y}px`, width: `${width}px`, height: `${height}px` };
+  Object.assign(element.style, box);
 }
 
-export function paintShapes(canvas: HTMLCanvasElement, frame: Box, shapes: Shape[]): void {
-  const context = clearedContext(canvas, frame);
+export function paintShapes(canvas: HTMLCanvasElement, box: Box, shapes: Shape[]): void {
+  const context = clearedContext(canvas, box);
   for (const { path, color, opacity, fade, strokeWidth, x, y, scale } of shapes) {
     const paint = fade ? gradient(context, color, fade) : color;
     context.save();
@@ -29,31 +29,31 @@ export function paintShapes(canvas: HTMLCanvasElement, frame: Box, shapes: Shape
 }
 
 export function textCanvas(line: SystemText): HTMLCanvasElement {
-  const { text, frame, fontSize, fontWeight, color } = line;
+  const { text, box, fontSize, fontWeight, color } = line;
   const canvas = document.createElement('canvas');
-  place(canvas, frame);
-  const context = clearedContext(canvas, frame);
+  place(canvas, box);
+  const context = clearedContext(canvas, box);
   context.font = `${fontWeight} ${fontSize}px system-ui, sans-serif`;
   context.textAlign = 'center';
   context.textBaseline = 'middle';
   context.fillStyle = color;
-  context.fillText(text, frame.x + frame.width / 2, frame.y + frame.height / 2, frame.width);
+  context.fillText(text, box.x + box.width / 2, box.y + box.height / 2, box.width);
   return canvas;
 }
 
 /** Takes the scene's coordinates, and has the screen's own pixels. */
-function clearedContext(canvas: HTMLCanvasElement, frame: Box): CanvasRenderingContext2D {
+function clearedContext(canvas: HTMLCanvasElement, box: Box): CanvasRenderingContext2D {
   const context = canvas.getContext('2d');
   if (!context) throw new Error('This browser has no canvas');
 
   const density = window.devicePixelRatio;
-  const width = Math.round(frame.width * density);
-  const height = Math.round(frame.height * density);
+  const width = Math.round(box.width * density);
+  const height = Math.round(box.height * density);
   // Setting a size, even the same one, makes the browser build the canvas anew.
   if (canvas.width !== width || canvas.height !== height) Object.assign(canvas, { width, height });
   context.resetTransform();
   context.clearRect(0, 0, width, height);
-  context.setTransform(density, 0, 0, density, -frame.x * density, -frame.y * density);
+  context.setTransform(density, 0, 0, density, -box.x * density, -box.y * density);
   return context;
 }
 

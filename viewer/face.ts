@@ -1,5 +1,5 @@
 import { DEFAULT_APPEARANCE, type Appearance } from '@/core/appearance';
-import { faceColors, type Wash } from '@/faces/colors';
+import { faceColors, type BackgroundGradient } from '@/faces/colors';
 import { composeScene } from '@/faces/compose-scene';
 import type { faceScene } from '@/faces/face-scene';
 import type { Scene, Size } from '@/faces/scene';
@@ -66,14 +66,14 @@ function sizeOf(element: HTMLElement): Size {
 }
 
 function paintBackdrop(appearance: Appearance, isSystemDark: boolean): void {
-  const { background, washes, controls } = faceColors(appearance, { isSystemDark });
+  const { background, gradients, controls } = faceColors(appearance, { isSystemDark });
   const { style } = document.documentElement;
   style.color = controls;
-  style.background = [background, ...washes.map(cssGradient)].reverse().join();
+  style.background = [background, ...gradients.map(cssGradient)].reverse().join();
   byId('theme-color').setAttribute('content', background);
 }
 
-function cssGradient({ direction, colors, locations }: Wash): string {
+function cssGradient({ direction, colors, locations }: BackgroundGradient): string {
   const stops = locations.map((location, index) => `${colors[index]} ${location * 100}%`);
   return `linear-gradient(to ${direction === 'down' ? 'bottom' : 'right'}, ${stops.join()})`;
 }

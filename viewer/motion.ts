@@ -30,29 +30,29 @@ const BOTTOM_HALF = 'inset(50% 0 0)';
 
 /** Plays the motion of a sprite that has just been painted in `layer`. */
 export async function play(layer: HTMLElement, sprite: Sprite, before?: Sprite): Promise<void> {
-  const { motion, frame, shapes, character, blank } = sprite;
+  const { motion, box, shapes, character, blank } = sprite;
   if (!motion || document.hidden || matchMedia('(prefers-reduced-motion)').matches) return;
 
   if (motion === 'flip') {
-    const isInPlace = before?.frame.x === frame.x && before.frame.y === frame.y;
+    const isInPlace = before?.box.x === box.x && before.box.y === box.y;
     const leaving = isInPlace ? before.shapes : blank;
-    if (leaving && before?.character !== character) await flip(layer, frame, leaving, shapes);
+    if (leaving && before?.character !== character) await flip(layer, box, leaving, shapes);
   } else if (!before) {
     layer.animate(...ENTRANCES[motion]);
   }
 }
 
 /** The old card's top half falls over its bottom half, with the new card's on its back. */
-async function flip(layer: HTMLElement, frame: Box, old: Shape[], next: Shape[]): Promise<void> {
+async function flip(layer: HTMLElement, box: Box, old: Shape[], next: Shape[]): Promise<void> {
   function addHalf(shapes: Shape[], clipPath: string): HTMLElement {
     const half = layer.appendChild(document.createElement('canvas'));
     Object.assign(half.style, { clipPath, backfaceVisibility: 'hidden' });
-    paintShapes(half, frame, shapes);
+    paintShapes(half, box, shapes);
     return half;
   }
 
   function swing(half: HTMLElement, degrees: number[]): Promise<Animation> {
-    const perspective = `perspective(${frame.height * MOTIONS.flip.viewingDistance}px)`;
+    const perspective = `perspective(${box.height * MOTIONS.flip.viewingDistance}px)`;
     const transform = degrees.map((angle) => `${perspective} rotateX(${angle}deg)`);
     return half.animate({ transform, filter: ['none', 'brightness(0.4)', 'none'] }, FALL).finished;
   }

@@ -36,8 +36,8 @@ function createLayer(): Layer {
     const before = shown;
     if (before && isSameSprite(before, sprite)) return;
     shown = sprite;
-    place(element, sprite.frame);
-    paintShapes(canvas, sprite.frame, sprite.shapes);
+    place(element, sprite.box);
+    paintShapes(canvas, sprite.box, sprite.shapes);
     if (sprite.motion) void motions.then(({ play }) => play(element, sprite, before));
   }
 
