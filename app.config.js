@@ -1,7 +1,12 @@
 // Adds the build's settings to app.json.
 module.exports = ({ config }) => ({
   ...config,
-  ios: { ...config.ios, appleTeamId: process.env.APPLE_TEAM_ID },
+  ios: {
+    ...config.ios,
+    appleTeamId: process.env.APPLE_TEAM_ID,
+    // EAS sets the app's build number by itself, but the widget extension takes its own from here.
+    buildNumber: process.env.EAS_BUILD_IOS_BUILD_NUMBER ?? config.ios.buildNumber,
+  },
   extra: { ...config.extra, backendUrl: backendUrl() },
 });
 

@@ -1,9 +1,11 @@
 import { getConfig } from 'expo/config';
 
-function backendUrlWith(settings: object) {
+function configWith(settings: object) {
   jest.replaceProperty(process, 'env', { ...process.env, BACKEND_URL: undefined, ...settings });
-  return getConfig(__dirname, { skipPlugins: true }).exp.extra?.backendUrl;
+  return getConfig(__dirname, { skipPlugins: true }).exp;
 }
+
+const backendUrlWith = (settings: object) => configWith(settings).extra?.backendUrl;
 
 afterEach(() => jest.restoreAllMocks());
 
@@ -28,4 +30,8 @@ test('an address pasted with a slash and spaces is tidied', () => {
 
 test('a development build needs no address', () => {
   expect(backendUrlWith({ EAS_BUILD_PROFILE: 'development' })).toBeUndefined();
+});
+
+test('the build number from EAS reaches the config, where the widget extension reads it', () => {
+  expect(configWith({ EAS_BUILD_IOS_BUILD_NUMBER: '42' }).ios?.buildNumber).toBe('42');
 });

@@ -23,6 +23,12 @@ describe.each(Object.entries({ app, extension }))('the %s', (_, target) => {
     });
   });
 
+  test('inherits the project’s linker flags', () => {
+    const { buildSettings } = target.getDefaultConfiguration().props;
+
+    expect(buildSettings.OTHER_LDFLAGS ?? ['$(inherited)']).toContain('$(inherited)');
+  });
+
   test('needs iOS 18', () => {
     expect(Number(target.getDefaultBuildSetting('IPHONEOS_DEPLOYMENT_TARGET'))).toBe(18);
   });
@@ -46,6 +52,17 @@ test('the app embeds the extension', () => {
 
 test('the app may show live activities', () => {
   expect(plistOf(app, 'INFOPLIST_FILE').NSSupportsLiveActivities).toBe(true);
+});
+
+test('the app says why it sets alarms', () => {
+  expect(plistOf(app, 'INFOPLIST_FILE').NSAlarmKitUsageDescription).toContain('until you stop it');
+});
+
+test('the project links AlarmKit weakly, in debug and release builds', () => {
+  const flags = { OTHER_LDFLAGS: '$(inherited) -weak_framework AlarmKit' };
+  const builds = project.props.buildConfigurationList.props.buildConfigurations;
+
+  expect(builds.map((build) => build.props.buildSettings)).toMatchObject([flags, flags]);
 });
 
 test('the app is entitled to time-sensitive alerts, and not to push', () => {
@@ -98,7 +115,7 @@ test('Xcode is told that the phrases are a string catalogue', () => {
 test.each(LOCALES)('the bundled rules script replies in %s as its source does', (locale) => {
   const rules = runInNewContext(`${readFileSync('ios/timer-rules.js', 'utf8')};TimerRules`);
   const command = { type: 'pause' } as const;
-  const request = { command, now: 0, languageTags: [locale], mayNotify: true };
+  const request = { command, now: 0, languageTags: [locale], mayNotify: true, maySetAlarm: true };
 
   expect(JSON.parse(rules.answerJson(JSON.stringify(request)))).toEqual(answer(request));
 });

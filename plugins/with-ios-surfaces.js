@@ -1,18 +1,23 @@
 const { execFileSync } = require('node:child_process');
-const { readdirSync, writeFileSync } = require('node:fs');
+const { readdirSync, readFileSync, writeFileSync } = require('node:fs');
 const path = require('node:path');
 
 const {
   IOSConfig,
   withAppDelegate,
+  withInfoPlist,
   withPlugins,
   withXcodeProject,
 } = require('expo/config-plugins');
 
 const { locales } = require('../lingui.config');
 
-const { addBuildSourceFileToGroup, addResourceFileToGroup, ensureGroupRecursively } =
-  IOSConfig.XcodeUtils;
+const {
+  addBuildSourceFileToGroup,
+  addResourceFileToGroup,
+  ensureGroupRecursively,
+  getBuildConfigurationsForListId,
+} = IOSConfig.XcodeUtils;
 
 const APP_FILES_DIR = 'targets/app';
 const RULES_SCRIPT = 'timer-rules.js';
@@ -30,6 +35,8 @@ module.exports = (config) =>
     withRulesScript,
     withLanguages,
     withConnectedModule,
+    withAlarmUsageDescription,
+    withWeakAlarmKit,
     '@bacons/apple-targets',
   ]);
 
@@ -70,6 +77,29 @@ function withConnectedModule(config) {
     if (contents.includes(call)) return mod;
     if (!launchBegins.test(contents)) throw new Error(`AppDelegate has no place for ${call}`);
     mod.modResults.contents = contents.replace(launchBegins, `$&    ${call}\n`);
+    return mod;
+  });
+}
+
+/** The string catalogue has the text in every language, and Info.plist needs the English too. */
+function withAlarmUsageDescription(config) {
+  return withInfoPlist(config, (mod) => {
+    const catalogue = path.join(mod.modRequest.projectRoot, APP_FILES_DIR, 'InfoPlist.xcstrings');
+    const { strings } = JSON.parse(readFileSync(catalogue, 'utf8'));
+    mod.modResults.NSAlarmKitUsageDescription =
+      strings.NSAlarmKitUsageDescription.localizations.en.stringUnit.value;
+    return mod;
+  });
+}
+
+/** iOS 18 has no AlarmKit. Both targets inherit this flag from the project. */
+function withWeakAlarmKit(config) {
+  return withXcodeProject(config, (mod) => {
+    const project = mod.modResults;
+    const { buildConfigurationList } = project.getFirstProject().firstProject;
+    for (const [, build] of getBuildConfigurationsForListId(project, buildConfigurationList)) {
+      build.buildSettings.OTHER_LDFLAGS = '"$(inherited) -weak_framework AlarmKit"';
+    }
     return mod;
   });
 }

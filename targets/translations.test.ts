@@ -6,10 +6,11 @@ import { ALL_SWIFT, bodyOf } from '../dev/testing/swift-source';
 
 const stringsIn = (file: string) => JSON.parse(readFileSync(file, 'utf8')).strings;
 const WORDS = stringsIn('targets/widget/_shared/Localizable.xcstrings');
+const PERMISSION_TEXTS = stringsIn('targets/app/InfoPlist.xcstrings');
 const PHRASES = stringsIn('targets/app/AppShortcuts.xcstrings');
 
 const SHOWN_LITERAL =
-  /(?:itle: |Dialog: |Representation = |\.\w+: |isplayName\(|\.description\(|Label\()"([^"]+)"/g;
+  /(?:itle: |Resource = |Dialog: |Representation = |\.\w+: |isplayName\(|\.description\(|Label\()"([^"\\]+)"/g;
 const shownWords = [...ALL_SWIFT.matchAll(SHOWN_LITERAL)].map(([, words = '']) => words);
 
 const phrasesIn = (locale: string): string[] =>
@@ -25,6 +26,10 @@ test.each(LOCALES)('every word that Swift shows is there in %s', (locale) => {
   const missing = shownWords.filter((key) => !WORDS[key].localizations[locale]?.stringUnit.value);
 
   expect(missing).toEqual([]);
+});
+
+test('the reason for alarms is there in every language', () => {
+  expect(Object.keys(PERMISSION_TEXTS.NSAlarmKitUsageDescription.localizations)).toEqual(LOCALES);
 });
 
 test('the English phrases are those that Swift declares', () => {

@@ -7,30 +7,116 @@ import { Linking } from 'react-native';
 
 import { SECOND_MS } from '@/core/time';
 import type { Notifications } from '@/services/alerting';
-import type { Alert } from '@/surfaces/alerts';
+import { type Alert, alertId } from '@/surfaces/alerts';
 
+import { appState } from './app-state';
+import { iosModule } from './ios-module';
 import { commonNotifications } from './notifications';
 
-export function createIosNotifications(): Notifications {
+/**
+ * In front the app rings by itself, and an alarm can't be silenced as a notification can. So an app
+ * in front cancels the alarm this long before the finish. Until then the alarm stays set, in case
+ * the app is killed.
+ */
+const TAKE_OVER_MS = 2 * SECOND_MS;
+
+/**
+ * Each alert is a notification, except that a finish which rings until stopped is an AlarmKit
+ * alarm where that is possible. AlarmKit's errors are only logged, so that the notifications work
+ * without it.
+ */
+export function createIosNotifications(
+  isInFront: () => boolean = appState.isInFront,
+): Notifications {
+  const native = iosModule();
+  let alarmId: string | undefined;
+  let takeOverTimer: ReturnType<typeof setTimeout> | undefined;
+
+  async function scheduleAlert(alert: Alert): Promise<void> {
+    if (alert.ringsUntilStopped) return scheduleRingingFinish(alert);
+    // A change of settings can turn the alarm back into a notification.
+    if (alert.id === alarmId) await cancelAlarm();
+    await scheduleNotification(alert);
+  }
+
+  async function scheduleRingingFinish(alert: Alert): Promise<void> {
+    clearTimeout(takeOverTimer);
+    const takeOverAt = alert.at - TAKE_OVER_MS;
+    if (Date.now() >= takeOverAt && isInFront()) return takeOver(alert);
+
+    if (!(await tryToScheduleAlarm(alert))) {
+      await cancelAlarm();
+      return scheduleNotification(alert);
+    }
+    alarmId = alert.id;
+    takeOverTimer = setTimeout(() => {
+      if (isInFront()) takeOver(alert).catch(console.error);
+    }, takeOverAt - Date.now());
+  }
+
+  async function tryToScheduleAlarm(alert: Alert): Promise<boolean> {
+    if ((await native.alarmPermission()) !== 'granted') return false;
+    try {
+      await native.scheduleAlarm(JSON.stringify(alert));
+      return true;
+    } catch (error) {
+      console.error(error);
+      return false;
+    }
+  }
+
+  /** The notification is silent in front. It sounds if the app is killed in the last seconds. */
+  async function takeOver(alert: Alert): Promise<void> {
+    await cancelAlarm();
+    const mayNotify = (await commonNotifications.permission()) === 'granted';
+    if (mayNotify && isAhead(alert)) await scheduleNotification(alert);
+  }
+
+  async function cancelAlarm(): Promise<void> {
+    clearTimeout(takeOverTimer);
+    alarmId = undefined;
+    await native.cancelPendingAlarm().catch(console.error);
+  }
+
   return {
     ...commonNotifications,
-    alarmPermission: async () => 'unavailable',
-    askAlarmPermission: async () => undefined,
+    openSystemSettings: () => Linking.openSettings(),
+    alarmPermission: () => native.alarmPermission(),
+    askAlarmPermission: () => native.askAlarmPermission().catch(console.error),
     canScheduleExactly: async () => true,
     openExactAlarmSettings: () => Linking.openSettings(),
-    dismissDelivered: dismissAllNotificationsAsync,
+
     async schedule(alerts) {
-      // An alert that fell due on its way here has just sounded, and would sound again.
-      await Promise.all(alerts.filter(({ at }) => at > Date.now()).map(scheduleAlert));
+      await Promise.all(alerts.filter(isAhead).map(scheduleAlert));
     },
-    openSystemSettings: () => Linking.openSettings(),
+
+    async cancelAllExcept(alerts) {
+      if (!alerts.some((alert) => alert.ringsUntilStopped)) await cancelAlarm();
+      await commonNotifications.cancelAllExcept(alerts);
+    },
+
+    async deliveredIds() {
+      const ids = await commonNotifications.deliveredIds();
+      const ringingAt = await native.ringingAlarmAt().catch(console.error);
+      return ringingAt ? [...ids, alertId(ringingAt)] : ids;
+    },
+
+    async dismissDelivered() {
+      await native.stopRingingAlarm().catch(console.error);
+      await dismissAllNotificationsAsync();
+    },
   };
 }
 
-function scheduleAlert({ id, at, title, body, soundFile }: Alert): Promise<string> {
+/** An alert that fell due on its way here has just sounded, and must not be scheduled again. */
+function isAhead({ at }: Alert): boolean {
+  return at > Date.now();
+}
+
+async function scheduleNotification({ id, at, title, body, soundFile }: Alert): Promise<void> {
   // A date trigger is floored to the second. An interval is exact, but must be above zero.
   const seconds = Math.max(at - Date.now(), 1) / SECOND_MS;
-  return scheduleNotificationAsync({
+  await scheduleNotificationAsync({
     identifier: id,
     content: { title, body, sound: soundFile ?? false, interruptionLevel: 'timeSensitive' },
     trigger: { type: SchedulableTriggerInputTypes.TIME_INTERVAL, seconds },

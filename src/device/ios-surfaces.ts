@@ -1,4 +1,3 @@
-import { requireNativeModule } from 'expo';
 import { openURL } from 'expo-linking';
 import * as ExpoNotifications from 'expo-notifications';
 
@@ -8,15 +7,10 @@ import type { Cancel } from '@/services/system';
 import type { SystemSurfaces } from '@/services/system-surfaces';
 import { surfacesPlan } from '@/surfaces/ios/plan';
 
-/** `modules/ios-surfaces` */
-interface IosSurfacesModule {
-  storedSnapshot(): string | null;
-  show(plan: string): Promise<void>;
-  addListener(event: 'onRunChanged', listener: () => void): void;
-}
+import { iosModule } from './ios-module';
 
 export function createIosSurfaces(): SystemSurfaces {
-  const native = requireNativeModule<IosSurfacesModule>('IosSurfaces');
+  const native = iosModule();
 
   return {
     show: (snapshot) => native.show(JSON.stringify(surfacesPlan(snapshot, Date.now()))),
@@ -27,8 +21,9 @@ export function createIosSurfaces(): SystemSurfaces {
 }
 
 /**
- * A control that meets a running timer posts a notification with a link to the question. The app
- * follows it at a tap, which may be what launched it, or at once if it is in front.
+ * A control can't ask whether to replace a timer, so it posts a notification with a link to that
+ * question. An app in front opens the link at once. Otherwise the link opens when the notification
+ * is tapped, even if that tap is what launches the app.
  */
 function followQuestions(): Cancel {
   const arrivals = ExpoNotifications.addNotificationReceivedListener(openQuestion);

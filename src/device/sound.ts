@@ -1,10 +1,10 @@
 import { type AudioPlayer, createAudioPlayer, setAudioModeAsync } from 'expo-audio';
 import { speak } from 'expo-speech';
 
-import type { Locale } from '@/core/locale';
 import type { AudibleSound } from '@/core/sounds';
-import { SECOND_MS } from '@/core/time';
 import type { Sound } from '@/services/alerting';
+
+import { VOICE_LANGUAGES } from './sound-voices';
 
 const FILES: Record<AudibleSound, number> = {
   beep: require('../../assets/sounds/beep.wav'),
@@ -20,65 +20,46 @@ const FILES: Record<AudibleSound, number> = {
   sparkle: require('../../assets/sounds/sparkle.wav'),
 };
 
-/** Speech engines know their voices by country. */
-const VOICE_LANGUAGES: Record<Locale, string> = {
-  en: 'en-US',
-  es: 'es-ES',
-  'es-419': 'es-MX',
-  de: 'de-DE',
-  fr: 'fr-FR',
-  'zh-Hans': 'zh-CN',
-};
-
-/** Android's engine never answers once the app's window has been closed and opened again. */
-const MAX_SPEECH_MS = 5 * SECOND_MS;
-
+/** Sound and speech on iOS. */
 export function createSound(): Sound {
-  // Two players serve for the life of the app, and neither exists before it is needed.
-  let soundPlayer: AudioPlayer | undefined;
-  let duckingPlayer: AudioPlayer | undefined;
+  // One player serves for the life of the app. It is created for the first sound.
+  let player: AudioPlayer | undefined;
+  let latestSound: AudibleSound | undefined;
 
   return {
     async play(sound) {
-      await duckOthers();
-      soundPlayer ??= createAudioPlayer();
-      soundPlayer.replace(FILES[sound]);
-      soundPlayer.play();
+      latestSound = sound;
+      await setAudioModeAsync({
+        interruptionMode: 'duckOthers',
+        playsInSilentMode: true,
+        // Without this, a sound that is cut off by leaving the app resumes when the app returns.
+        shouldPlayInBackground: true,
+      });
+      // The sound may have been stopped or replaced while the audio mode was being set.
+      if (latestSound !== sound) return;
+
+      player ??= createAudioPlayer();
+      // expo-audio halves the volume when a call or Siri interrupts, and may never restore it.
+      player.volume = 1;
+      player.replace(FILES[sound]);
+      player.play();
     },
 
-    stop: async () => soundPlayer?.pause(),
+    async stop() {
+      latestSound = undefined;
+      player?.pause();
+    },
 
-    async speak(text, locale) {
-      await duckOthers();
-      // Speech neither takes the audio focus nor gives it back, so a muted player does both.
-      duckingPlayer ??= createMutedLoop();
-      duckingPlayer.play();
-      let deadline: ReturnType<typeof setTimeout> | undefined;
-      try {
-        await new Promise<void>((onDone, onError) => {
-          deadline = setTimeout(onDone, MAX_SPEECH_MS);
-          speak(text, { language: VOICE_LANGUAGES[locale], onDone, onStopped: onDone, onError });
+    speak: (text, locale) =>
+      new Promise((resolve, reject) => {
+        speak(text, {
+          language: VOICE_LANGUAGES[locale],
+          // In its own audio session, the system ducks other audio for as long as it speaks.
+          useApplicationAudioSession: false,
+          onDone: resolve,
+          onStopped: resolve,
+          onError: reject,
         });
-      } finally {
-        clearTimeout(deadline);
-        duckingPlayer.pause();
-      }
-    },
+      }),
   };
-}
-
-function duckOthers(): Promise<void> {
-  return setAudioModeAsync({
-    interruptionMode: 'duckOthers',
-    playsInSilentMode: true,
-    // Otherwise a player that the app was left in the middle of starts again on its return.
-    shouldPlayInBackground: true,
-  });
-}
-
-function createMutedLoop(): AudioPlayer {
-  const player = createAudioPlayer(FILES.chime);
-  player.muted = true;
-  player.loop = true;
-  return player;
 }

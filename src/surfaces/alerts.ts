@@ -7,7 +7,6 @@ import {
   type ScheduledWarning,
   warningsToSchedule,
 } from '@/core/boundaries';
-import { phaseLabel } from '@/core/routine';
 import type { Countdown } from '@/core/run-schema';
 import { endSound, warningSound } from '@/core/sounds';
 import type { EpochMs } from '@/core/time';
@@ -15,6 +14,7 @@ import { durationInWords } from '@/words/durations';
 import { SOUND_NAMES } from '@/words/sound-names';
 import { timerName } from '@/words/timer-names';
 
+import { phaseTitle } from './phase-title';
 import { isProAt, settingsAt, type Snapshot } from './snapshot';
 import { timerI18n } from './timer-i18n';
 
@@ -82,7 +82,7 @@ function boundaryText(run: Countdown, boundary: ScheduledBoundary, i18n: I18n): 
   const { next, isLastScheduled } = boundary;
   if (!next) return { title: i18n._(msg`Time is up`), body: timerName(run, i18n) };
 
-  const title = phaseLabel(next);
+  const title = phaseTitle(next, i18n);
   const duration = durationInWords(next.durationSec, i18n);
   if (run.routine.waitsForTap) {
     return { title, body: i18n._(msg`${duration}. Resume when you are ready.`) };
@@ -100,6 +100,6 @@ function warningText(run: Countdown, warning: ScheduledWarning, i18n: I18n): Ale
   const duration = durationInWords(warning.secondsLeft, i18n);
   return {
     title: i18n._(msg`${duration} left`),
-    body: phaseLabel(warning.phase) || timerName(run, i18n),
+    body: phaseTitle(warning.phase, i18n) || timerName(run, i18n),
   };
 }

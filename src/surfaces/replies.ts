@@ -10,7 +10,7 @@ export const CANNOT_RING = msg`The timer is running, but it can’t ring: notifi
 export function replyTo(command: Command, result: CommandResult, i18n: I18n): string {
   switch (result.outcome) {
     case 'needsConfirmation':
-      return i18n._(msg`A timer is running. Replace it?`);
+      return i18n._(msg`A timer is already in progress. Replace it?`);
     case 'noTimerRunning':
       return i18n._(msg`No timer running`);
     case 'durationOutOfRange':

@@ -8,6 +8,8 @@ import type { Run } from '@/core/run-schema';
 import type { EpochMs } from '@/core/time';
 import { timerName } from '@/words/timer-names';
 
+import { phaseTitle } from './phase-title';
+
 const STATUS_WORDS: Record<RunStatus, MessageDescriptor> = {
   idle: msg`Ready`,
   running: msg`Running`,
@@ -19,7 +21,7 @@ const STATUS_WORDS: Record<RunStatus, MessageDescriptor> = {
 export interface SurfaceReading {
   status: RunStatus;
   statusWord: string;
-  /** The phase's label while a routine is under way, and otherwise the timer's name. */
+  /** The phase and its set while a routine is under way, and otherwise the timer's name. */
   title: string;
   seconds: number;
   time: string;
@@ -28,12 +30,12 @@ export interface SurfaceReading {
 
 export function surfaceReading(run: Run, at: EpochMs, i18n: I18n): SurfaceReading {
   const status = statusAt(run, at);
-  const { label, seconds, time, phase } = readingAt(run, at);
+  const { seconds, time, phase } = readingAt(run, at);
   const isUnderWay = status === 'running' || status === 'paused';
   return {
     status,
     statusWord: i18n._(STATUS_WORDS[status]),
-    title: (isUnderWay && label) || timerName(run, i18n),
+    title: (isUnderWay && phase && phaseTitle(phase, i18n)) || timerName(run, i18n),
     seconds,
     time,
     phaseColor: phase?.colorHex,

@@ -1,5 +1,5 @@
 import { singleTimer, STOPWATCH } from '@/core/modes';
-import { addMinute, pause, resume, skipPhase, start } from '@/core/run';
+import { addMinute, advance, pause, resume, skipPhase, start } from '@/core/run';
 import type { Run } from '@/core/run-schema';
 import type { Settings } from '@/core/settings';
 
@@ -7,11 +7,19 @@ import { at } from '../../../dev/testing/times';
 import { timerI18n } from '../timer-i18n';
 import { activityPlan } from './activity';
 import { snapshotOf } from '../../../dev/testing/snapshots';
-import { largestRoutine, POMODORO } from '../../../dev/testing/timers';
+import {
+  largestRoutine,
+  POMODORO,
+  tabata,
+  TALK,
+  THREE_TABATAS,
+  WAITING_POMODORO,
+} from '../../../dev/testing/timers';
 
 const i18n = timerI18n('en');
 const TEN_MINUTES = start(singleTimer(600), at('09:00:00'));
 const RUNNING_POMODORO = start(POMODORO, at('09:00:00'));
+const TABATA = start(tabata(), at('09:00:00'));
 
 function planAt(time: string, run: Run, settings: Partial<Settings> = {}) {
   return activityPlan(snapshotOf(run, settings), at(time), i18n);
@@ -141,12 +149,118 @@ test('a stopwatch counts up, and makes room for the hours after one', () => {
   });
 });
 
+test('a phase says which set it is in', () => {
+  const paused = pause(start(THREE_TABATAS, at('09:00:00')), at('09:05:25'));
+
+  expect(planAt('09:05:25', paused)?.cards.fresh).toMatchObject({
+    title: 'Work 2/8 · Set 2/3',
+    digits: { text: '00:15' },
+  });
+});
+
+test('the colours stay as they are at a warning', () => {
+  const paused = pause(start(TALK, at('09:00:00')), at('09:19:30'));
+
+  expect(planAt('09:19:30', paused)?.cards.fresh.look.dark.digitColors).toEqual(['#F5F3EE']);
+});
+
+describe('a run that waits for a tap', () => {
+  const WAITING = start(WAITING_POMODORO, at('09:00:00'));
+
+  test('turns to the next phase, paused', () => {
+    expect(planAt('09:00:00', WAITING)).toMatchObject({
+      staleAt: at('09:25:00'),
+      cards: { stale: { status: 'paused', title: 'Break 1/4', digits: { text: '05:00' } } },
+    });
+  });
+
+  test.each(['09:00:00', '09:24:50'])('names the next phase and no end at %s', (time) => {
+    expect(planAt(time, WAITING)?.cards.fresh).toMatchObject({
+      total: undefined,
+      agenda: [{ title: 'Break 1/4', at: at('09:25:00') }],
+    });
+  });
+
+  test('ends in the checkmark after its last phase', () => {
+    const started = start(tabata({ rounds: 1, waitsForTap: true }), at('09:00:00'));
+
+    expect(planAt('09:01:00', resume(started, at('09:01:00')))?.cards).toMatchObject({
+      fresh: { agenda: [{ title: 'Ends', at: at('09:01:10') }] },
+      stale: { digits: { text: '✓' } },
+    });
+  });
+});
+
+describe('since iOS switches cards no sooner than 120 s after an update', () => {
+  test('a Tabata counts down the whole run from its start, and ends in the checkmark', () => {
+    expect(planAt('09:00:00', TABATA)).toMatchObject({
+      staleAt: at('09:04:00'),
+      cards: {
+        fresh: { title: 'Tabata', digits: { ticking: { to: at('09:04:00') } } },
+        stale: { digits: { text: '✓' } },
+      },
+    });
+  });
+
+  test.each(['09:00:20', '09:03:55'])('a Tabata has no new cards to send at %s', (time) => {
+    expect(planAt(time, advance(TABATA, at(time)))?.cards).toEqual(
+      planAt('09:00:00', TABATA)?.cards,
+    );
+  });
+
+  test('a timer of 90 minutes has no new cards to send with 10 s left', () => {
+    const run = start(singleTimer(5400), at('09:00:00'));
+
+    expect(planAt('10:29:50', run)?.cards).toEqual(planAt('09:00:00', run)?.cards);
+  });
+
+  test.each([
+    ['09:23:00.000', 'Work 1/4'],
+    ['09:23:00.001', 'Pomodoro'],
+  ])('a Pomodoro that is sent at %s shows %s', (time, title) => {
+    expect(planAt(time, RUNNING_POMODORO)?.cards.fresh.title).toBe(title);
+  });
+
+  test('a Pomodoro that is locked with 10 s left keeps the cards from the phase’s start', () => {
+    expect(planAt('09:24:50', RUNNING_POMODORO)?.earlierCards).toEqual(
+      planAt('09:00:00', RUNNING_POMODORO)?.cards,
+    );
+  });
+});
+
+describe.each([
+  ['a countdown', TEN_MINUTES],
+  ['the stopwatch', start(STOPWATCH, at('09:00:00'))],
+])('%s', (_, run) => {
+  test('asks for an activity of its own when it starts', () => {
+    expect(planAt('09:00:00', run)?.startedAt).toBe(at('09:00:00'));
+  });
+
+  test('keeps its activity when it resumes', () => {
+    const resumed = resume(pause(run, at('09:01:00')), at('09:02:00'));
+
+    expect(planAt('09:02:00', resumed)).toMatchObject({ startedAt: undefined });
+  });
+});
+
+test('a routine keeps its activity in the next phase', () => {
+  expect(planAt('09:26:00', advance(RUNNING_POMODORO, at('09:26:00')))).toMatchObject({
+    startedAt: undefined,
+  });
+});
+
 test.each([
   ['emoji', '💪'],
   ['characters that JSON escapes', '\u0001'],
-])('the largest routine, named in %s, stays under 4 KB', (_, character) => {
-  const run = start(largestRoutine(character), at('00:00:00'));
-  const cards = planAt('09:00:00', run, { palette: 'rainbow' })?.cards;
+])('the largest cards, named in %s, stay under 4 KB', (_, character) => {
+  const { routine, ...timer } = largestRoutine(character);
+  // Cards are largest when they list the coming phases, as they do for phases of two minutes or more.
+  const blocks = routine.blocks.slice(0, 2).map((block) => ({ ...block, durationSec: 180 }));
+  const run = start(
+    { ...timer, routine: { ...routine, blocks, rounds: 12, sets: 20 } },
+    at('00:00:00'),
+  );
+  const cards = planAt('13:00:00', run, { palette: 'rainbow' })?.cards;
 
   // Swift writes a date with up to six more characters, and escapes a slash.
   const asSwiftEncodes = JSON.stringify(cards)

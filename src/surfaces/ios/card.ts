@@ -5,12 +5,13 @@ import type { Appearance } from '@/core/appearance';
 import { readingAt } from '@/core/reading';
 import type { RunStatus } from '@/core/run';
 import type { Run } from '@/core/run-schema';
+import { phasesAhead } from '@/core/schedule';
 import { type EpochMs, formatTime, SECOND_MS } from '@/core/time';
 import { CHECKMARK } from '@/faces/glyphs';
 import { timerName } from '@/words/timer-names';
 
 import { surfaceReading } from '../surface-reading';
-import { agendaAt, type AgendaItem } from './agenda';
+import { agendaAt, type AgendaItem, ENDS } from './agenda';
 import { type Digits, digitsOf, type Ticking } from './digits';
 import { type Look, lookOf } from './look';
 import { currentTicking, wholeRunTicking } from './ticking';
@@ -23,7 +24,7 @@ export interface Card {
   /** The name of an SF Symbol. */
   symbol: string;
   title: string;
-  /** Small text: the status, or what the whole run's countdown is. */
+  /** Small text: the status, or the label of the whole run's countdown. */
   caption: string;
   /** The whole run's countdown, to follow the caption. */
   total?: Ticking;
@@ -38,7 +39,7 @@ export interface Card {
 export function phaseCard(run: Run, at: EpochMs, appearance: Appearance, i18n: I18n): Card {
   const { status, statusWord, title, time, phaseColor } = surfaceReading(run, at, i18n);
   const ticking = currentTicking(run, at);
-  const total = wholeRunTicking(run, at);
+  const total = totalBeyondPhase(run, at);
   const showsCheckmark = status === 'finished' && appearance.endBehaviour !== 'freeze';
   return {
     status,
@@ -53,27 +54,50 @@ export function phaseCard(run: Run, at: EpochMs, appearance: Appearance, i18n: I
   };
 }
 
-/** The countdown to the finish. It names no phase as the running one, so it stays true to the end. */
+/** The countdown to the finish, with the coming phases. This stays true to the end of the run. */
 export function wholeRunCard(run: Run, at: EpochMs, appearance: Appearance, i18n: I18n): Card {
-  const total = wholeRunTicking(run, at);
+  const total = totalBeyondPhase(run, at);
   if (!total) return phaseCard(run, at, appearance, i18n);
+  return {
+    ...unchangingRunCard(run, total, appearance, i18n),
+    digits: digitsFrom(at, total, appearance),
+    agenda: agendaAt(run, at, 'running', i18n),
+  };
+}
 
-  const timeLeft = formatTime(Math.ceil((total.to - at) / SECOND_MS));
+/** The countdown to the finish. It names no phase, so it is the same card in every phase. */
+export function unchangingRunCard(
+  run: Run,
+  total: Ticking,
+  appearance: Appearance,
+  i18n: I18n,
+): Card {
   return {
     status: 'running',
     symbol: symbolOf(run, 'running'),
     title: timerName(run, i18n),
     caption: i18n._(TOTAL),
-    digits: digitsOf(timeLeft, appearance.styleId, total),
-    agenda: agendaAt(run, at, 'running', i18n),
+    digits: digitsFrom(total.from, total, appearance),
+    agenda: [{ title: i18n._(ENDS), at: total.to, showsSeconds: false }],
     look: lookOf(appearance),
   };
 }
 
-/** For when no card can follow. It may be left at zero, so it must not say that the timer runs. */
+/** The card after which no other can follow. It may be left at zero, so it never says "Running". */
 export function lastCard(run: Run, at: EpochMs, appearance: Appearance, i18n: I18n): Card {
   const card = wholeRunCard(run, at, appearance, i18n);
   return card.digits.ticking?.countsDown ? { ...card, caption: i18n._(TOTAL) } : card;
+}
+
+/** In the last phase, the whole run's countdown would only repeat the phase's own. */
+function totalBeyondPhase(run: Run, at: EpochMs): Ticking | undefined {
+  const [, next] = phasesAhead(run, at, 2);
+  return next && wholeRunTicking(run, at);
+}
+
+/** Ticking digits that are wide enough for the time left at `at`. */
+function digitsFrom(at: EpochMs, countdown: Ticking, { styleId }: Appearance): Digits {
+  return digitsOf(formatTime(Math.ceil((countdown.to - at) / SECOND_MS)), styleId, countdown);
 }
 
 function symbolOf(run: Run, status: RunStatus): string {

@@ -7,7 +7,7 @@ import { surfaceColors, type SurfaceColors } from './surface-colors';
 
 export interface Look {
   font: string;
-  /** For the smallest faces, in which light dots would vanish. */
+  /** For the smallest faces, in which fine dots would blur. */
   smallFont: string;
   /** Absent where the style has no unlit dots or segments. */
   unlitFont?: string;

@@ -1,7 +1,6 @@
 import type { Appearance, HexColor } from '@/core/appearance';
 import { type ColorContext, faceColors } from '@/faces/colors';
 import { mix, readableOn, SMALL_TEXT_CONTRAST } from '@/faces/hex-color';
-import type { DigitColors } from '@/faces/schemes';
 
 import { isTransparent } from '../transparency';
 
@@ -10,18 +9,26 @@ export interface SurfaceColors {
   background: HexColor;
   /** The background is to be left out where the surface allows that. */
   isTransparent: boolean;
-  /** The digits' colours, from the left and repeating. */
-  digitColors: DigitColors;
-  /** For small text. */
-  label: HexColor;
+  /** From the left and repeating. With none, the digits take the system's primary text colour. */
+  digitColors: readonly HexColor[];
+  /** For small text. Without it, small text takes the system's secondary text colour. */
+  label?: HexColor;
 }
 
 export function surfaceColors(appearance: Appearance, context: ColorContext): SurfaceColors {
   const { panel, digitColors } = faceColors(appearance, context);
-  return {
-    background: panel,
-    isTransparent: isTransparent(appearance),
-    digitColors,
-    label: readableOn(panel, mix(digitColors[0], panel, 0.25), SMALL_TEXT_CONTRAST),
-  };
+  if (isTransparent(appearance)) {
+    // Only the system knows what lies behind a transparent surface, and what can be read on it.
+    const chosenColors = hasChosenColor(appearance, context) ? digitColors : [];
+    return { background: panel, isTransparent: true, digitColors: chosenColors };
+  }
+  const label = readableOn(panel, mix(digitColors[0], panel, 0.25), SMALL_TEXT_CONTRAST);
+  return { background: panel, isTransparent: false, digitColors, label };
+}
+
+function hasChosenColor(appearance: Appearance, { phaseColor }: ColorContext): boolean {
+  const { palette, customText, colorByPhase } = appearance;
+  return (
+    palette !== 'none' || customText !== undefined || (colorByPhase && phaseColor !== undefined)
+  );
 }

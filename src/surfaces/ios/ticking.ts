@@ -1,4 +1,4 @@
-import { lengthMs, totalMs } from '@/core/routine';
+import { lengthMs, phaseCount, totalMs } from '@/core/routine';
 import type { Run } from '@/core/run-schema';
 import { lastPhaseAhead, phasesAhead } from '@/core/schedule';
 import { DAY_MS, type EpochMs, HOUR_MS } from '@/core/time';
@@ -20,22 +20,25 @@ export function currentTicking(run: Run, at: EpochMs): Ticking | undefined {
   return phase && countdown(phase.startsAt, phase.endsAt, lengthMs(phase));
 }
 
-/** The count to the finish. There is none unless the running phase has others after it. */
+/** The count to the finish of a running routine that goes from phase to phase by itself. */
 export function wholeRunTicking(run: Run, at: EpochMs): Ticking | undefined {
-  const [phase, next] = phasesAhead(run, at, 2);
+  if (run.mode === 'stopwatch') return undefined;
+  const { routine } = run;
+  if (routine.waitsForTap || phaseCount(routine) === 1) return undefined;
+
+  const [phase] = phasesAhead(run, at, 1);
   const last = lastPhaseAhead(run, at);
-  if (run.mode === 'stopwatch' || !phase || !next || !last) return undefined;
-  return countdown(phase.startsAt, last.endsAt, totalMs(run.routine));
+  return phase && last && countdown(phase.startsAt, last.endsAt, totalMs(routine));
 }
 
 /** The coming instants at which a running stopwatch needs room for one more digit. */
-export function stopwatchWidenings(run: Run, now: EpochMs): EpochMs[] {
+export function stopwatchWidensAt(run: Run, now: EpochMs): EpochMs[] {
   const zeroAt = stopwatchZeroAt(run);
   if (zeroAt === undefined) return [];
   return HOURS_THAT_ADD_A_DIGIT.map((hours) => zeroAt + hours * HOUR_MS).filter((at) => at > now);
 }
 
-/** It spans the full length after a pause too, so that a progress bar goes on where it was. */
+/** The range has the full length even after a pause, so the progress bar goes on where it was. */
 function countdown(countsFrom: EpochMs, endsAt: EpochMs, fullMs: number): Ticking {
   return { from: Math.min(countsFrom, endsAt - fullMs), to: endsAt, countsDown: true };
 }

@@ -10,7 +10,7 @@ import { snapshotOf } from '../../../dev/testing/snapshots';
 import { at } from '../../../dev/testing/times';
 import { timerI18n } from '../timer-i18n';
 import { widgetTimeline } from './timeline';
-import { blocksOf, POMODORO } from '../../../dev/testing/timers';
+import { blocksOf, POMODORO, tabata, WAITING_POMODORO } from '../../../dev/testing/timers';
 
 const i18n = timerI18n('en');
 const now = at('09:00:00');
@@ -52,6 +52,20 @@ test('from the first phase under five minutes on, a widget counts down the whole
     { card: { title: 'Block 0' }, until: at('09:10:00') },
     { card: { title: 'Routine', caption: 'Total left' }, until: at('09:17:00') },
     { card: { status: 'finished' } },
+  ]);
+});
+
+test('a widget turns to the phase that waits for a tap, and stays there', () => {
+  expect(timelineOf(start(WAITING_POMODORO, now))).toMatchObject([
+    { card: { title: 'Work 1/4' }, until: at('09:25:00') },
+    { card: { title: 'Break 1/4', status: 'paused', digits: { text: '05:00' } }, until: undefined },
+  ]);
+});
+
+test('a widget follows even a short phase up to a wait', () => {
+  expect(timelineOf(start(tabata({ waitsForTap: true }), now))).toMatchObject([
+    { card: { title: 'Work 1/8' }, until: at('09:00:20') },
+    { card: { title: 'Rest 1/8', status: 'paused' } },
   ]);
 });
 

@@ -8,7 +8,7 @@ import { type EpochMs, MINUTE_MS } from '@/core/time';
 
 import { proSettingsEndAt, settingsAt, type Snapshot } from '../snapshot';
 import { type Card, phaseCard, wholeRunCard } from './card';
-import { stopwatchWidenings } from './ticking';
+import { stopwatchWidensAt } from './ticking';
 
 /** WidgetKit wants a timeline's entries at least this far apart. */
 const MIN_STEP_MS = 5 * MINUTE_MS;
@@ -31,7 +31,7 @@ export function widgetTimeline(snapshot: Snapshot, now: EpochMs, i18n: I18n): Ti
   const changes = [
     ...phaseEnds,
     lastPhaseAhead(run, now)?.endsAt,
-    ...stopwatchWidenings(run, now),
+    ...stopwatchWidensAt(run, now),
     proSettingsEndAt(snapshot, now),
   ].filter((at) => at !== undefined);
   const starts = [...new Set([now, ...changes])].sort((a, b) => a - b);
