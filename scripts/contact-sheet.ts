@@ -4,8 +4,8 @@ import { dirname } from 'node:path';
 import { DOT_SHAPES, DOT_WEIGHTS, PALETTE_IDS, SCHEME_IDS, STYLE_IDS } from '@/core/appearance';
 import type { Size } from '@/faces/scene';
 
+import { toPng } from './faces/png';
 import { beside, type Picture, type Sample, stacked, tile } from './faces/sheet';
-import { toPng } from './faces/svg';
 
 const LANDSCAPE = { width: 400, height: 220 };
 const PORTRAIT = { width: 220, height: 380 };
@@ -25,6 +25,8 @@ const STATES: Sample[] = [
   { status: 'idle' },
   { status: 'paused', seconds: 1039, label: 'Work 2/4' },
   { status: 'gap', seconds: 300, label: 'Übung, año, été, ça 12/99' },
+  { warning: 'first', seconds: 300 },
+  { warning: 'second', seconds: 60, label: 'Round 3/12' },
   { status: 'finished', seconds: 0 },
   { status: 'overtime', seconds: 47 },
   { status: 'overtime', seconds: 83, label: 'Questions' },

@@ -3,9 +3,8 @@ import type { Reading } from '@/core/reading';
 import { formatTime } from '@/core/time';
 import { faceColors } from '@/faces/colors';
 import { faceScene } from '@/faces/face-scene';
-import { hundredthsAt, type Size } from '@/faces/scene';
-
-import { backdropSvg, sceneSvg } from './svg';
+import type { Size } from '@/faces/scene';
+import { backdropSvg, sceneSvg } from '@/faces/svg';
 
 const GUTTER = 16;
 const MARGIN_SHARE = 0.07;
@@ -15,7 +14,7 @@ export interface Picture extends Size {
 }
 
 export interface Sample
-  extends Partial<Appearance>, Partial<Pick<Reading, 'status' | 'seconds' | 'label'>> {
+  extends Partial<Appearance>, Partial<Pick<Reading, 'status' | 'seconds' | 'label' | 'warning'>> {
   /** Makes it a stopwatch. */
   hundredths?: number;
   isCompact?: boolean;
@@ -27,6 +26,7 @@ export function tile(sample: Sample, size: Size): Picture {
     status = 'running',
     seconds = 1500,
     label = '',
+    warning,
     hundredths,
     isCompact,
     ...choices
@@ -35,7 +35,7 @@ export function tile(sample: Sample, size: Size): Picture {
   const margin = Math.min(size.width, size.height) * MARGIN_SHARE;
   const scene = faceScene(
     appearance,
-    { status, seconds, label, time: formatTime(seconds) },
+    { status, label, warning, time: formatTime(seconds) },
     {
       width: size.width - 2 * margin,
       height: size.height - 2 * margin,
@@ -44,7 +44,11 @@ export function tile(sample: Sample, size: Size): Picture {
       hasHundredths: hundredths !== undefined,
     },
   );
-  const sprites = [...scene.sprites, ...hundredthsAt(scene.hundredths, (hundredths ?? 0) * 10)];
+  const elapsedMs = (hundredths ?? 0) * 10;
+  const smallDigits = scene.hundredths.flatMap(
+    ({ digits, unitMs }) => digits[Math.floor(elapsedMs / unitMs) % 10] ?? [],
+  );
+  const sprites = [...scene.sprites, ...smallDigits];
   const backdrop = backdropSvg(faceColors(appearance, { isSystemDark: false }), size, margin);
   return { ...size, svg: backdrop + moved(sceneSvg({ ...scene, sprites }), margin, margin) };
 }

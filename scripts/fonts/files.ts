@@ -7,9 +7,10 @@ import {
 } from '@/core/appearance';
 import { faceGlyphs } from '@/faces/face-scene';
 import { CHECKMARK, GLYPH_HEIGHT } from '@/faces/glyphs';
-import { type FontChoice, type FontLayer, fontName } from '@/surfaces/ios/font-name';
+import { type FontChoice, type FontLayer, fontName, smallFontName } from '@/surfaces/ios/font-name';
 
-import { fontOf } from './font';
+import { type Font, fontOf } from './font';
+import { smallDotGlyphs } from './small-dots';
 
 export const FONTS_DIR = 'targets/widget/fonts';
 
@@ -21,18 +22,31 @@ const CHOICES = STYLE_IDS.flatMap((styleId): FontChoice[] =>
     : [{ ...DEFAULT_APPEARANCE, styleId }],
 );
 
-export const FONTS = CHOICES.flatMap((choice) => {
+const FULL_SIZE_FONTS = CHOICES.flatMap((choice): Font[] => {
   const layers: FontLayer[] = hasUnlit(choice) ? ['lit', 'unlit'] : ['lit'];
-  return layers.map((layer) => ({ choice, layer, file: `${fontName(choice, layer)}.ttf` }));
+  return layers.map((layer) => ({
+    name: fontName(choice, layer),
+    glyphs: faceGlyphs(choice),
+    layer,
+  }));
 });
+
+const SMALL_FONTS = DOT_SHAPES.map((dotShape): Font => ({
+  name: smallFontName({ ...DEFAULT_APPEARANCE, styleId: 'dotMatrix', dotShape }),
+  glyphs: smallDotGlyphs(dotShape),
+  layer: 'lit',
+}));
+
+export const FONTS = [...FULL_SIZE_FONTS, ...SMALL_FONTS].map((font) => ({
+  ...font,
+  file: `${font.name}.ttf`,
+}));
 
 /** The fonts, the list that registers them, and their measures, by path from the project's root. */
 export function fontFiles(): Record<string, Buffer> {
   const metrics = Object.fromEntries(STYLE_IDS.map((styleId) => [styleId, metricsOf(styleId)]));
   return {
-    ...Object.fromEntries(
-      FONTS.map(({ choice, layer, file }) => [`${FONTS_DIR}/${file}`, fontOf(choice, layer)]),
-    ),
+    ...Object.fromEntries(FONTS.map((font) => [`${FONTS_DIR}/${font.file}`, fontOf(font)])),
     'targets/widget/Info.plist': Buffer.from(infoPlist()),
     'src/surfaces/ios/font-metrics.json': Buffer.from(`${JSON.stringify(metrics, null, 2)}\n`),
   };

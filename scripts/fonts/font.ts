@@ -1,9 +1,8 @@
 import svg2ttf from 'svg2ttf';
 import svgpath from 'svgpath';
 
-import { faceGlyphs } from '@/faces/face-scene';
-import { CHECKMARK, DIGITS, GLYPH_HEIGHT } from '@/faces/glyphs';
-import { type FontChoice, type FontLayer, fontName } from '@/surfaces/ios/font-name';
+import { CHECKMARK, DIGITS, GLYPH_HEIGHT, type Glyphs } from '@/faces/glyphs';
+import type { FontLayer } from '@/surfaces/ios/font-name';
 
 /** A font's coordinates are whole numbers, so it needs finer units than the faces have. */
 const SCALE = 10;
@@ -15,11 +14,14 @@ const MARGIN = EM / 10;
 /** The always-on display shows dashes for the seconds, and which dash is not documented. */
 const DASHES = [...'\u002D\u2010\u2011\u2012\u2013\u2014\u2212\uFF0D'];
 
-/** A TrueType font of one layer of a face. The same shapes give the same bytes. */
-export function fontOf(choice: FontChoice, layer: FontLayer): Buffer {
-  const glyphs = faceGlyphs(choice);
-  const name = fontName(choice, layer);
+export interface Font {
+  name: string;
+  glyphs: Glyphs;
+  layer: FontLayer;
+}
 
+/** A TrueType font of one layer of a face. The same shapes give the same bytes. */
+export function fontOf({ name, glyphs, layer }: Font): Buffer {
   // A dash takes a digit's place, so it gets a digit's width.
   const cellWidth = glyphs[8].advance;
   const dash = svgpath(glyphs['-'][layer]).translate((cellWidth - glyphs['-'].advance) / 2);
@@ -31,7 +33,7 @@ export function fontOf(choice: FontChoice, layer: FontLayer): Buffer {
   ];
 
   const svg = `<svg xmlns="http://www.w3.org/2000/svg">
-    <font id="${name}" horiz-adv-x="${cellWidth * SCALE}">
+    <font id="${name}" horiz-adv-x="${Math.round(cellWidth * SCALE)}">
       <font-face font-family="${name}" units-per-em="${EM}" ascent="${EM + MARGIN}" descent="${-MARGIN}"/>
       ${elements.join('')}
     </font>
@@ -42,5 +44,5 @@ export function fontOf(choice: FontChoice, layer: FontLayer): Buffer {
 /** A font's y runs up from the baseline, where a face's runs down from the top. */
 function glyphElement(character: string, path: string, advance: number): string {
   const outline = svgpath(path).unarc().matrix([SCALE, 0, 0, -SCALE, 0, EM]).toString();
-  return `<glyph unicode="${character}" horiz-adv-x="${advance * SCALE}" d="${outline}"/>`;
+  return `<glyph unicode="${character}" horiz-adv-x="${Math.round(advance * SCALE)}" d="${outline}"/>`;
 }

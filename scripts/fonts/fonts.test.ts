@@ -3,7 +3,6 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { Resvg } from '@resvg/resvg-js';
 import { parse } from 'opentype.js';
 
-import { faceGlyphs } from '@/faces/face-scene';
 import { CHECKMARK, DIGITS, GLYPH_HEIGHT } from '@/faces/glyphs';
 
 import { fontFiles, FONTS, FONTS_DIR } from './files';
@@ -43,9 +42,9 @@ test('no font is left over from a face that is gone', () => {
   expect(committed.sort()).toEqual(FONTS.map(({ file }) => file).sort());
 });
 
-describe.each(FONTS)('$file', ({ choice, layer, file }) => {
+describe.each(FONTS)('$file', ({ glyphs: allGlyphs, layer, file }) => {
   test('draws the same digits as the app', () => {
-    const glyphs = CHARACTERS.map((character) => faceGlyphs(choice)[character]);
+    const glyphs = CHARACTERS.map((character) => allGlyphs[character]);
     const inTheApp = glyphs.map((glyph, index) => {
       const x = glyphs.slice(0, index).reduce((sum, { advance }) => sum + advance, 0);
       return `<path transform="translate(${x})" d="${glyph[layer]}"/>`;
@@ -65,12 +64,18 @@ describe.each(FONTS)('$file', ({ choice, layer, file }) => {
 test.each([...'\u002D\u2010\u2011\u2012\u2013\u2014\u2212\uFF0D'])(
   'the always-on display’s %s is drawn in the middle of a digit’s cell',
   (dash) => {
-    const glyph = openFont('dotMatrix-square4-lit.ttf').charToGlyph(dash);
+    const glyph = openFont('sevenSeg-lit.ttf').charToGlyph(dash);
     const { x1, x2 } = glyph.getBoundingBox();
 
     expect({ middle: (x1 + x2) / 2, width: glyph.advanceWidth }).toEqual({
-      middle: 600,
-      width: 1200,
+      middle: 480,
+      width: 960,
     });
   },
 );
+
+test.each(['8', ':', CHECKMARK])('%s is as wide in the small dots as in the large', (character) => {
+  const widthIn = (file: string) => openFont(file).charToGlyph(character).advanceWidth;
+
+  expect(widthIn('dotMatrix-square-small.ttf')).toBe(widthIn('dotMatrix-square4-lit.ttf'));
+});

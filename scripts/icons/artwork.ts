@@ -6,19 +6,13 @@ import { GLYPH_HEIGHT } from '@/faces/glyphs';
 import { isDarkColor } from '@/faces/hex-color';
 import { createPainter } from '@/faces/painter';
 import { rectangle } from '@/faces/path';
-import type { Fade } from '@/faces/scene';
-import { DOT_PITCH } from '@/faces/styles/dot-font';
-
-import { shapeSvg } from '../faces/svg';
+import type { Fade, Placement } from '@/faces/scene';
+import { shapeSvg } from '@/faces/svg';
 
 // The minutes of one Pomodoro.
 const DIGITS = ['2', '5'] as const;
 const UNLIT_OPACITY = 0.07;
 const BLOOM = { spread: 0.028, opacity: 0.6 };
-// Nine cells of 5 × 7 dots, edge to edge around the digits.
-const PANEL_CELLS = [-2, 3, 8].flatMap((column) =>
-  [-7, 0, 7].map((row) => ({ x: column * DOT_PITCH, y: row * DOT_PITCH, scale: 1 })),
-);
 
 function look(choices: Partial<Appearance>): Appearance {
   return { ...DEFAULT_APPEARANCE, ...choices };
@@ -35,7 +29,7 @@ export const ICON_LOOKS: Record<IconId, Appearance> = {
 /** For where the system keeps only an icon's outline. */
 export const SILHOUETTE = look({ customText: '#FFFFFF' });
 
-interface Framing {
+interface Composition {
   /** The side of the square picture. */
   size: number;
   /** The digits' diagonal, as a share of that side, so that it says which circle holds them. */
@@ -63,7 +57,7 @@ export function groundSvg(appearance: Appearance, size: number): string {
 }
 
 /** The soft light around digits that shine. Unlike a face, a still picture can afford a blur. */
-export function bloomSvg(appearance: Appearance, { size, diagonal }: Framing): string {
+export function bloomSvg(appearance: Appearance, { size, diagonal }: Composition): string {
   if (!isDarkColor(groundColor(appearance))) return '';
   const spread = size * diagonal * BLOOM.spread;
   const digits = digitsSvg(appearance, { size, diagonal });
@@ -74,10 +68,11 @@ export function bloomSvg(appearance: Appearance, { size, diagonal }: Framing): s
   );
 }
 
-export function digitsSvg(appearance: Appearance, { size, diagonal, unlit }: Framing): string {
+export function digitsSvg(appearance: Appearance, { size, diagonal, unlit }: Composition): string {
   const style = faceStyle(appearance);
-  const colors = faceColors(appearance, { isSystemDark: true });
-  const [ink] = colors.digitColors;
+  // An icon has a blurred bloom in place of the face's glow.
+  const colors = { ...faceColors(appearance, { isSystemDark: true }), hasGlow: false };
+  const [color] = colors.digitColors;
   const cell = style.glyphs[0];
   const scale = (size * diagonal) / Math.hypot(2 * cell.advance, GLYPH_HEIGHT);
   const fit = { x: size / 2 - cell.advance * scale, y: (size - GLYPH_HEIGHT * scale) / 2, scale };
@@ -90,10 +85,17 @@ export function digitsSvg(appearance: Appearance, { size, diagonal, unlit }: Fra
     scale: 1,
   }));
   const isPanel = unlit === 'toEdges' && appearance.styleId === 'dotMatrix';
-  const unlitCells = isPanel ? PANEL_CELLS : digits;
+  const unlitCells = isPanel ? panelCells(cell.advance) : digits;
   const shapes = [
-    ...(unlit ? unlitCells : []).flatMap((at) => painter.unlit({ ...at, path: cell.unlit }, ink)),
-    ...digits.flatMap((digit) => painter.lit(digit, ink)),
+    ...(unlit ? unlitCells : []).flatMap((at) => painter.unlit({ ...at, path: cell.unlit }, color)),
+    ...digits.flatMap((digit) => painter.lit(digit, color)),
   ];
   return shapes.map(shapeSvg).join('');
+}
+
+/** The two digits' cells and the ten around them, which together fill an icon. */
+function panelCells(advance: number): Placement[] {
+  return [-1, 0, 1, 2].flatMap((column) =>
+    [-1, 0, 1].map((row) => ({ x: column * advance, y: row * GLYPH_HEIGHT, scale: 1 })),
+  );
 }

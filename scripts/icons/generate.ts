@@ -5,7 +5,7 @@ import { PNG } from 'pngjs';
 import { ICON_IDS } from '@/core/settings';
 
 import { bloomSvg, digitsSvg, groundColor, groundSvg, ICON_LOOKS, SILHOUETTE } from './artwork';
-import { toPng } from '../faces/svg';
+import { toPng } from '../faces/png';
 
 const FOLDER = 'assets/icons';
 const SIZE = 1024;
@@ -24,10 +24,15 @@ mkdirSync(FOLDER, { recursive: true });
 
 for (const id of ICON_IDS) {
   const look = ICON_LOOKS[id];
-  const framing = { size: SIZE, diagonal: 0.926, unlit: 'toEdges' } as const;
+  const composition = { size: SIZE, diagonal: 0.926, unlit: 'toEdges' } as const;
   // The App Store refuses an icon that has an alpha channel, even an opaque one.
-  save(id, groundSvg(look, SIZE) + bloomSvg(look, framing) + digitsSvg(look, framing), SIZE, RGB);
-  save(`${id}-foreground`, digitsSvg(look, { ...framing, diagonal: SAFE_ZONE }), SIZE, RGBA);
+  save(
+    id,
+    groundSvg(look, SIZE) + bloomSvg(look, composition) + digitsSvg(look, composition),
+    SIZE,
+    RGB,
+  );
+  save(`${id}-foreground`, digitsSvg(look, { ...composition, diagonal: SAFE_ZONE }), SIZE, RGBA);
 }
 
 const silhouette = (size: number, diagonal: number): string =>

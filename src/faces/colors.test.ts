@@ -7,6 +7,7 @@ import {
   SCHEME_IDS,
   STYLE_IDS,
 } from '@/core/appearance';
+import type { WarningLevel } from '@/core/warnings';
 
 import { faceColors } from './colors';
 import { contrast } from './hex-color';
@@ -14,8 +15,11 @@ import { hexColors, optionalColors } from '../../dev/testing/arbitraries';
 
 const PHASE_GREEN = '#30D158';
 
-function colorsOf(choices: Partial<Appearance>, phaseColor = PHASE_GREEN) {
-  return faceColors({ ...DEFAULT_APPEARANCE, ...choices }, { phaseColor, isSystemDark: true });
+function colorsOf(choices: Partial<Appearance>, phaseColor = PHASE_GREEN, warning?: WarningLevel) {
+  return faceColors(
+    { ...DEFAULT_APPEARANCE, ...choices },
+    { phaseColor, warning, isSystemDark: true },
+  );
 }
 
 describe('the digits take', () => {
@@ -36,6 +40,29 @@ describe('the digits take', () => {
   test("the phase's colour before a palette", () => {
     expect(colorsOf({ palette: 'rainbow', colorByPhase: true }).digitColors).toEqual([PHASE_GREEN]);
   });
+
+  test.each([
+    ['first', '#FFB000'],
+    ['second', '#FF3226'],
+  ] as const)("the %s warning's colour before the phase's", (warning, color) => {
+    expect(colorsOf({ colorByPhase: true }, PHASE_GREEN, warning).digitColors).toEqual([color]);
+  });
+
+  test('a paler amber at the first warning, if they are amber already', () => {
+    expect(colorsOf({ schemeId: 'amber' }, PHASE_GREEN, 'first').digitColors).toEqual(['#FFE566']);
+  });
+});
+
+test.each([
+  ['dotMatrix', 'amber', true],
+  ['sevenSeg', 'neonPink', true],
+  ['sixteenSeg', 'vfdCyan', true],
+  ['crt', 'dark', true],
+  ['crt', 'light', false],
+  ['dotMatrix', 'dark', false],
+  ['flip', 'amber', false],
+] as const)('%s in the %s scheme glows: %s', (styleId, schemeId, hasGlow) => {
+  expect(colorsOf({ styleId, schemeId }).hasGlow).toBe(hasGlow);
 });
 
 test.each([
@@ -100,6 +127,16 @@ describe('whatever is chosen', () => {
     });
 
     fc.assert(phaseShows, { seed: 1, numRuns: 500 });
+  });
+
+  test.each(['first', 'second'] as const)('the %s warning has a contrast of 3', (warning) => {
+    const warningShows = fc.property(anyChoices, (choices) => {
+      const colors = colorsOf(choices, PHASE_GREEN, warning);
+      expect(contrast(colors.text, colors.background)).toBeGreaterThanOrEqual(3);
+      expect(contrast(colors.digitColors[0], colors.panel)).toBeGreaterThanOrEqual(3);
+    });
+
+    fc.assert(warningShows, { seed: 1, numRuns: 300 });
   });
 
   test('every colour of a palette has a contrast of 3 on the panel', () => {

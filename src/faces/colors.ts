@@ -1,9 +1,11 @@
-import type { Appearance, HexColor } from '@/core/appearance';
+import type { Appearance, HexColor, StyleId } from '@/core/appearance';
+import type { WarningLevel } from '@/core/warnings';
 
 import {
   BLACK,
   contrast,
   isDarkColor,
+  looksAlike,
   mix,
   readableOn,
   SMALL_TEXT_CONTRAST,
@@ -18,10 +20,14 @@ const LCD_GLASS = '#B3BE9F';
 const LCD_CRYSTAL = '#171D1A';
 const NEGATIVE_LCD_GLASS = '#161B17';
 const CRT_RIM: BackgroundGradient['colors'] = ['#00000059', '#00000000', '#00000000', '#00000059'];
+const WARNING_COLORS = { amber: '#FFB000', paleAmber: '#FFE566', red: '#FF3226' } as const;
+/** The styles that give off light. The CRT does too, but it glows in every dark scheme. */
+const LED_STYLES: StyleId[] = ['dotMatrix', 'sevenSeg', 'sixteenSeg'];
 
 export interface ColorContext {
   /** The running phase's own colour. It counts only with colour by phase on. */
   phaseColor?: HexColor;
+  warning?: WarningLevel;
   isSystemDark: boolean;
 }
 
@@ -41,20 +47,24 @@ export interface FaceColors {
   /** For buttons and small text on the background. */
   controls: HexColor;
   isDark: boolean;
+  /** Whatever is lit has a soft halo. */
+  hasGlow: boolean;
   /** What the style puts its digits on: the LCD's glass, a flip card, or else the background. */
   panel: HexColor;
   /** The digits' colours on the panel, from the left and repeating. Labels take the first. */
   digitColors: DigitColors;
 }
 
-/** The colours of every surface: phase colour, then palette, then custom colour, then scheme. */
+/** The digits take the first of these that is set: warning, phase colour, palette, custom colour, scheme. */
 export function faceColors(appearance: Appearance, context: ColorContext): FaceColors {
   const scheme = schemeOf(appearance, context.isSystemDark);
   const { background } = scheme;
+  // Light digits are hardest to read on the lightest part of a sky.
   const hardestGround = scheme.sky?.horizon ?? background;
-  const panel = panelOf(appearance, scheme);
+  const panel = panelOf(appearance, scheme, context.warning);
+  const isDark = isDarkColor(background);
 
-  function digitColorsOn(ground: HexColor, schemeColor: HexColor): DigitColors {
+  function chosenColorsOn(ground: HexColor, schemeColor: HexColor): DigitColors {
     const readable = (color: HexColor): HexColor => readableOn(ground, color, DIGIT_CONTRAST);
     if (appearance.colorByPhase && context.phaseColor) return [readable(context.phaseColor)];
     if (appearance.palette !== 'none') {
@@ -65,6 +75,12 @@ export function faceColors(appearance: Appearance, context: ColorContext): FaceC
     return [readable(schemeColor)];
   }
 
+  function digitColorsOn(ground: HexColor, schemeColor: HexColor): DigitColors {
+    const chosen = chosenColorsOn(ground, schemeColor);
+    if (!context.warning) return chosen;
+    return [readableOn(ground, warningColor(context.warning, chosen[0]), DIGIT_CONTRAST)];
+  }
+
   const colorOnPanel = appearance.styleId === 'pocketLcd' ? LCD_CRYSTAL : scheme.text;
   const quietText = mix(appearance.customText ?? scheme.text, background, 0.25);
   return {
@@ -72,10 +88,22 @@ export function faceColors(appearance: Appearance, context: ColorContext): FaceC
     gradients: gradientsOf(appearance, scheme),
     text: digitColorsOn(hardestGround, scheme.text)[0],
     controls: readableOn(hardestGround, quietText, SMALL_TEXT_CONTRAST),
-    isDark: isDarkColor(background),
+    isDark,
+    hasGlow: isDark && glows(appearance.styleId, scheme),
     panel: panel ?? background,
     digitColors: digitColorsOn(panel ?? hardestGround, colorOnPanel),
   };
+}
+
+/** Digits that are amber already turn a paler amber, so that the first warning still shows. */
+function warningColor(warning: WarningLevel, usualColor: HexColor): HexColor {
+  const { amber, paleAmber, red } = WARNING_COLORS;
+  if (warning === 'second') return red;
+  return looksAlike(usualColor, amber) ? paleAmber : amber;
+}
+
+function glows(styleId: StyleId, scheme: Scheme): boolean {
+  return styleId === 'crt' || (LED_STYLES.includes(styleId) && scheme.glows === true);
 }
 
 function schemeOf({ schemeId, customBackground }: Appearance, isSystemDark: boolean): Scheme {
@@ -84,12 +112,16 @@ function schemeOf({ schemeId, customBackground }: Appearance, isSystemDark: bool
   if (!customBackground) return scheme;
   const plain = isDarkColor(customBackground) ? SCHEMES.dark : SCHEMES.light;
   const { text } = contrast(scheme.text, customBackground) < DIGIT_CONTRAST ? plain : scheme;
-  return { text, background: customBackground, backlight: scheme.backlight };
+  return { text, background: customBackground, backlight: scheme.backlight, glows: scheme.glows };
 }
 
-function panelOf(appearance: Appearance, scheme: Scheme): HexColor | undefined {
+function panelOf(
+  appearance: Appearance,
+  scheme: Scheme,
+  warning: WarningLevel | undefined,
+): HexColor | undefined {
   if (appearance.styleId === 'flip') return scheme.sky?.zenith ?? cardColor(scheme);
-  if (appearance.styleId === 'pocketLcd') return glassColor(appearance, scheme);
+  if (appearance.styleId === 'pocketLcd') return glassColor(appearance, scheme, warning);
   return undefined;
 }
 
@@ -103,9 +135,10 @@ function cardColor({ background, text }: Scheme): HexColor {
 function glassColor(
   { palette, customText }: Appearance,
   { backlight = LCD_GLASS }: Scheme,
+  warning: WarningLevel | undefined,
 ): HexColor {
   const isTextBright = customText && contrast(customText, backlight) < DIGIT_CONTRAST;
-  return palette !== 'none' || isTextBright ? NEGATIVE_LCD_GLASS : backlight;
+  return warning || palette !== 'none' || isTextBright ? NEGATIVE_LCD_GLASS : backlight;
 }
 
 function gradientsOf({ styleId }: Appearance, { background, sky }: Scheme): BackgroundGradient[] {

@@ -3,14 +3,14 @@ import type { ReadingStatus } from '@/core/reading';
 
 import { faceColors } from './colors';
 import type { FaceStyle, StripUse } from './face-style';
-import { DIGITS } from './glyphs';
+import { type Digit, DIGITS } from './glyphs';
 import { checkmarkCell, layOut } from './layout';
 import { createPainter } from './painter';
 import type { FaceContent, Scene, Size, Sprite } from './scene';
 import { SIGNS } from './signs';
 import { drawStrip } from './strip';
 
-const WAITING_OPACITY: Partial<Record<ReadingStatus, number>> = { paused: 0.55, gap: 0.75 };
+const WAITING_OPACITY: Partial<Record<ReadingStatus, number>> = { paused: 0.5, gap: 0.75 };
 
 export interface SceneOptions extends Size {
   isSystemDark: boolean;
@@ -24,22 +24,24 @@ export interface SceneOptions extends Size {
 export function composeScene(
   style: FaceStyle,
   appearance: Appearance,
-  reading: FaceContent,
+  content: FaceContent,
   options: SceneOptions,
 ): Scene {
   const { width, height, isSystemDark } = options;
   if (width <= 0 || height <= 0) return { sprites: [], texts: [], hundredths: [] };
 
-  const colors = faceColors(appearance, { phaseColor: reading.phase?.colorHex, isSystemDark });
+  const colors = faceColors(appearance, {
+    phaseColor: content.phase?.colorHex,
+    warning: content.warning,
+    isSystemDark,
+  });
   const colorAt = (index: number): HexColor =>
     colors.digitColors[index % colors.digitColors.length] ?? colors.digitColors[0];
-  // Without a case, whatever is not a digit lies on the background, and not on the panel.
-  const signColor = style.hasCase ? colorAt(0) : colors.text;
-  const opacity = WAITING_OPACITY[reading.status];
+  const opacity = WAITING_OPACITY[content.status];
 
-  const layout = layOut(style, reading.time, options, stripUse(reading, options));
-  const isChecked = reading.status === 'finished' && appearance.endBehaviour === 'checkmark';
-  if (isChecked) layout.cells = [checkmarkCell(style, layout, reading.label !== '')];
+  const layout = layOut(style, content.time, options, stripUse(content, options));
+  const isChecked = content.status === 'finished' && appearance.endBehaviour === 'checkmark';
+  if (isChecked) layout.cells = [checkmarkCell(style, layout, content.label !== '')];
   const colons = layout.cells.filter(({ character }) => character === ':');
   const cells = layout.cells.filter(({ character }) => character !== ':');
   const painter = createPainter(style, colors, layout.fit);
@@ -50,7 +52,7 @@ export function composeScene(
       painter.unlit({ ...cell, path: style.glyphs[cell.character ?? '0'].unlit }, colorAt(index)),
     ),
     ...colons.flatMap((cell) =>
-      painter.lit({ ...cell, path: style.glyphs[':'].lit }, signColor, opacity),
+      painter.lit({ ...cell, path: style.glyphs[':'].lit }, painter.signColor, opacity),
     ),
   ]);
   const glyphs = cells.map((cell, index): Sprite =>
@@ -65,7 +67,7 @@ export function composeScene(
           motion: style.digitMotion,
         },
   );
-  const strip = drawStrip(style, layout, reading, signColor, painter);
+  const strip = drawStrip(style, layout, content, colors, painter);
   const cover = painter.sprite(
     'cover',
     layout.bounds,
@@ -76,10 +78,14 @@ export function composeScene(
     sprites: [ground, ...glyphs, strip.sprite, cover].filter(({ shapes }) => shapes.length > 0),
     texts: strip.texts,
     hundredths: layout.hundredths.map((cell, place) => {
-      const ink = colorAt(cells.length + place);
-      return DIGITS.map((character) =>
-        painter.glyphSprite(`hundredths-${place}`, { ...cell, character }, ink, opacity),
-      );
+      const color = colorAt(cells.length + place);
+      const spriteOf = (character: Digit): Sprite =>
+        painter.glyphSprite(`hundredths-${place}`, { ...cell, character }, color, opacity);
+      return {
+        unitMs: place === 0 ? 100 : 10,
+        box: spriteOf('0').box,
+        digits: DIGITS.map(spriteOf),
+      };
     }),
   };
 }

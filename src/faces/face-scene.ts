@@ -26,10 +26,10 @@ type StyleChoice = Pick<Appearance, 'styleId' | 'dotWeight' | 'dotShape'>;
 /** Everything that a face shows at one instant, for a renderer that knows nothing of styles. */
 export function faceScene(
   appearance: Appearance,
-  reading: FaceContent,
+  content: FaceContent,
   options: SceneOptions,
 ): Scene {
-  return composeScene(faceStyle(appearance), appearance, reading, options);
+  return composeScene(faceStyle(appearance), appearance, content, options);
 }
 
 /** The bare shapes of a face, for fonts and bitmaps. */

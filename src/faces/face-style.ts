@@ -1,7 +1,7 @@
 import type { HexColor } from '@/core/appearance';
 
 import type { FaceColors } from './colors';
-import type { Character, Glyphs } from './glyphs';
+import type { Character, Glyphs, Pen } from './glyphs';
 import type { Box, Motion, Paint, Placement, SystemText } from './scene';
 
 /** A place for one glyph. It has no character where a short row is padded. */
@@ -18,7 +18,7 @@ export interface Layout {
   /** The stopwatch's two small places, in the strip. */
   hundredths: Cell[];
   digits: Box;
-  /** The band for the label, the hundredths, and the sign of a pause, a gap or overtime. */
+  /** The band for the label, the hundredths, the status's sign and a warning's tape. */
   strip: Box;
   stripUse: StripUse;
   /** The digits, the strip and the style's padding. */
@@ -32,26 +32,30 @@ export interface Lettering {
   advance: number;
   /** One path for a line of capitals, or nothing if the alphabet lacks one of them. */
   spell: (line: string) => string | undefined;
+  /** When present, the letters are centre lines, which are stroked this wide. */
+  strokeWidth?: number;
+  /** The cards that a line of stroked letters is printed on. */
+  cards?: (letterCount: number) => string;
 }
 
 /** All that sets one style apart from the others. Lengths are in glyph units. */
 export interface FaceStyle {
   glyphs: Glyphs;
-  lettering?: Lettering;
-  /** Thickens letters that would look spindly at a label's size. */
-  letterStroke?: number;
+  /** Draws the tape of a warning. */
+  pen: Pen;
+  lettering: Lettering;
   /** For a label in the system font. */
   labelWeight: SystemText['fontWeight'];
   /** Between stacked rows of digits. */
   rowGap: number;
   /** Between the digits and the strip. */
   stripGap: number;
-  /** A lower strip for when the digits are in one row, where a case or cards leave little height. */
-  lowStripHeight?: number;
+  /** For digits in one row and in a stack. A stack is narrow, so its label may need two lines. */
+  stripHeights: { row: number; stack: number };
   padding: { x: number; y: number };
   /** How far cards reach above and below the digits. */
   overhang?: number;
-  /** How far a glow, slant or card reaches beyond a glyph's cell. */
+  /** How far a shadow, slant or card reaches beyond a glyph's cell. */
   bleed: number;
   /** The face sits in a case of its own, which is centred as a whole and grows into spare room. */
   hasCase?: boolean;

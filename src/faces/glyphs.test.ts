@@ -71,14 +71,12 @@ test.each(['dotMatrix', 'sevenSeg', 'pocketLcd', 'sixteenSeg'] as const)(
 );
 
 test.each(DOT_SHAPES)(
-  'each weight of %s dots has at least a fifth more ink than the last',
+  'each weight of %s dots covers at least a fifth more than the last',
   (dotShape) => {
-    const digitColors = DOT_WEIGHTS.map((dotWeight) =>
+    const areas = DOT_WEIGHTS.map((dotWeight) =>
       coverage(glyphsOf({ dotShape, dotWeight })[8].lit).reduce((sum, alpha) => sum + alpha, 0),
     );
 
-    digitColors.forEach((ink, index) =>
-      expect(ink).toBeGreaterThan((digitColors[index - 1] ?? 0) * 1.2),
-    );
+    areas.forEach((area, index) => expect(area).toBeGreaterThan((areas[index - 1] ?? 0) * 1.2));
   },
 );

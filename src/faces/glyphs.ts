@@ -1,13 +1,13 @@
 /** Every style draws in units of which a digit is this many tall, with y running down. */
 export const GLYPH_HEIGHT = 140;
-/** Of the pause and the plus. Their strokes are as heavy as a digit's, so they read as far away. */
+/** How tall a pen draws the pause sign and the plus. */
 export const SIGN_HEIGHT = 60;
 
 export const DIGITS = ['0', '1', '2', '3', '4', '5', '6', '7', '8', '9'] as const;
 export const CHECKMARK = '✓';
 
 export type Digit = (typeof DIGITS)[number];
-type Sign = ':' | '.' | '-' | '+' | 'pause' | 'hourglass' | 'stripe';
+type Sign = ':' | '-' | '+' | 'pause' | 'hourglass' | 'stripe';
 export type Character = Digit | Sign | typeof CHECKMARK;
 
 /** Closed paths, filled by the non-zero rule. */
@@ -27,11 +27,9 @@ export function glyph(lit: string, advance: number, unlit = ''): Glyph {
   return { lit, unlit, advance };
 }
 
-interface Drawings {
+interface Drawings extends Partial<Record<Sign, Glyph>> {
   digit: (digit: Digit) => Glyph;
   checkmark: Glyph;
-  hourglass?: Glyph;
-  stripe?: Glyph;
   pen: Pen;
 }
 
@@ -44,19 +42,18 @@ const SOLID_HOURGLASS = glyph(
 
 const SOLID_STRIPE = glyph('M70,0 L130,0 50,140 -10,140Z', 120);
 
-/** A style draws its own digits and checkmark. The plain signs follow from its pen. */
-export function glyphSet({ digit, checkmark, pen, ...pictures }: Drawings): Glyphs {
+/** A style draws its own digits and checkmark. The signs that it leaves out are drawn with its pen. */
+export function glyphSet({ digit, checkmark, pen, ...ownSigns }: Drawings): Glyphs {
   const digits = Object.fromEntries(DIGITS.map((character) => [character, digit(character)]));
   return {
     ...(digits as Record<Digit, Glyph>),
     [CHECKMARK]: checkmark,
     ':': glyph(pen(10, 40, 20, 20) + pen(10, 80, 20, 20), 40),
-    '.': glyph(pen(10, 120, 20, 20), 40),
     '-': glyph(pen(10, 60, 60, 20), 80),
     '+': glyph(pen(10, 60, 60, 20) + pen(30, 40, 20, SIGN_HEIGHT), 80),
     pause: glyph(pen(10, 40, 20, SIGN_HEIGHT) + pen(50, 40, 20, SIGN_HEIGHT), 80),
     hourglass: SOLID_HOURGLASS,
     stripe: SOLID_STRIPE,
-    ...pictures,
+    ...ownSigns,
   };
 }

@@ -28,6 +28,13 @@ export function contrast(first: HexColor, second: HexColor): number {
   return Math.max(ratio, 1 / ratio);
 }
 
+/** Whether two colours would pass for the same one at a glance. */
+export function looksAlike(first: HexColor, second: HexColor): boolean {
+  return [0, 1, 2].every(
+    (index) => Math.abs(channel(first, index) - channel(second, index)) < 0.15,
+  );
+}
+
 export function isDarkColor(color: HexColor): boolean {
   return contrast(color, WHITE) > contrast(color, BLACK);
 }

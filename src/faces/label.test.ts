@@ -1,20 +1,24 @@
-import { DEFAULT_APPEARANCE } from '@/core/appearance';
+import { DEFAULT_APPEARANCE, STYLE_IDS } from '@/core/appearance';
 
 import { faceStyle } from './face-scene';
 import { spelledLines, systemLines } from './label';
 
 const STRIP = { x: 0, y: 0, width: 240, height: 60 };
 
-describe.each(['dotMatrix', 'sixteenSeg'] as const)('%s', (styleId) => {
+describe.each(STYLE_IDS)('%s', (styleId) => {
   const { lettering } = faceStyle({ ...DEFAULT_APPEARANCE, styleId });
   const spell = (label: string) => spelledLines(label, STRIP, lettering);
 
-  test.each(['abcdefghijklmnopqrstuvwxyz', '0123456789/', 'Añoáéíóúü', 'Größeäü', 'L’œufàçêëîôù'])(
-    'spells %s in its own letters',
-    (label) => {
-      expect(spell(label)).toHaveLength(1);
-    },
-  );
+  test.each([
+    'abcdefghijklmnopqrstuvwxyz',
+    '0123456789/',
+    '¿Añoáéíóúü?',
+    '¡Ya!',
+    'Größeäü',
+    'L’œufàçêëîôù',
+  ])('spells %s in its own letters', (label) => {
+    expect(spell(label)).toHaveLength(1);
+  });
 
   test.each(['工作 2/4', 'Отдых', 'Tea 🍵', 'Tiếp'])('leaves %s to the system font', (label) => {
     expect(spell(label)).toBeUndefined();

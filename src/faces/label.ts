@@ -1,11 +1,9 @@
 import type { Lettering } from './face-style';
 import { GLYPH_HEIGHT } from './glyphs';
-import { grow } from './path';
 import type { Box, PlacedPath } from './scene';
 
 const MAX_LETTER_HEIGHT = 28;
 const MAX_FONT_SIZE = 30;
-const SIDE_MARGIN = 10;
 // One line reads better, so two must make the letters this much larger.
 const WORTH_BREAKING = 1.3;
 // Line heights, as multiples of the size. Capitals need the extra room for their accents.
@@ -15,6 +13,10 @@ const FONT_LEADING = 1.25;
 export interface LabelRoom extends Box {
   /** What a sign took from the left. The label moves aside only as far as it must. */
   signWidth?: number;
+}
+
+export interface SpelledLine extends PlacedPath {
+  letterCount: number;
 }
 
 interface Line {
@@ -27,15 +29,16 @@ interface Line {
 export function spelledLines(
   label: string,
   room: LabelRoom,
-  lettering: Lettering | undefined,
-): PlacedPath[] | undefined {
+  lettering: Lettering,
+): SpelledLine[] | undefined {
   const capitals = toCapitals(label);
-  if (lettering?.spell(capitals) === undefined) return undefined;
+  if (lettering.spell(capitals) === undefined) return undefined;
 
   const { advance, spell } = lettering;
   const widthOf = (text: string): number => (text.length * advance) / GLYPH_HEIGHT;
   return setLines(capitals, room, MAX_LETTER_HEIGHT, LETTER_LEADING, widthOf).map((line) => ({
     path: spell(line.text) ?? '',
+    letterCount: line.text.length,
     x: line.box.x + (line.box.width - widthOf(line.text) * line.size) / 2,
     y: line.box.y + (line.box.height - line.size) / 2,
     scale: line.size / GLYPH_HEIGHT,
@@ -47,34 +50,36 @@ export function systemLines(label: string, room: LabelRoom): Line[] {
 }
 
 function toCapitals(label: string): string {
-  return label.toUpperCase().normalize().replace(/Œ/g, 'OE').replace(/’/g, "'").replace(/\s/g, ' ');
+  return label
+    .toUpperCase()
+    .normalize()
+    .replace(/Œ/g, 'OE')
+    .replace(/Æ/g, 'AE')
+    .replace(/’/g, "'")
+    .replace(/\s/g, ' ');
 }
 
 /** One line, or two where that makes the letters much larger. */
 function setLines(
   label: string,
-  room: LabelRoom,
+  box: LabelRoom,
   maxSize: number,
   leading: number,
   widthOf: (text: string) => number,
 ): Line[] {
-  const box = grow(room, -SIDE_MARGIN, 0);
+  const widestOf = (lines: string[]): number => Math.max(...lines.map(widthOf));
   const sizeOf = (lines: string[]): number =>
-    Math.min(
-      maxSize,
-      box.height / (lines.length * leading),
-      box.width / Math.max(...lines.map(widthOf)),
-    );
+    Math.min(maxSize, box.height / (lines.length * leading), box.width / widestOf(lines));
   const broken = lineBreaks(label).reduce(
-    (best, pair) => (sizeOf(pair) > sizeOf(best) ? pair : best),
+    (best, pair) => (widestOf(pair) < widestOf(best) ? pair : best),
     [label],
   );
   const lines = sizeOf(broken) > sizeOf([label]) * WORTH_BREAKING ? broken : [label];
   const size = sizeOf(lines);
   const height = size * leading;
   const top = box.y + (box.height - lines.length * height) / 2;
-  const textWidth = Math.max(...lines.map(widthOf)) * size;
-  const width = Math.max(textWidth, box.width - (room.signWidth ?? 0));
+  const textWidth = widestOf(lines) * size;
+  const width = Math.max(textWidth, box.width - (box.signWidth ?? 0));
   return lines.map((text, row) => ({
     text,
     size,
@@ -90,7 +95,7 @@ function lineBreaks(label: string): string[][] {
   ]);
 }
 
-/** Nothing can be measured here. East Asian characters and emoji are about a full em wide. */
+/** Text can't be measured here, so its width is estimated. East Asian characters and emoji are about a full em wide. */
 function estimatedEms(text: string): number {
   return [...text].reduce((sum, character) => sum + (character > '\u2300' ? 1.1 : 0.62), 0);
 }

@@ -1,5 +1,5 @@
 import type { Cell, FaceStyle, Layout, StripUse } from './face-style';
-import { type Character, CHECKMARK, DIGITS, GLYPH_HEIGHT, SIGN_HEIGHT } from './glyphs';
+import { type Character, CHECKMARK, DIGITS, GLYPH_HEIGHT } from './glyphs';
 import { grow } from './path';
 import type { Box, Size } from './scene';
 
@@ -49,21 +49,26 @@ export function centredCell(style: FaceStyle, character: Character, box: Box, sc
   };
 }
 
-function inRow({ glyphs, lowStripHeight }: FaceStyle, groups: Group[]): Arrangement {
+function inRow({ glyphs, stripHeights }: FaceStyle, groups: Group[]): Arrangement {
   const cells: Cell[] = [];
   let x = 0;
   groups.forEach(({ text, scale }, index) => {
-    // A change of size parts two groups as well as a colon does.
+    // Two groups of different sizes need no colon between them.
     const colon = groups[index - 1]?.scale === scale ? [':' as const] : [];
     for (const character of [...colon, ...digitsOf(text)]) {
       cells.push({ character, x, y: GLYPH_HEIGHT * (1 - scale), scale });
       x += glyphs[character ?? '0'].advance * scale;
     }
   });
-  return { cells, width: x, height: GLYPH_HEIGHT, stripHeight: lowStripHeight ?? SIGN_HEIGHT };
+  return {
+    cells,
+    width: x,
+    height: GLYPH_HEIGHT,
+    stripHeight: stripHeights.row,
+  };
 }
 
-function inStack({ glyphs, rowGap }: FaceStyle, groups: Group[]): Arrangement {
+function inStack({ glyphs, rowGap, stripHeights }: FaceStyle, groups: Group[]): Arrangement {
   const { advance } = glyphs[0];
   const columns = Math.max(...groups.map(({ text }) => text.length));
   const width = columns * advance;
@@ -75,7 +80,7 @@ function inStack({ glyphs, rowGap }: FaceStyle, groups: Group[]): Arrangement {
     });
     y += GLYPH_HEIGHT * scale + rowGap;
   }
-  return { cells, width, height: y - rowGap, stripHeight: SIGN_HEIGHT };
+  return { cells, width, height: y - rowGap, stripHeight: stripHeights.stack };
 }
 
 function digitsOf(text: string): Cell['character'][] {

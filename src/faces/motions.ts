@@ -5,7 +5,7 @@ export const MOTIONS = {
   /** The eye is `viewingDistance` card heights away. */
   flip: { durationMs: 340, viewingDistance: 3 },
   /** A step for each column of dots in a checkmark's box. */
-  wipe: { durationMs: 520, steps: 13 },
+  wipe: { durationMs: 520, steps: 22 },
   /** A step for each scan line in it. */
   scan: { durationMs: 640, steps: 16 },
   stamp: { durationMs: 360, fromScale: 0.2 },

@@ -2,6 +2,7 @@ import type { HexColor } from '@/core/appearance';
 
 import type { FaceColors } from './colors';
 import type { Cell, FaceStyle } from './face-style';
+import { glow, GLOW_REACH } from './glow';
 import { GLYPH_HEIGHT } from './glyphs';
 import { grow } from './path';
 import type { Box, Paint, PlacedPath, Placement, Shape, Sprite } from './scene';
@@ -10,6 +11,8 @@ const ORIGIN: Placement = { x: 0, y: 0, scale: 1 };
 
 /** Turns what a style draws in glyph units into shapes and sprites in points. */
 export interface Painter {
+  /** The colour of colons, signs and the label. */
+  signColor: HexColor;
   toPoints: (box: Box) => Box;
   place: (paints: Paint[] | undefined, at?: Placement) => Shape[];
   lit: (placed: PlacedPath, color: HexColor, opacity?: number) => Shape[];
@@ -20,6 +23,10 @@ export interface Painter {
 }
 
 export function createPainter(style: FaceStyle, colors: FaceColors, fit: Placement): Painter {
+  const bleed = Math.max(style.bleed, colors.hasGlow ? GLOW_REACH : 0);
+  // Without a case, whatever is not a digit lies on the background, and not on the panel.
+  const signColor = style.hasCase ? colors.digitColors[0] : colors.text;
+
   function toPoints({ x, y, width, height }: Box): Box {
     const { scale } = fit;
     return {
@@ -41,7 +48,9 @@ export function createPainter(style: FaceStyle, colors: FaceColors, fit: Placeme
   }
 
   function lit({ path, ...at }: PlacedPath, color: HexColor, opacity = 1): Shape[] {
-    return place(style.light?.(path, color, colors) ?? [{ path, color }], at, opacity);
+    const halo = colors.hasGlow ? glow(path, color) : [];
+    const fill = style.light?.(path, color, colors) ?? [{ path, color }];
+    return place([...halo, ...fill], at, opacity);
   }
 
   function unlit({ path, ...at }: PlacedPath, color: HexColor): Shape[] {
@@ -53,7 +62,7 @@ export function createPainter(style: FaceStyle, colors: FaceColors, fit: Placeme
   }
 
   function sprite(id: string, box: Box, shapes: Shape[], scale = 1): Sprite {
-    return { id, box: wholePoints(toPoints(grow(box, style.bleed * scale))), shapes };
+    return { id, box: wholePoints(toPoints(grow(box, bleed * scale))), shapes };
   }
 
   function glyphSprite(id: string, cell: Cell, color: HexColor, opacity = 1): Sprite {
@@ -64,7 +73,7 @@ export function createPainter(style: FaceStyle, colors: FaceColors, fit: Placeme
     return { ...sprite(id, box, [...card(cell), ...print], scale), character };
   }
 
-  return { toPoints, place, lit, unlit, card, sprite, glyphSprite };
+  return { signColor, toPoints, place, lit, unlit, card, sprite, glyphSprite };
 }
 
 /** Rounds outwards from the middle, so that each half of a card that flips is whole too. */

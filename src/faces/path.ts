@@ -5,7 +5,7 @@ import type { Box } from './scene';
 
 export function mapPoints(path: string, map: (x: number, y: number) => [number, number]): string {
   return path.replace(/(-?[\d.]+),(-?[\d.]+)/g, (_, x: string, y: string) =>
-    map(Number(x), Number(y)).map(tidy).join(),
+    map(Number(x), Number(y)).map(toHundredths).join(),
   );
 }
 
@@ -13,13 +13,20 @@ export function move(path: string, right: number, down = 0): string {
   return mapPoints(path, (x, y) => [x + right, y + down]);
 }
 
-export function rectangle(x: number, y: number, width: number, height: number, radius = 0): string {
-  const across = tidy(width - 2 * radius);
-  const down = tidy(height - 2 * radius);
+export function rectangle(
+  x: number,
+  y: number,
+  width: number,
+  height: number,
+  cornerRadius = 0,
+): string {
+  const radius = toHundredths(cornerRadius);
+  const across = toHundredths(width - 2 * radius);
+  const down = toHundredths(height - 2 * radius);
   const corner = (right: number, below: number): string =>
     radius ? `a${radius} ${radius} 0 0 1 ${right * radius} ${below * radius}` : '';
   return (
-    `M${tidy(x + radius)},${tidy(y)}h${across}${corner(1, 1)}v${down}${corner(-1, 1)}` +
+    `M${toHundredths(x + radius)},${toHundredths(y)}h${across}${corner(1, 1)}v${down}${corner(-1, 1)}` +
     `h${-across}${corner(-1, -1)}v${-down}${corner(1, -1)}Z`
   );
 }
@@ -38,6 +45,6 @@ export function repeat(length: number, step: number, draw: (offset: number) => s
   return Array.from({ length: count }, (_, index) => draw(index * step)).join('');
 }
 
-function tidy(value: number): number {
+function toHundredths(value: number): number {
   return Math.round(value * 100) / 100;
 }

@@ -72,19 +72,21 @@ export interface SystemText {
   color: HexColor;
 }
 
+/** One of the stopwatch's two small places, with all that it can show. */
+export interface HundredthsPlace {
+  /** How long each digit shows. */
+  unitMs: number;
+  box: Box;
+  /** From 0 to 9. */
+  digits: Sprite[];
+}
+
 /** A face at one instant, in points, from back to front. */
 export interface Scene {
   sprites: Sprite[];
   texts: SystemText[];
-  /** For each of the stopwatch's two small places, the sprites of 0 to 9. Otherwise empty. */
-  hundredths: Sprite[][];
-}
-
-/** Picks the two sprites that a stopwatch shows from a scene's `hundredths`. */
-export function hundredthsAt(places: Sprite[][], elapsedMs: number): Sprite[] {
-  return [100, 10].flatMap(
-    (unitMs, place) => places[place]?.[Math.floor(elapsedMs / unitMs) % 10] ?? [],
-  );
+  /** The stopwatch's tenths and hundredths. A countdown has none. */
+  hundredths: HundredthsPlace[];
 }
 
 /** Whether a sprite can be left as it was drawn. */

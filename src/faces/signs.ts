@@ -3,14 +3,19 @@ import type { ReadingStatus } from '@/core/reading';
 import type { FaceStyle } from './face-style';
 import { type Character, GLYPH_HEIGHT, SIGN_HEIGHT } from './glyphs';
 import { centredCell } from './layout';
-import { memoize } from './memoize';
-import { move, repeat } from './path';
 import type { Box, PlacedPath } from './scene';
 
-const UNLIT_SIGN_HEIGHT = 28;
+/** A sign is a quarter as tall as the digits, at which its strokes can be told apart from 6 m. */
+export const SIGN_SIZE = GLYPH_HEIGHT / 4;
+export const SIGN_STROKE = SIGN_SIZE / 3;
+/** How much smaller a sign is shown than a pen draws it. */
+export const SIGN_SCALE = SIGN_SIZE / SIGN_HEIGHT;
+
+const MAX_SHARE_OF_STRIP = 0.85;
 
 interface Sign {
   character: Character;
+  /** How tall the character is drawn, in glyph units. */
   height: number;
 }
 
@@ -20,7 +25,8 @@ export const SIGNS: Partial<Record<ReadingStatus, Sign>> = {
   overtime: { character: '+', height: SIGN_HEIGHT },
 };
 
-export function signIn(style: FaceStyle, sign: Sign, box: Box, height = box.height): PlacedPath {
+export function signIn(style: FaceStyle, sign: Sign, box: Box): PlacedPath {
+  const height = Math.min(SIGN_SIZE, box.height * MAX_SHARE_OF_STRIP);
   const path = style.glyphs[sign.character].lit;
   return { ...centredCell(style, sign.character, box, height / sign.height), path };
 }
@@ -29,19 +35,6 @@ export function signIn(style: FaceStyle, sign: Sign, box: Box, height = box.heig
 export function allSignsIn(style: FaceStyle, box: Box): PlacedPath[] {
   return Object.values(SIGNS).map((sign, index, { length }) => {
     const width = box.width / length;
-    return signIn(style, sign, { ...box, x: box.x + index * width, width }, UNLIT_SIGN_HEIGHT);
+    return signIn(style, sign, { ...box, x: box.x + index * width, width });
   });
-}
-
-const sideBySide = memoize((path: string, advance: number, length: number) =>
-  repeat(length, advance, (x) => move(path, x)),
-);
-
-/** Warning tape: as many whole stripes as span the box. */
-export function stripesIn({ glyphs: { stripe } }: FaceStyle, box: Box): PlacedPath {
-  const count = Math.ceil((box.width * GLYPH_HEIGHT) / (box.height * stripe.advance));
-  const length = count * stripe.advance;
-  const scale = box.width / length;
-  const path = sideBySide(stripe.lit, stripe.advance, length);
-  return { path, x: box.x, y: box.y + (box.height - GLYPH_HEIGHT * scale) / 2, scale };
 }

@@ -1,37 +1,40 @@
-import type { HexColor } from '@/core/appearance';
-
+import type { FaceColors } from './colors';
 import type { FaceStyle, Layout } from './face-style';
-import { type LabelRoom, spelledLines, systemLines } from './label';
+import { type LabelRoom, type SpelledLine, spelledLines, systemLines } from './label';
 import type { Painter } from './painter';
 import { grow } from './path';
-import type { FaceContent, PlacedPath, Sprite, SystemText } from './scene';
-import { allSignsIn, signIn, SIGNS, stripesIn } from './signs';
+import type { FaceContent, PlacedPath, Shape, Sprite, SystemText } from './scene';
+import { allSignsIn, SIGN_SIZE, SIGN_STROKE, signIn, SIGNS } from './signs';
+import { tapeFor, tapeIn } from './tape';
 
-const SIGN_ASPECT = 4 / 3;
-const TAPE_INSET = 13;
-const TAPE_SHARE = { alone: 0.6, underLabel: 0.3 };
-
-/** The label and the status's sign, with warning tape in overtime. */
+/** Draws the label, the status's sign, and the tape of a warning or of overtime. */
 export function drawStrip(
   style: FaceStyle,
   layout: Layout,
-  reading: FaceContent,
-  color: HexColor,
+  content: FaceContent,
+  colors: FaceColors,
   painter: Painter,
 ): { sprite: Sprite; texts: SystemText[] } {
-  const { label, status } = reading;
-  const { marks, labelBox } = divideStrip(style, layout, reading);
-  const spelled = label ? spelledLines(label, labelBox, style.lettering) : [];
+  const { label, status } = content;
+  const { lettering } = style;
+  const color = painter.signColor;
+
+  function paintLine({ path, letterCount, ...at }: SpelledLine): Shape[] {
+    const { strokeWidth, cards } = lettering;
+    if (!strokeWidth) return painter.lit({ path, ...at }, color);
+    if (!cards) return painter.place([{ path, color, strokeWidth }], at);
+    const letters = { path, color: colors.digitColors[0], strokeWidth };
+    return painter.place([{ path: cards(letterCount), color: colors.panel }, letters], at);
+  }
+
+  const { marks, labelRoom } = divideStrip(style, layout, content);
+  const spelled = label ? spelledLines(label, labelRoom, lettering) : [];
   const isBlank = !label && marks.length === 0 && layout.stripUse === 'label';
   const unlitSigns = isBlank && style.showsUnlitSigns ? allSignsIn(style, layout.strip) : [];
-  const letters = spelled ?? [];
-  const { letterStroke: strokeWidth } = style;
   const shapes = [
     ...unlitSigns.flatMap((sign) => painter.unlit(sign, color)),
-    ...[...marks, ...letters].flatMap((mark) => painter.lit(mark, color)),
-    ...(strokeWidth ? letters : []).flatMap(({ path, ...at }) =>
-      painter.place([{ path, color, strokeWidth }], at),
-    ),
+    ...marks.flatMap((mark) => painter.lit(mark, color)),
+    ...(spelled ?? []).flatMap(paintLine),
   ];
 
   return {
@@ -39,7 +42,7 @@ export function drawStrip(
       ...painter.sprite('strip', layout.strip, shapes),
       character: SIGNS[status]?.character,
     },
-    texts: (spelled ? [] : systemLines(label, labelBox)).map(({ text, box, size }) => ({
+    texts: (spelled ? [] : systemLines(label, labelRoom)).map(({ text, box, size }) => ({
       text,
       color,
       box: painter.toPoints(box),
@@ -49,26 +52,26 @@ export function drawStrip(
   };
 }
 
-/** A sign stands on the left, or in the middle when it is alone. */
+/** A sign stands on the left, or in the middle when it is alone. A tape runs under the label. */
 function divideStrip(
   style: FaceStyle,
   { strip, stripUse }: Layout,
-  { status, label }: FaceContent,
-): { marks: PlacedPath[]; labelBox: LabelRoom } {
+  content: FaceContent,
+): { marks: PlacedPath[]; labelRoom: LabelRoom } {
+  const { status, label } = content;
   const sign = SIGNS[status];
-  if (!sign) return { marks: [], labelBox: strip };
+  const tape = tapeFor(content);
+  const room = grow(strip, -SIGN_STROKE, 0);
 
-  const signBox = { ...strip, width: strip.height * SIGN_ASPECT };
-  const rest = { ...strip, x: signBox.width, width: strip.width - signBox.width };
-  if (status !== 'overtime') {
-    const isAlone = !label && stripUse === 'label';
-    const labelBox = { ...rest, signWidth: signBox.width };
-    return { marks: [signIn(style, sign, isAlone ? strip : signBox)], labelBox };
-  }
+  const isSignAlone = !label && !tape && stripUse === 'label';
+  const signBox = isSignAlone ? room : { ...room, width: SIGN_SIZE };
+  const signs = sign ? [signIn(style, sign, signBox)] : [];
+  const signWidth = sign ? SIGN_SIZE + SIGN_STROKE : 0;
+  const rest = { ...room, x: room.x + signWidth, width: room.width - signWidth };
+  if (!tape) return { marks: signs, labelRoom: { ...rest, signWidth } };
 
-  const height = rest.height * (label ? TAPE_SHARE.underLabel : TAPE_SHARE.alone);
-  const labelBox = { ...rest, height: rest.height - height };
-  const y = rest.y + (label ? labelBox.height : labelBox.height / 2);
-  const tape = stripesIn(style, grow({ ...rest, y, height }, -TAPE_INSET, 0));
-  return { marks: [signIn(style, sign, signBox), tape], labelBox };
+  const height = label || tape === 'dashed' ? SIGN_STROKE : 2 * SIGN_STROKE;
+  const labelRoom = { ...rest, height: rest.height - height };
+  const y = rest.y + (label ? labelRoom.height : labelRoom.height / 2);
+  return { marks: [...signs, tapeIn(style, tape, { ...rest, y, height })], labelRoom };
 }

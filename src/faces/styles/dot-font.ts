@@ -73,21 +73,22 @@ export function drawDotCharacter(character: string, pen: Pen): string | undefine
 }
 
 export function dotPictures(pen: Pen): Record<'hourglass' | 'stripe', Glyph> {
-  const picture = (character: string): Glyph =>
-    glyph(drawDotCharacter(character, pen) ?? '', DOT_ADVANCE);
-  return { hourglass: picture('⌛'), stripe: picture('▞') };
+  return {
+    hourglass: glyph(drawDotCharacter('⌛', pen) ?? '', DOT_ADVANCE),
+    stripe: glyph(traceBitmap(CHARACTERS['▞'], pen, DOT_PITCH), DOT_ADVANCE),
+  };
 }
 
 export function dotLettering(pen: Pen): Lettering {
   return createLettering(DOT_ADVANCE, (character) => drawDotCharacter(character, pen));
 }
 
-/** A pen that sets dots of one size on the font's grid. */
-export function dotPen(size: number, radius: number): Pen {
-  const inset = (DOT_PITCH - size) / 2;
+/** A pen that sets dots of one size, `pitch` apart. */
+export function dotPen(size: number, radius: number, pitch = DOT_PITCH): Pen {
+  const inset = (pitch - size) / 2;
   return (x, y, width, height) =>
-    repeat(height, DOT_PITCH, (down) =>
-      repeat(width, DOT_PITCH, (across) =>
+    repeat(height, pitch, (down) =>
+      repeat(width, pitch, (across) =>
         rectangle(x + across + inset, y + down + inset, size, size, radius),
       ),
     );

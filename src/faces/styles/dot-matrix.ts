@@ -1,71 +1,77 @@
 import type { DotShape, DotWeight } from '@/core/appearance';
 
-import { traceBitmap } from '../bitmap';
-import type { FaceStyle } from '../face-style';
-import { type Glyph, glyph, GLYPH_HEIGHT, glyphSet, type Pen } from '../glyphs';
+import { type Bitmap, traceBitmap } from '../bitmap';
+import type { FaceStyle, Layout } from '../face-style';
+import { CHECKMARK, type Glyph, glyph, GLYPH_HEIGHT, glyphSet, type Pen } from '../glyphs';
 import { memoize } from '../memoize';
-import { move } from '../path';
-import {
-  DOT_ADVANCE,
-  DOT_PITCH,
-  dotPictures,
-  dotLettering,
-  dotPen,
-  drawDotCharacter,
-} from './dot-font';
+import { BOLD_CHECKMARK, BOLD_DOTS, BOLD_PITCH } from './bold-dot-font';
+import { DOT_PITCH, dotLettering, dotPen, dotPictures } from './dot-font';
 
-const MARGIN = DOT_PITCH / 2;
-const UNLIT_OPACITY = 0.08;
+const UNLIT_OPACITY = 0.09;
 
-// A round dot covers less than a square one, so it is drawn larger to look as heavy.
+// As shares of the pitch. A round dot covers less than a square one, so it is drawn larger.
 const DOT_SIZES: Record<DotShape, Record<DotWeight, number>> = {
-  square: { 1: 8, 2: 11, 3: 14, 4: 16.6, 5: 19 },
-  round: { 1: 9, 2: 12, 3: 15, 4: 17.6, 5: 19.8 },
+  square: { 1: 0.41, 2: 0.55, 3: 0.7, 4: 0.85, 5: 0.98 },
+  round: { 1: 0.46, 2: 0.6, 3: 0.74, 4: 0.87, 5: 1 },
 };
 
-const CHECKMARK_DOTS = [
-  '.........##',
-  '........##.',
-  '.......##..',
-  '##....##...',
-  '.##..##....',
-  '..####.....',
-  '...##......',
-];
+// As shares of a dot's size.
+const CORNER_RADII: Record<DotShape, number> = { square: 0.12, round: 0.5 };
 
-/** An LED panel: a 5 × 7 font on one even grid, with the unlit dots faintly there. */
+/** A station's LED board: bold digits of 8 × 12 dots, with the unlit dots faintly there. */
 export const dotMatrix = memoize((weight: DotWeight, shape: DotShape): FaceStyle => {
-  const penOf = (size: number): Pen => dotPen(size, shape === 'round' ? size / 2 : 0);
-  const sizes = DOT_SIZES[shape];
-  const pen = penOf(sizes[weight]);
-  // The lightest dots would vanish at a label's size.
-  const smallPrintPen = penOf(Math.max(sizes[weight], sizes[4]));
-  const panel = memoize((width: number, height: number) =>
-    pen(MARGIN, 0, width - DOT_PITCH, height),
+  const digitPen = ledPen(weight, shape, BOLD_PITCH);
+  // The lighter dots would vanish at the size of a label or a sign.
+  const pen = ledPen(weight === 5 ? 5 : 4, shape, DOT_PITCH);
+
+  /** Leaves one unlit column on each side. */
+  function onPanel(bitmap: Bitmap = []): Glyph {
+    const advance = ((bitmap[0]?.length ?? 0) + 2) * BOLD_PITCH;
+    const indented = bitmap.map((row) => `.${row}`);
+    const lit = traceBitmap(indented, digitPen, BOLD_PITCH);
+    return glyph(lit, advance, digitPen(0, 0, advance, GLYPH_HEIGHT));
+  }
+
+  const panel = memoize((y: number, width: number, height: number) =>
+    digitPen(BOLD_PITCH, y, width - 2 * BOLD_PITCH, height),
   );
-  const onPanel = (lit: string | undefined, advance: number): Glyph =>
-    glyph(lit ?? '', advance, panel(advance, GLYPH_HEIGHT));
+
+  /** Each row of digits has a panel of its own. The checkmark has one as large as all of them. */
+  function panelsOf({ cells, digits }: Layout): string[] {
+    const checkmark = cells.find(({ character }) => character === CHECKMARK);
+    if (checkmark) {
+      const top = checkmark.y % BOLD_PITCH;
+      return [panel(top, digits.width, digits.height - 2 * top)];
+    }
+    const rowTops = new Set(cells.map(({ y }) => y));
+    return [...rowTops].map((y) => panel(y, digits.width, GLYPH_HEIGHT));
+  }
 
   return {
     glyphs: glyphSet({
-      digit: (digit) => onPanel(drawDotCharacter(digit, pen), DOT_ADVANCE),
-      checkmark: onPanel(
-        move(traceBitmap(CHECKMARK_DOTS, pen, DOT_PITCH), MARGIN),
-        2 * DOT_ADVANCE,
-      ),
-      ...dotPictures(smallPrintPen),
+      digit: (digit) => onPanel(BOLD_DOTS[digit]),
+      checkmark: onPanel(BOLD_CHECKMARK),
+      ':': onPanel(BOLD_DOTS[':']),
+      '-': onPanel(BOLD_DOTS['-']),
+      ...dotPictures(pen),
       pen,
     }),
-    lettering: dotLettering(smallPrintPen),
+    pen,
+    lettering: dotLettering(pen),
     labelWeight: 700,
-    rowGap: DOT_PITCH,
-    stripGap: DOT_PITCH,
-    padding: { x: -MARGIN, y: 0 },
-    bleed: MARGIN,
+    rowGap: 16,
+    stripGap: 7,
+    stripHeights: { row: 42, stack: 40 },
+    padding: { x: -BOLD_PITCH, y: 0 },
+    bleed: BOLD_PITCH,
     hasGrid: true,
     checkmarkMotion: 'wipe',
-    ground: ({ digits }, { controls }) => [
-      { path: panel(digits.width, digits.height), color: controls, opacity: UNLIT_OPACITY },
-    ],
+    ground: (layout, { controls }) =>
+      panelsOf(layout).map((path) => ({ path, color: controls, opacity: UNLIT_OPACITY })),
   };
 });
+
+function ledPen(weight: DotWeight, shape: DotShape, pitch: number): Pen {
+  const size = DOT_SIZES[shape][weight] * pitch;
+  return dotPen(size, size * CORNER_RADII[shape], pitch);
+}

@@ -1,13 +1,16 @@
 import { GLYPH_HEIGHT } from '../glyphs';
 import { memoize } from '../memoize';
-import { grow, move, outline, rectangle } from '../path';
+import { grow, move, outline, rectangle, repeat } from '../path';
 
 export const CARD_MARGIN = 13;
+export const LETTER_ADVANCE = 140;
 
 const CARD_INSET = 3;
 const CARD_RADIUS = 10;
 const EDGE_THICKNESS = 2.8;
 const SLIT_HEIGHT = 2.2;
+// A letter's card is tall enough for an accent.
+const LETTER_FLAP = { inset: 5, height: 114, slit: 6, radius: 12 };
 const AXLE = { width: 7, height: 21 };
 
 export interface CardPaths {
@@ -49,3 +52,12 @@ export const cardPaths = memoize(
     };
   },
 );
+
+/** A small split card for each letter of a label, as on a departure board. */
+export const letterCards = memoize((letterCount: number): string => {
+  const { inset, height, slit, radius } = LETTER_FLAP;
+  const flap = (y: number): string =>
+    rectangle(inset, y, LETTER_ADVANCE - 2 * inset, height, radius);
+  const card = flap((GLYPH_HEIGHT - slit) / 2 - height) + flap((GLYPH_HEIGHT + slit) / 2);
+  return repeat(letterCount * LETTER_ADVANCE, LETTER_ADVANCE, (x) => move(card, x));
+});

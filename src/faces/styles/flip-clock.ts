@@ -2,8 +2,10 @@ import type { Cell, FaceStyle } from '../face-style';
 import { glyph, glyphSet } from '../glyphs';
 import { BLACK, mix, WHITE } from '../hex-color';
 import { move, rectangle } from '../path';
-import { CARD_MARGIN, type CardPaths, cardPaths } from './flip-card';
+import { CARD_MARGIN, type CardPaths, cardPaths, LETTER_ADVANCE, letterCards } from './flip-card';
 import { NUMERAL_WIDTH, NUMERALS } from './flip-numerals';
+import { barPen } from './segments';
+import { strokeLettering } from './stroke-font';
 
 const ADVANCE = 114;
 
@@ -27,10 +29,15 @@ function partsOf(cells: Cell[]): (part: keyof CardPaths) => string {
 /** Split cards with a hinge line. */
 export const flipClock: FaceStyle = {
   glyphs,
+  pen: barPen,
+  lettering: {
+    ...strokeLettering({ advance: LETTER_ADVANCE, width: 90, strokeWidth: 22 }),
+    cards: letterCards,
+  },
   labelWeight: 700,
   rowGap: 2 * CARD_MARGIN + 12,
-  stripGap: CARD_MARGIN + 11,
-  lowStripHeight: 42,
+  stripGap: CARD_MARGIN + 6,
+  stripHeights: { row: 36, stack: 50 },
   padding: { x: 0, y: 0 },
   overhang: CARD_MARGIN + 6,
   bleed: CARD_MARGIN,

@@ -4,7 +4,7 @@ import { BLACK, mix, WHITE } from '../hex-color';
 import { grow, outline, rectangle } from '../path';
 import type { Box, Fade } from '../scene';
 import { dotLettering, dotPen } from './dot-font';
-import { sevenSegments } from './segments';
+import { barPen, sevenSegments } from './segments';
 
 const ADVANCE = 94;
 const BEZEL = 12;
@@ -36,13 +36,14 @@ export const pocketLcd: FaceStyle = {
   glyphs: glyphSet({
     digit: (character) => glyph(digit(character), ADVANCE, digit('8')),
     checkmark: glyph(CHECKMARK, 175),
-    pen: (x, y, width, height) => rectangle(x + 1, y + 1, width - 2, height - 2, 3),
+    pen: barPen,
   }),
+  pen: barPen,
   lettering: dotLettering(pixelPen),
   labelWeight: 700,
   rowGap: 14,
   stripGap: STRIP_GAP,
-  lowStripHeight: 34,
+  stripHeights: { row: 34, stack: 50 },
   padding: { x: BEZEL + 8, y: BEZEL + 8 },
   bleed: 4,
   hasCase: true,
@@ -53,14 +54,14 @@ export const pocketLcd: FaceStyle = {
     { path, color: BLACK, opacity: 0.17, offset: SHADOW_OFFSET },
     { path, color },
   ],
-  ground: ({ bounds, digits, stripUse }, { background, panel, digitColors: [ink] }) => {
+  ground: ({ bounds, digits, stripUse }, { background, panel, digitColors: [color] }) => {
     const resin = mix(RESIN, background, 0.08);
     const glass = grow(bounds, -BEZEL);
     const glassPath = outline(glass, 12);
     const ruleY = stripUse === 'label' ? -STRIP_GAP / 2 : digits.height + STRIP_GAP / 2;
     const rule = {
       path: rectangle(7, ruleY - 0.6, digits.width - 14, 1.2),
-      color: ink,
+      color,
       opacity: 0.5,
     };
     return [

@@ -45,12 +45,13 @@ export function bar(x1: number, y1: number, x2: number, y2: number, thickness: n
   return mapPoints(level, (x, y) => [x1 + x * cos - y * sin, y1 + x * sin + y * cos]);
 }
 
+export const barPen: Pen = (x, y, width, height) =>
+  rectangle(x + 1, y + 1, width - 2, height - 2, 3);
+
 /** Draws oblongs as plain bars, and squares as the style's own dot. */
 export function segmentPen(dot: (x: number, y: number) => string): Pen {
   return (x, y, width, height) =>
-    width === height
-      ? dot(x + width / 2, y + height / 2)
-      : rectangle(x + 1, y + 1, width - 2, height - 2, 3);
+    width === height ? dot(x + width / 2, y + height / 2) : barPen(x, y, width, height);
 }
 
 /** Leans a path to the right, about the digits' middle. */

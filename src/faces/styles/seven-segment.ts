@@ -1,7 +1,8 @@
 import type { FaceStyle } from '../face-style';
 import { CHECKMARK, glyph, glyphSet } from '../glyphs';
 import { move } from '../path';
-import { segmentPen, sevenSegments, slant, tipIntoCheckmark } from './segments';
+import { segmentLettering } from './segment-lettering';
+import { barPen, segmentPen, sevenSegments, slant, tipIntoCheckmark } from './segments';
 
 const ADVANCE = 96;
 const SLANT_DEGREES = 8;
@@ -23,10 +24,12 @@ export const sevenSegment: FaceStyle = {
     checkmark: tipIntoCheckmark(glyph(upright(CHECKMARK), ADVANCE, upright('8'))),
     pen: segmentPen((x, y) => lean(move(DOT, x, y))),
   }),
+  pen: barPen,
+  lettering: segmentLettering(SLANT_DEGREES),
   labelWeight: 500,
   rowGap: 18,
-  stripGap: 14,
-  lowStripHeight: 50,
+  stripGap: 8,
+  stripHeights: { row: 40, stack: 50 },
   padding: { x: 1, y: 0 },
   bleed: 4,
   checkmarkMotion: 'wipe',

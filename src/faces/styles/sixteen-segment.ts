@@ -1,14 +1,12 @@
 import type { FaceStyle } from '../face-style';
 import { type Glyph, glyph, glyphSet } from '../glyphs';
-import { createLettering } from '../lettering';
 import { move } from '../path';
-import { segmentPen, tipIntoCheckmark } from './segments';
+import { segmentLettering } from './segment-lettering';
+import { barPen, segmentPen, tipIntoCheckmark } from './segments';
 import { drawStarburstCharacter, STARBURST_ADVANCE } from './starburst-font';
 
-const LETTER_SPACING = 16;
-
 function cell(character: string): Glyph {
-  const lit = drawStarburstCharacter(character) ?? '';
+  const lit = drawStarburstCharacter(character);
   return glyph(lit, STARBURST_ADVANCE, drawStarburstCharacter('█'));
 }
 
@@ -20,20 +18,14 @@ export const sixteenSegment: FaceStyle = {
     hourglass: cell('⌛'),
     pen: segmentPen((x, y) => move('M0,-10 10,0 0,10 -10,0Z', x, y)),
   }),
-  lettering: createLettering(STARBURST_ADVANCE + LETTER_SPACING, (character) => {
-    const path = drawStarburstCharacter(character);
-    return path && move(path, LETTER_SPACING / 2);
-  }),
-  letterStroke: 5,
+  pen: barPen,
+  lettering: segmentLettering(0),
   labelWeight: 500,
   rowGap: 16,
-  stripGap: 12,
-  padding: { x: 0, y: 3 },
+  stripGap: 8,
+  stripHeights: { row: 40, stack: 50 },
+  padding: { x: 0, y: 0 },
   bleed: 6,
   checkmarkMotion: 'wipe',
   unlitOpacity: 0.075,
-  light: (path, color, { isDark }) => [
-    ...(isDark ? [{ path, color, opacity: 0.16, strokeWidth: 3 }] : []),
-    { path, color },
-  ],
 };

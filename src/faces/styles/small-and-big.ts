@@ -1,6 +1,7 @@
 import type { FaceStyle } from '../face-style';
 import { type Digit, glyph, GLYPH_HEIGHT, glyphSet } from '../glyphs';
 import { mapPoints, move, rectangle } from '../path';
+import { strokeLettering } from './stroke-font';
 
 const ADVANCE = 99;
 const NUMERAL_WIDTH = 88;
@@ -42,10 +43,12 @@ export const smallAndBig: FaceStyle = {
     checkmark: glyph('M12,75 L42,45 70,73 136,7 166,37 70,133Z', 178),
     pen: rectangle,
   }),
+  pen: rectangle,
+  lettering: strokeLettering({ advance: 130, width: 112, strokeWidth: 32 }),
   labelWeight: 900,
   rowGap: 10,
-  stripGap: 10,
-  lowStripHeight: 42,
+  stripGap: 6,
+  stripHeights: { row: 34, stack: 50 },
   padding: { x: 0, y: 0 },
   bleed: 1,
   checkmarkMotion: 'stamp',

@@ -1,6 +1,6 @@
 import { GLYPH_HEIGHT } from '../glyphs';
 import { mapPoints } from '../path';
-import { bar, pickSegments } from './segments';
+import { pickSegments } from './segments';
 
 export const STARBURST_ADVANCE = 112;
 
@@ -46,17 +46,11 @@ Lefgh Mcdghik Ncdghim Oabcdefgh Pabcghpl Qabcdefghm Rabcghplm Sabhpldef Tabjn Uc
 Wcdghom Xikmo Yikn Zabkoef /ko -pl +pljn ×ikmo 'j (km )io ,o .f ?abcln ⌛abikmonef ┘cdef
 █abcdefghijklmnop`.split(/\s/);
 
-// Grave, acute, circumflex, tilde, diaeresis and cedilla, as extra segments outside the cell.
-const ACCENTS: Record<string, string> = {
-  '\u0300': bar(34, -40, 74, -10, 14),
-  '\u0301': bar(38, -10, 78, -40, 14),
-  '\u0302': bar(24, -10, 56, -40, 14) + bar(56, -40, 88, -10, 14),
-  '\u0303': bar(20, -22, 92, -22, 14),
-  '\u0308': bar(20, -22, 50, -22, 18) + bar(62, -22, 92, -22, 18),
-  '\u0327': bar(64, 141, 42, 174, 14),
-};
+/** The names of the segments that a character lights. */
+export function starburstSpelling(character: string): string | undefined {
+  return SPELLINGS.find((word) => word[0] === character)?.slice(1);
+}
 
-export function drawStarburstCharacter(character: string): string | undefined {
-  const spelling = SPELLINGS.find((word) => word[0] === character);
-  return spelling ? pickSegments(SEGMENTS, spelling.slice(1)) : ACCENTS[character];
+export function drawStarburstCharacter(character: string): string {
+  return pickSegments(SEGMENTS, starburstSpelling(character) ?? '');
 }
