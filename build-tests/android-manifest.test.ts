@@ -6,10 +6,13 @@ import {
   APP,
   hasManifest,
   linkedProjects,
+  OWN_MODULES,
   readApplication,
   readManifest,
   SURFACES_MODULE,
 } from './android-project';
+
+const EXACT_ALARMS_GRANTED = 'SCHEDULE_EXACT_ALARM_PERMISSION_STATE_CHANGED';
 
 const libraries = linkedProjects();
 
@@ -33,8 +36,8 @@ async function componentsOf(project: string) {
   );
 }
 
-test('both of our modules are linked', () => {
-  expect(libraries).toEqual(expect.arrayContaining([SURFACES_MODULE, 'modules/app-icon/android']));
+test('our own modules are linked', () => {
+  expect(libraries).toEqual(expect.arrayContaining(OWN_MODULES));
 });
 
 test('with its libraries, the app asks for the permissions that it uses and no others', async () => {
@@ -45,7 +48,6 @@ test('with its libraries, the app asks for the permissions that it uses and no o
 
   expect([...asked].sort()).toEqual([
     'android.permission.INTERNET',
-    'android.permission.MODIFY_AUDIO_SETTINGS',
     'android.permission.POST_NOTIFICATIONS',
     'android.permission.POST_PROMOTED_NOTIFICATIONS',
     'android.permission.RECEIVE_BOOT_COMPLETED',
@@ -75,10 +77,18 @@ test.each([
 
 test('the surfaces export only the tiles and the assistant’s entry, each behind its permission', async () => {
   expect(await componentsOf(SURFACES_MODULE)).toEqual({
+    '.AlertsReceiver': ['private', 'NOTIFICATION_EVENT', EXACT_ALARMS_GRANTED],
     '.CommandActivity': ['private'],
+    '.CommandReceiver': ['private'],
     '.CommandService': ['private'],
     '.DismissalReceiver': ['private'],
-    '.RedrawReceiver': ['private', 'BOOT_COMPLETED', 'MY_PACKAGE_REPLACED', 'TIME_SET'],
+    '.RedrawReceiver': [
+      'private',
+      'BOOT_COMPLETED',
+      'MY_PACKAGE_REPLACED',
+      'TIME_SET',
+      EXACT_ALARMS_GRANTED,
+    ],
     '.TimerWidgetProvider': ['private', 'APPWIDGET_UPDATE'],
     '.PomodoroTileService': ['BIND_QUICK_SETTINGS_TILE', 'QS_TILE'],
     '.PresetTileService': ['BIND_QUICK_SETTINGS_TILE', 'QS_TILE'],
@@ -86,9 +96,21 @@ test('the surfaces export only the tiles and the assistant’s entry, each behin
   });
 });
 
+test.each([
+  ['.AlertsReceiver', '0', SURFACES_MODULE],
+  ['.service.NotificationsService', '-1', 'node_modules/expo-notifications/android'],
+])('alerts go to our receiver, because %s has the priority %s', async (name, priority, project) => {
+  const receivers = (await readApplication(project))?.receiver;
+
+  expect(receivers?.find(({ $ }) => $['android:name'] === name)).toMatchObject({
+    'intent-filter': [{ $: { 'android:priority': priority } }],
+  });
+});
+
 test('the app itself has its screen and its icons, and no service', async () => {
   expect(await componentsOf(APP)).toEqual({
     '.MainActivity': ['public', 'VIEW'],
+    'app.dotmatrix.icon.LauncherActivity': ['private'],
     '.Launcher_default': ['public', 'MAIN'],
     '.Launcher_amber': ['public', 'MAIN'],
     '.Launcher_terminal': ['public', 'MAIN'],

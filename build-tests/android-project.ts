@@ -8,6 +8,11 @@ type Manifest = AndroidConfig.Manifest.AndroidManifest;
 
 export const APP = 'android/app';
 export const SURFACES_MODULE = 'modules/android-surfaces/android';
+export const OWN_MODULES = [
+  SURFACES_MODULE,
+  'modules/android-audio/android',
+  'modules/app-icon/android',
+];
 
 export function readManifest(project: string): Promise<Manifest> {
   return AndroidConfig.Manifest.readAndroidManifestAsync(manifestPath(project));

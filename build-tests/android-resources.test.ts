@@ -3,12 +3,12 @@ import path from 'node:path';
 
 import { AndroidConfig, XML } from 'expo/config-plugins';
 
-import { SOUND_IDS } from '@/core/sounds';
+import { BLOCK_SOUND_IDS } from '@/core/sounds';
 import { TRANSLATIONS } from '@/surfaces/android/resources';
 
-import { APP, SURFACES_MODULE } from './android-project';
+import { APP, OWN_MODULES, SURFACES_MODULE } from './android-project';
 
-const files = [APP, SURFACES_MODULE].flatMap((project) =>
+const files = [APP, ...OWN_MODULES].flatMap((project) =>
   readdirSync(`${project}/src/main`, { recursive: true, encoding: 'utf8' }).map(
     (file) => `${project}/src/main/${file}`,
   ),
@@ -28,7 +28,7 @@ const resources = [
   ...found('.xml', /"@\+(id)\/(\w+)"/g),
 ];
 
-test.each(files.filter((file) => file.startsWith(SURFACES_MODULE) && file.endsWith('.xml')))(
+test.each(files.filter((file) => file.startsWith('modules/') && file.endsWith('.xml')))(
   '%s is well formed',
   async (file) => {
     expect(Object.keys(await XML.parseXMLAsync(readFileSync(file, 'utf8')))).toHaveLength(1);
@@ -45,13 +45,14 @@ test('every resource that XML or Kotlin names exists', () => {
   expect(named.filter((name) => !resources.includes(name))).toEqual([]);
 });
 
-test('every class that the module’s manifest or a shortcut names exists', () => {
+test('every class that a manifest or a shortcut names exists', () => {
   const named = [
     ...found(`${SURFACES_MODULE}/src/main/AndroidManifest.xml`, /android:name="\.(\w+)"/g),
+    ...found('AndroidManifest.xml', /android:name="app\.dotmatrix\.icon\.(\w+)"/g),
     ...found('shortcuts.xml', /targetClass="app\.dotmatrix\.surfaces\.(\w+)"/g),
   ];
 
-  expect(named).toHaveLength(12);
+  expect(named).toHaveLength(15);
   expect(found('.kt', /^(?:open )?class (\w+)/gm)).toEqual(expect.arrayContaining(named));
 });
 
@@ -64,7 +65,9 @@ test('the launcher has a shortcut for Pomodoro, two presets and the stopwatch', 
   ]);
 });
 
-test.each(SOUND_IDS.filter((id) => id !== 'none'))('an alert can sound as %s', (id) => {
+const audibleSounds = [...BLOCK_SOUND_IDS.filter((id) => id !== 'none'), 'beep', 'warning'];
+
+test.each(audibleSounds)('the sound %s is a raw resource', (id) => {
   expect(resources).toContain(`raw/${id}`);
 });
 

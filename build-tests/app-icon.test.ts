@@ -16,7 +16,7 @@ describe('on Android', () => {
       ICON_IDS.map((id) => ({
         $: {
           'android:name': `.Launcher_${id}`,
-          'android:targetActivity': 'app.dotmatrix.timer.MainActivity',
+          'android:targetActivity': 'app.dotmatrix.icon.LauncherActivity',
           'android:enabled': id === 'default' ? 'true' : 'false',
         },
         'meta-data': [{ $: { 'android:resource': '@xml/shortcuts' } }],
@@ -32,11 +32,17 @@ describe('on Android', () => {
     );
   });
 
-  test('`expo run:android` finds no alias to start, and falls back on MainActivity', async () => {
-    const manifest = await readManifest(APP);
+  test('the icons start an activity outside the app’s task, which a new icon can’t close', async () => {
+    expect((await readApplication(APP))?.activity).toMatchObject([
+      { $: { 'android:name': '.MainActivity', 'android:launchMode': 'singleTask' } },
+      { $: { 'android:name': 'app.dotmatrix.icon.LauncherActivity', 'android:taskAffinity': '' } },
+    ]);
+  });
 
-    expect(AndroidConfig.Manifest.getRunnableActivity(manifest)).toBeNull();
-    expect(AndroidConfig.Manifest.getMainActivity(manifest)?.$['android:exported']).toBe('true');
+  test('the activities are declared before the aliases, as Android demands', () => {
+    const manifest = readFileSync(`${APP}/src/main/AndroidManifest.xml`, 'utf8');
+
+    expect(manifest.lastIndexOf('<activity ')).toBeLessThan(manifest.indexOf('<activity-alias '));
   });
 
   test('the app’s links and the development client’s still reach MainActivity', async () => {

@@ -10,13 +10,14 @@ const DECLARED = [
   { 'android:name': 'android.permission.WAKE_LOCK' },
 ];
 
-// Each under what would merge it in.
+// Each comment names the library that would add the permissions below it.
 const BLOCKED = [
   // Expo's template and expo-file-system
   'android.permission.SYSTEM_ALERT_WINDOW',
   'android.permission.READ_EXTERNAL_STORAGE',
   'android.permission.WRITE_EXTERNAL_STORAGE',
-  // expo-audio
+  // expo-audio, which only iOS plays with
+  'android.permission.MODIFY_AUDIO_SETTINGS',
   'android.permission.RECORD_AUDIO',
   // expo-secure-store, through androidx.biometric
   'android.permission.USE_BIOMETRIC',

@@ -6,7 +6,8 @@ const { XML } = require('expo/config-plugins');
 const { ALTERNATE_ICONS } = require('./alternate-icons');
 const { withApplication, withResourceFiles } = require('../android/project');
 
-const LAUNCHER = 'android.intent.category.LAUNCHER';
+const LAUNCHER_CATEGORY = 'android.intent.category.LAUNCHER';
+const LAUNCHER_ACTIVITY = 'app.dotmatrix.icon.LauncherActivity';
 
 function withAndroidIcons(config) {
   return withResourceFiles(withAliases(config), (res) =>
@@ -19,24 +20,38 @@ function withAliases(config) {
   return withApplication(config, (application) => {
     const main = application.activity.find(({ $ }) => $['android:name'] === '.MainActivity');
     main['intent-filter'] = main['intent-filter'].filter(
-      ({ category = [] }) => !category.some(({ $ }) => $['android:name'] === LAUNCHER),
+      ({ category = [] }) => !category.some(({ $ }) => $['android:name'] === LAUNCHER_CATEGORY),
     );
 
-    // Given in full, the target keeps `expo run:android` from starting an alias that may be off.
-    const target = `${config.android.package}.MainActivity`;
+    // Android demands a target before its aliases. In the module's manifest, it would be merged after.
+    const others = application.activity.filter(({ $ }) => $['android:name'] !== LAUNCHER_ACTIVITY);
+    application.activity = [...others, launcherActivity()];
     application['activity-alias'] = [
-      alias('default', 'ic_launcher', target),
-      ...ALTERNATE_ICONS.map((icon) => alias(icon.id, resourceName(icon), target)),
+      alias('default', 'ic_launcher'),
+      ...ALTERNATE_ICONS.map((icon) => alias(icon.id, resourceName(icon))),
     ];
   });
 }
 
+/** The empty affinity keeps it out of the app's task. LauncherActivity.kt says why. */
+function launcherActivity() {
+  return {
+    $: {
+      'android:name': LAUNCHER_ACTIVITY,
+      'android:taskAffinity': '',
+      'android:excludeFromRecents': 'true',
+      'android:exported': 'false',
+      'android:theme': '@android:style/Theme.Translucent.NoTitleBar',
+    },
+  };
+}
+
 /** AppIconModule.kt finds an alias by its name. Home screens remember it, so it must not change. */
-function alias(id, mipmap, target) {
+function alias(id, mipmap) {
   return {
     $: {
       'android:name': `.Launcher_${id}`,
-      'android:targetActivity': target,
+      'android:targetActivity': LAUNCHER_ACTIVITY,
       'android:icon': `@mipmap/${mipmap}`,
       'android:enabled': String(id === 'default'),
       'android:exported': 'true',
@@ -44,7 +59,7 @@ function alias(id, mipmap, target) {
     'intent-filter': [
       {
         action: [{ $: { 'android:name': 'android.intent.action.MAIN' } }],
-        category: [{ $: { 'android:name': LAUNCHER } }],
+        category: [{ $: { 'android:name': LAUNCHER_CATEGORY } }],
       },
     ],
     'meta-data': [

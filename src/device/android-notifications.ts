@@ -4,6 +4,7 @@ import {
   AndroidImportance,
   dismissNotificationAsync,
   getAllScheduledNotificationsAsync,
+  getPresentedNotificationsAsync,
   SchedulableTriggerInputTypes,
   scheduleNotificationAsync,
   setNotificationChannelAsync,
@@ -14,27 +15,30 @@ import { SECOND_MS } from '@/core/time';
 import type { Notifications } from '@/services/alerting';
 import type { Alert } from '@/surfaces/alerts';
 
+import { requireSurfacesModule } from './android-surfaces-module';
 import { commonNotifications } from './notifications';
 
 /** Android puts off an alarm that is set for sooner than this. */
-const SHORTEST_NOTICE_MS = 5 * SECOND_MS;
+const MIN_ALARM_DELAY_MS = 5 * SECOND_MS;
 
 const VIBRATION_MS = [0, 250, 250, 250];
 
+/** Android 16 bundles an alert of no group with the ongoing notification, and may silence it. */
+const ALERT_GROUP = 'boundaries';
+
 export function createAndroidNotifications(): Notifications {
+  const native = requireSurfacesModule();
   return {
     ...commonNotifications,
-    alarmPermission: async () => 'granted',
-    askAlarmPermission: async () => undefined,
-    canScheduleExactly: async () => true,
-    openExactAlarmSettings: () =>
-      Linking.sendIntent('android.settings.REQUEST_SCHEDULE_EXACT_ALARM'),
+    // An alert that rings until it is stopped is a notification too, and needs no other permission.
+    alarmPermission: commonNotifications.permission,
+    askAlarmPermission: commonNotifications.askPermission,
+    canScheduleExactly: () => native.canScheduleExactly(),
+    openExactAlarmSettings: () => native.openExactAlarmSettings(),
+    deliveredIds,
 
     async dismissDelivered() {
-      const ids = (await commonNotifications.deliveredIds()).filter((id) =>
-        id.startsWith('alert-'),
-      );
-      await Promise.all(ids.map(dismissNotificationAsync));
+      for (const id of await deliveredIds()) await dismissNotificationAsync(id);
     },
 
     async schedule(alerts) {
@@ -53,6 +57,14 @@ export function createAndroidNotifications(): Notifications {
   };
 }
 
+/** The system also lists the ongoing notification, which is not an alert. */
+async function deliveredIds(): Promise<string[]> {
+  const shown = await getPresentedNotificationsAsync();
+  return shown
+    .filter(({ request }) => request.content.threadIdentifier === ALERT_GROUP)
+    .map(({ request }) => request.identifier);
+}
+
 /**
  * A pending alert that is about to sound is left alone. The others are set again, because a forced
  * stop clears the alarms and leaves them listed as pending.
@@ -61,7 +73,7 @@ async function withoutImminent(alerts: Alert[]): Promise<Alert[]> {
   const pendingIds = (await getAllScheduledNotificationsAsync()).map(
     ({ identifier }) => identifier,
   );
-  const earliest = Date.now() + SHORTEST_NOTICE_MS;
+  const earliest = Date.now() + MIN_ALARM_DELAY_MS;
   return alerts.filter(({ id, at }) => at > earliest || !pendingIds.includes(id));
 }
 
@@ -90,8 +102,9 @@ function scheduleAlert(alert: Alert): Promise<string> {
       sound: alert.soundFile ?? false,
       // With neither a sound nor a pattern, an alert would not even vibrate or pop up.
       vibrate: VIBRATION_MS,
-      // Android 16 bundles an alert of no group with the ongoing notification, and may silence it.
-      threadIdentifier: 'boundaries',
+      threadIdentifier: ALERT_GROUP,
+      // AlertsReceiver.kt reads this, and makes the notification insistent.
+      data: { ringsUntilStopped: alert.ringsUntilStopped },
     },
     trigger: {
       type: SchedulableTriggerInputTypes.DATE,

@@ -3,6 +3,7 @@ import { Platform } from 'react-native';
 import type { Services } from '@/services/services';
 
 import { createAndroidNotifications } from './android-notifications';
+import { createAndroidSound } from './android-sound';
 import { createAndroidSurfaces } from './android-surfaces';
 import { createAppIcon } from './app-icon';
 import { appState } from './app-state';
@@ -42,7 +43,7 @@ export function createDeviceServices(backendUrl: string): Services {
     power,
     random,
     sharing: createSharing(backendUrl),
-    sound: createSound(),
+    sound: isIos ? createSound() : createAndroidSound(),
     storage: createStorage(),
     surfaces: isIos ? createIosSurfaces() : createAndroidSurfaces(),
   };

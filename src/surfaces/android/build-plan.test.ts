@@ -7,7 +7,7 @@ import { faceGlyphs } from '@/faces/face-scene';
 import { buildPlan } from './build-plan';
 import type { Plan } from './plan';
 import { snapshotOf } from '../../../dev/testing/snapshots';
-import { POMODORO } from '../../../dev/testing/timers';
+import { POMODORO, TALK, THREE_TABATAS, WAITING_POMODORO } from '../../../dev/testing/timers';
 import { at } from '../../../dev/testing/times';
 
 const NINE = at('09:00:00');
@@ -18,10 +18,10 @@ function planOf(run: Run, settings: Partial<Settings> = {}, now = NINE) {
   return buildPlan(snapshotOf(run, settings), now);
 }
 
-/** Reads a frame's face back from the paths that it draws. */
-function faceOf(plan: Plan, frameIndex: number, settings: Partial<Settings> = {}) {
+/** Reads a entry's face back from the paths that it draws. */
+function faceOf(plan: Plan, entryIndex: number, settings: Partial<Settings> = {}) {
   const glyphs = Object.entries(faceGlyphs({ ...DEFAULT_SETTINGS, ...settings }));
-  const picture = plan.pictures[plan.frames.at(frameIndex)?.faces[0] ?? -1];
+  const picture = plan.pictures[plan.entries.at(entryIndex)?.faces[0] ?? -1];
   return picture?.shapes
     .flatMap(({ path }) => glyphs.find(([, { lit }]) => lit === plan.paths[path])?.[0] ?? [])
     .filter((character) => character !== ':')
@@ -30,13 +30,15 @@ function faceOf(plan: Plan, frameIndex: number, settings: Partial<Settings> = {}
 
 describe('the notification', () => {
   test('is absent while the timer is idle', () => {
-    expect(planOf(singleTimer(300)).frames.map(({ notice }) => notice)).toEqual([undefined]);
+    expect(planOf(singleTimer(300)).entries.map(({ notification }) => notification)).toEqual([
+      undefined,
+    ]);
   });
 
   test('names the running phase and the next, and offers Pause and Reset', () => {
-    expect(planOf(runningPomodoro).frames[0]).toMatchObject({
+    expect(planOf(runningPomodoro).entries[0]).toMatchObject({
       title: 'Work 1/4',
-      notice: {
+      notification: {
         text: 'Next: Break 1/4',
         isOngoing: true,
         buttons: [{ label: 'Pause' }, { label: 'Reset' }],
@@ -47,10 +49,10 @@ describe('the notification', () => {
   test('holds the time of a paused run, and offers Resume and Reset', () => {
     const paused = pause(runningPomodoro, at('09:00:09'));
 
-    expect(planOf(paused, {}, at('09:30:00')).frames).toMatchObject([
+    expect(planOf(paused, {}, at('09:30:00')).entries).toMatchObject([
       {
         chronometer: undefined,
-        notice: {
+        notification: {
           text: 'Paused · 24:51',
           chipText: '24:51',
           buttons: [{ label: 'Resume' }, { label: 'Reset' }],
@@ -60,32 +62,79 @@ describe('the notification', () => {
   });
 
   test('can be swiped away at the finish', () => {
-    expect(planOf(fiveMinutes).frames.at(-1)).toMatchObject({
+    expect(planOf(fiveMinutes).entries.at(-1)).toMatchObject({
       startsAt: at('09:05:00'),
-      notice: { status: 'finished', text: 'Finished', isOngoing: false, buttons: [] },
+      notification: { status: 'finished', text: 'Finished', isOngoing: false, buttons: [] },
     });
   });
 
   test('goes once the app has shown the finish', () => {
     const seen = advance(fiveMinutes, at('09:06:00'));
 
-    expect(planOf(seen, {}, at('09:06:00')).frames).toMatchObject([{ notice: undefined }]);
+    expect(planOf(seen, {}, at('09:06:00')).entries).toMatchObject([{ notification: undefined }]);
   });
 
   test('stays swiped away from minute to minute, and comes back for the finish', () => {
-    const keys = planOf(fiveMinutes).frames.map(({ notice }) => notice?.key);
+    const keys = planOf(fiveMinutes).entries.map(({ notification }) => notification?.key);
 
     expect(keys.map((key) => key === keys[0])).toEqual([true, true, true, true, true, false]);
   });
 
   test('takes the colour of each phase', () => {
-    const { frames } = planOf(runningPomodoro, { colorByPhase: true });
+    const { entries } = planOf(runningPomodoro, { colorByPhase: true });
 
-    expect([frames[24]?.notice?.color, frames[25]?.notice?.color]).toEqual([
+    expect([entries[24]?.notification?.color, entries[25]?.notification?.color]).toEqual([
       '#FFFF5A4E',
       '#FF34C759',
     ]);
   });
+});
+
+describe('a run that waits for a tap', () => {
+  const waiting = start(WAITING_POMODORO, NINE);
+
+  test('names the next phase while it runs', () => {
+    expect(planOf(waiting).entries[0]?.notification?.text).toBe('Next: Break 1/4');
+  });
+
+  test('ends its plan at the boundary, on the next phase, paused and with Resume', () => {
+    expect(planOf(waiting).entries.at(-1)).toMatchObject({
+      startsAt: at('09:25:00'),
+      isBoundary: true,
+      title: 'Break 1/4',
+      chronometer: undefined,
+      notification: {
+        text: 'Paused · 05:00',
+        isOngoing: true,
+        buttons: [{ label: 'Resume', link: 'dotmatrixtimer://resume' }, { label: 'Reset' }],
+      },
+    });
+  });
+
+  test('shows the next phase’s whole time and the pause sign', () => {
+    expect(faceOf(planOf(waiting), -1)).toBe('0 5 0 0 pause');
+  });
+
+  test('brings back a notification that was swiped away', () => {
+    const { entries } = planOf(waiting);
+
+    expect(entries.at(-1)?.notification?.key).not.toBe(entries[0]?.notification?.key);
+  });
+});
+
+test.each([
+  ['09:00:00', 'Work 1/8 · Set 1/3'],
+  ['09:03:50', 'Recover'],
+  ['09:05:25', 'Work 2/8 · Set 2/3'],
+  ['09:13:30', 'Tabata'],
+])('at %s, three Tabatas that started at nine have the title "%s"', (time, title) => {
+  const { entries } = planOf(start(THREE_TABATAS, NINE));
+
+  expect(entries.findLast(({ startsAt }) => startsAt <= at(time))?.title).toBe(title);
+});
+
+test('warnings change nothing on the surfaces', () => {
+  expect(planOf(start(TALK, NINE))).toEqual(planOf(start(singleTimer(1200), NINE)));
 });
 
 describe('the face', () => {
@@ -100,7 +149,7 @@ describe('the face', () => {
   test('counts the minutes down to the checkmark', () => {
     const plan = planOf(start(singleTimer(150), NINE));
 
-    expect(plan.frames.map((_, index) => faceOf(plan, index))).toEqual(['0 3', '0 2', '0 1', '✓']);
+    expect(plan.entries.map((_, index) => faceOf(plan, index))).toEqual(['0 3', '0 2', '0 1', '✓']);
   });
 
   test('counts the stopwatch’s minutes up', () => {
@@ -125,15 +174,21 @@ describe('the face', () => {
     ['amber', ['#FF120A00']],
     ['transparent', []],
   ] as const)('lies, in the %s scheme, on %j', (schemeId, fills) => {
-    const { frames, pictures } = planOf(singleTimer(300), { schemeId });
+    const { entries, pictures } = planOf(singleTimer(300), { schemeId });
 
-    expect(pictures[frames[0]?.backdrop ?? -1]?.shapes.map(({ color }) => color)).toEqual(fills);
+    expect(pictures[entries[0]?.backdrop ?? -1]?.shapes.map(({ color }) => color)).toEqual(fills);
+  });
+
+  test('keeps its background under Transparent where the style needs one', () => {
+    const { entries } = planOf(singleTimer(300), { schemeId: 'transparent', styleId: 'flip' });
+
+    expect(entries[0]?.isTransparent).toBe(false);
   });
 
   test('is put into words for a screen reader', () => {
-    const [frame] = planOf(pause(fiveMinutes, at('09:00:09'))).frames;
+    const [entry] = planOf(pause(fiveMinutes, at('09:00:09'))).entries;
 
-    expect(frame?.description).toBe('Paused, 4 minutes 51 seconds');
+    expect(entry?.description).toBe('Paused, 4 minutes 51 seconds');
   });
 });
 

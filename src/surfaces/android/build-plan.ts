@@ -2,9 +2,10 @@ import type { I18n } from '@lingui/core';
 import { msg } from '@lingui/core/macro';
 
 import type { Appearance } from '@/core/appearance';
-import { type Reading, readingAt } from '@/core/reading';
+import { readingAt } from '@/core/reading';
 import type { EpochMs } from '@/core/time';
 import { faceColors } from '@/faces/colors';
+import type { FaceContent } from '@/faces/scene';
 import { durationInWords } from '@/words/durations';
 import { pomodoroNames, timerName } from '@/words/timer-names';
 
@@ -12,16 +13,19 @@ import { settingsAt, type Snapshot } from '../snapshot';
 import { startLink } from '../start-link';
 import { type SurfaceReading, surfaceReading } from '../surface-reading';
 import { timerI18n } from '../timer-i18n';
-import { noticeOf } from './notice';
+import { isTransparent } from '../transparency';
+import { notificationContent } from './notification-content';
 import { argb } from './paint';
-import { backdropPicture, facePicture, isTransparent, NO_BACKDROP, ON_WALLPAPER } from './pictures';
-import type { Frame, Picture, Plan } from './plan';
+import { backdropPicture, facePicture, NO_BACKDROP, ON_WALLPAPER } from './pictures';
+import type { Picture, Plan, PlanEntry } from './plan';
 import { createPool } from './pool';
-import { type Moment, timelineOf } from './timeline';
+import { type Redraw, timelineOf } from './timeline';
 
-// A whole time is set in a row in the first, and stacked in the second.
-const WIDE_ROOM = { width: 800, height: 300 };
-const TALL_ROOM = { width: 300, height: 800 };
+// The face lays a whole time out in one row at the wide size, and stacks it at the tall one.
+const WIDE = { width: 800, height: 300 };
+const TALL = { width: 300, height: 800 };
+
+const EMPTY_MINUTES = '--';
 
 export function buildPlan(snapshot: Snapshot, now: EpochMs): Plan {
   const { run } = snapshot;
@@ -29,32 +33,32 @@ export function buildPlan(snapshot: Snapshot, now: EpochMs): Plan {
   const paths = createPool<string>(String);
   const pictures = createPool<Picture>(JSON.stringify);
 
-  function frameOf(moment: Moment): Frame {
-    const settings = appearanceAt(snapshot, moment.at);
-    const words = surfaceReading(run, moment.at, i18n);
-    const reading = faceReading(snapshot, moment, words, i18n);
-    const colors = faceColors(settings, { ...ON_WALLPAPER, phaseColor: reading.phase?.colorHex });
-    const backdrop = isTransparent(settings) ? NO_BACKDROP : backdropPicture(colors, paths);
-    const rooms = moment.chronometer ? [WIDE_ROOM] : [WIDE_ROOM, TALL_ROOM];
+  function entryOf(redraw: Redraw): PlanEntry {
+    const appearance = appearanceAt(snapshot, redraw.at);
+    const reading = surfaceReading(run, redraw.at, i18n);
+    const face = faceContent(snapshot, redraw, reading, i18n);
+    const colors = faceColors(appearance, { ...ON_WALLPAPER, phaseColor: face.phase?.colorHex });
+    const backdrop = isTransparent(appearance) ? NO_BACKDROP : backdropPicture(colors, paths);
+    const sizes = redraw.chronometer ? [WIDE] : [WIDE, TALL];
     return {
-      startsAt: moment.at,
-      isBoundary: moment.isBoundary,
-      title: moment.isOverview ? timerName(run, i18n) : words.title,
-      description: describe(moment, words, i18n),
-      chronometer: moment.chronometer,
-      faces: rooms.map((room) => pictures.add(facePicture(settings, reading, room, paths))),
+      startsAt: redraw.at,
+      isBoundary: redraw.isBoundary,
+      title: redraw.isOverview ? timerName(run, i18n) : reading.title,
+      description: describe(redraw, reading, i18n),
+      chronometer: redraw.chronometer,
+      faces: sizes.map((size) => pictures.add(facePicture(appearance, face, size, paths))),
       backdrop: pictures.add(backdrop),
-      isTransparent: isTransparent(settings),
+      isTransparent: isTransparent(appearance),
       captionColor: argb(colors.controls),
-      notice: noticeOf(snapshot, moment, words, argb(colors.text), i18n),
+      notification: notificationContent(snapshot, redraw, reading, argb(colors.text), i18n),
     };
   }
 
-  const { moments, renewsAt } = timelineOf(snapshot, now);
-  const frames = moments.map(frameOf);
+  const { redraws, renewsAt } = timelineOf(snapshot, now);
+  const entries = redraws.map(entryOf);
   const durationSec = snapshot.lastPresetMinutes * 60;
   return {
-    frames,
+    entries,
     pictures: pictures.items,
     paths: paths.items,
     channelName: i18n._(msg`Running timer`),
@@ -75,27 +79,30 @@ function appearanceAt(snapshot: Snapshot, at: EpochMs): Appearance {
     : settings;
 }
 
-/** A picture can't tick, so beside a chronometer the face has the minutes only. */
-function faceReading(
+/**
+ * A picture can't tick, so beside a chronometer the face has the minutes only. It is never given
+ * the warning, because the surfaces keep their colours.
+ */
+function faceContent(
   snapshot: Snapshot,
-  { at, minutes, isOverview }: Moment,
-  { status, statusWord }: SurfaceReading,
+  { at, minutes, isOverview }: Redraw,
+  { status, statusWord, time }: SurfaceReading,
   i18n: I18n,
-): Reading {
-  const reading = { ...readingAt(snapshot.run, at), status, label: statusWord };
-  // Two empty places. Told of a whole minute, Small & Big keeps them big.
-  const compact = { ...reading, time: '--', seconds: 60 };
-  if (isOverview) return { ...compact, phase: undefined };
+): FaceContent {
+  if (isOverview) return { status, time: EMPTY_MINUTES, label: statusWord };
+
+  const { phase } = readingAt(snapshot.run, at);
   if (minutes !== undefined) {
-    return { ...compact, time: String(minutes).padStart(2, '0'), label: i18n._(msg`Minutes`) };
+    return { status, phase, time: String(minutes).padStart(2, '0'), label: i18n._(msg`Minutes`) };
   }
-  const isChecked =
+  // The checkmark comes out larger on a face of two digits than on one with a whole time.
+  const hasCheckmark =
     status === 'finished' && appearanceAt(snapshot, at).endBehaviour === 'checkmark';
-  return isChecked ? compact : reading;
+  return { status, phase, time: hasCheckmark ? EMPTY_MINUTES : time, label: statusWord };
 }
 
-function describe({ minutes, isOverview }: Moment, words: SurfaceReading, i18n: I18n): string {
-  if (isOverview || words.status === 'finished') return words.statusWord;
-  const seconds = minutes === undefined ? words.seconds : minutes * 60;
-  return `${words.statusWord}, ${durationInWords(seconds, i18n)}`;
+function describe({ minutes, isOverview }: Redraw, reading: SurfaceReading, i18n: I18n): string {
+  if (isOverview || reading.status === 'finished') return reading.statusWord;
+  const seconds = minutes === undefined ? reading.seconds : minutes * 60;
+  return `${reading.statusWord}, ${durationInWords(seconds, i18n)}`;
 }

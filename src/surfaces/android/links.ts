@@ -2,8 +2,8 @@ import * as z from 'zod/mini';
 
 import { type Command, commandSchema } from '@/core/command';
 
-// A button, tile, shortcut or alarm names what it wants as a link, which reaches the headless task
-// in an intent that only this app can send. The assistant's request is put into one on arrival.
+// A button, tile, shortcut or alarm sends its request as a link, in an intent that only this app can
+// send. SetTimerActivity turns the assistant's request into such a link too.
 
 export const TIMER_SCREEN_LINK = 'dotmatrixtimer://';
 export const MODES_SCREEN_LINK = 'dotmatrixtimer://modes';

@@ -1,5 +1,5 @@
 import type { HexColor } from '@/core/appearance';
-import type { Wash } from '@/faces/colors';
+import type { BackgroundGradient } from '@/faces/colors';
 import type { Fade, Size } from '@/faces/scene';
 
 import type { Argb, Gradient } from './plan';
@@ -22,7 +22,10 @@ export function fadeGradient(fade: Fade, color: HexColor): Gradient {
   return { isRadial: true, fromX: x, fromY: y, toX: x + radius, toY: y, stops };
 }
 
-export function washGradient({ direction, colors, locations }: Wash, size: Size): Gradient {
+export function backgroundGradient(
+  { direction, colors, locations }: BackgroundGradient,
+  size: Size,
+): Gradient {
   return {
     isRadial: false,
     fromX: 0,

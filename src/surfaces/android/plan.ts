@@ -2,15 +2,15 @@ import type { RunStatus } from '@/core/run';
 import type { EpochMs } from '@/core/time';
 import type { Box, Placement } from '@/faces/scene';
 
-// What the Kotlin module is handed, as JSON. Plan.kt reads these very fields.
+// The Kotlin module gets a plan as JSON, and Plan.kt reads each of these fields.
 
 /** `#AARRGGBB`: Android puts the alpha first. */
 export type Argb = string;
 
-/** All that the surfaces show from now on, should nobody touch the run. */
+/** All that the surfaces show from now on, unless someone changes the run. */
 export interface Plan {
   /** In order of time. Each shows until the next begins. */
-  frames: Frame[];
+  entries: PlanEntry[];
   pictures: Picture[];
   /** SVG path data. */
   paths: string[];
@@ -21,9 +21,9 @@ export interface Plan {
   renewal?: { at: EpochMs };
 }
 
-export interface Frame {
+export interface PlanEntry {
   startsAt: EpochMs;
-  /** A phase ends as this frame starts, so an alert wakes the phone anyway. */
+  /** A phase ends as this entry starts, so an alert wakes the phone anyway. */
   isBoundary: boolean;
   title: string;
   /** The face in words, for a screen reader. */
@@ -35,7 +35,7 @@ export interface Frame {
   backdrop: number;
   isTransparent: boolean;
   captionColor: Argb;
-  notice?: Notice;
+  notification?: NotificationContent;
 }
 
 /** The system counts these seconds by itself. */
@@ -44,8 +44,8 @@ export interface Chronometer {
   countsDown: boolean;
 }
 
-/** What the ongoing notification has besides the frame's title, face and chronometer. */
-export interface Notice {
+/** What the ongoing notification has besides the entry's title, face and chronometer. */
+export interface NotificationContent {
   /** Once swiped away, the notification stays away until this changes. */
   key: string;
   status: Exclude<RunStatus, 'idle'>;

@@ -7,7 +7,7 @@ import { pause, start } from '@/core/run';
 
 import { timelineOf } from './timeline';
 import { snapshotOf } from '../../../dev/testing/snapshots';
-import { blocksOf } from '../../../dev/testing/timers';
+import { blocksOf, tabata } from '../../../dev/testing/timers';
 import { at } from '../../../dev/testing/times';
 
 const NINE = at('09:00:00');
@@ -30,13 +30,13 @@ test.each([
   ['an idle', singleTimer(300)],
   ['a paused', pause(running([300]), NINE)],
 ])('%s timer needs no later redraw', (_, run) => {
-  expect(timelineOf(snapshotOf(run), NINE)).toEqual({ moments: [{ at: NINE, isBoundary: false }] });
+  expect(timelineOf(snapshotOf(run), NINE)).toEqual({ redraws: [{ at: NINE, isBoundary: false }] });
 });
 
 test('a routine is redrawn at each whole minute left and at each boundary', () => {
-  const { moments } = timelineOf(snapshotOf(running([90, 60])), NINE);
+  const { redraws } = timelineOf(snapshotOf(running([90, 60])), NINE);
 
-  expect(moments).toMatchObject([
+  expect(redraws).toMatchObject([
     { at: NINE, minutes: 2, isBoundary: false },
     { at: at('09:00:30'), minutes: 1, isBoundary: false },
     { at: at('09:01:30'), minutes: 1, isBoundary: true },
@@ -45,15 +45,15 @@ test('a routine is redrawn at each whole minute left and at each boundary', () =
 });
 
 test('a chronometer that rounds down reaches 0:00 with the chime', () => {
-  const [first] = timelineOf(snapshotOf(running([300])), NINE).moments;
+  const [first] = timelineOf(snapshotOf(running([300])), NINE).redraws;
 
   expect(first?.chronometer).toEqual({ zeroAt: at('09:05:00.999'), countsDown: true });
 });
 
 test('the longest preset runs to its end without the app', () => {
-  const { moments, renewsAt } = timelineOf(snapshotOf(running([45 * 60])), NINE);
+  const { redraws, renewsAt } = timelineOf(snapshotOf(running([45 * 60])), NINE);
 
-  expect([moments.at(-1)?.at, renewsAt]).toEqual([at('09:45:00'), undefined]);
+  expect([redraws.at(-1)?.at, renewsAt]).toEqual([at('09:45:00'), undefined]);
 });
 
 test('a stopwatch asks for a new plan after 48 minutes', () => {
@@ -61,40 +61,48 @@ test('a stopwatch asks for a new plan after 48 minutes', () => {
 });
 
 test('with no renewal, 9,900 phases give way to the whole run’s countdown and its finish', () => {
-  const { moments } = timelineOf(snapshotOf(shortestPhases), NINE);
+  const { redraws } = timelineOf(snapshotOf(shortestPhases), NINE);
 
-  expect(moments.slice(60)).toMatchObject([
+  expect(redraws.slice(60)).toMatchObject([
     { at: at('09:05:00'), isOverview: true, chronometer: { zeroAt: at('22:45:00.999') } },
     { at: at('22:45:00'), isBoundary: true },
   ]);
 });
 
-test('a run stands still while the clock is set back to before its start', () => {
-  const { moments } = timelineOf(snapshotOf(running([300])), at('08:00:00'));
+test('with no renewal, a long phase that waits for a tap is still redrawn at its end', () => {
+  const run = tabata({ blocks: [{ name: 'Work', durationSec: 90 * 60 }], waitsForTap: true });
 
-  expect(moments[0]).toEqual({ at: at('08:00:00'), isBoundary: false });
-  expect(moments[1]).toMatchObject({ at: NINE, minutes: 5 });
+  const { redraws } = timelineOf(snapshotOf(start(run, NINE)), NINE);
+
+  expect(redraws.at(-1)).toEqual({ at: at('10:30:00'), isBoundary: true });
+});
+
+test('a run stands still while the clock is set back to before its start', () => {
+  const { redraws } = timelineOf(snapshotOf(running([300])), at('08:00:00'));
+
+  expect(redraws[0]).toEqual({ at: at('08:00:00'), isBoundary: false });
+  expect(redraws[1]).toMatchObject({ at: NINE, minutes: 5 });
 });
 
 test('a Pro look is redrawn when the trial ends', () => {
   const snapshot = snapshotOf(singleTimer(300), { schemeId: 'amber' });
 
-  expect(timelineOf(snapshot, NINE).moments[1]?.at).toBe(snapshot.trial.trialEndsAt);
+  expect(timelineOf(snapshot, NINE).redraws[1]?.at).toBe(snapshot.trial.trialEndsAt);
 });
 
 test('a Pro look that has been bought is not', () => {
   const snapshot = { ...snapshotOf(singleTimer(300), { schemeId: 'amber' }), purchased: true };
 
-  expect(timelineOf(snapshot, NINE).moments).toHaveLength(1);
+  expect(timelineOf(snapshot, NINE).redraws).toHaveLength(1);
 });
 
 test('at any instant, the minutes are the app’s own time, rounded up', () => {
   const property = fc.property(anyRun, fc.nat(), (run, offsetMs) => {
-    const { moments } = timelineOf(snapshotOf(run), NINE);
-    const countedUntil = moments.find(({ minutes }) => minutes === undefined)?.at ?? NaN;
+    const { redraws } = timelineOf(snapshotOf(run), NINE);
+    const countedUntil = redraws.find(({ minutes }) => minutes === undefined)?.at ?? NaN;
     const now = NINE + (offsetMs % (countedUntil - NINE));
 
-    const shown = moments.findLast((moment) => moment.at <= now);
+    const shown = redraws.findLast((redraw) => redraw.at <= now);
 
     expect(shown?.minutes).toBe(Math.ceil(readingAt(run, now).seconds / 60));
   });

@@ -1,65 +1,67 @@
 import { readingAt } from '@/core/reading';
 import { GAP_MS } from '@/core/routine';
-import { elapsedMs } from '@/core/run';
 import type { Run } from '@/core/run-schema';
 import { lastPhaseAhead, phasesAhead } from '@/core/schedule';
 import { type EpochMs, MINUTE_MS, SECOND_MS } from '@/core/time';
 
-import { settingsAt, type Snapshot } from '../snapshot';
+import { proSettingsEndAt, type Snapshot } from '../snapshot';
+import { stopwatchZeroAt } from '../stopwatch';
 import type { Chronometer } from './plan';
 
-// Fewer than the alerts that are kept pending, so a renewal also tops those up in time.
-const MAX_MOMENTS = 60;
-const RENEWAL_MOMENT = 48;
+// A plan has fewer redraws than there are pending alerts, so its renewal also adds alerts in time.
+const MAX_REDRAWS = 60;
+const REDRAWS_BEFORE_RENEWAL = 48;
 
 /** An instant from which the surfaces look different. */
-export interface Moment {
+export interface Redraw {
   at: EpochMs;
   isBoundary: boolean;
   /** What the face shows while the chronometer has the seconds. */
   minutes?: number;
   chronometer?: Chronometer;
-  /** Stands for all the rest of the run, should the renewal be late. */
+  /** An overview covers all the rest of the run. It shows only if the renewal is late. */
   isOverview?: boolean;
 }
 
 export interface Timeline {
-  moments: Moment[];
+  redraws: Redraw[];
   renewsAt?: EpochMs;
 }
 
-interface Span extends Pick<Moment, 'minutes' | 'chronometer'> {
+/** What the surfaces count until their next redraw. */
+interface Count extends Pick<Redraw, 'minutes' | 'chronometer'> {
   endsAt: EpochMs;
   endsPhase: boolean;
 }
 
-/** One moment now, and one for each coming minute and phase, and for the end of the trial. */
+/** One redraw now, and one for each coming minute and phase, and for the end of the trial. */
 export function timelineOf(snapshot: Snapshot, now: EpochMs): Timeline {
-  const restyledAt = proLapsesAt(snapshot, now);
-  const moments: Moment[] = [];
+  const proEndsAt = proSettingsEndAt(snapshot, now) ?? Infinity;
+  const redraws: Redraw[] = [];
   let at = now;
   let isBoundary = false;
 
-  while (at < Infinity && moments.length < MAX_MOMENTS) {
-    const { endsAt, endsPhase, ...shown } = spanFrom(snapshot.run, at);
-    moments.push({ at, isBoundary, ...shown });
-    at = at < restyledAt ? Math.min(endsAt, restyledAt) : endsAt;
+  while (at < Infinity && redraws.length < MAX_REDRAWS) {
+    const { endsAt, endsPhase, ...shown } = countAt(snapshot.run, at);
+    redraws.push({ at, isBoundary, ...shown });
+    at = at < proEndsAt ? Math.min(endsAt, proEndsAt) : endsAt;
     isBoundary = endsPhase && at === endsAt;
   }
-  if (at === Infinity) return { moments };
+  if (at === Infinity) return { redraws };
 
-  const renewsAt = moments[RENEWAL_MOMENT]?.at;
-  return { moments: [...moments, ...overview(snapshot.run, at, isBoundary)], renewsAt };
+  const renewsAt = redraws[REDRAWS_BEFORE_RENEWAL]?.at;
+  return { redraws: [...redraws, ...overview(snapshot.run, at, isBoundary)], renewsAt };
 }
 
-function spanFrom(run: Run, at: EpochMs): Span {
-  const { changesAt = Infinity } = readingAt(run, at);
-  // Besides a run at rest, one whose clock was set back stands still until the clock catches up.
-  if (changesAt - at > GAP_MS) return { endsAt: changesAt, endsPhase: false };
+function countAt(run: Run, at: EpochMs): Count {
+  const { seconds, changesAt = Infinity } = readingAt(run, at);
+  // Even a running timer stands still if the clock has been set back to before its start.
+  const standsStill = changesAt - at > GAP_MS;
+  if (standsStill) return { endsAt: changesAt, endsPhase: false };
 
-  if (run.mode === 'stopwatch') {
-    const zeroAt = at - elapsedMs(run, at);
-    const minutes = Math.floor((at - zeroAt) / MINUTE_MS);
+  const zeroAt = stopwatchZeroAt(run);
+  if (zeroAt !== undefined) {
+    const minutes = Math.floor(seconds / 60);
     const endsAt = zeroAt + (minutes + 1) * MINUTE_MS;
     return { minutes, chronometer: { zeroAt, countsDown: false }, endsAt, endsPhase: false };
   }
@@ -71,10 +73,10 @@ function spanFrom(run: Run, at: EpochMs): Span {
   return { minutes, chronometer: countdownTo(phase.endsAt), endsAt, endsPhase: minutes === 1 };
 }
 
-/** What stays true however long it shows: the whole run's count, and then its finish. */
-function overview(run: Run, at: EpochMs, isBoundary: boolean): Moment[] {
+/** One count that needs no redraw until the run finishes or waits for a tap, and then that end. */
+function overview(run: Run, at: EpochMs, isBoundary: boolean): Redraw[] {
   if (run.mode === 'stopwatch') {
-    return [{ at, isBoundary, isOverview: true, chronometer: spanFrom(run, at).chronometer }];
+    return [{ at, isBoundary, isOverview: true, chronometer: countAt(run, at).chronometer }];
   }
   const last = lastPhaseAhead(run, at);
   if (!last) return [{ at, isBoundary }];
@@ -84,14 +86,7 @@ function overview(run: Run, at: EpochMs, isBoundary: boolean): Moment[] {
   ];
 }
 
-/** Android's chronometer rounds down, where the app rounds up. */
+/** Android's chronometer rounds down and the app rounds up, so its zero is almost a second later. */
 function countdownTo(endsAt: EpochMs): Chronometer {
   return { zeroAt: endsAt + SECOND_MS - 1, countsDown: true };
-}
-
-/** When the end of the trial takes a chosen setting away. */
-function proLapsesAt(snapshot: Snapshot, now: EpochMs): EpochMs {
-  const { trialEndsAt } = snapshot.trial;
-  const [before, after] = [now, trialEndsAt].map((at) => JSON.stringify(settingsAt(snapshot, at)));
-  return before === after ? Infinity : trialEndsAt;
 }

@@ -1,34 +1,34 @@
 import type { I18n } from '@lingui/core';
 import { msg } from '@lingui/core/macro';
 
-import { phaseLabel } from '@/core/routine';
+import { phaseAfter, phaseLabel } from '@/core/routine';
 import type { Run, StampedRun } from '@/core/run-schema';
 import { phasesAhead } from '@/core/schedule';
 
 import type { SurfaceReading } from '../surface-reading';
 import { buttonLink } from './links';
-import type { Argb, Notice } from './plan';
-import type { Moment } from './timeline';
+import type { Argb, NotificationContent } from './plan';
+import type { Redraw } from './timeline';
 
 const BUTTON_LABELS = { pause: msg`Pause`, resume: msg`Resume`, reset: msg`Reset` };
 const BUTTONS = { running: ['pause', 'reset'], paused: ['resume', 'reset'], finished: [] } as const;
 
-/** The ongoing notification. There is none when idle, nor for a finish that the app has shown. */
-export function noticeOf(
+/** There is no ongoing notification for an idle timer, or for a finish that the app has shown. */
+export function notificationContent(
   { run, changedAt }: StampedRun,
-  moment: Moment,
+  redraw: Redraw,
   { status, statusWord, time }: SurfaceReading,
   color: Argb,
   i18n: I18n,
-): Notice | undefined {
+): NotificationContent | undefined {
   if (status === 'idle' || run.progress.status === 'finished') return undefined;
 
   const isOngoing = status !== 'finished';
-  const standsStill = isOngoing && !moment.chronometer;
+  const standsStill = isOngoing && !redraw.chronometer;
   return {
     key: `${changedAt}-${status}`,
     status,
-    text: standsStill ? `${statusWord} · ${time}` : (nextPhase(run, moment, i18n) ?? statusWord),
+    text: standsStill ? `${statusWord} · ${time}` : (nextPhase(run, redraw, i18n) ?? statusWord),
     chipText: standsStill ? time : '',
     color,
     isOngoing,
@@ -39,9 +39,11 @@ export function noticeOf(
   };
 }
 
-function nextPhase(run: Run, { at, isOverview }: Moment, i18n: I18n): string | undefined {
-  const [, next] = phasesAhead(run, at, 2);
-  if (!next || isOverview) return undefined;
+function nextPhase(run: Run, { at, isOverview }: Redraw, i18n: I18n): string | undefined {
+  if (run.mode === 'stopwatch' || isOverview) return undefined;
+  const [current] = phasesAhead(run, at, 1);
+  const next = current && phaseAfter(run.routine, current);
+  if (!next) return undefined;
   const phase = phaseLabel(next);
   return i18n._(msg`Next: ${phase}`);
 }

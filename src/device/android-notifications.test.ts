@@ -1,5 +1,8 @@
 import {
+  dismissNotificationAsync,
   getAllScheduledNotificationsAsync,
+  getPresentedNotificationsAsync,
+  type Notification,
   type NotificationRequest,
   scheduleNotificationAsync,
   setNotificationChannelAsync,
@@ -8,14 +11,24 @@ import {
 import { createAndroidNotifications } from './android-notifications';
 import { at } from '../../dev/testing/times';
 
+jest.mock('expo', () => ({
+  requireNativeModule: () => ({ canScheduleExactly: async () => false }),
+}));
+jest.mock('expo-constants', () => ({}));
+jest.mock('react-native', () => ({}));
 jest.mock('expo-notifications', () => ({
   AndroidAudioUsage: { ALARM: 4 },
   AndroidImportance: { HIGH: 6 },
   SchedulableTriggerInputTypes: { DATE: 'date' },
+  dismissNotificationAsync: jest.fn(),
   getAllScheduledNotificationsAsync: jest.fn(async () => []),
+  getPermissionsAsync: async () => ({ granted: false, canAskAgain: false }),
+  getPresentedNotificationsAsync: jest.fn(),
   scheduleNotificationAsync: jest.fn(),
   setNotificationChannelAsync: jest.fn(),
 }));
+
+jest.useFakeTimers({ now: at('09:00:00') });
 
 function alertAt(time: string, soundFile?: string) {
   return {
@@ -67,4 +80,44 @@ test('only an alert that is both pending and about to sound is not set again', a
   );
 
   expect(scheduled().map(({ identifier }) => identifier)).toEqual(['09:00:03', '09:00:20']);
+});
+
+test('only an alert that rings until it is stopped is marked so for Kotlin', async () => {
+  const finish = { ...alertAt('09:02:00', 'chime.wav'), ringsUntilStopped: true };
+
+  await createAndroidNotifications().schedule([alertAt('09:01:00', 'chime.wav'), finish]);
+
+  expect(scheduled().map(({ content }) => content.data)).toEqual([
+    { ringsUntilStopped: false },
+    { ringsUntilStopped: true },
+  ]);
+});
+
+test('with notifications denied, nothing can ring until it is stopped', async () => {
+  expect(await createAndroidNotifications().alarmPermission()).toBe('denied');
+});
+
+test('a phone that refuses exact alarms is reported', async () => {
+  expect(await createAndroidNotifications().canScheduleExactly()).toBe(false);
+});
+
+describe('with an alert and the ongoing notification in the shade', () => {
+  beforeEach(() => {
+    jest
+      .mocked(getPresentedNotificationsAsync)
+      .mockResolvedValue([
+        { request: { identifier: 'finish', content: { threadIdentifier: 'boundaries' } } },
+        { request: { identifier: 'ongoing', content: { threadIdentifier: null } } },
+      ] as Notification[]);
+  });
+
+  test('only the alert counts as delivered', async () => {
+    expect(await createAndroidNotifications().deliveredIds()).toEqual(['finish']);
+  });
+
+  test('only the alert is dismissed', async () => {
+    await createAndroidNotifications().dismissDelivered();
+
+    expect(jest.mocked(dismissNotificationAsync).mock.calls).toEqual([['finish']]);
+  });
 });
