@@ -149,6 +149,12 @@ test('a stopwatch counts up, and makes room for the hours after one', () => {
   });
 });
 
+test('a resumed stopwatch counts on from where it was paused', () => {
+  const resumed = resume(pause(start(STOPWATCH, at('09:00:00')), at('09:01:00')), at('09:30:00'));
+
+  expect(planAt('09:30:00', resumed)?.cards.fresh.digits.ticking?.from).toBe(at('09:29:00'));
+});
+
 test('a phase says which set it is in', () => {
   const paused = pause(start(THREE_TABATAS, at('09:00:00')), at('09:05:25'));
 

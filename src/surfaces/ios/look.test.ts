@@ -48,3 +48,10 @@ test('very small surfaces get Dot Matrix’s small font, in the chosen shape', (
     'dotMatrix-round-small',
   );
 });
+
+test.each([
+  ['blueGlow', true],
+  ['dark', false],
+] as const)('whether the digits glow in the %s scheme is %s', (schemeId, hasGlow) => {
+  expect(lookOf({ ...DEFAULT_APPEARANCE, schemeId }).hasGlow).toBe(hasGlow);
+});
