@@ -2,7 +2,6 @@ import type { Appearance, HexColor } from '@/core/appearance';
 import { faceColors } from '@/faces/colors';
 import { BLACK, readableOn, SMALL_TEXT_CONTRAST } from '@/faces/hex-color';
 
-import { isTransparent } from '../transparency';
 import FONT_METRICS from './font-metrics.json';
 import { fontName, smallFontName } from './font-name';
 import { surfaceColors, type SurfaceColors } from './surface-colors';
@@ -29,7 +28,7 @@ export function lookOf(appearance: Appearance, phaseColor?: HexColor): Look {
     smallFont: smallFontName(appearance),
     unlitFont: FONT_METRICS[styleId].hasUnlit ? fontName(appearance, 'unlit') : undefined,
     hasHinge: styleId === 'flip',
-    hasGlow: !isTransparent(appearance) && faceColors(appearance, { isSystemDark: true }).hasGlow,
+    hasGlow: faceColors(appearance, { isSystemDark: true }).hasGlow,
     light: surfaceColors(appearance, { phaseColor, isSystemDark: false }),
     dark: surfaceColors(appearance, { phaseColor, isSystemDark: true }),
     onBlack: colorsOnBlack(appearance, phaseColor),
