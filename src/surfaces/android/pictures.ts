@@ -31,7 +31,7 @@ export function facePicture(
   const { sprites, texts } = faceScene(appearance, content, { ...size, ...ON_WALLPAPER });
   const shapes = sprites.flatMap((sprite) => sprite.shapes);
   const picture = {
-    bounds: boundsOf(size, [...sprites, ...texts]),
+    bounds: boundsOf([...sprites, ...texts]),
     shapes: shapes.map((shape) => pictureShape(shape, paths)),
     texts: texts.map(pictureText),
   };
@@ -62,7 +62,8 @@ export function backdropPicture(
 }
 
 function asDarkEdge<T extends PictureShape | PictureText>(part: T, scale: number): T {
-  return { ...part, color: argb(BLACK, 0.7), strokeWidth: rounded(EDGE_WIDTH / scale) };
+  const strokeWidth = rounded(part.strokeWidth + EDGE_WIDTH / scale);
+  return { ...part, color: argb(BLACK, 0.7), strokeWidth };
 }
 
 function pictureText({ text, box, fontSize, fontWeight, color }: SystemText): PictureText {
@@ -82,13 +83,13 @@ function pictureShape(shape: Shape, paths: Pool<string>): PictureShape {
   };
 }
 
-/** The smallest box that holds all the parts, clipped to the scene's size. */
-function boundsOf(size: Size, parts: { box: Box }[]): Box {
+/** The smallest box that holds all the parts. */
+function boundsOf(parts: { box: Box }[]): Box {
   const boxes = parts.map(({ box }) => box);
-  const x = Math.max(0, Math.min(...boxes.map((box) => box.x)));
-  const y = Math.max(0, Math.min(...boxes.map((box) => box.y)));
-  const right = Math.min(size.width, Math.max(...boxes.map((box) => box.x + box.width)));
-  const bottom = Math.min(size.height, Math.max(...boxes.map((box) => box.y + box.height)));
+  const x = Math.min(...boxes.map((box) => box.x));
+  const y = Math.min(...boxes.map((box) => box.y));
+  const right = Math.max(...boxes.map((box) => box.x + box.width));
+  const bottom = Math.max(...boxes.map((box) => box.y + box.height));
   return { x, y, width: right - x, height: bottom - y };
 }
 

@@ -45,3 +45,11 @@ test('every colour is written as #AARRGGBB', () => {
 
   expect(colors.filter(({ value }) => !/^#[0-9A-F]{8}$/.test(String(value)))).toEqual([]);
 });
+
+test('a full plan of glowing round dots, the heaviest face, stays under half a megabyte', () => {
+  const twoHours = start(singleTimer(7200), NINE);
+
+  const plan = buildPlan(snapshotOf(twoHours, { schemeId: 'amber', dotShape: 'round' }), NINE);
+
+  expect(JSON.stringify(plan).length).toBeLessThan(500_000);
+});
