@@ -12,11 +12,12 @@ const PLAN_KT = 'modules/android-surfaces/android/src/main/java/app/dotmatrix/su
 const NINE = at('09:00:00');
 const running = start(singleTimer(60), NINE);
 
-// Together, these plans use every optional field.
+// Together, these plans use every field. A Chinese label is set in the system font.
 const plans = [
   snapshotOf(singleTimer(60), { schemeId: 'transparent', styleId: 'sevenSeg' }),
   snapshotOf(pause(running, NINE)),
   snapshotOf(start(STOPWATCH, NINE)),
+  { ...snapshotOf(running), locale: 'zh-Hans' as const },
   ...STYLE_IDS.map((styleId) => snapshotOf(running, { styleId, schemeId: 'sunset' })),
 ].map((snapshot) => buildPlan(snapshot, NINE));
 
