@@ -1,6 +1,12 @@
+const { readdirSync } = require('node:fs');
+
 const { defineConfig, globalIgnores } = require('eslint/config');
 const expo = require('eslint-config-expo/flat');
 const typescript = require('typescript-eslint');
+
+// Each screen's folder is listed on its own, so that none imports another.
+const screenFolders = readdirSync(`${__dirname}/src/screens`).map((name) => `src/screens/${name}`);
+const screensMayImport = ['src/core', 'src/faces', 'src/words', 'src/services', 'src/state', 'src/hooks', 'src/ui', 'assets'];
 
 // What each folder may import, besides itself. Tests may import anything.
 const mayImport = {
@@ -12,19 +18,13 @@ const mayImport = {
   'src/services': ['src/core', 'src/surfaces', 'src/words'],
   'src/device': ['src/core', 'src/surfaces', 'src/words', 'src/services', 'modules', 'assets'],
   'src/state': ['src/core', 'src/surfaces', 'src/words', 'src/locales', 'src/services'],
-  'src/ui': ['src/core', 'src/faces', 'src/words'],
-  'src/screens': [
-    'src/core',
-    'src/faces',
-    'src/words',
-    'src/services',
-    'src/state',
-    'src/ui',
-    'assets',
-  ],
+  'src/hooks': ['src/core', 'src/words', 'src/services', 'src/state'],
+  'src/ui': ['src/core', 'src/faces', 'src/words', 'src/state', 'src/hooks', 'assets'],
+  ...Object.fromEntries(screenFolders.map((folder) => [folder, screensMayImport])),
   'src/app': ['src/screens'],
   'src/root.tsx': ['src/state'],
-  'src/main.tsx': ['src/device', 'src/state', 'src/root.tsx'],
+  'src/android-commands.ts': ['src/core', 'src/surfaces', 'src/state'],
+  'src/main.tsx': ['src/device', 'src/state', 'src/root.tsx', 'src/android-commands.ts'],
   viewer: ['src/core', 'src/faces', 'assets'],
   server: ['src/core'],
 };
@@ -105,8 +105,8 @@ module.exports = defineConfig(
   withoutPhone('src/{services,state}/**', [
     'zod/mini',
     '@lingui/core',
-    'nanostores',
     'tinybase/store',
+    'tinybase/ui-react',
     'react',
   ]),
   {

@@ -9,7 +9,7 @@ const needsBabel = [
   '@hookform',
   '@lingui',
   '@messageformat',
-  '@?nanostores',
+  'nanostores',
   '@quidone',
   'content-disposition',
   'cookie',

@@ -1,25 +1,33 @@
+import { getStampedRun } from '@/state/run';
 import { NO_PURCHASE } from '@/core/purchase';
 import { stamp } from '@/core/run';
 import { DAY_MS, SECOND_MS } from '@/core/time';
 import { beginTrial, seeTime } from '@/core/trial';
 import type { App } from '@/state/app';
+import type { StoredValues } from '@/state/stored-values';
 
 import type { Seller } from './stand-ins/seller';
 
 /** Shortcuts to states that take long to reach: in the phone's dev menu, and `dev` in a browser. */
-export function devCommands({ state, services }: App, seller: Seller): Record<string, () => void> {
-  const now = services.clock.now;
+export function devCommands(app: App, seller: Seller): Record<string, () => void> {
+  const now = app.services.clock.now;
+
+  /** No action leads to these states, so they are written straight to the store. */
+  function overwrite<Id extends keyof StoredValues>(id: Id, value: StoredValues[Id]): void {
+    app.store.setCell('state', id, 'value', value);
+  }
+
   return {
     /** Leaves five seconds of the running phase. */
     nearPhaseEnd() {
-      const stamped = state.$stampedRun.get();
+      const stamped = getStampedRun(app);
       const { run } = stamped;
       if (run.mode === 'stopwatch' || run.progress.status !== 'running') return;
       const progress = { ...run.progress, startedAt: now(), endsAt: now() + 5 * SECOND_MS };
-      state.$stampedRun.set(stamp({ ...run, progress }, stamped, now()));
+      overwrite('run', stamp({ ...run, progress }, stamped, now()));
     },
-    expireTrial: () => state.$trial.set(seeTime(beginTrial(now() - 15 * DAY_MS), now())),
-    restartTrial: () => state.$trial.set(beginTrial(now())),
+    expireTrial: () => overwrite('trial', seeTime(beginTrial(now() - 15 * DAY_MS), now())),
+    restartTrial: () => overwrite('trial', beginTrial(now())),
     /** While this is on, the fake store's Buy and Restore unlock Pro. */
     toggleStorePurchased() {
       seller.entitlement = { purchased: !seller.entitlement.purchased };
@@ -27,6 +35,6 @@ export function devCommands({ state, services }: App, seller: Seller): Record<st
     toggleStoreDown() {
       seller.connection = seller.connection === 'up' ? 'down' : 'up';
     },
-    forgetPurchase: () => state.$purchase.set(NO_PURCHASE),
+    forgetPurchase: () => overwrite('purchase', NO_PURCHASE),
   };
 }

@@ -19,7 +19,7 @@ export async function launchDevApp(): Promise<App> {
 
   const app = await launchApp({
     ...services,
-    appState,
+    appState: { ...appState, launchedAt: services.appState.launchedAt },
     browser,
     clock,
     dialogs: { confirm: async ({ title, message }) => confirm(`${title}\n\n${message}`) },

@@ -1,7 +1,7 @@
 import Constants from 'expo-constants';
 import { registerDevMenuItems } from 'expo-dev-client';
 
-import { registerAndroidCommands } from '@/device/android-commands';
+import { registerAndroidCommands } from '@/android-commands';
 import { createDeviceServices } from '@/device/device-services';
 import { type App, launchApp } from '@/state/app';
 

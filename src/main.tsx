@@ -2,7 +2,7 @@ import { registerRootComponent } from 'expo';
 import Constants from 'expo-constants';
 import * as z from 'zod/mini';
 
-import { registerAndroidCommands } from '@/device/android-commands';
+import { registerAndroidCommands } from '@/android-commands';
 import { createDeviceServices } from '@/device/device-services';
 import { Root } from '@/root';
 import { launchApp } from '@/state/app';

@@ -3,6 +3,7 @@ import { ExpoRoot } from 'expo-router';
 import { type ComponentProps, type ReactNode, use, useEffect } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { Provider as StoreProvider } from 'tinybase/ui-react';
 
 import type { App } from '@/state/app';
 import { AppContext } from '@/state/use-app';
@@ -20,6 +21,7 @@ export function Root({ launch, routes }: RootProps): ReactNode {
 
   return (
     <AppContext value={app}>
+<StoreProvider store={app.store}>
       <I18nProvider i18n={app.i18n}>
         <GestureHandlerRootView>
           <KeyboardProvider preload={false}>
@@ -27,6 +29,7 @@ export function Root({ launch, routes }: RootProps): ReactNode {
           </KeyboardProvider>
         </GestureHandlerRootView>
       </I18nProvider>
+</StoreProvider>
     </AppContext>
   );
 }

@@ -1,3 +1,6 @@
+import { changeSettings } from '@/state/settings';
+import { getStampedRun } from '@/state/run';
+import { deleteTimer, saveTimer } from '@/state/saved-timers';
 import { screen } from '@testing-library/react-native';
 import * as fc from 'fast-check';
 
@@ -10,7 +13,8 @@ import { stampedRunSchema } from '@/core/run-schema';
 import { describeReading } from '@/screens/timer/describe-reading';
 import { snapshotSchema } from '@/surfaces/snapshot';
 
-import { createPhone, type FailingCall } from '../dev/stand-ins/phone';
+import { createPhone } from '../dev/stand-ins/phone';
+import type { FailingCall } from '../dev/stand-ins/process';
 import {
   face,
   type OpenApp,
@@ -32,7 +36,7 @@ const durations = fc.oneof(fc.nat(3000), fc.nat(60_000), fc.nat(4_000_000));
 
 const taps = fc.constant<Event>(tapFace);
 const buttons = fc
-  .constantFrom('addMinute', 'skipPhase', 'reset', 'undoReset')
+  .constantFrom('addMinute', 'skipPhase', 'reset', 'undo')
   .map((name) => action(({ app }) => app.run[name]()));
 const choices = fc
   .constantFrom(singleTimer(6), POMODORO, STOPWATCH, tabata({ rounds: 99, hasGaps: true }))
@@ -40,12 +44,12 @@ const choices = fc
 const edits = fc.oneof(
   fc
     .integer({ min: 1, max: 99 })
-    .map((rounds) => action(({ app }) => app.timers.save(tabata({ rounds }), 'mine'))),
-  fc.constant(action(({ app }) => app.run.load(phasedTimer(app.timers.save(tabata(), 'mine'))))),
-  fc.constant(action(({ app }) => app.timers.remove('mine'))),
+    .map((rounds) => action(({ app }) => saveTimer(app, tabata({ rounds }), 'mine'))),
+  fc.constant(action(({ app }) => app.run.load(phasedTimer(saveTimer(app, tabata(), 'mine'))))),
+  fc.constant(action(({ app }) => deleteTimer(app, 'mine'))),
   fc
     .constantFrom(...STYLE_IDS)
-    .map((styleId) => action(({ app }) => app.changeSettings({ styleId }))),
+    .map((styleId) => action(({ app }) => changeSettings(app, { styleId }))),
 );
 const actions = fc.oneof({ arbitrary: taps, weight: 3 }, buttons, choices, edits);
 
@@ -56,18 +60,18 @@ const waits = fc.nat(25_000).map(
 );
 
 const absences = durations.map((ms): Event => async ({ phone }) => {
-  await perform(() => phone.$isInFront.set(false));
+  await perform(() => phone.isInFront.set(false));
   await wait(ms);
-  await perform(() => phone.$isInFront.set(true));
+  await perform(() => phone.isInFront.set(true));
 });
 
 const kills = durations.map((ms): Event => async (open) => {
-  const { changedAt } = open.app.state.$stampedRun.get();
+  const { changedAt } = getStampedRun(open.app);
   await open.kill();
   await wait(ms);
   Object.assign(open, await openApp(open.phone));
   // An app that had lost the last change would still agree with itself.
-  expect(open.app.state.$stampedRun.get().changedAt).toBe(changedAt);
+  expect(getStampedRun(open.app).changedAt).toBe(changedAt);
 });
 
 /** The app is not told of a new time. It finds out at its next wake-up. */
@@ -81,7 +85,7 @@ const voiceActions = fc.constantFrom<Transition>(pause, resume, reset).map((tran
     const shown = snapshotSchema.parse(phone.shownSnapshot);
     const changed = stamp(transition(shown.run, Date.now()), shown, Date.now());
     phone.shownSnapshot = { ...shown, ...changed };
-    phone.$outsideRun.set(changed);
+    phone.outsideRun.set(changed);
   }),
 );
 

@@ -1,5 +1,3 @@
-import { atom, type WritableAtom } from 'nanostores';
-
 import type { StampedRun } from '@/core/run-schema';
 import type { IconId } from '@/core/settings';
 import type { AudibleSound } from '@/core/sounds';
@@ -9,34 +7,45 @@ import type { Question } from '@/services/interaction';
 import type { Alert } from '@/surfaces/alerts';
 import type { Snapshot } from '@/surfaces/snapshot';
 
+import { type Observable, observable } from './observable';
+import type { FailingCall } from './process';
 import { createSeller, type Seller } from './seller';
 import { createMemoryDisk, type Disk } from './storage';
-
-export type FailingCall = 'load' | 'save' | 'schedule' | 'sound' | 'surfaces' | 'icon';
 
 /** A phone as plain data. It outlives the app that runs on it, as a real one does. */
 export interface Phone {
   // How it is set, and how its owner answers.
   languageTags: string[];
   permission: Permission;
+  alarmPermission: Permission | 'unavailable';
+  allowsExactAlarms: boolean;
   grantsPermission: boolean;
   confirms: boolean;
-  $isInFront: WritableAtom<boolean>;
-  $isPluggedIn: WritableAtom<boolean>;
+  isInFront: Observable<boolean>;
+  isPluggedIn: Observable<boolean>;
   /** Set this as a voice action or a control would. */
-  $outsideRun: WritableAtom<StampedRun | undefined>;
+  outsideRun: Observable<StampedRun | undefined>;
   seller: Seller;
 
   // Its faults.
   failing: Set<FailingCall>;
   wakeUpLatenessMs: number;
+  /** How long it takes to schedule each alert. */
   schedulingDelayMs: number;
+  /** The app isn't told that the outside run has changed, as when it is suspended. */
+  losesOutsideEvents: boolean;
 
   // What the app has done to it.
   disk: Disk;
   firstLaunchAt?: EpochMs;
   wakeUps: number;
+  alertsScheduled: number;
   pendingAlerts: Alert[];
+  nextAlertTimeout?: ReturnType<typeof setTimeout>;
+  /** Every alert that the system has given. */
+  alertsGiven: Alert[];
+  /** Those of them that it still shows. */
+  deliveredAlerts: Alert[];
   sounds: AudibleSound[];
   speech: string[];
   haptics: ('tap' | 'phaseEnd')[];
@@ -54,18 +63,24 @@ export function createPhone(setUp: Partial<Phone> = {}): Phone {
   return {
     languageTags: ['en-US'],
     permission: 'askable',
+    alarmPermission: 'askable',
+    allowsExactAlarms: true,
     grantsPermission: true,
     confirms: true,
-    $isInFront: atom(true),
-    $isPluggedIn: atom(false),
-    $outsideRun: atom(),
+    isInFront: observable(true),
+    isPluggedIn: observable(false),
+    outsideRun: observable<StampedRun | undefined>(undefined),
     seller: createSeller(),
     failing: new Set(),
     wakeUpLatenessMs: 0,
     schedulingDelayMs: 0,
+    losesOutsideEvents: false,
     disk: createMemoryDisk(),
     wakeUps: 0,
+    alertsScheduled: 0,
     pendingAlerts: [],
+    alertsGiven: [],
+    deliveredAlerts: [],
     sounds: [],
     speech: [],
     haptics: [],

@@ -1,8 +1,9 @@
-import type { Notifications } from '@/services/alerting';
 import type { Services } from '@/services/services';
-import type { Cancel } from '@/services/system';
+import type { Snapshot } from '@/surfaces/snapshot';
 
-import type { FailingCall, Phone } from './phone';
+import { createStandInNotifications } from './notifications';
+import type { Phone } from './phone';
+import { createProcess } from './process';
 import { createStandInEntitlements } from './seller';
 import { StagedFailure } from './staged-failure';
 import { createStandInStorage } from './storage';
@@ -10,22 +11,25 @@ import { createStandInStorage } from './storage';
 /** The services of one launch of the app on a stand-in phone. */
 export interface StandIns {
   services: Services;
-  /** Ends the launch as the system would: no more wake-ups, and no more events. */
+  /** Ends the launch as the system would: it gets no more events, and has no more effect. */
   kill(): void;
 }
 
 export function createStandIns(phone: Phone): StandIns {
-  const subscriptions: Cancel[] = [];
+  const process = createProcess(phone.failing);
+  const { call, cancelWhenKilled, kill } = process;
 
-  function untilKilled(cancel: Cancel): Cancel {
-    subscriptions.push(cancel);
-    return cancel;
+  const launchedAt = Date.now();
+
+  async function show(snapshot: Snapshot): Promise<void> {
+    await call('surfaces');
+    phone.shownSnapshot = snapshot;
   }
 
   const services: Services = {
     appIcon: {
       async set(iconId) {
-        attempt(phone, 'icon');
+        await call('icon');
         phone.iconId = iconId;
       },
     },
@@ -37,7 +41,7 @@ export function createStandIns(phone: Phone): StandIns {
           phone.wakeUps += 1;
           wake();
         }, delayMs + phone.wakeUpLatenessMs);
-        return untilKilled(() => clearTimeout(timeout));
+        return cancelWhenKilled(() => clearTimeout(timeout));
       },
     },
     dialogs: {
@@ -64,14 +68,15 @@ export function createStandIns(phone: Phone): StandIns {
       formatClockTime: (at) => new Date(at).toISOString().slice(11, 16),
     },
     log: { error: logUnlessStaged },
-    notifications: createStandInNotifications(phone),
+    notifications: createStandInNotifications(phone, process),
     power: {
-      isPluggedIn: async () => phone.$isPluggedIn.get(),
-      onChange: (listener) => untilKilled(phone.$isPluggedIn.listen(listener)),
+      isPluggedIn: async () => phone.isPluggedIn.get(),
+      onChange: (listener) => cancelWhenKilled(phone.isPluggedIn.listen(listener)),
     },
     appState: {
-      isInFront: () => phone.$isInFront.get(),
-      onChange: (listener) => untilKilled(phone.$isInFront.listen(listener)),
+      launchedAt: () => launchedAt,
+      isInFront: () => phone.isInFront.get(),
+      onChange: (listener) => cancelWhenKilled(phone.isInFront.listen(listener)),
     },
     random: {
       uuid: () => crypto.randomUUID(),
@@ -84,52 +89,24 @@ export function createStandIns(phone: Phone): StandIns {
     },
     sound: {
       async play(sound) {
-        attempt(phone, 'sound');
+        await call('sound');
         phone.sounds.push(sound);
       },
       stop: async () => undefined,
       speak: async (text) => void phone.speech.push(text),
     },
-    storage: createStandInStorage(phone.disk, (call) => attempt(phone, call)),
+    storage: createStandInStorage(phone.disk, process),
     surfaces: {
-      async show(snapshot) {
-        attempt(phone, 'surfaces');
-        phone.shownSnapshot = snapshot;
-      },
-      readRun: () => phone.$outsideRun.get(),
-      onRunChanged: (listener) => untilKilled(phone.$outsideRun.listen(listener)),
+      show,
+      showNextPhase: show,
+      readRun: () => phone.outsideRun.get(),
+      onRunChanged(listener) {
+if (!phone.losesOutsideEvents) cancelWhenKilled(phone.outsideRun.listen(listener));
+},
     },
   };
 
-  return { services, kill: () => subscriptions.forEach((cancel) => cancel()) };
-}
-
-function createStandInNotifications(phone: Phone): Notifications {
-  return {
-    permission: async () => phone.permission,
-    async askPermission() {
-      phone.permission = phone.grantsPermission ? 'granted' : 'denied';
-    },
-    alarmPermission: async () => 'granted',
-    askAlarmPermission: async () => undefined,
-    canScheduleExactly: async () => true,
-    openExactAlarmSettings: async () => undefined,
-    cancelAllExcept: async () => undefined,
-    deliveredIds: async () => [],
-    dismissDelivered: async () => undefined,
-    async schedule(alerts) {
-      if (phone.schedulingDelayMs > 0) {
-        await new Promise((resolve) => setTimeout(resolve, phone.schedulingDelayMs));
-      }
-      attempt(phone, 'schedule');
-      phone.pendingAlerts = alerts;
-    },
-    openSystemSettings: async () => void phone.opened.push('notification settings'),
-  };
-}
-
-function attempt(phone: Phone, call: FailingCall): void {
-  if (phone.failing.has(call)) throw new StagedFailure(`The stand-in's "${call}" is set to fail`);
+  return { services, kill };
 }
 
 function logUnlessStaged(cause: unknown): void {

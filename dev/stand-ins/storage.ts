@@ -1,6 +1,6 @@
-import type { Table } from 'tinybase/store';
+import type { Storage, StoredRows, TableName } from '@/services/storage';
 
-import type { Storage } from '@/services/storage';
+import type { AppProcess } from './process';
 
 /** Where the tables are kept as text: the browser's `localStorage`, or a map in a test. */
 export interface Disk {
@@ -16,20 +16,27 @@ export function createMemoryDisk(): Disk {
   };
 }
 
-export function createStandInStorage(
-  disk: Disk,
-  attempt: (call: 'load' | 'save') => void,
-): Storage {
+export function readRows(disk: Disk, table: TableName): StoredRows {
+  const rows = JSON.parse(disk.getItem(table) ?? '{}') as Record<string, { json: string }>;
+  return Object.fromEntries(Object.entries(rows).map(([id, { json }]) => [id, json]));
+}
+
+export function writeRows(disk: Disk, table: TableName, rows: Partial<StoredRows>): void {
+  const kept = Object.entries({ ...readRows(disk, table), ...rows })
+    .filter(([, json]) => json !== undefined)
+    .map(([id, json]) => [id, { json }]);
+  disk.setItem(table, JSON.stringify(Object.fromEntries(kept)));
+}
+
+export function createStandInStorage(disk: Disk, { call }: AppProcess): Storage {
   return {
-    connect: (table, store) => ({
-      async load() {
-        attempt('load');
-        store.setTable(table, JSON.parse(disk.getItem(table) ?? '{}') as Table);
-      },
-      async save() {
-        attempt('save');
-        disk.setItem(table, JSON.stringify(store.getTable(table)));
-      },
-    }),
+    async read(table) {
+      await call('load', `${table}Table`);
+      return readRows(disk, table);
+    },
+    async write(table, rows) {
+      await call('save', `${table}Table`);
+      writeRows(disk, table, rows);
+    },
   };
 }

@@ -1,8 +1,10 @@
 import type { Run } from '@/core/run-schema';
+import type { SavedTimer } from '@/core/saved-timer';
 import { type App, launchApp } from '@/state/app';
 
 import { createPhone, type Phone } from '../stand-ins/phone';
 import { createStandIns } from '../stand-ins/services';
+import { readRows } from '../stand-ins/storage';
 
 // The app without its screens, for quick tests under Jest's fake timers.
 
@@ -33,8 +35,13 @@ export function pass(ms: number): Promise<void> {
 }
 
 export async function leaveFor(phone: Phone, ms: number): Promise<void> {
-  phone.$isInFront.set(false);
+  phone.isInFront.set(false);
   await pass(ms);
-  phone.$isInFront.set(true);
+  phone.isInFront.set(true);
   await pass(0);
+}
+
+/** The timers on the phone's disk, in the order in which they were first saved. */
+export function storedTimers(phone: Phone): SavedTimer[] {
+  return Object.values(readRows(phone.disk, 'timers')).map((json) => JSON.parse(json));
 }

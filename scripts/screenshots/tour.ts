@@ -1,9 +1,10 @@
 import { generateMessageId } from '@lingui/message-utils/generateMessageId';
-import { atom } from 'nanostores';
+import { setupI18n } from '@lingui/core';
 import type { Page } from 'playwright-core';
 
 import type { Locale } from '@/core/locale';
-import { createI18n } from '@/state/i18n';
+import { SCREENS_CATALOGUES } from '@/locales/screens-catalogues';
+import { TIMER_CATALOGUES } from '@/locales/timer-catalogues';
 
 /** Walks through every screen from a fresh install, and has each one photographed. */
 export async function tour(
@@ -11,7 +12,8 @@ export async function tour(
   locale: Locale,
   photograph: (name: string) => Promise<void>,
 ): Promise<void> {
-  const i18n = createI18n(atom(locale));
+  const messages = { ...TIMER_CATALOGUES[locale], ...SCREENS_CATALOGUES[locale] };
+  const i18n = setupI18n({ locale, messages: { [locale]: messages } });
 
   /** Presses a button by its English name, whatever language it shows. */
   async function press(english: string, values?: Record<string, string>): Promise<void> {

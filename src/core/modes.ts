@@ -1,10 +1,11 @@
 import { BLOCK_COLORS } from './block-colors';
-import { DEFAULT_ROUTINE_OPTIONS, type Routine } from './routine';
-import type { Countdown, Stopwatch } from './run-schema';
+import { blocksTotalSec, DEFAULT_ROUTINE_OPTIONS, type Routine } from './routine';
+import type { Countdown, Run, Stopwatch } from './run-schema';
 
 // The timers that a person can choose, each as an idle run.
 
 export const PRESET_MINUTES = [5, 10, 25, 45] as const;
+export const MIN_CUSTOM_MINUTES = 1;
 export const MAX_CUSTOM_MINUTES = 180;
 
 const IDLE = { status: 'idle' } as const;
@@ -56,4 +57,12 @@ export function pomodoro(names: PomodoroNames, waitsForTap = false): Countdown {
 export function phasedTimer(timer: { id?: string; name: string; routine: Routine }): Countdown {
   const { id, name, routine } = timer;
   return { mode: 'phased', name, sourceId: id, routine, progress: IDLE };
+}
+
+/** Whether two runs are of the same timer, however far each has come. */
+export function isSameTimer(a: Run, b: Run): boolean {
+  if (a.mode !== b.mode) return false;
+  if (a.mode === 'stopwatch' || b.mode === 'stopwatch' || a.mode === 'pomodoro') return true;
+  if (a.sourceId ?? b.sourceId) return a.sourceId === b.sourceId;
+  return a.name === b.name && blocksTotalSec(a.routine) === blocksTotalSec(b.routine);
 }

@@ -6,7 +6,7 @@ import { progressAt } from './schedule';
 import { type EpochMs, formatTime, HOUR_MS, SECOND_MS } from './time';
 import { warningAt, type WarningLevel } from './warnings';
 
-const MAX_OVERTIME_MS = HOUR_MS;
+export const MAX_OVERTIME_MS = HOUR_MS;
 
 export type ReadingStatus = RunStatus | 'gap' | 'overtime';
 

@@ -13,7 +13,7 @@ export interface Block {
 }
 
 /** The one shape of every countdown. A preset is one block for one round. */
-export interface Routine {
+export type Routine = {
   warmUp?: Block;
   blocks: Block[];
   rounds: number;
@@ -29,7 +29,7 @@ export interface Routine {
   waitsForTap: boolean;
   /** Up to two warnings, each as the time left in a phase. */
   warningsSec: number[];
-}
+};
 
 /** With these options, a routine runs its blocks once, with a gap between them. */
 export const DEFAULT_ROUTINE_OPTIONS: Omit<Routine, 'blocks'> = {

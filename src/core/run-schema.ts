@@ -7,7 +7,7 @@ const instant = z.number();
 const count = z.int().check(z.gte(0));
 const idle = z.object({ status: z.literal('idle') });
 
-const countdownSchema = z
+export const countdownSchema = z
   .object({
     mode: z.enum(['preset', 'custom', 'pomodoro', 'phased']),
     /** Empty for a preset or a custom duration. */

@@ -1,6 +1,6 @@
 import { lengthMs, phaseAt, phaseCount, phaseEndMs, totalMs } from './routine';
 import type { Countdown, Run, StampedRun, Stopwatch } from './run-schema';
-import { progressAt } from './schedule';
+import { phasesAhead, progressAt } from './schedule';
 import { DAY_MS, type EpochMs, MINUTE_MS, SECOND_MS } from './time';
 
 const JUST_STARTED_MS = 3 * SECOND_MS;
@@ -39,6 +39,13 @@ export function currentPhaseIndex(run: Countdown, now: EpochMs): number {
   const progress = progressAt(run, now);
   if (progress.status === 'idle') return 0;
   return progress.status === 'finished' ? phaseCount(run.routine) - 1 : progress.phaseIndex;
+}
+
+/** Whether a phase has just begun to count from its full length, and was not merely resumed. */
+export function isAtPhaseStart(run: Run, now: EpochMs): boolean {
+  const [phase] = phasesAhead(run, now, 1);
+  if (!phase || phase.endsAt - phase.startsAt !== lengthMs(phase)) return false;
+  return now >= phase.startsAt && now < phase.startsAt + SECOND_MS;
 }
 
 export function elapsedMs({ progress }: Stopwatch, now: EpochMs): number {

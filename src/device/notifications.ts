@@ -29,11 +29,10 @@ export const commonNotifications = {
     });
   },
 
+  pendingIds,
+
   async cancelAllExcept(alerts) {
-    const pending = await ExpoNotifications.getAllScheduledNotificationsAsync();
-    const unwanted = pending
-      .map((request) => request.identifier)
-      .filter((id) => !alerts.some((alert) => alert.id === id));
+    const unwanted = (await pendingIds()).filter((id) => !alerts.some((alert) => alert.id === id));
     await Promise.all(unwanted.map(ExpoNotifications.cancelScheduledNotificationAsync));
   },
 
@@ -42,3 +41,8 @@ export const commonNotifications = {
     return delivered.map(({ request }) => request.identifier);
   },
 } satisfies Partial<Notifications>;
+
+async function pendingIds(): Promise<string[]> {
+  const pending = await ExpoNotifications.getAllScheduledNotificationsAsync();
+  return pending.map((request) => request.identifier);
+}

@@ -8,7 +8,6 @@ const PLUGGED_IN = [BatteryState.CHARGING, BatteryState.FULL, BatteryState.NOT_C
 export const power: Power = {
   isPluggedIn: async () => PLUGGED_IN.includes(await getBatteryStateAsync()),
   onChange(listener) {
-    const subscription = addBatteryStateListener(listener);
-    return () => subscription.remove();
+    addBatteryStateListener(listener);
   },
 };

@@ -1,57 +1,53 @@
-import { createStore } from 'tinybase/store';
-
 import { createStorage } from './storage';
 import { replaceSqliteFile } from '../../dev/testing/expo-sqlite';
 
 jest.mock('expo-sqlite', () => jest.requireActual('../../dev/testing/expo-sqlite'));
 
-function connect(rows = {}) {
-  const store = createStore().setTable('timers', rows);
-  return { store, ...createStorage().connect('timers', store) };
-}
+const storage = createStorage();
 
-async function reload() {
-  const { store, load } = connect();
-  await load();
-  return store.getTable('timers');
-}
-
-test('a new database loads as empty, with no error', async () => {
+test('a new database reads as empty, with no error', async () => {
   await replaceSqliteFile();
 
-  expect(await reload()).toEqual({});
+  expect(await storage.read('timers')).toEqual({});
 });
 
-test('saved rows come back as the same text', async () => {
+test('written rows come back as the same text', async () => {
   await replaceSqliteFile();
-  const rows = { a: { json: '1' }, b: { json: '{"name":"\'; DROP TABLE timers; 💪"}' } };
+  const rows = { "a') OR ('1": '1', b: '{"name":"\'; DROP TABLE timers; 💪"}' };
 
-  await connect(rows).save();
+  await storage.write('timers', rows);
 
-  expect(await reload()).toEqual(rows);
+  expect(await storage.read('timers')).toEqual(rows);
 });
 
-test('deleting the last row is saved too', async () => {
+test('a write leaves the rows that it doesn’t name', async () => {
   await replaceSqliteFile();
-  const { store, save } = connect({ a: { json: '1' } });
-  await save();
+  await storage.write('timers', { a: '1', b: '2' });
 
-  store.delRow('timers', 'a');
-  await save();
+  await storage.write('timers', { b: '3' });
 
-  expect(await reload()).toEqual({});
+  expect(await storage.read('timers')).toEqual({ a: '1', b: '3' });
 });
 
-test('a save that SQLite refuses rejects', async () => {
+test('a row with no text is deleted, and no other', async () => {
+  await replaceSqliteFile();
+  await storage.write('timers', { a: '1', b: '2' });
+
+  await storage.write('timers', { a: undefined });
+
+  expect(await storage.read('timers')).toEqual({ b: '2' });
+});
+
+test('a write that SQLite refuses rejects', async () => {
   const file = await replaceSqliteFile();
   file.run('PRAGMA query_only = ON');
 
-  await expect(connect({ a: { json: '1' } }).save()).rejects.toThrow('could not be');
+  await expect(storage.write('timers', { a: '1' })).rejects.toThrow('could not save');
 });
 
-test('a load that SQLite refuses rejects', async () => {
+test('a read that SQLite refuses rejects', async () => {
   const file = await replaceSqliteFile();
   file.close();
 
-  await expect(reload()).rejects.toThrow('could not be');
+  await expect(storage.read('timers')).rejects.toThrow('could not load');
 });

@@ -1,32 +1,51 @@
 import { openDatabaseSync, type SQLiteDatabase } from 'expo-sqlite';
+import type { DpcTabular } from 'tinybase/persisters';
 import { createExpoSqlitePersister } from 'tinybase/persisters/persister-expo-sqlite';
+import { createStore, type Store } from 'tinybase/store';
 
 import type { Storage } from '@/services/storage';
 
+/**
+ * A persister's load replaces its whole store, and its save sends every row. So each call gives it
+ * a store of its own, which holds only the rows in question.
+ */
 export function createStorage(): Storage {
-  // Persisters that share one connection take turns, so their transactions never overlap.
   let database: SQLiteDatabase | undefined;
 
+  async function persist(
+    direction: 'load' | 'save',
+    store: Store,
+    tables: DpcTabular['tables'],
+  ): Promise<void> {
+    database ??= openDatabaseSync('timer.db');
+    // TinyBase resolves after a failure too, and tells only this callback.
+    const failures: unknown[] = [];
+    const onFailure = (cause: unknown): void => void failures.push(cause);
+    const config = { mode: 'tabular', tables } as const;
+    const persister = createExpoSqlitePersister(store, database, config, undefined, onFailure);
+
+    await persister[direction]();
+    await persister.destroy();
+    if (failures.length > 0) throw new Error(`SQLite could not ${direction}`, { cause: failures[0] });
+  }
+
   return {
-    connect(table, store) {
-      database ??= openDatabaseSync('timer.db');
-      const failures: unknown[] = [];
-      const persister = createExpoSqlitePersister(
-        store,
-        database,
-        { mode: 'tabular', tables: { load: { [table]: table }, save: { [table]: table } } },
-        undefined,
-        (cause) => failures.push(cause),
-      );
+    async read(table) {
+      const store = createStore();
+      await persist('load', store, { load: { [table]: table } });
+      const rows = Object.entries(store.getTable(table));
+      return Object.fromEntries(rows.map(([id, { json }]) => [id, String(json)]));
+    },
 
-      // TinyBase resolves after a failure too, and tells only the callback above.
-      async function orThrow(work: Promise<unknown>): Promise<void> {
-        await work;
-        const [cause] = failures.splice(0);
-        if (cause) throw new Error(`The table "${table}" could not be loaded or saved`, { cause });
+    async write(table, rows) {
+      const store = createStore();
+      for (const [id, json] of Object.entries(rows)) {
+        if (json !== undefined) store.setRow(table, id, { json });
       }
-
-      return { load: () => orThrow(persister.load()), save: () => orThrow(persister.save()) };
+      // The persister deletes the rows that meet this condition and are missing from the store.
+      const ids = Object.keys(rows).map((id) => `'${id.replaceAll("'", "''")}'`);
+      const condition = `$tableName._id IN (${ids.join()})` as const;
+      await persist('save', store, { save: { [table]: { tableName: table, condition } } });
     },
   };
 }

@@ -44,10 +44,10 @@ test('a Mexican phone gets Latin American Spanish', async () => {
 test('a language chosen while the app was away applies on return, to Pomodoro too', async () => {
   const { phone } = await openApp();
   await chooseMode(/^Pomodoro/);
-  await perform(() => phone.$isInFront.set(false));
+  await perform(() => phone.isInFront.set(false));
 
   phone.languageTags = ['de-DE'];
-  await perform(() => phone.$isInFront.set(true));
+  await perform(() => phone.isInFront.set(true));
 
   expect(face()).toHaveAccessibleName('Arbeit 1 von 4, noch 25 Minuten, bereit');
 });

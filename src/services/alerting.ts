@@ -21,6 +21,7 @@ export interface Notifications {
   /** Each alert replaces the pending one that has its id. */
   schedule(alerts: Alert[]): Promise<void>;
   cancelAllExcept(alerts: Alert[]): Promise<void>;
+  pendingIds(): Promise<string[]>;
 
   /** The ids of the alerts that the system has given and still shows. */
   deliveredIds(): Promise<string[]>;

@@ -1,18 +1,15 @@
-import type { Store } from 'tinybase/store';
-
 import type { EpochMs } from '@/core/time';
 
 export type TableName = 'state' | 'timers';
 
-/** Both reject when they fail. */
-interface StoredTable {
-  load(): Promise<void>;
-  save(): Promise<void>;
-}
+/** The JSON text of each row, by its id. */
+export type StoredRows = Record<string, string>;
 
+/** Both calls reject when they fail. */
 export interface Storage {
-  /** Ties the store's table of that name to the one on the device. */
-  connect(table: TableName, store: Store): StoredTable;
+  read(table: TableName): Promise<StoredRows>;
+  /** Writes these rows, all or none, and leaves the others. A row with no text is deleted. */
+  write(table: TableName, rows: Partial<StoredRows>): Promise<void>;
 }
 
 /** Kept apart from the app's database, where the platform lets it outlive a reinstall. */

@@ -10,12 +10,14 @@ export interface Clock {
 /** In front, the app sounds its own alerts. Behind, the system does. */
 export interface AppState {
   isInFront(): boolean;
+  /** When the process began, which is some time before the JavaScript does. */
+  launchedAt(): EpochMs;
   onChange(listener: () => void): void;
 }
 
 export interface Power {
   isPluggedIn(): Promise<boolean>;
-  onChange(listener: () => void): Cancel;
+  onChange(listener: () => void): void;
 }
 
 export interface Language {

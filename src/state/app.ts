@@ -1,79 +1,107 @@
-import { readingAt } from '@/core/reading';
-import { reset } from '@/core/run';
-import type { Settings } from '@/core/settings';
+import { setupI18n } from '@lingui/core';
+import { createStore } from 'tinybase/store';
+
+import type { EpochMs } from '@/core/time';
 import type { Services } from '@/services/services';
 
-import { createChores } from './chores';
+import { type Alerts, syncAlerts } from './alerts';
+import { isInFront, updateAppState } from './app-state';
 import type { Context } from './context';
-import { createCues, type Cues } from './cues';
-import { openDatabase } from './database';
-import { createI18n } from './i18n';
-import { createPurchaseActions, type PurchaseActions } from './purchase-actions';
-import { checkPurchase } from './purchase-checks';
-import { createRunActions, type RunActions } from './run-actions';
-import { createSavedTimers, type SavedTimers } from './saved-timers';
-import { createState } from './state';
-import { syncAlerts } from './sync/alerts';
-import { syncDisplay } from './sync/display';
-import { syncFirstLaunch } from './sync/first-launch';
-import { syncIcon } from './sync/icon';
-import { syncIdleRun } from './sync/idle-run';
-import { followPresence } from './sync/presence';
-import { announcePhases } from './sync/spoken-phases';
-import { adoptOutsideRun, syncSurfaces } from './sync/surfaces';
-import { watchTrialEnd } from './sync/trial-end';
-import { startTicker } from './ticker';
+import { createDatabase, type Database } from './database';
+import { syncDisplay } from './display';
+import { reportError } from './errors';
+import { syncIcon } from './icon';
+import { getStateStatus, isStateLoaded, onStateStatusChange } from './load';
+import { updateLocale } from './locale';
+import { createPurchaseActions, type PurchaseActions } from './purchase';
+import { watchPurchase } from './purchase-checks';
+import { createRinger } from './ringer';
+import {
+  adoptOutsideRun,
+  clearSeenFinish,
+  createRunActions,
+  onTimerEdited,
+  refreshIdleRun,
+  type RunActions,
+} from './run';
+import { onSettingsChange } from './settings';
+import { syncSurfaces } from './surfaces';
+import { createTicker } from './ticker';
+import { createTickerSounds } from './ticker-sounds';
+import { syncFirstLaunch, updateTrial, watchTrial } from './trial';
+import { reportUnreadableData } from './unreadable-data';
 
 /** The whole app but for its screens. It lives as long as the process, with or without them. */
 export interface App extends Context {
   run: RunActions;
-  timers: SavedTimers;
-  cues: Cues;
   purchase: PurchaseActions;
-  changeSettings(change: Partial<Settings>): void;
+  database: Database;
+  alerts: Alerts;
+  stopRinging(): void;
+  updateSurfaces(): Promise<boolean>;
+  updateDisplay(): Promise<boolean>;
+  updateIcon(): Promise<boolean>;
 }
 
 export async function launchApp(services: Services): Promise<App> {
-  const chores = createChores(services.log);
-  const database = await openDatabase(services, chores);
-  const state = createState(database.state, services);
-  const context: Context = { state, services, chores, i18n: createI18n(state.$locale) };
-  const timers = createSavedTimers(database.timers, context);
-  const cues = createCues(context);
+  const { appState, clock, log, surfaces } = services;
+  const context: Context = { store: createStore(), services, i18n: setupI18n() };
+  const database = createDatabase(context);
 
-  clearSeenFinish(context);
-  adoptOutsideRun(context);
+  // A single failure at launch is not worth a banner, so the load gets a second try at once.
+  if (!(await database.sync())) await database.sync();
+  const status = getStateStatus(context);
+  if (status !== 'loaded') reportError(context, status === 'unread' ? 'load' : status);
 
-  syncIdleRun(context, timers);
-  startTicker(context, cues);
-  announcePhases(context, cues);
-  syncAlerts(context);
-  syncSurfaces(context);
-  syncDisplay(context);
-  syncIcon(context);
-  followPresence(context, cues);
-  watchTrialEnd(context);
-  checkPurchase(context);
-  // Best effort, and nothing that a person could put right.
-  syncFirstLaunch(context).catch(services.log.error);
-
-  return {
+  const ringer = createRinger(context);
+  const ticker = createTicker(context, createTickerSounds(context, ringer));
+  const app: App = {
     ...context,
-    run: createRunActions(context, cues),
-    timers,
-    cues,
-    purchase: createPurchaseActions(context),
-    changeSettings(change) {
-      state.$chosenSettings.set({ ...state.$chosenSettings.get(), ...change });
-    },
+    run: createRunActions(context, ticker.tick),
+    purchase: createPurchaseActions(context, database.sync),
+    database,
+    alerts: syncAlerts(context),
+    stopRinging: ringer.stop,
+    updateSurfaces: syncSurfaces(context),
+    updateDisplay: syncDisplay(context),
+    updateIcon: syncIcon(context),
   };
-}
+  watchTrial(context);
+  watchPurchase(context);
 
-/** A finish is only stored once it has been on screen. Overtime that still counts is kept. */
-function clearSeenFinish({ state, services }: Context): void {
-  const { run, changedAt } = state.$stampedRun.get();
-  const reading = readingAt(run, services.clock.now(), state.$chosenSettings.get().endBehaviour);
-  if (run.progress.status === 'finished' && reading.changesAt === undefined) {
-    state.$stampedRun.set({ run: reset(run), changedAt });
+  /** Takes in all that may have changed while the app was closed or behind. */
+  function catchUp(inFrontSince: EpochMs): void {
+    updateTrial(context);
+    updateLocale(context);
+    adoptOutsideRun(context);
+    refreshIdleRun(context);
+    updateAppState(context);
+    reportUnreadableData(context);
+    const missed = ticker.tickSilently(clock.now());
+    if (missed) app.alerts.playIfUnheard(missed, inFrontSince);
   }
+
+  function start(): void {
+    clearSeenFinish(context);
+    catchUp(appState.launchedAt());
+    // This is best effort, and nothing that a person could put right.
+    if (isStateLoaded(context)) syncFirstLaunch(context).catch(log.error);
+  }
+
+  function refreshRun(): void {
+    adoptOutsideRun(context);
+    refreshIdleRun(context);
+    ticker.tick(clock.now());
+  }
+
+  appState.onChange(() => {
+    if (appState.isInFront() !== isInFront(context)) catchUp(clock.now());
+  });
+  surfaces.onRunChanged(refreshRun);
+  onSettingsChange(context, refreshRun);
+  onTimerEdited(context, refreshRun);
+  // When the load only works later, the app starts again from the stored state.
+  onStateStatusChange(context, start);
+  start();
+  return app;
 }

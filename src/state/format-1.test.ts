@@ -1,3 +1,7 @@
+import { getSettings } from './settings';
+import { getReading } from './ticker';
+import { getPurchase } from './purchase';
+import { getTimer } from './saved-timers';
 import { createPhone } from '../../dev/stand-ins/phone';
 import { launch } from '../../dev/testing/launch';
 import { fakeTheClock } from '../../dev/testing/times';
@@ -25,25 +29,27 @@ async function launchOnFormat1() {
 }
 
 test('the run goes on', async () => {
-  const { state } = await launchOnFormat1();
+  const app = await launchOnFormat1();
 
-  expect(state.$reading.get()).toMatchObject({ status: 'running', time: '08:00' });
+  expect(getReading(app)).toMatchObject({ status: 'running', time: '08:00' });
 });
 
 test('every setting is kept', async () => {
-  const { state } = await launchOnFormat1();
+  const app = await launchOnFormat1();
 
-  expect(state.$settings.get()).toMatchObject(JSON.parse(STATE.settings));
+  expect(getSettings(app)).toMatchObject(JSON.parse(STATE.settings));
 });
 
 test('a buyer has Pro and their code', async () => {
-  const { state } = await launchOnFormat1();
+  const app = await launchOnFormat1();
 
-  expect(state.$purchase.get()).toMatchObject({ purchased: true, token: '7K3M9QXA2B4CHJ5NPR6T' });
+  expect(getPurchase(app)).toMatchObject({ purchased: true, token: '7K3M9QXA2B4CHJ5NPR6T' });
 });
 
 test('a saved timer is whole', async () => {
-  const { timers } = await launchOnFormat1();
+  const app = await launchOnFormat1();
 
-  expect(timers.$all.get()).toMatchObject([JSON.parse(TIMER)]);
+  await app.database.loadTimers();
+
+  expect(getTimer(app, 'legs')).toMatchObject(JSON.parse(TIMER));
 });

@@ -14,15 +14,6 @@ test('however the app is paused, left and killed, each of 16 boundaries sounds o
     fakeTheClock();
     const phone = createPhone();
     let launched = await launchAndStart(tabata(), phone);
-    let rungBySystem = 0;
-
-    async function passBehind(ms: number) {
-      const leftAt = Date.now();
-      await pass(ms);
-      rungBySystem += phone.pendingAlerts.filter(
-        ({ at }) => at > leftAt && at <= Date.now(),
-      ).length;
-    }
 
     for (const [spell, ms] of history) {
       if (spell === 'watched') {
@@ -32,18 +23,21 @@ test('however the app is paused, left and killed, each of 16 boundaries sounds o
         await pass(ms);
         launched.app.run.command({ type: 'resume' });
       } else if (spell === 'away') {
-        phone.$isInFront.set(false);
-        await passBehind(ms);
-        phone.$isInFront.set(true);
+        phone.isInFront.set(false);
+        await pass(ms);
+        phone.isInFront.set(true);
       } else {
         launched.kill();
-        await passBehind(ms);
+phone.isInFront.set(false);
+await pass(ms);
+phone.isInFront.set(true);
         launched = await launch(phone);
       }
+      await pass(0);
     }
     await pass(240_000);
 
-    expect(phone.sounds.length + rungBySystem).toBe(16);
+    expect(phone.sounds.length + phone.alertsGiven.length).toBe(16);
   });
 
   await fc.assert(soundsOnce, { seed: 1, numRuns: 30 });

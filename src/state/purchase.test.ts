@@ -1,3 +1,5 @@
+import { getPurchase } from './purchase';
+import { dismissError } from './errors';
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@/core/time';
 
 import { createPhone } from '../../dev/stand-ins/phone';
@@ -17,8 +19,8 @@ async function launchBuyer(phone = createPhone()) {
     kill,
     buy: () => app.purchase.buy(new AbortController().signal),
     restore: (token: string) => app.purchase.restore(token, new AbortController().signal),
-    token: () => String(app.state.$purchase.get().token),
-    isPurchased: () => app.state.$purchase.get().purchased,
+    token: () => String(getPurchase(app).token),
+    isPurchased: () => getPurchase(app).purchased,
   };
 }
 
@@ -69,7 +71,7 @@ describe('buying', () => {
 
   test('no checkout opens in an app that runs from memory, though its banner was dismissed', async () => {
     const { app, phone, buy } = await launchBuyer(createPhone({ failing: new Set(['load']) }));
-    app.chores.dismiss('load');
+    dismissError(app, 'load');
 
     expect(await buy()).toBe('tokenNotSaved');
     expect(phone.opened).toEqual([]);
@@ -135,7 +137,7 @@ describe('after the checkout', () => {
   test('the store is not asked from the background', async () => {
     const { phone, buy } = await launchBuyer();
     await buy();
-    phone.$isInFront.set(false);
+    phone.isInFront.set(false);
     phone.seller.requests = 0;
 
     await pass(HOUR_MS);

@@ -1,46 +1,56 @@
-import { atom, type ReadableAtom } from 'nanostores';
+import { useMemo } from 'react';
+import { useRow, useSortedRowIds } from 'tinybase/ui-react';
 
+import { phasedTimer } from '@/core/modes';
 import { type SavedTimer, savedTimerSchema, type TimerDraft } from '@/core/saved-timer';
 
 import type { Context } from './context';
-import type { Table } from './database';
+import { updateRecentTimer } from './recent-timers';
+import { updateRunSource } from './run';
 
-export interface SavedTimers {
-  /** Newest first. */
-  $all: ReadableAtom<SavedTimer[]>;
-  find(id: string): SavedTimer | undefined;
-  /** Replaces the timer of that id, or adds a new one. */
-  save(draft: TimerDraft, id?: string): SavedTimer;
-  remove(id: string): void;
+// A screen that reads the saved timers must first call `useLoadTimers`.
+
+/** Newest first. */
+export function useTimerIds(): string[] {
+  const oldestFirst = useSortedRowIds('timers', 'createdAt');
+  return useMemo(() => [...oldestFirst].reverse(), [oldestFirst]);
 }
 
-export function createSavedTimers(table: Table, { services, chores }: Context): SavedTimers {
-  const rows = table.ids().map((id) => table.read(id, savedTimerSchema));
-  const readable = rows.filter((timer) => timer !== undefined);
-  if (readable.length < rows.length) chores.report('unreadableTimer');
+export function useTimer(id: string): SavedTimer | undefined {
+  return asTimer(useRow('timers', id));
+}
 
-  const $all = atom(readable.sort((a, b) => Date.parse(b.createdAt) - Date.parse(a.createdAt)));
+export function getTimer({ store }: Context, id: string): SavedTimer | undefined {
+  return asTimer(store.getRow('timers', id));
+}
 
-  function find(id: string): SavedTimer | undefined {
-    return $all.get().find((timer) => timer.id === id);
-  }
+export function getTimerNames({ store }: Context): string[] {
+  return store.getRowIds('timers').map((id) => String(store.getCell('timers', id, 'name')));
+}
 
-  function save(draft: TimerDraft, id = services.random.uuid()): SavedTimer {
-    const earlier = find(id);
-    const updatedAt = new Date(services.clock.now()).toISOString();
-    const createdAt = earlier?.createdAt ?? updatedAt;
-    const saved = savedTimerSchema.parse({ ...draft, id, createdAt, updatedAt });
+/** Replaces the timer of that id, or adds a new one. */
+export function saveTimer(
+  context: Context,
+  draft: TimerDraft,
+  id = context.services.random.uuid(),
+): SavedTimer {
+  const updatedAt = new Date(context.services.clock.now()).toISOString();
+  const createdAt = getTimer(context, id)?.createdAt ?? updatedAt;
+  const timer = savedTimerSchema.parse({ ...draft, id, createdAt, updatedAt });
 
-    table.write(id, saved);
-    const all = $all.get();
-    $all.set(earlier ? all.map((timer) => (timer === earlier ? saved : timer)) : [saved, ...all]);
-    return saved;
-  }
+  context.store.setRow('timers', id, timer);
+  updateRunSource(context, id, phasedTimer(timer));
+  updateRecentTimer(context, id, phasedTimer(timer));
+  return timer;
+}
 
-  function remove(id: string): void {
-    table.remove(id);
-    $all.set($all.get().filter((timer) => timer.id !== id));
-  }
+export function deleteTimer(context: Context, id: string): void {
+  context.store.delRow('timers', id);
+  updateRunSource(context, id);
+  updateRecentTimer(context, id);
+}
 
-  return { $all, find, save, remove };
+/** TinyBase gives an empty row for an unknown id. */
+function asTimer(row: object): SavedTimer | undefined {
+  return 'id' in row ? (row as SavedTimer) : undefined;
 }

@@ -1,5 +1,7 @@
+import { getReading } from './ticker';
 import { singleTimer } from '@/core/modes';
 
+import type { App } from './app';
 import { createPhone } from '../../dev/stand-ins/phone';
 import { launchAndStart, leaveFor, pass } from '../../dev/testing/launch';
 import { POMODORO, tabata } from '../../dev/testing/timers';
@@ -7,10 +9,15 @@ import { at, fakeTheClock } from '../../dev/testing/times';
 
 beforeEach(fakeTheClock);
 
+function recordShownSeconds(app: App) {
+  const shown: number[] = [];
+  app.store.addRowListener('session', 'reading', () => shown.push(getReading(app).seconds));
+  return shown;
+}
+
 test('with every wake-up 40 ms late, no second is skipped or shown twice', async () => {
   const { app } = await launchAndStart(singleTimer(1500), createPhone({ wakeUpLatenessMs: 40 }));
-  const shown: number[] = [];
-  app.state.$reading.listen((reading) => shown.push(reading.seconds));
+  const shown = recordShownSeconds(app);
 
   await pass(1_500_040);
 
@@ -23,12 +30,11 @@ test('a wake-up that comes early shows nothing new, and tries again', async () =
     createPhone({ wakeUpLatenessMs: -2 }),
   );
   phone.wakeUpLatenessMs = 0;
-  const shown: string[] = [];
-  app.state.$reading.listen((reading) => shown.push(reading.time));
+  const shown = recordShownSeconds(app);
 
   await pass(2000);
 
-  expect(shown).toEqual(['00:59', '00:58']);
+  expect(shown).toEqual([59, 58]);
 });
 
 test('a running countdown wakes once a second', async () => {
@@ -64,5 +70,5 @@ test('counting goes on when a clock that was set back is put right', async () =>
   jest.setSystemTime(at('09:00:01'));
   await pass(2000);
 
-  expect(app.state.$reading.get().time).toBe('04:57');
+  expect(getReading(app).time).toBe('04:57');
 });

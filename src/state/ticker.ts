@@ -1,64 +1,69 @@
-import { effect } from 'nanostores';
-
-import { type Boundary, boundaryPassed } from '@/core/boundaries';
+import type { Boundary } from '@/core/boundaries';
+import { defaultTimer } from '@/core/modes';
 import { type Reading, readingAt } from '@/core/reading';
-import { GAP_MS } from '@/core/routine';
-import { advance } from '@/core/run';
+import { GAP_MS, type Phase } from '@/core/routine';
+import { isAtPhaseStart } from '@/core/run';
 import type { EpochMs } from '@/core/time';
-import type { Cancel } from '@/services/system';
 
+import { isInFront } from './app-state';
 import type { Context } from './context';
-import type { Cues } from './cues';
-import type { State } from './state';
+import { advanceRun, getRun } from './run';
+import { getSettings } from './settings';
+import { sessionValue } from './store';
+import { createTimeout } from './timeout';
 
-/**
- * Stores how far the run has come, and gives the phase that ended on the way, if any. So the
- * stored run also records which boundaries the app has dealt with.
- */
-export function passBoundaries({ $stampedRun }: State, now: EpochMs): Boundary | undefined {
-  const { run, changedAt } = $stampedRun.get();
-  const ended = boundaryPassed(run, now);
-  if (ended) $stampedRun.set({ run: advance(run, now), changedAt });
-  return ended;
+/** What the ticker reports while the app is in front. */
+export interface TickerEvents {
+  onPhaseStart(phase: Phase): void;
+  onPhaseEnd(boundary: Boundary): void;
+  onWarning(phase: Phase): void;
+  onSecond(secondsLeft: number): void;
 }
 
-/** The app's one timer. It wakes when the shown second changes, and only while in front. */
-export function startTicker({ state, services: { clock } }: Context, cues: Cues): void {
-  let cancelWake: Cancel | undefined;
+interface Ticker {
+  /** Brings the run and the reading up to `now`, and reports what happened on the way. */
+  tick(now: EpochMs): void;
+  /** Does the same without a report, and returns the latest boundary that was passed. */
+  tickSilently(now: EpochMs): Boundary | undefined;
+}
 
-  function read(now: EpochMs): Reading {
-    return readingAt(state.$run.get(), now, state.$settings.get().endBehaviour);
+const shownReading = sessionValue('reading', readingAt(defaultTimer(), 0));
+
+export const getReading = shownReading.get;
+export const useReading = shownReading.use;
+
+/** The ticker wakes when the shown second changes, and only while the app is in front. */
+export function createTicker(context: Context, events: TickerEvents): Ticker {
+  const nextTick = createTimeout(context);
+
+  function tickSilently(now: EpochMs): Boundary | undefined {
+    const boundary = isInFront(context) ? advanceRun(context, now) : undefined;
+    const reading = readingAt(getRun(context), now, getSettings(context).endBehaviour);
+    shownReading.set(context, reading);
+    scheduleNextTick(reading, now);
+    return boundary;
   }
 
-  function sleepUntil(instant: EpochMs | undefined, now: EpochMs): void {
-    cancelWake?.();
-    if (instant === undefined || !state.$isInFront.get()) return;
+  function scheduleNextTick({ changesAt }: Reading, now: EpochMs): void {
+    if (changesAt === undefined || !isInFront(context)) return nextTick.clear();
     // Only a clock that was set back asks for a longer sleep, and it may be put right again.
-    cancelWake = clock.wakeAfter(Math.min(instant - now, GAP_MS), wake);
+    nextTick.set(Math.min(changesAt - now, GAP_MS), () => tick(context.services.clock.now()));
   }
 
-  function wake(): void {
-    const now = clock.now();
-    const ended = passBoundaries(state, now);
-    if (ended) cues.phaseEnded(ended);
-    else showNextSecond(now);
-  }
+  function tick(now: EpochMs): void {
+    const before = shownReading.get(context);
+    const boundary = tickSilently(now);
+    const { phase, seconds, warning } = shownReading.get(context);
+    if (!phase || !isInFront(context)) return;
 
-  function showNextSecond(now: EpochMs): void {
-    const reading = read(now);
-    // A timer can fire a moment early, when there is nothing new to show yet.
-    if (reading.changesAt !== state.$reading.get().changesAt) {
-      state.$reading.set(reading);
-      cues.secondPassed(reading);
+    const wasCountingPhase = before.status === 'running' && before.phase?.index === phase.index;
+    if (boundary) events.onPhaseEnd(boundary);
+    else if (wasCountingPhase && seconds > 0 && seconds < before.seconds) {
+      if (warning === before.warning) events.onSecond(seconds);
+      else events.onWarning(phase);
     }
-    sleepUntil(reading.changesAt, now);
+    if (!wasCountingPhase && isAtPhaseStart(getRun(context), now)) events.onPhaseStart(phase);
   }
 
-  effect([state.$run, state.$settings, state.$isInFront], (run) => {
-    const now = clock.now();
-    const reading = read(now);
-    state.$reading.set(reading);
-    const isBoundaryDue = boundaryPassed(run, now) !== undefined;
-    sleepUntil(isBoundaryDue ? now : reading.changesAt, now);
-  });
+  return { tick, tickSilently };
 }

@@ -1,3 +1,7 @@
+import { changeSettings, getSettings } from './settings';
+import { getReading } from './ticker';
+import { getTrial } from './trial';
+import { getIsPro } from './pro';
 import { DAY_MS, MINUTE_MS } from '@/core/time';
 import { trialDaysLeft } from '@/core/trial';
 
@@ -19,7 +23,7 @@ beforeEach(fakeTheClock);
 test('a fresh install has 14 days', async () => {
   const { app } = await launch();
 
-  expect(trialDaysLeft(app.state.$trial.get())).toBe(14);
+  expect(trialDaysLeft(getTrial(app))).toBe(14);
 });
 
 test('Pro lasts to the trial’s last millisecond', async () => {
@@ -27,7 +31,7 @@ test('Pro lasts to the trial’s last millisecond', async () => {
 
   await leaveFor(phone, TRIAL_MS - 1);
 
-  expect(app.state.$isPro.get()).toBe(true);
+  expect(getIsPro(app)).toBe(true);
 });
 
 test('the trial ends on time while the app lies open', async () => {
@@ -35,16 +39,16 @@ test('the trial ends on time while the app lies open', async () => {
 
   await pass(TRIAL_MS);
 
-  expect(app.state.$isPro.get()).toBe(false);
+  expect(getIsPro(app)).toBe(false);
 });
 
 test('at the trial’s end the Pro choices give way to the defaults', async () => {
   const { app, phone } = await launch();
-  app.changeSettings(PRO_CHOICES);
+  changeSettings(app, PRO_CHOICES);
 
   await leaveFor(phone, TRIAL_MS);
 
-  expect(app.state.$settings.get()).toMatchObject({
+  expect(getSettings(app)).toMatchObject({
     styleId: 'dotMatrix',
     schemeId: 'dark',
     soundId: 'chime',
@@ -54,22 +58,22 @@ test('at the trial’s end the Pro choices give way to the defaults', async () =
 
 test('at the trial’s end the free choices stay', async () => {
   const { app, phone } = await launch();
-  app.changeSettings({ styleId: 'sevenSeg', schemeId: 'light' });
+  changeSettings(app, { styleId: 'sevenSeg', schemeId: 'light' });
 
   await leaveFor(phone, TRIAL_MS);
 
-  expect(app.state.$settings.get()).toMatchObject({ styleId: 'sevenSeg', schemeId: 'light' });
+  expect(getSettings(app)).toMatchObject({ styleId: 'sevenSeg', schemeId: 'light' });
 });
 
 test('a purchase brings the Pro choices back', async () => {
   const { app, phone } = await launch();
-  app.changeSettings(PRO_CHOICES);
+  changeSettings(app, PRO_CHOICES);
   await leaveFor(phone, TRIAL_MS);
   phone.seller.entitlement = { purchased: true };
 
   await app.purchase.buy(new AbortController().signal);
 
-  expect(app.state.$settings.get()).toMatchObject(PRO_CHOICES);
+  expect(getSettings(app)).toMatchObject(PRO_CHOICES);
 });
 
 test('a clock set back does not reopen an ended trial', async () => {
@@ -80,7 +84,7 @@ test('a clock set back does not reopen an ended trial', async () => {
 
   const { app } = await launch(phone);
 
-  expect(app.state.$isPro.get()).toBe(false);
+  expect(getIsPro(app)).toBe(false);
 });
 
 test('a reinstall counts the trial from the first install', async () => {
@@ -90,13 +94,13 @@ test('a reinstall counts the trial from the first install', async () => {
 
   const { app } = await launch(createPhone({ firstLaunchAt: phone.firstLaunchAt }));
 
-  expect(trialDaysLeft(app.state.$trial.get())).toBe(4);
+  expect(trialDaysLeft(getTrial(app))).toBe(4);
 });
 
 describe('a trial that ends mid-run', () => {
   async function runAcrossTheEnd() {
     const { app, phone } = await launch();
-    app.changeSettings(PRO_CHOICES);
+    changeSettings(app, PRO_CHOICES);
     await leaveFor(phone, TRIAL_MS - 5 * MINUTE_MS);
     app.run.toggle();
     await leaveFor(phone, 10 * MINUTE_MS);
@@ -106,7 +110,7 @@ describe('a trial that ends mid-run', () => {
   test('does not interrupt the run', async () => {
     const { app } = await runAcrossTheEnd();
 
-    expect(app.state.$reading.get()).toMatchObject({ status: 'running', time: '15:00' });
+    expect(getReading(app)).toMatchObject({ status: 'running', time: '15:00' });
   });
 
   test('leaves the icon while the timer is live', async () => {

@@ -1,13 +1,13 @@
+import { useSettings } from '@/state/settings';
+import { getSoundChoice, playSound } from '@/state/feedback';
 import { msg } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
-import { useStore } from '@nanostores/react';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { BLOCK_COLORS } from '@/core/block-colors';
 import { endSound, SOUND_IDS, type SoundId } from '@/core/sounds';
-import { soundChoice } from '@/state/cues';
 import { useApp } from '@/state/use-app';
 import { Chip, Chips } from '@/ui/chip';
 import { Text } from '@/ui/text';
@@ -33,7 +33,7 @@ interface Props {
 
 export function ColorChoices({ value, onChange }: Props): ReactNode {
   const { t } = useLingui();
-  const { colorByPhase } = useStore(useApp().state.$settings);
+  const { colorByPhase } = useSettings();
   return (
     <View role="radiogroup" aria-label={t`Colour`}>
       <FieldLabel>{t`Colour`}</FieldLabel>
@@ -62,13 +62,13 @@ export function ColorChoices({ value, onChange }: Props): ReactNode {
 /** Choosing a sound plays it. A block without its own follows Settings. */
 export function SoundChoices({ value, onChange }: Props): ReactNode {
   const { t } = useLingui();
-  const { state, cues } = useApp();
+  const app = useApp();
   const chosen =
     value === undefined ? undefined : (SOUND_IDS.find((id) => id === value) ?? 'chime');
 
   function choose(soundId: SoundId | undefined): void {
     onChange(soundId);
-    cues.play(endSound({ ended: { soundId } }, soundChoice(state)));
+    playSound(app, endSound({ ended: { soundId } }, getSoundChoice(app)));
   }
 
   return (

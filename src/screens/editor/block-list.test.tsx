@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import type { Routine } from '@/core/routine';
+import { getTimer } from '@/state/saved-timers';
 
 import {
   chooseScreenReaderAction,
@@ -21,7 +22,7 @@ async function edit(change: Partial<Routine> = {}) {
 
   async function save() {
     await press('Save');
-    return app.timers.find('timer-0')?.routine;
+    return getTimer(app, 'timer-0')?.routine;
   }
   return { phone, save };
 }

@@ -1,3 +1,4 @@
+import { playTapHaptic } from '@/state/feedback';
 import { useLingui } from '@lingui/react/macro';
 import Plus from 'lucide-react-native/icons/plus';
 import { createContext, type ReactNode, use } from 'react';
@@ -29,7 +30,7 @@ interface Props {
 
 export function BlockList({ form, scrollRef }: Props): ReactNode {
   const { t, i18n } = useLingui();
-  const { cues } = useApp();
+  const app = useApp();
   const blocks = useFieldArray({ control: form.control, name: 'routine.blocks' });
   const isFull = blocks.fields.length >= LIMITS.blocks;
 
@@ -51,7 +52,7 @@ export function BlockList({ form, scrollRef }: Props): ReactNode {
           enableActiveItemSnap={false}
           overDrag="vertical"
           scrollableRef={scrollRef}
-          onDragStart={() => cues.tapped()}
+          onDragStart={() => playTapHaptic(app)}
           onDragEnd={({ fromIndex, toIndex }) => blocks.move(fromIndex, toIndex)}
         />
       </ListContext>

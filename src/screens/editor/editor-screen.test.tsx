@@ -18,6 +18,7 @@ import {
   openMyTimers,
   pressTimerAction,
 } from '../../../dev/testing/drive-my-timers';
+import { storedTimers } from '../../../dev/testing/launch';
 
 function problems() {
   return screen.queryAllByRole('alert').map((alert) => alert.children.join(''));
@@ -152,14 +153,14 @@ describe('a refused Save', () => {
     ['Rounds', '', 'Enter 1 to 99 rounds.'],
     ['Rounds', '100', 'Enter 1 to 99 rounds.'],
   ])('keeps %s as "%s" and says: %s', async (label, text, problem) => {
-    const { app } = await openEditor();
+    const { phone } = await openEditor();
 
     await type(label, text);
     await press('Save');
 
     expect(problems()).toEqual([problem, 'Not saved yet. Check the marked fields.']);
     expect(screen.getByLabelText(label)).toHaveDisplayValue(text);
-    expect(app.timers.$all.get()).toEqual([]);
+    expect(storedTimers(phone)).toEqual([]);
   });
 
   test('stops complaining as soon as the field is put right', async () => {

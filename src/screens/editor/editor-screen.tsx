@@ -1,3 +1,6 @@
+import { useLoadTimers } from '@/state/use-load-timers';
+import { getIsPro } from '@/state/pro';
+import { getTimer, getTimerNames } from '@/state/saved-timers';
 import { useLingui } from '@lingui/react/macro';
 import { Redirect, Stack, useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
@@ -6,20 +9,24 @@ import { useApp } from '@/state/use-app';
 
 import { Editor } from './editor';
 import { newTimer } from './starting-values';
-import { UPGRADE_FOR_EDITOR } from './use-editor-gate';
+import { UPGRADE_FOR_EDITOR } from '@/hooks/use-editor-gate';
 
 /** `/editor` for a new timer, and `/editor?id=…` for a saved one. */
 export function EditorScreen(): ReactNode {
+  return useLoadTimers() !== 'loading' && <LoadedEditorScreen />;
+}
+
+function LoadedEditorScreen(): ReactNode {
   const { t, i18n } = useLingui();
-  const { state, timers, services } = useApp();
+  const app = useApp();
   const params = useLocalSearchParams<{ id?: string }>();
 
   // Settled on opening, so that a trial that ends meanwhile takes nobody's work away.
   const [{ isPro, isNew, id, draft }] = useState(() => ({
-    isPro: state.$isPro.get(),
+    isPro: getIsPro(app),
     isNew: params.id === undefined,
-    id: params.id ?? services.random.uuid(),
-    draft: params.id === undefined ? newTimer(timers.$all.get(), i18n) : timers.find(params.id),
+    id: params.id ?? app.services.random.uuid(),
+    draft: params.id === undefined ? newTimer(getTimerNames(app), i18n) : getTimer(app, params.id),
   }));
 
   if (!isPro) return <Redirect href={UPGRADE_FOR_EDITOR} />;

@@ -1,3 +1,4 @@
+import { saveTimer } from '@/state/saved-timers';
 import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
@@ -34,7 +35,7 @@ const UNKNOWN: Routine = {
 /** The live picture and total of the routine, with Save. */
 export function SaveBar({ form, id }: { form: TimerForm; id: string }): ReactNode {
   const { t } = useLingui();
-  const { timers } = useApp();
+  const app = useApp();
   const [name, routine] = useWatch({ control: form.control, name: ['name', 'routine'] });
   const { isDirty, isSubmitted } = useFormState({ control: form.control });
   const isTooLong = useHasProblem(form, 'totalTooLong');
@@ -43,7 +44,7 @@ export function SaveBar({ form, id }: { form: TimerForm; id: string }): ReactNod
   const allowLeaving = useLeaveGuard(isDirty);
 
   const save = form.handleSubmit((draft) => {
-    timers.save(draft, id);
+    saveTimer(app, draft, id);
     allowLeaving();
     router.dismissTo('/modes/timers', { withAnchor: true });
   });

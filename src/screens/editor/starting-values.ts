@@ -5,13 +5,13 @@ import { BLOCK_COLORS } from '@/core/block-colors';
 import { type Block, DEFAULT_ROUTINE_OPTIONS } from '@/core/routine';
 import type { TimerDraft } from '@/core/saved-timer';
 
-import { BLOCK_NAMES } from '../gallery/block-names';
+import { BLOCK_NAMES } from '@/words/block-names';
 
 // Everything new comes filled in, so that it can be saved without typing a word.
 
-export function newTimer(others: TimerDraft[], i18n: I18n): TimerDraft {
+export function newTimer(takenNames: string[], i18n: I18n): TimerDraft {
   return {
-    name: unusedName(others, i18n),
+    name: unusedName(takenNames, i18n),
     routine: { ...DEFAULT_ROUTINE_OPTIONS, blocks: [work(i18n), rest(i18n)], rounds: 5 },
   };
 }
@@ -41,8 +41,8 @@ function rest(i18n: I18n): Block {
   return { name, durationSec: 15, colorHex: BLOCK_COLORS.green };
 }
 
-function unusedName(others: TimerDraft[], i18n: I18n): string {
-  const taken = new Set(others.map(({ name }) => name));
+function unusedName(takenNames: string[], i18n: I18n): string {
+  const taken = new Set(takenNames);
   for (let number = 1; ; number += 1) {
     const name = i18n._(msg`Timer ${number}`);
     if (!taken.has(name)) return name;

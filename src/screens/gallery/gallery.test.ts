@@ -1,15 +1,13 @@
-import { atom } from 'nanostores';
-
 import { type Locale, LOCALES } from '@/core/locale';
 import { totalMs } from '@/core/routine';
 import { timerDraftSchema } from '@/core/saved-timer';
-import { createI18n } from '@/state/i18n';
 
 import { GALLERY } from './gallery';
 import { timerFromTemplate } from './template';
+import { i18nFor } from '../../../dev/testing/i18n';
 
 function galleryIn(locale: Locale) {
-  const i18n = createI18n(atom(locale));
+  const i18n = i18nFor(locale);
   return GALLERY.flatMap(({ templates }) => templates).map((template) =>
     timerFromTemplate(template, i18n),
   );

@@ -1,3 +1,4 @@
+import { saveTimer } from '@/state/saved-timers';
 import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
@@ -11,17 +12,17 @@ import { TimerSummary } from '@/ui/timer-summary';
 import { useFontScale } from '@/ui/use-font-scale';
 
 import { type Template, timerFromTemplate } from './template';
-import { useEditorGate } from '../editor/use-editor-gate';
-import { useChooseTimer } from '../modes/use-choose-timer';
+import { useEditorGate } from '@/hooks/use-editor-gate';
+import { useChooseTimer } from '@/hooks/use-choose-timer';
 
 /** With less room than this for the summary, Use moves to a line of its own. */
 const MIN_SUMMARY_WIDTH = 170;
 
 export function TemplateRow({ template }: { template: Template }): ReactNode {
   const { t, i18n } = useLingui();
-  const { timers, services } = useApp();
+  const app = useApp();
   // Settled beforehand, so that a double tap makes one copy.
-  const [copyId] = useState(() => services.random.uuid());
+  const [copyId] = useState(() => app.services.random.uuid());
   const { needsPro, gated } = useEditorGate();
   const chooseTimer = useChooseTimer();
   const flexBasis = MIN_SUMMARY_WIDTH * useFontScale();
@@ -29,7 +30,7 @@ export function TemplateRow({ template }: { template: Template }): ReactNode {
   const { name } = timer;
 
   function saveCopy(): void {
-    timers.save(timer, copyId);
+    saveTimer(app, timer, copyId);
     router.dismissTo('/modes/timers');
   }
 

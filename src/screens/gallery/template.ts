@@ -4,7 +4,7 @@ import { BLOCK_COLORS, type BlockColor } from '@/core/block-colors';
 import { type Block, DEFAULT_ROUTINE_OPTIONS } from '@/core/routine';
 import type { TimerDraft } from '@/core/saved-timer';
 
-import { BLOCK_NAMES } from './block-names';
+import { BLOCK_NAMES } from '@/words/block-names';
 
 export type TemplateBlock = [
   name: keyof typeof BLOCK_NAMES,

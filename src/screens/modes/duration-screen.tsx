@@ -1,3 +1,4 @@
+import { getLastCustomSec } from '@/state/recent-timers';
 import { useLingui } from '@lingui/react/macro';
 import { Stack } from 'expo-router';
 import { type ReactNode, useState } from 'react';
@@ -12,14 +13,14 @@ import { useIsSideways } from '@/ui/use-is-sideways';
 import { durationInWords } from '@/words/durations';
 
 import { MinutesWheel } from './minutes-wheel';
-import { useChooseTimer } from './use-choose-timer';
+import { useChooseTimer } from '@/hooks/use-choose-timer';
 
 /** The page doesn't scroll, so that the wheel gets every drag. Sideways, it has two columns. */
 export function DurationScreen(): ReactNode {
   const { t, i18n } = useLingui();
-  const { state } = useApp();
+  const app = useApp();
   const chooseTimer = useChooseTimer();
-  const [minutes, setMinutes] = useState(state.$lastCustomMinutes.get());
+  const [minutes, setMinutes] = useState(() => Math.round(getLastCustomSec(app) / 60));
   const duration = durationInWords(minutes * 60, i18n);
   const isSideways = useIsSideways();
 

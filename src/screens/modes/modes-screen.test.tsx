@@ -17,7 +17,7 @@ const wheel = () => screen.getByRole('slider', { name: 'Duration' });
 
 async function openWheelAt(minutes: number) {
   const { app } = await openApp();
-  app.state.$lastCustomMinutes.set(minutes);
+  app.store.setCell('state', 'lastCustomMinutes', 'value', minutes);
   await chooseMode(/^Custom duration/);
 }
 

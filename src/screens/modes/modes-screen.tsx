@@ -1,5 +1,5 @@
+import { useRun } from '@/state/run';
 import { useLingui } from '@lingui/react/macro';
-import { useStore } from '@nanostores/react';
 import { router } from 'expo-router';
 import Coffee from 'lucide-react-native/icons/coffee';
 import Hourglass from 'lucide-react-native/icons/hourglass';
@@ -9,18 +9,17 @@ import Timer from 'lucide-react-native/icons/timer';
 import type { ReactNode } from 'react';
 
 import { MAX_CUSTOM_MINUTES, pomodoro, STOPWATCH } from '@/core/modes';
-import { useApp } from '@/state/use-app';
 import { Page } from '@/ui/page';
 import { Row } from '@/ui/row';
 import { Section } from '@/ui/section';
 import { pomodoroNames } from '@/words/timer-names';
 
 import { PresetTiles } from './preset-tiles';
-import { useChooseTimer } from './use-choose-timer';
+import { useChooseTimer } from '@/hooks/use-choose-timer';
 
 export function ModesScreen(): ReactNode {
   const { t, i18n } = useLingui();
-  const { mode } = useStore(useApp().state.$run);
+  const { mode } = useRun();
   const chooseTimer = useChooseTimer();
 
   return (

@@ -1,16 +1,15 @@
+import { useRun } from '@/state/run';
 import { useLingui } from '@lingui/react/macro';
-import { useStore } from '@nanostores/react';
 import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
 import { PRESET_MINUTES, singleTimer } from '@/core/modes';
 import { blocksTotalSec } from '@/core/routine';
-import { useApp } from '@/state/use-app';
 import { Text } from '@/ui/text';
 import { PRESSED_OPACITY, RADIUS, SPACE, useTheme } from '@/ui/theme';
 import { durationInWords } from '@/words/durations';
 
-import { useChooseTimer } from './use-choose-timer';
+import { useChooseTimer } from '@/hooks/use-choose-timer';
 
 export function PresetTiles(): ReactNode {
   return (
@@ -25,7 +24,7 @@ export function PresetTiles(): ReactNode {
 function PresetTile({ minutes }: { minutes: number }): ReactNode {
   const { t, i18n } = useLingui();
   const theme = useTheme();
-  const run = useStore(useApp().state.$run);
+  const run = useRun();
   const chooseTimer = useChooseTimer();
   const durationSec = minutes * 60;
   const isSelected = run.mode === 'preset' && blocksTotalSec(run.routine) === durationSec;

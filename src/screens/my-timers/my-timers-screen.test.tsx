@@ -1,3 +1,4 @@
+import { attempt } from '@/state/errors';
 import { screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
@@ -17,13 +18,14 @@ import {
   wait,
 } from '../../../dev/testing/drive-app';
 import { intervals, openMyTimers, pressTimerAction } from '../../../dev/testing/drive-my-timers';
+import { storedTimers } from '../../../dev/testing/launch';
 
 const SPRINTS = intervals('Sprints');
 
 async function outliveTrial(phone: Phone) {
-  await perform(() => phone.$isInFront.set(false));
+  await perform(() => phone.isInFront.set(false));
   jest.setSystemTime(Date.now() + 15 * DAY_MS);
-  await perform(() => phone.$isInFront.set(true));
+  await perform(() => phone.isInFront.set(true));
 }
 
 test('a first launch has no timers', async () => {
@@ -41,11 +43,11 @@ test('a tap loads a timer without starting it', async () => {
 });
 
 test('a screen reader duplicates a timer by a named action', async () => {
-  const { app } = await openMyTimers([SPRINTS]);
+  const { phone } = await openMyTimers([SPRINTS]);
 
   await chooseScreenReaderAction(screen.getByRole('button', { name: /^Sprints/ }), 'Duplicate');
 
-  expect(app.timers.$all.get()).toMatchObject([intervals('Sprints copy'), SPRINTS]);
+  expect(storedTimers(phone)).toMatchObject([SPRINTS, intervals('Sprints copy')]);
 });
 
 test('a timer is deleted after a question that names it', async () => {
@@ -147,33 +149,33 @@ describe('a loaded timer', () => {
 
 describe('the gallery', () => {
   test('Use puts a copy into My timers', async () => {
-    const { app } = await openApp();
+    const { phone } = await openApp();
     await chooseMode('Gallery');
 
     await press('Use Tabata 20/10 ×8');
 
     expect(screen.getByText('Work 00:20 · Rest 00:10 · 8 rounds')).toBeVisible();
-    expect(app.timers.$all.get()).toMatchObject([{ fromTemplateId: 'tabata' }]);
+    expect(storedTimers(phone)).toMatchObject([{ fromTemplateId: 'tabata' }]);
   });
 
   test('two quick taps on Use make one copy', async () => {
-    const { app } = await openApp();
+    const { phone } = await openApp();
     await chooseMode('Gallery');
 
     await doubleTap('Use Plank ladder');
 
-    expect(app.timers.$all.get()).toHaveLength(1);
+    expect(storedTimers(phone)).toHaveLength(1);
   });
 
   test('a tap loads a timer without saving it, even without Pro', async () => {
-    const { app, phone } = await openApp();
+    const { phone } = await openApp();
     await outliveTrial(phone);
     await chooseMode('Gallery');
 
     await press(/^French press/);
 
     expect(face()).toHaveAccessibleName('Steep, 4 minutes left, ready');
-    expect(app.timers.$all.get()).toEqual([]);
+    expect(storedTimers(phone)).toEqual([]);
   });
 });
 
@@ -213,12 +215,12 @@ describe('without Pro', () => {
     ['Use', pressUse],
     ['a link to the editor', () => perform(() => router.navigate('/editor?id=timer-0'))],
   ])('%s opens the Upgrade sheet and saves nothing', async (_way, attempt) => {
-    const { app } = await openWithoutPro();
+    const { phone } = await openWithoutPro();
 
     await attempt();
 
     expect(screen.getByRole('button', { name: /^Restore/ })).toBeVisible();
-    expect(app.timers.$all.get()).toMatchObject([SPRINTS]);
+    expect(storedTimers(phone)).toMatchObject([SPRINTS]);
   });
 
   test('an editor that was already open still saves', async () => {

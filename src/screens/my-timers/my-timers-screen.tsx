@@ -1,12 +1,11 @@
+import { useLoadTimers } from '@/state/use-load-timers';
+import { useTimer, useTimerIds } from '@/state/saved-timers';
 import { useLingui } from '@lingui/react/macro';
-import { useStore } from '@nanostores/react';
 import { router, Stack } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
-import type { SavedTimer } from '@/core/saved-timer';
-import { useApp } from '@/state/use-app';
 import { BottomBar } from '@/ui/bottom-bar';
 import { Button } from '@/ui/button';
 import { usePageStyle } from '@/ui/page';
@@ -15,32 +14,28 @@ import { SPACE } from '@/ui/theme';
 
 import { NoTimers } from './no-timers';
 import { TimerRow } from './timer-row';
-import { useEditorGate } from '../editor/use-editor-gate';
+import { useEditorGate } from '@/hooks/use-editor-gate';
 
 export function MyTimersScreen(): ReactNode {
   const { t } = useLingui();
-  const { $all } = useApp().timers;
-  const timers = useStore($all);
+  const status = useLoadTimers();
+  const timerIds = useTimerIds();
+  const [newestId] = timerIds;
   const { needsPro, gated } = useEditorGate();
-  const list = useRef<FlatList<SavedTimer>>(null);
+  const list = useRef<FlatList<string>>(null);
 
   // A new timer or a copy goes to the top, which may be out of view.
-  useEffect(
-    () =>
-      $all.listen((all, before = []) => {
-        if (all.length > before.length) list.current?.scrollToOffset({ offset: 0 });
-      }),
-    [$all],
-  );
+  useEffect(() => list.current?.scrollToOffset({ offset: 0 }), [newestId]);
 
   return (
     <>
       <Stack.Screen options={{ title: t`My timers` }} />
       <FlatList
         ref={list}
-        data={timers}
+        data={timerIds}
+keyExtractor={String}
         renderItem={renderRow}
-        ListEmptyComponent={NoTimers}
+        ListEmptyComponent={status === 'loading' ? null : NoTimers}
         windowSize={3}
         contentContainerStyle={[usePageStyle(), styles.list]}
       />
@@ -59,8 +54,13 @@ export function MyTimersScreen(): ReactNode {
   );
 }
 
-function renderRow({ item }: { item: SavedTimer }): ReactElement {
-  return <TimerRow timer={item} />;
+function renderRow({ item }: { item: string }): ReactElement {
+  return <SavedTimerRow id={item} />;
+}
+
+function SavedTimerRow({ id }: { id: string }): ReactNode {
+  const timer = useTimer(id);
+  return timer && <TimerRow timer={timer} />;
 }
 
 const styles = StyleSheet.create({

@@ -8,16 +8,17 @@ import { RoutineBar } from '@/ui/routine-bar';
 import { Text } from '@/ui/text';
 import { SPACE } from '@/ui/theme';
 
-import { newCoolDown, newTimer, newWarmUp } from '../editor/starting-values';
+import { pomodoro } from '@/core/modes';
+import { pomodoroNames } from '@/words/timer-names';
 
 export function NoTimers(): ReactNode {
   const { t, i18n } = useLingui();
-  const { routine } = newTimer([], i18n);
+  const { routine } = pomodoro(pomodoroNames(i18n));
   return (
     <View style={styles.empty}>
       <View style={styles.picture}>
         <RoutineBar
-          routine={{ ...routine, warmUp: newWarmUp(i18n), coolDown: newCoolDown(i18n) }}
+          routine={routine}
         />
       </View>
       <Text role="heading" variant="headline" style={styles.words}>

@@ -14,7 +14,7 @@ import { TimerSummary } from '@/ui/timer-summary';
 import { SwipeToDelete } from './swipe-to-delete';
 import { routineOutline } from './timer-words';
 import { useTimerActions } from './use-timer-actions';
-import { useChooseTimer } from '../modes/use-choose-timer';
+import { useChooseTimer } from '@/hooks/use-choose-timer';
 
 /** A tap loads the timer. Its actions are behind a button, and Delete behind a swipe too. */
 export function TimerRow({ timer }: { timer: SavedTimer }): ReactNode {

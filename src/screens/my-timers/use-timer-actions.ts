@@ -1,3 +1,4 @@
+import { deleteTimer, saveTimer } from '@/state/saved-timers';
 import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
 import Copy from 'lucide-react-native/icons/copy';
@@ -9,7 +10,7 @@ import { useApp } from '@/state/use-app';
 import type { Action } from '@/ui/actions';
 
 import { copyName } from './timer-words';
-import { useEditorGate } from '../editor/use-editor-gate';
+import { useEditorGate } from '@/hooks/use-editor-gate';
 
 interface TimerActions {
   actions: Action[];
@@ -19,23 +20,23 @@ interface TimerActions {
 
 export function useTimerActions(timer: SavedTimer): TimerActions {
   const { t, i18n } = useLingui();
-  const { timers, services } = useApp();
+  const app = useApp();
   const { needsPro, gated } = useEditorGate();
   const { id, name } = timer;
 
   async function askToDelete(): Promise<boolean> {
-    const isSure = await services.dialogs.confirm({
+    const isSure = await app.services.dialogs.confirm({
       title: t`Delete “${name}”?`,
       message: t`This can’t be undone.`,
       confirmLabel: t`Delete`,
       cancelLabel: t`Cancel`,
     });
-    if (isSure) timers.remove(id);
+    if (isSure) deleteTimer(app, id);
     return isSure;
   }
 
   const edit = gated(() => router.navigate({ pathname: '/editor', params: { id } }));
-  const duplicate = gated(() => timers.save({ ...timer, name: copyName(name, i18n) }));
+  const duplicate = gated(() => saveTimer(app, { ...timer, name: copyName(name, i18n) }));
 
   return {
     actions: [

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { CloseButton } from '@/ui/close-button';
 import { useIsSystemDark, useTheme } from '@/ui/theme';
 
-import { ProblemBanner } from './problem-banner';
+import { ErrorBanner } from './error-banner';
 import { HEADER_OPTIONS } from './sheet-layout';
 
 /** For a route that only acts on its link and leaves. */
@@ -27,7 +27,7 @@ export function RootLayout(): ReactNode {
         screenLayout={({ children }) => (
           <>
             {children}
-            <ProblemBanner />
+            <ErrorBanner />
           </>
         )}
       >

@@ -1,3 +1,4 @@
+import { getSettings } from '@/state/settings';
 import { useLingui } from '@lingui/react/macro';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
@@ -6,14 +7,14 @@ import { requestedTimer, timerRequestSchema } from '@/core/command';
 import { useApp } from '@/state/use-app';
 import { pomodoroFor } from '@/words/timer-names';
 
-import { useChooseTimer } from '../modes/use-choose-timer';
+import { useChooseTimer } from '@/hooks/use-choose-timer';
 
 /**
  * `/start?mode=pomodoro` or `/start?mode=duration&durationSec=300`. A control or a tile can't ask
  * before it replaces a running timer, so it sends the person here.
  */
 export function StartLinkScreen(): null {
-  const { run, state } = useApp();
+  const app = useApp();
   const { i18n } = useLingui();
   const { mode, durationSec } = useLocalSearchParams();
   const chooseTimer = useChooseTimer();
@@ -21,8 +22,8 @@ export function StartLinkScreen(): null {
   const startRequested = useEffectEvent(async (params: unknown) => {
     const request = timerRequestSchema.safeParse(params);
     const timer =
-      request.success && requestedTimer(request.data, pomodoroFor(state.$settings.get(), i18n));
-    if (timer && (await chooseTimer(timer))) run.toggle();
+      request.success && requestedTimer(request.data, pomodoroFor(getSettings(app), i18n));
+    if (timer && (await chooseTimer(timer))) app.run.toggle();
   });
 
   useEffect(() => {

@@ -1,5 +1,6 @@
+import { usePermissions } from '@/state/permissions';
+import { attempt } from '@/state/errors';
 import { useLingui } from '@lingui/react/macro';
-import { useStore } from '@nanostores/react';
 import { router } from 'expo-router';
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import type { ReactNode } from 'react';
@@ -11,11 +12,11 @@ import { useTheme } from '@/ui/theme';
 import { SOUND_NAMES } from '@/words/sound-names';
 
 import { SettingSwitch } from './setting-switch';
-import { useSettings } from './use-settings';
+import { useSettingControls } from './use-setting-controls';
 
 export function AlertSections(): ReactNode {
   const { t } = useLingui();
-  const { settings } = useSettings();
+  const { settings } = useSettingControls();
 
   return (
     <>
@@ -38,17 +39,17 @@ export function AlertSections(): ReactNode {
 }
 
 function NotificationsRow(): ReactNode {
-  const { state, services, chores } = useApp();
+  const app = useApp();
   const { t } = useLingui();
   const theme = useTheme();
-  const isDenied = useStore(state.$notificationPermission) === 'denied';
+  const isDenied = usePermissions().notifications === 'denied';
 
   return (
     <Row
       title={isDenied ? t`Notifications off — open settings` : t`Notification settings`}
       detail={isDenied ? t`Timers stay silent while the app is in the background.` : undefined}
       tone={isDenied ? 'danger' : 'text'}
-      onPress={() => chores.attempt('open', () => services.notifications.openSystemSettings())}
+      onPress={() => attempt(app, 'open', () => app.services.notifications.openSystemSettings())}
     >
       <ArrowUpRight size={18} color={theme.secondary} />
     </Row>

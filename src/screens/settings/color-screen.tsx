@@ -12,7 +12,7 @@ import { ColorPanel } from './color-panel';
 import { HexField } from './hex-field';
 import { PreviewedPage } from './previewed-page';
 import { type ColorSetting, useCustomColor } from './use-custom-color';
-import { useSettings } from './use-settings';
+import { useSettingControls } from './use-setting-controls';
 
 const FINGER_AT_REST_MS = 500;
 
@@ -27,7 +27,7 @@ export function BackgroundColorScreen(): ReactNode {
 function ColorScreen({ setting }: { setting: ColorSetting }): ReactNode {
   const { t } = useLingui();
   const { clock } = useApp().services;
-  const { choose } = useSettings();
+  const { choose } = useSettingControls();
   const { title, custom, color } = useCustomColor(setting);
   // A moving finger changes only the preview, and not the disk and the lock screen at every frame.
   const [dragged, setDragged] = useState<HexColor>();

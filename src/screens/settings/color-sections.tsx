@@ -8,14 +8,14 @@ import { FaceCard } from '@/ui/face-card';
 import { Section } from '@/ui/section';
 
 import { CustomColorRow } from './custom-color-row';
-import { PALETTE_NAMES, SCHEME_NAMES } from './names';
+import { PALETTE_NAMES, SCHEME_NAMES } from '@/words/appearance-names';
 import { PicturePicker, THUMBNAIL } from './picture-picker';
 import { SettingSwitch } from './setting-switch';
-import { useSettings } from './use-settings';
+import { useSettingControls } from './use-setting-controls';
 
 export function ColorSections(): ReactNode {
   const { t } = useLingui();
-  const { settings } = useSettings();
+  const { settings } = useSettingControls();
 
   return (
     <>
@@ -51,7 +51,7 @@ export function ColorSections(): ReactNode {
 }
 
 function SchemePicture({ schemeId }: { schemeId: SchemeId }): ReactNode {
-  const { settings } = useSettings();
+  const { settings } = useSettingControls();
   return <FaceCard appearance={{ ...settings, ...uncovered({ schemeId }) }} {...THUMBNAIL} />;
 }
 

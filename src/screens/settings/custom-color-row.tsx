@@ -1,9 +1,8 @@
-import { useStore } from '@nanostores/react';
+import { useIsPro } from '@/state/pro';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useApp } from '@/state/use-app';
 import { ProBadge } from '@/ui/pro-badge';
 import { Row } from '@/ui/row';
 import { useTheme } from '@/ui/theme';
@@ -16,7 +15,7 @@ const ROUTES = {
 } as const;
 
 export function CustomColorRow({ setting }: { setting: ColorSetting }): ReactNode {
-  const isPro = useStore(useApp().state.$isPro);
+  const isPro = useIsPro();
   const { title, custom, color } = useCustomColor(setting);
   const borderColor = useTheme().separator;
 

@@ -8,7 +8,7 @@ import { Row } from '@/ui/row';
 import { Section } from '@/ui/section';
 
 import { SettingSwitch } from './setting-switch';
-import { useSettings } from './use-settings';
+import { useSettingControls } from './use-setting-controls';
 
 const KEEP_AWAKE_NAMES: Record<KeepAwake, MessageDescriptor> = {
   off: msg({ message: 'Off', context: 'keep the screen awake' }),
@@ -18,7 +18,7 @@ const KEEP_AWAKE_NAMES: Record<KeepAwake, MessageDescriptor> = {
 
 export function DisplaySections(): ReactNode {
   const { t } = useLingui();
-  const { settings, choose } = useSettings();
+  const { settings, choose } = useSettingControls();
 
   return (
     <>

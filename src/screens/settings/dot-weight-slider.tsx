@@ -7,12 +7,12 @@ import { DOT_WEIGHTS } from '@/core/appearance';
 import { Text } from '@/ui/text';
 import { SPACE, TOUCH_TARGET, useTheme } from '@/ui/theme';
 
-import { useSettings } from './use-settings';
+import { useSettingControls } from './use-setting-controls';
 
 export function DotWeightSlider(): ReactNode {
   const { t } = useLingui();
   const theme = useTheme();
-  const { settings, choose } = useSettings();
+  const { settings, choose } = useSettingControls();
   const isRound = settings.dotShape === 'round';
 
   // The slider reports every movement of the finger, also within one step.

@@ -9,7 +9,7 @@ import { SAMPLE_READINGS } from '@/ui/sample-readings';
 import { Section } from '@/ui/section';
 
 import { PicturePicker, THUMBNAIL } from './picture-picker';
-import { useSettings } from './use-settings';
+import { useSettingControls } from './use-setting-controls';
 
 const NAMES: Record<EndBehaviour, MessageDescriptor> = {
   freeze: msg`Freeze`,
@@ -25,7 +25,7 @@ const EXPLANATIONS: Record<EndBehaviour, MessageDescriptor> = {
 
 export function EndSection(): ReactNode {
   const { t } = useLingui();
-  const { settings } = useSettings();
+  const { settings } = useSettingControls();
 
   return (
     <Section title={t`At the end`} footer={t(EXPLANATIONS[settings.endBehaviour])}>

@@ -8,7 +8,7 @@ import { ProBadge } from '@/ui/pro-badge';
 import { Text } from '@/ui/text';
 import { PRESSED_OPACITY, SPACE, useTheme } from '@/ui/theme';
 
-import { useSettings } from './use-settings';
+import { useSettingControls } from './use-setting-controls';
 
 /** At this width a phone's edge cuts through a picture, which shows that there are more. */
 export const THUMBNAIL = { width: 92, height: 54 };
@@ -26,7 +26,7 @@ interface Props<Key extends PictureSetting> {
 export function PicturePicker<Key extends PictureSetting>(props: Props<Key>): ReactNode {
   const { setting, options, names, renderPicture } = props;
   const { t } = useLingui();
-  const { settings, isLocked, choose } = useSettings();
+  const { settings, isLocked, choose } = useSettingControls();
   const row = useRef<ScrollView>(null);
 
   function scrollIntoView({ nativeEvent: { layout } }: LayoutChangeEvent): void {

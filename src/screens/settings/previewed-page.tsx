@@ -1,4 +1,5 @@
-import { useStore } from '@nanostores/react';
+import { useSettings } from '@/state/settings';
+import { useReading } from '@/state/ticker';
 import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -8,7 +9,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Appearance } from '@/core/appearance';
 import { uncovered } from '@/core/settings';
 import type { Size } from '@/faces/scene';
-import { useApp } from '@/state/use-app';
 import { FaceCard } from '@/ui/face-card';
 import { usePageStyle } from '@/ui/page';
 import { SPACE } from '@/ui/theme';
@@ -57,9 +57,8 @@ export function PreviewedPage({ title, draft, children }: Props): ReactNode {
 
 /** The only part of Settings that renders each second. */
 function LivePreview({ draft, ...size }: Size & Pick<Props, 'draft'>): ReactNode {
-  const { state } = useApp();
-  const settings = useStore(state.$settings);
-  const reading = useStore(state.$reading);
+  const settings = useSettings();
+  const reading = useReading();
   const appearance = draft ? { ...settings, ...uncovered(draft) } : settings;
   // A pause would dim the colours that are being chosen, and a checkmark would hide the digits.
   const status = reading.status === 'overtime' ? 'overtime' : 'running';

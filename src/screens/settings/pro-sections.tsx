@@ -1,16 +1,15 @@
+import { usePurchase } from '@/state/purchase';
 import { useLingui } from '@lingui/react/macro';
-import { useStore } from '@nanostores/react';
 import { router } from 'expo-router';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactNode } from 'react';
 
-import { useApp } from '@/state/use-app';
 import { Row, RowContent } from '@/ui/row';
 import { Section } from '@/ui/section';
 
-import { UnlockCode } from '../upgrade/unlock-code';
-import { useTrialStatus } from '../upgrade/use-trial-status';
+import { UnlockCode } from '@/ui/unlock-code';
+import { useTrialStatus } from '@/hooks/use-trial-status';
 
 /** For someone who has not bought Pro. */
 export function TrialSection(): ReactNode {
@@ -31,7 +30,7 @@ export function TrialSection(): ReactNode {
 
 export function PurchaseSections(): ReactNode {
   const { t } = useLingui();
-  const { purchased, token } = useStore(useApp().state.$purchase);
+  const { purchased, token } = usePurchase();
   return (
     <>
       <Section title={t`Pro`}>

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { ProBadge } from '@/ui/pro-badge';
 import { SwitchRow } from '@/ui/switch-row';
 
-import { useSettings } from './use-settings';
+import { useSettingControls } from './use-setting-controls';
 
 interface Props {
   setting:
@@ -13,7 +13,7 @@ interface Props {
 }
 
 export function SettingSwitch({ setting, ...words }: Props): ReactNode {
-  const { settings, isLocked, choose } = useSettings();
+  const { settings, isLocked, choose } = useSettingControls();
   return (
     <SwitchRow
       {...words}

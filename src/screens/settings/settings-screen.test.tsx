@@ -1,3 +1,4 @@
+import { changeSettings, getSettings } from '@/state/settings';
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createPhone } from '../../../dev/stand-ins/phone';
@@ -57,7 +58,7 @@ test.each([
 
   expect(drawing('timer')).not.toEqual(before);
   await kill();
-  expect((await openApp(phone)).app.state.$settings.get()).toMatchObject(expected);
+  expect(getSettings((await openApp(phone)).app)).toMatchObject(expected);
 });
 
 test('the settings that are not about the digits survive a restart', async () => {
@@ -76,7 +77,7 @@ test('the settings that are not about the digits survive a restart', async () =>
 
   const { app } = await openApp(phone);
 
-  expect(app.state.$settings.get()).toMatchObject({
+  expect(getSettings(app)).toMatchObject({
     endBehaviour: 'overtime',
     iconId: 'vfdCyan',
     haptics: false,
@@ -147,7 +148,7 @@ describe('custom colours', () => {
     const { app } = await openOverRunningTimer();
     const dark = drawing('timer');
     await perform(() =>
-      app.changeSettings({ customText: '#FF0000', customBackground: '#FFFFFF', palette: 'neon' }),
+      changeSettings(app, { customText: '#FF0000', customBackground: '#FFFFFF', palette: 'neon' }),
     );
 
     await pick('Dark', 'schemeId');
@@ -161,18 +162,18 @@ describe('custom colours', () => {
 
     await press('Use the scheme’s colour');
 
-    expect(app.state.$settings.get().customText).toBeUndefined();
+    expect(getSettings(app).customText).toBeUndefined();
   });
 
   test('come from the picker too', async () => {
     const { app } = await openOverRunningTimer();
-    await perform(() => app.changeSettings({ customText: '#FF0000' }));
+    await perform(() => changeSettings(app, { customText: '#FF0000' }));
     await press(/^Text colour/);
 
     await chooseScreenReaderAction(screen.getByLabelText('Hue'), 'increment');
     await wait(100);
 
-    expect(app.state.$settings.get().customText).toBe('#FF0400');
+    expect(getSettings(app).customText).toBe('#FF0400');
   });
 
   test('are picked in a sheet that a drag cannot pull down', async () => {
@@ -190,6 +191,6 @@ describe('custom colours', () => {
     await typeColor(/^Text colour/, '123', '1234', '1234G');
 
     expect(screen.getByRole('alert')).toHaveTextContent(/^Use 3 or 6 of the characters/);
-    expect(app.state.$settings.get().customText).toBeUndefined();
+    expect(getSettings(app).customText).toBeUndefined();
   });
 });

@@ -1,10 +1,10 @@
+import { useLocale } from '@/state/locale';
+import { usePurchase } from '@/state/purchase';
 import { useLingui } from '@lingui/react/macro';
-import { useStore } from '@nanostores/react';
 import type { ReactNode } from 'react';
 
 import type { Locale } from '@/core/locale';
 import { ICON_IDS } from '@/core/settings';
-import { useApp } from '@/state/use-app';
 import { RowContent } from '@/ui/row';
 import { Section } from '@/ui/section';
 
@@ -12,8 +12,8 @@ import { AlertSections } from './alert-sections';
 import { ColorSections } from './color-sections';
 import { DisplaySections } from './display-sections';
 import { EndSection } from './end-section';
-import { IconPicture } from './icon-picture';
-import { ICON_NAMES } from './names';
+import { IconPicture } from '@/ui/icon-picture';
+import { ICON_NAMES } from '@/words/appearance-names';
 import { PicturePicker, THUMBNAIL } from './picture-picker';
 import { PreviewedPage } from './previewed-page';
 import { PurchaseSections, TrialSection } from './pro-sections';
@@ -30,10 +30,9 @@ const LANGUAGE_NAMES: Record<Locale, string> = {
 };
 
 export function SettingsScreen(): ReactNode {
-  const { state } = useApp();
   const { t } = useLingui();
-  const { purchased } = useStore(state.$purchase);
-  const language = LANGUAGE_NAMES[useStore(state.$locale)];
+  const { purchased } = usePurchase();
+  const language = LANGUAGE_NAMES[useLocale()];
 
   return (
     <PreviewedPage title={t`Settings`}>

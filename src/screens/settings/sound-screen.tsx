@@ -1,3 +1,4 @@
+import { playSound } from '@/state/feedback';
 import { useLingui } from '@lingui/react/macro';
 import type { LucideIcon } from 'lucide-react-native';
 import Bell from 'lucide-react-native/icons/bell';
@@ -18,7 +19,7 @@ import { Section } from '@/ui/section';
 import { SOUND_NAMES } from '@/words/sound-names';
 
 import { PreviewedPage } from './previewed-page';
-import { useSettings } from './use-settings';
+import { useSettingControls } from './use-setting-controls';
 
 const ICONS: Record<SoundId, LucideIcon> = {
   none: VolumeX,
@@ -32,12 +33,12 @@ const ICONS: Record<SoundId, LucideIcon> = {
 };
 
 export function SoundScreen(): ReactNode {
-  const { cues } = useApp();
+  const app = useApp();
   const { t } = useLingui();
-  const { settings, isLocked, choose } = useSettings();
+  const { settings, isLocked, choose } = useSettingControls();
 
   function playAndChoose(soundId: SoundId): void {
-    cues.play(soundId);
+    playSound(app, soundId);
     choose({ soundId });
   }
 

@@ -8,13 +8,13 @@ import { Section } from '@/ui/section';
 import { SwitchRow } from '@/ui/switch-row';
 
 import { DotWeightSlider } from './dot-weight-slider';
-import { STYLE_NAMES } from './names';
+import { STYLE_NAMES } from '@/words/appearance-names';
 import { PicturePicker, THUMBNAIL } from './picture-picker';
-import { useSettings } from './use-settings';
+import { useSettingControls } from './use-setting-controls';
 
 export function StyleSection(): ReactNode {
   const { t } = useLingui();
-  const { settings, isLocked, choose } = useSettings();
+  const { settings, isLocked, choose } = useSettingControls();
   const hasDots = settings.styleId === 'dotMatrix';
 
   return (

@@ -4,7 +4,7 @@ import type { HexColor } from '@/core/appearance';
 import { faceColors } from '@/faces/colors';
 import { useIsSystemDark } from '@/ui/theme';
 
-import { useSettings } from './use-settings';
+import { useSettingControls } from './use-setting-controls';
 
 export type ColorSetting = 'customText' | 'customBackground';
 
@@ -18,12 +18,12 @@ interface CustomColor {
 
 export function useCustomColor(setting: ColorSetting): CustomColor {
   const { t } = useLingui();
-  const { settings } = useSettings();
+  const { settings } = useSettingControls();
   const isSystemDark = useIsSystemDark();
-  const { inks, background } = faceColors({ ...settings, palette: 'none' }, { isSystemDark });
+  const { digitColors, background } = faceColors({ ...settings, palette: 'none' }, { isSystemDark });
   const custom = settings[setting];
 
   return setting === 'customText'
-    ? { title: t`Text colour`, custom, color: custom ?? inks[0] }
+    ? { title: t`Text colour`, custom, color: custom ?? digitColors[0] }
     : { title: t`Background`, custom, color: background };
 }

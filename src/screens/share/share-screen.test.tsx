@@ -1,3 +1,4 @@
+import { changeSettings } from '@/state/settings';
 import { screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
@@ -51,7 +52,7 @@ test('a link too long to scan has no QR code, and says why', async () => {
 
 test('without Pro, the link leaves a Pro style out', async () => {
   const { app, phone } = await openApp(createPhone({ firstLaunchAt: 0 }));
-  await perform(() => app.changeSettings({ styleId: 'flip' }));
+  await perform(() => changeSettings(app, { styleId: 'flip' }));
   await chooseMode('10 minutes');
   await tapFace();
 

@@ -1,5 +1,8 @@
+import { useSettings } from '@/state/settings';
+import { useRun } from '@/state/run';
+import { markRunShared } from '@/state/shared-link';
+import { attempt } from '@/state/errors';
 import { useLingui } from '@lingui/react/macro';
-import { useStore } from '@nanostores/react';
 import Check from 'lucide-react-native/icons/check';
 import Copy from 'lucide-react-native/icons/copy';
 import Share from 'lucide-react-native/icons/share';
@@ -18,14 +21,15 @@ import { SPACE } from '@/ui/theme';
 import { LinkCode } from './link-code';
 
 export function ShareScreen(): ReactNode {
-  const { state, services, run: actions } = useApp();
+  const app = useApp();
+const { services } = app;
   const { t } = useLingui();
-  const run = useStore(state.$run);
-  const settings = useStore(state.$settings);
+  const run = useRun();
+  const settings = useSettings();
   const fragment = run.mode !== 'stopwatch' && linkFragment(run, settings, services.clock.now());
 
   // Showing the code is sharing, too.
-  useEffect(() => actions.noteShared(), [actions, run]);
+  useEffect(() => markRunShared(app, run), [app, run]);
 
   if (!fragment) {
     return (
@@ -49,7 +53,8 @@ export function ShareScreen(): ReactNode {
 }
 
 function LinkButtons({ link }: { link: string }): ReactNode {
-  const { services, chores } = useApp();
+  const app = useApp();
+const { services } = app;
   const { t } = useLingui();
   const [copiedLink, setCopiedLink] = useState<string>();
   const isCopied = copiedLink === link;
@@ -69,13 +74,13 @@ function LinkButtons({ link }: { link: string }): ReactNode {
       <Button
         icon={Share}
         label={t`Share link`}
-        onPress={() => chores.attempt('open', () => services.sharing.share(link))}
+        onPress={() => attempt(app, 'open', () => services.sharing.share(link))}
       />
       <Button
         variant="secondary"
         icon={isCopied ? Check : Copy}
         label={isCopied ? t`Copied` : t`Copy link`}
-        onPress={() => chores.attempt('open', copy)}
+        onPress={() => attempt(app, 'open', copy)}
       />
     </>
   );

@@ -1,5 +1,7 @@
+import { useRun } from '@/state/run';
+import { useSharedRun } from '@/state/shared-link';
+import { useIsInFront } from '@/state/app-state';
 import { useLingui } from '@lingui/react/macro';
-import { useStore } from '@nanostores/react';
 import { type ReactNode, useEffect, useReducer } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -11,10 +13,10 @@ import { Text } from '@/ui/text';
 
 /** The quiet line under the face: the timer's name, when it would end, and an outdated link. */
 export function Caption({ color }: { color: string }): ReactNode {
-  const { state, services } = useApp();
+  const { services } = useApp();
   const { t } = useLingui();
-  const run = useStore(state.$run);
-  const sharedRun = useStore(state.$sharedRun);
+  const run = useRun();
+  const sharedRun = useSharedRun();
   const time = useEndTime(run);
   const now = services.clock.now();
 
@@ -40,9 +42,9 @@ export function Caption({ color }: { color: string }): ReactNode {
 
 /** The clock time at which a stopped countdown would end. It slips, so this wakes once a minute. */
 function useEndTime(run: Run): string | undefined {
-  const { state, services } = useApp();
+  const { services } = useApp();
   const { clock, language } = services;
-  const isInFront = useStore(state.$isInFront);
+  const isInFront = useIsInFront();
   const [, renderAgain] = useReducer((count: number) => count + 1, 0);
   const endsAt = run.progress.status === 'running' ? undefined : projectedEnd(run, clock.now());
 

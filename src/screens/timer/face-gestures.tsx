@@ -1,4 +1,4 @@
-import { useStore } from '@nanostores/react';
+import { useSettings } from '@/state/settings';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -11,7 +11,8 @@ import {
 } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useApp } from '@/state/use-app';
+
+import { useToggleRun } from './use-toggle-run';
 
 const MAX_TAP_TRAVEL = 12;
 const MIN_SWIPE_TRAVEL = 80;
@@ -20,8 +21,8 @@ const HOME_SWIPE_ZONE = 32;
 
 /** Tap to start or pause, hold for the modes, swipe up for Settings: anywhere on the screen. */
 export function FaceGestures({ children }: { children: ReactNode }): ReactNode {
-  const { state, run } = useApp();
-  const { showButton } = useStore(state.$settings);
+  const toggle = useToggleRun();
+  const { showButton } = useSettings();
   const homeSwipeTop = useWindowDimensions().height - useSafeAreaInsets().bottom - HOME_SWIPE_ZONE;
 
   const tap = useTapGesture({
@@ -29,7 +30,7 @@ export function FaceGestures({ children }: { children: ReactNode }): ReactNode {
     runOnJS: true,
     enabled: !showButton,
     maxDistance: MAX_TAP_TRAVEL,
-    onActivate: () => run.toggle(),
+    onActivate: toggle,
   });
 
   const hold = useLongPressGesture({

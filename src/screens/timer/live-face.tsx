@@ -1,5 +1,8 @@
+import { useSettings } from '@/state/settings';
+import { useRun } from '@/state/run';
+import { useReading } from '@/state/ticker';
+import { useIsInFront } from '@/state/app-state';
 import { useLingui } from '@lingui/react/macro';
-import { useStore } from '@nanostores/react';
 import { router, useIsFocused } from 'expo-router';
 import { type ReactNode, useMemo } from 'react';
 import { View, type ViewProps } from 'react-native';
@@ -15,7 +18,7 @@ import { useRunControls } from './use-run-controls';
 /** To a screen reader the face is one control, with every button as a named action. */
 export function LiveFace({ frame }: { frame: Frame }): ReactNode {
   const { t } = useLingui();
-  const appearance = useStore(useApp().state.$settings);
+  const appearance = useSettings();
   const hundredths = useHundredths();
   const { main, ...others } = useRunControls();
 
@@ -47,7 +50,7 @@ interface TickingFaceProps extends ViewProps {
 /** The only part of the screen that renders each second. */
 function TickingFace({ face, ...control }: TickingFaceProps): ReactNode {
   const { i18n } = useLingui();
-  const reading = useStore(useApp().state.$reading);
+  const reading = useReading();
   return (
     <View accessible role="button" aria-label={describeReading(reading, i18n)} {...control}>
       <Face reading={reading} {...face} />
@@ -57,9 +60,9 @@ function TickingFace({ face, ...control }: TickingFaceProps): ReactNode {
 
 /** The stopwatch's hundredths only run while someone can see them. */
 function useHundredths(): FaceProps['hundredths'] {
-  const { state, services } = useApp();
-  const run = useStore(state.$run);
-  const isInFront = useStore(state.$isInFront);
+  const { services } = useApp();
+  const run = useRun();
+  const isInFront = useIsInFront();
   const isVisible = useIsFocused() && isInFront;
 
   return useMemo(() => {

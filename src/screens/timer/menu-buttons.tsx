@@ -1,5 +1,5 @@
+import { useRun } from '@/state/run';
 import { useLingui } from '@lingui/react/macro';
-import { useStore } from '@nanostores/react';
 import { router } from 'expo-router';
 import Settings from 'lucide-react-native/icons/settings';
 import Share from 'lucide-react-native/icons/share';
@@ -7,12 +7,11 @@ import Timer from 'lucide-react-native/icons/timer';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { useApp } from '@/state/use-app';
 import { IconButton } from '@/ui/icon-button';
 
 export function MenuButtons({ color }: { color: string }): ReactNode {
   const { t } = useLingui();
-  const { mode, progress } = useStore(useApp().state.$run);
+  const { mode, progress } = useRun();
   const isRunning = progress.status === 'running';
   const canShare = mode !== 'stopwatch' && (isRunning || progress.status === 'paused');
 

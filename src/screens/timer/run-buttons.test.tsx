@@ -1,3 +1,4 @@
+import { changeSettings } from '@/state/settings';
 import { fireEvent, screen, within } from '@testing-library/react-native';
 
 import {
@@ -56,7 +57,7 @@ describe('the buttons', () => {
 
   test('take over from the face when the Start/Pause button is on', async () => {
     const { app } = await openApp();
-    await perform(() => app.changeSettings({ showButton: true }));
+    await perform(() => changeSettings(app, { showButton: true }));
 
     await press('Start');
     await tapFace();
@@ -66,7 +67,7 @@ describe('the buttons', () => {
 
   test('keep Resume in the place of Pause', async () => {
     const { app } = await startPomodoro();
-    await perform(() => app.changeSettings({ showButton: true }));
+    await perform(() => changeSettings(app, { showButton: true }));
 
     await pressPlace(2);
     await pressPlace(2);
@@ -108,7 +109,7 @@ describe('Undo', () => {
 
   test('brings back overtime that a tap cleared', async () => {
     const { app } = await openApp();
-    await perform(() => app.changeSettings({ endBehaviour: 'overtime' }));
+    await perform(() => changeSettings(app, { endBehaviour: 'overtime' }));
     await tapFace();
     await skipAhead(1_530_000);
     await tapFace();

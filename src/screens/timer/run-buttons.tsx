@@ -1,17 +1,16 @@
-import { useStore } from '@nanostores/react';
+import { useSettings } from '@/state/settings';
+import { useRun } from '@/state/run';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useApp } from '@/state/use-app';
 import { IconButton } from '@/ui/icon-button';
 
 import { useRunControls } from './use-run-controls';
 
 /** Each button has a place of its own, so a second tap on the same spot never hits another. */
 export function RunButtons({ color }: { color: string }): ReactNode {
-  const { state } = useApp();
-  const { showButton } = useStore(state.$settings);
-  const isRunning = useStore(state.$run).progress.status === 'running';
+  const { showButton } = useSettings();
+  const isRunning = useRun().progress.status === 'running';
   const { main, ...others } = useRunControls();
   const { resetOrUndo, addMinute, skip } = isRunning ? {} : others;
   const places = showButton

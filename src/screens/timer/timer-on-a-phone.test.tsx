@@ -1,3 +1,4 @@
+import { changeSettings } from '@/state/settings';
 import { screen } from '@testing-library/react-native';
 
 import { createPhone } from '../../../dev/stand-ins/phone';
@@ -14,11 +15,11 @@ describe('the phone', () => {
   test('with notifications denied hears the end once, on return', async () => {
     const { phone } = await openApp(createPhone({ grantsPermission: false }));
     await tapFace();
-    await perform(() => phone.$isInFront.set(false));
+    await perform(() => phone.isInFront.set(false));
     await wait(1_600_000);
     expect([phone.pendingAlerts, phone.sounds]).toEqual([[], []]);
 
-    await perform(() => phone.$isInFront.set(true));
+    await perform(() => phone.isInFront.set(true));
 
     expect(phone.sounds).toEqual(['chime']);
   });
@@ -34,12 +35,12 @@ describe('the phone', () => {
 
   test('set to stay awake only while charging follows the plug', async () => {
     const { app, phone } = await startPomodoro();
-    await perform(() => app.changeSettings({ keepAwake: 'charging' }));
+    await perform(() => changeSettings(app, { keepAwake: 'charging' }));
 
-    await perform(() => phone.$isPluggedIn.set(true));
+    await perform(() => phone.isPluggedIn.set(true));
     expect(phone.isKeptAwake).toBe(true);
 
-    await perform(() => phone.$isPluggedIn.set(false));
+    await perform(() => phone.isPluggedIn.set(false));
     expect(phone.isKeptAwake).toBe(false);
   });
 

@@ -1,4 +1,4 @@
-import { useStore } from '@nanostores/react';
+import { useSettings } from '@/state/settings';
 import { useIsFocused } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
@@ -6,7 +6,6 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { faceColors } from '@/faces/colors';
-import { useApp } from '@/state/use-app';
 import { FaceBackdrop } from '@/ui/face/face-backdrop';
 import { SPACE, useIsSystemDark } from '@/ui/theme';
 
@@ -16,10 +15,10 @@ import { LiveFace } from './live-face';
 import { MenuButtons } from './menu-buttons';
 import { RunButtons } from './run-buttons';
 import { timerLayout } from './timer-layout';
-import { useOfferUnlockCode } from '../upgrade/use-offer-unlock-code';
+import { useOfferUnlockCode } from '@/hooks/use-offer-unlock-code';
 
 export function TimerScreen(): ReactNode {
-  const settings = useStore(useApp().state.$settings);
+  const settings = useSettings();
   const layout = timerLayout(useWindowDimensions(), useSafeAreaInsets());
   const { controls } = faceColors(settings, { isSystemDark: useIsSystemDark() });
   useOfferUnlockCode();

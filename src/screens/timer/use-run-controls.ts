@@ -1,5 +1,6 @@
+import { useRun } from '@/state/run';
+import { useUndoableAction } from '@/state/undo';
 import { useLingui } from '@lingui/react/macro';
-import { useStore } from '@nanostores/react';
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
@@ -12,6 +13,7 @@ import { useApp } from '@/state/use-app';
 import type { ButtonIcon } from '@/ui/icon-button';
 
 import { PlusMinuteIcon } from './plus-minute-icon';
+import { useToggleRun } from './use-toggle-run';
 
 interface RunControl {
   name: string;
@@ -29,10 +31,11 @@ interface RunControls {
 
 /** What can be done to the run now: the buttons and the screen reader's actions alike. */
 export function useRunControls(): RunControls {
-  const { state, services, run: actions } = useApp();
+  const { services, run: actions } = useApp();
+const toggle = useToggleRun();
   const { t } = useLingui();
-  const run = useStore(state.$run);
-  const canUndo = useStore(state.$undoableRun) !== null;
+  const run = useRun();
+  const canUndo = useUndoableAction() !== undefined;
   const { status } = run.progress;
   const now = services.clock.now();
 
@@ -43,7 +46,7 @@ export function useRunControls(): RunControls {
     finished: { label: t`Reset`, icon: RotateCcw },
   };
   const controls: RunControls = {
-    main: { name: 'activate', ...mainLooks[status], perform: actions.toggle },
+    main: { name: 'activate', ...mainLooks[status], perform: toggle },
   };
 
   if (isLive(run, now)) {
@@ -51,7 +54,7 @@ export function useRunControls(): RunControls {
     controls.resetOrUndo = { name: 'reset', label, icon: RotateCcw, perform: actions.reset };
   } else if (canUndo) {
     const label = t`Undo`;
-    controls.resetOrUndo = { name: 'undo', label, icon: Undo2, perform: actions.undoReset };
+    controls.resetOrUndo = { name: 'undo', label, icon: Undo2, perform: actions.undo };
   }
   if (canAddMinute(run, now)) {
     const label = t`One more minute`;

@@ -1,12 +1,12 @@
+import { usePurchase } from '@/state/purchase';
 import { useLingui } from '@lingui/react/macro';
-import { useStore } from '@nanostores/react';
 import { router } from 'expo-router';
 import { type ReactNode, useCallback, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { isAwaitingPayment } from '@/core/purchase';
 import type { Product } from '@/core/store-api';
-import type { BuyOutcome } from '@/state/purchase-actions';
+import type { BuyOutcome } from '@/state/purchase';
 import { useApp } from '@/state/use-app';
 import { Button } from '@/ui/button';
 import { Text } from '@/ui/text';
@@ -15,14 +15,14 @@ import { SPACE } from '@/ui/theme';
 import { formatPrice } from './format-price';
 import { Notice, StoreUnavailable, WaitingForStore } from './store-status';
 import { useStoreRequest } from './use-store-request';
-import { useTrialStatus } from './use-trial-status';
+import { useTrialStatus } from '@/hooks/use-trial-status';
 
 /** The trial's days, the price, Buy and Restore. */
 export function BuyPanel(): ReactNode {
-  const { state, services, purchase } = useApp();
+  const { services, purchase } = useApp();
   const { t } = useLingui();
   const trialStatus = useTrialStatus();
-  const isAwaited = isAwaitingPayment(useStore(state.$purchase), services.clock.now());
+  const isAwaited = isAwaitingPayment(usePurchase(), services.clock.now());
   const { send: askForProduct, ...product } = useStoreRequest<Product>();
   const order = useStoreRequest<BuyOutcome>();
 

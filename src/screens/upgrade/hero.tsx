@@ -1,10 +1,9 @@
-import { useStore } from '@nanostores/react';
+import { useSettings } from '@/state/settings';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { Appearance } from '@/core/appearance';
 import type { Reading } from '@/core/reading';
-import { useApp } from '@/state/use-app';
 import { FaceCard } from '@/ui/face-card';
 import { Text } from '@/ui/text';
 import { SPACE } from '@/ui/theme';
@@ -40,7 +39,7 @@ interface FaceProps {
 }
 
 export function HeroFace({ look, reading }: FaceProps): ReactNode {
-  const settings = useStore(useApp().state.$settings);
+  const settings = useSettings();
   const window = useWindowDimensions();
   const room = useIsSideways() ? window.width * 0.36 : window.width - 2 * SPACE.l;
   const width = Math.min(Math.round(room), MAX_FACE_WIDTH);

@@ -1,3 +1,4 @@
+import { playSound } from '@/state/feedback';
 import { useLingui } from '@lingui/react/macro';
 import Laptop from 'lucide-react-native/icons/laptop';
 import Play from 'lucide-react-native/icons/play';
@@ -19,7 +20,7 @@ import { SPACE, useTheme } from '@/ui/theme';
 import { SOUND_NAMES } from '@/words/sound-names';
 import { pomodoroNames } from '@/words/timer-names';
 
-import { IconPicture } from '../settings/icon-picture';
+import { IconPicture } from '@/ui/icon-picture';
 
 const COLUMNS = 3;
 
@@ -45,7 +46,7 @@ const PRO_ICON_IDS = ICON_IDS.filter((iconId) => needsPro({ iconId }));
 
 /** What Pro holds, each part with the real thing beneath its name. */
 export function ProFeatures(): ReactNode {
-  const { cues } = useApp();
+  const app = useApp();
   const { t, i18n } = useLingui();
   const theme = useTheme();
 
@@ -77,7 +78,7 @@ export function ProFeatures(): ReactNode {
             key={soundId}
             icon={Play}
             label={t(SOUND_NAMES[soundId])}
-            onPress={() => cues.play(soundId)}
+            onPress={() => playSound(app, soundId)}
           />
         ))}
       </Feature>

@@ -7,7 +7,7 @@ import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 import { parseUnlockCode } from '@/core/unlock-code';
-import type { RestoreOutcome } from '@/state/purchase-actions';
+import type { RestoreOutcome } from '@/state/purchase';
 import { useApp } from '@/state/use-app';
 import { Button } from '@/ui/button';
 import { usePageStyle } from '@/ui/page';

@@ -1,5 +1,5 @@
+import { usePurchase } from '@/state/purchase';
 import { useLingui } from '@lingui/react/macro';
-import { useStore } from '@nanostores/react';
 import { router } from 'expo-router';
 import { type ReactNode, useEffect } from 'react';
 
@@ -10,16 +10,16 @@ import { SAMPLE_READINGS } from '@/ui/sample-readings';
 import { useAnnouncement } from '@/ui/use-announcement';
 
 import { Hero, HeroFace } from './hero';
-import { UnlockCode } from './unlock-code';
+import { UnlockCode } from '@/ui/unlock-code';
 
 /** Thanks a buyer, and offers the unlock code to save. */
 export function Unlocked(): ReactNode {
-  const { state, purchase } = useApp();
+  const { purchase } = useApp();
   const { t } = useLingui();
-  const { token } = useStore(state.$purchase);
+  const { token } = usePurchase();
   const title = t`Pro is unlocked`;
 
-  useEffect(() => purchase.noteCodeSeen(), [purchase]);
+  useEffect(() => purchase.markCodeSeen(), [purchase]);
   useAnnouncement(title);
 
   return (

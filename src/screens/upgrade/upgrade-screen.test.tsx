@@ -1,3 +1,5 @@
+import { changeSettings, getChosenSettings, getSettings } from '@/state/settings';
+import { getIsPro } from '@/state/pro';
 import { screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
@@ -22,9 +24,9 @@ async function openAt(link: string, phone = phoneAfterTrial()) {
 
 async function buyAndPay(phone: Phone) {
   await press('Buy Pro for $4.99');
-  await perform(() => phone.$isInFront.set(false));
+  await perform(() => phone.isInFront.set(false));
   phone.seller.entitlement = { purchased: true };
-  await perform(() => phone.$isInFront.set(true));
+  await perform(() => phone.isInFront.set(true));
 }
 
 async function restoreWith(typed: string) {
@@ -40,7 +42,7 @@ describe('a Pro choice without Pro', () => {
     await pick('Flip Clock, needs Pro');
 
     expect(screen.getByRole('heading', { name: 'Flip Clock' })).toBeVisible();
-    expect(app.state.$chosenSettings.get().styleId).toBe('dotMatrix');
+    expect(getChosenSettings(app).styleId).toBe('dotMatrix');
   });
 
   test('applies once Pro is bought', async () => {
@@ -48,17 +50,17 @@ describe('a Pro choice without Pro', () => {
 
     await buyAndPay(phone);
 
-    expect(app.state.$settings.get().styleId).toBe('crt');
+    expect(getSettings(app).styleId).toBe('crt');
   });
 });
 
 test('a free scheme chosen without Pro leaves the stored Pro colours for a purchase', async () => {
   const { app } = await openAt('/settings');
-  await perform(() => app.changeSettings({ palette: 'neon' }));
+  await perform(() => changeSettings(app, { palette: 'neon' }));
 
   await pick('Light');
 
-  expect(app.state.$chosenSettings.get()).toMatchObject({ schemeId: 'light', palette: 'neon' });
+  expect(getChosenSettings(app)).toMatchObject({ schemeId: 'light', palette: 'neon' });
 });
 
 test('Settings alone causes no request', async () => {
@@ -105,7 +107,7 @@ describe('the unlock code', () => {
     phone.seller.entitlement = { purchased: true };
     await wait(2000);
 
-    expect(app.state.$isPro.get()).toBe(true);
+    expect(getIsPro(app)).toBe(true);
     expect(screen.queryByText(CODE)).toBeNull();
   });
 });

@@ -1,7 +1,8 @@
+import { changeSettings } from '@/state/settings';
+import { usePurchase } from '@/state/purchase';
 import { useLingui } from '@lingui/react/macro';
-import { useStore } from '@nanostores/react';
 import { useLocalSearchParams } from 'expo-router';
-import { type ReactNode, useEffect } from 'react';
+import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
 
 import { uncovered } from '@/core/settings';
 import { useApp } from '@/state/use-app';
@@ -10,12 +11,12 @@ import { PageWithActions } from '@/ui/page-with-actions';
 import { BuyPanel } from './buy-panel';
 import { ProFeatures } from './pro-features';
 import { Unlocked } from './unlocked';
-import { readWish, type Wish } from './upgrade-link';
+import { readWish, type Wish } from '@/core/upgrade-link';
 import { WishPreview } from './wish-preview';
 
 export function UpgradeScreen(): ReactNode {
   const { t } = useLingui();
-  const { purchased } = useStore(useApp().state.$purchase);
+  const { purchased } = usePurchase();
   const wish = readWish(useLocalSearchParams());
   useGrantOnUnlock(wish);
 
@@ -30,12 +31,11 @@ export function UpgradeScreen(): ReactNode {
 
 /** Someone who bought Pro for a choice should not have to make it again. */
 function useGrantOnUnlock({ choice }: Wish): void {
-  const { state, changeSettings } = useApp();
-  useEffect(
-    () =>
-      state.$purchase.listen(({ purchased }, before) => {
-        if (choice && purchased && !before?.purchased) changeSettings(uncovered(choice));
-      }),
-    [state, changeSettings, choice],
-  );
+  const app = useApp();
+  const { purchased } = usePurchase();
+  const [wasPurchased] = useState(purchased);
+  const applyChoice = useEffectEvent(() => choice && changeSettings(app, uncovered(choice)));
+  useEffect(() => {
+    if (purchased && !wasPurchased) applyChoice();
+  }, [purchased, wasPurchased]);
 }

@@ -1,3 +1,4 @@
+import { playSound } from '@/state/feedback';
 import type { MessageDescriptor } from '@lingui/core';
 import { msg } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
@@ -15,9 +16,9 @@ import { SOUND_NAMES } from '@/words/sound-names';
 import { pomodoroNames } from '@/words/timer-names';
 
 import { Hero, HeroFace } from './hero';
-import type { Wish } from './upgrade-link';
-import { IconPicture } from '../settings/icon-picture';
-import { ICON_NAMES, PALETTE_NAMES, SCHEME_NAMES, STYLE_NAMES } from '../settings/names';
+import type { Wish } from '@/core/upgrade-link';
+import { IconPicture } from '@/ui/icon-picture';
+import { ICON_NAMES, PALETTE_NAMES, SCHEME_NAMES, STYLE_NAMES } from '@/words/appearance-names';
 
 const CUSTOM_LOOK: Partial<Appearance> = { customText: '#FFE45C', customBackground: '#1D3FD1' };
 const SHOWPIECE: Partial<Appearance> = {
@@ -28,7 +29,7 @@ const SHOWPIECE: Partial<Appearance> = {
 
 /** Shows the very thing that someone reached for, on a Pomodoro so that a phase shows too. */
 export function WishPreview({ wish }: { wish: Wish }): ReactNode {
-  const { cues } = useApp();
+  const app = useApp();
   const { t, i18n } = useLingui();
   const { iconId, soundId, colorByPhase } = wish.choice ?? {};
   const sample = pomodoro(pomodoroNames(i18n));
@@ -52,7 +53,7 @@ export function WishPreview({ wish }: { wish: Wish }): ReactNode {
           variant="secondary"
           icon={Play}
           label={t`Play the sound`}
-          onPress={() => cues.play(soundId)}
+          onPress={() => playSound(app, soundId)}
         />
       )}
     </Hero>

@@ -1,0 +1,37 @@
+import { getRun } from '@/state/run';
+import { useLingui } from '@lingui/react/macro';
+import { router } from 'expo-router';
+
+import { isLive } from '@/core/run';
+import type { Run } from '@/core/run-schema';
+import { useApp } from '@/state/use-app';
+import { timerName } from '@/words/timer-names';
+
+/**
+ * Loads an idle timer and returns to the face, asking first if that would end a live run.
+ * Resolves to whether it was loaded.
+ */
+export function useChooseTimer(): (timer: Run) => Promise<boolean> {
+  const app = useApp();
+const { services, run } = app;
+  const { t, i18n } = useLingui();
+
+  function mayReplaceWith(timer: Run): Promise<boolean> {
+    const current = timerName(getRun(app), i18n);
+    const next = timerName(timer, i18n);
+    return services.dialogs.confirm({
+      title: t`Replace the current timer?`,
+      message: t`“${current}” will stop, and “${next}” will take its place.`,
+      confirmLabel: t`Replace`,
+      cancelLabel: t`Cancel`,
+    });
+  }
+
+  return async (timer) => {
+    const mustAsk = isLive(getRun(app), services.clock.now());
+    if (mustAsk && !(await mayReplaceWith(timer))) return false;
+    run.load(timer);
+    router.dismissTo('/');
+    return true;
+  };
+}

@@ -1,0 +1,20 @@
+import { useIsPro } from '@/state/pro';
+import { router } from 'expo-router';
+
+
+export const UPGRADE_FOR_EDITOR = '/upgrade?feature=editor';
+
+interface EditorGate {
+  needsPro: boolean;
+  /** The action itself with Pro, and the way to the Upgrade sheet without. */
+  gated(action: () => void): () => void;
+}
+
+/** Making or changing a saved timer needs Pro. Running or deleting one never does. */
+export function useEditorGate(): EditorGate {
+  const isPro = useIsPro();
+  return {
+    needsPro: !isPro,
+    gated: (action) => (isPro ? action : () => router.navigate(UPGRADE_FOR_EDITOR)),
+  };
+}

@@ -1,0 +1,21 @@
+import { useRun } from '@/state/run';
+import { usePurchase } from '@/state/purchase';
+import { router, useFocusEffect } from 'expo-router';
+import { useCallback } from 'react';
+
+
+/**
+ * For the timer screen. Offers the code to a buyer whose payment was confirmed with the Upgrade
+ * sheet closed. It never covers a running timer, nor its finish.
+ */
+export function useOfferUnlockCode(): void {
+  const { isCodeUnseen } = usePurchase();
+  const { progress } = useRun();
+  const isDue = isCodeUnseen && progress.status === 'idle';
+
+  useFocusEffect(
+    useCallback(() => {
+      if (isDue) router.navigate('/upgrade');
+    }, [isDue]),
+  );
+}

@@ -1,0 +1,91 @@
+import { dismissError, useErrors } from '@/state/errors';
+import type { MessageDescriptor } from '@lingui/core';
+import { msg } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
+import { useIsFocused } from 'expo-router';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import type { App } from '@/state/app';
+import { type AppError } from '@/state/errors';
+import { useApp } from '@/state/use-app';
+import { IconButton } from '@/ui/icon-button';
+import { Text } from '@/ui/text';
+import { RADIUS, SPACE, useTheme } from '@/ui/theme';
+import { useAnnouncement } from '@/ui/use-announcement';
+
+const MESSAGES: Record<AppError, MessageDescriptor> = {
+  load: msg`Your saved data couldn’t be opened. It is untouched, and the app keeps trying. Until then, changes won’t be kept.`,
+  newerFormat: msg`Your saved data is from a newer version. Update the app to use it. Until then, changes won’t be kept.`,
+  unreadableRun: msg`The timer that you last used couldn’t be read. Please set it again.`,
+  unreadablePurchase: msg`Your purchase couldn’t be read. Restore it in Settings with your unlock code.`,
+  unreadableSettings: msg`Your settings couldn’t be read, so the defaults are in use.`,
+  unreadableTimers: msg`Your saved timers couldn’t be opened. They have been left as they are.`,
+  unreadableTimer: msg`A saved timer couldn’t be read. It has been left as it is.`,
+  saveState: msg`Your last change couldn’t be saved. Check that the phone has free space.`,
+  saveTimers: msg`Your timers couldn’t be saved. Check that the phone has free space.`,
+  alerts: msg`Alerts couldn’t be scheduled. Keep the app open to hear the timer.`,
+  sound: msg`The sound couldn’t be played.`,
+  display: msg`The screen settings couldn’t be applied.`,
+  icon: msg`The app icon couldn’t be changed.`,
+  surfaces: msg`The lock screen and widgets couldn’t be updated.`,
+  open: msg`That didn’t work. Please try again.`,
+};
+
+function retriesOf(app: App): Partial<Record<AppError, () => void>> {
+  return {
+    load: app.database.sync,
+    saveState: app.database.sync,
+    saveTimers: app.database.sync,
+    alerts: app.alerts.reschedule,
+    display: app.updateDisplay,
+    icon: app.updateIcon,
+    surfaces: app.updateSurfaces,
+  };
+}
+
+/** Tells of a failed save, schedule or the like, until it is put right or dismissed. */
+export function ErrorBanner(): ReactNode {
+  const [error] = useErrors();
+  const isFocused = useIsFocused();
+  return error && isFocused && <Banner error={error} />;
+}
+
+function Banner({ error }: { error: AppError }): ReactNode {
+  const app = useApp();
+  const { t } = useLingui();
+  const theme = useTheme();
+  const { bottom } = useSafeAreaInsets();
+  const message = t(MESSAGES[error]);
+  const retry = retriesOf(app)[error];
+
+  useAnnouncement(message);
+
+  const colors = { backgroundColor: theme.card, borderColor: theme.danger };
+  return (
+    <View style={[styles.banner, colors, { bottom: bottom + 80 }]}>
+      <Text role="alert" variant="caption" style={styles.words}>
+        {message}
+      </Text>
+      {retry && <IconButton label={t`Try again`} icon={RefreshCw} onPress={retry} />}
+      <IconButton label={t`Dismiss`} icon={X} onPress={() => dismissError(app, error)} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    position: 'absolute',
+    alignSelf: 'center',
+    width: '92%',
+    maxWidth: 560,
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderRadius: RADIUS,
+    borderWidth: 1,
+  },
+  words: { flex: 1, paddingVertical: SPACE.m, paddingLeft: SPACE.l },
+});

@@ -1,0 +1,135 @@
+import { changeSettings } from './settings';
+import { getReading } from './ticker';
+import { singleTimer } from '@/core/modes';
+
+import { createPhone } from '../../dev/stand-ins/phone';
+import { launch, launchAndStart, leaveFor, pass } from '../../dev/testing/launch';
+import { POMODORO, tabata } from '../../dev/testing/timers';
+import { at, fakeTheClock } from '../../dev/testing/times';
+
+beforeEach(fakeTheClock);
+
+test('permission is not asked for at launch', async () => {
+  const { phone } = await launch();
+
+  expect(phone.permission).toBe('askable');
+});
+
+test('a timer starts without waiting for the answer', async () => {
+  const { app, phone } = await launch();
+
+  app.run.toggle();
+
+  expect([getReading(app).status, phone.permission]).toEqual(['running', 'askable']);
+});
+
+test('a preset has one alert, at its end', async () => {
+  const { phone } = await launchAndStart(singleTimer(300));
+
+  expect(phone.pendingAlerts).toMatchObject([
+    { at: at('09:05:00'), title: 'Time is up', body: '5 minutes', soundFile: 'chime.wav' },
+  ]);
+});
+
+test('the alert between two phases names the next', async () => {
+  const { phone } = await launchAndStart(POMODORO);
+
+  expect(phone.pendingAlerts[0]).toMatchObject({
+    at: at('09:25:00'),
+    title: 'Break 1/4',
+    body: '5 minutes',
+  });
+});
+
+test('of 198 boundaries 64 are pending, the finish among them', async () => {
+  const { phone } = await launchAndStart(tabata({ rounds: 99 }));
+
+  expect(phone.pendingAlerts).toHaveLength(64);
+  expect(phone.pendingAlerts.at(-1)).toMatchObject({ at: at('09:49:30'), title: 'Time is up' });
+});
+
+test('only the last alert before the unscheduled ones says to open the app', async () => {
+  const { phone } = await launchAndStart(tabata({ rounds: 99 }));
+
+  const asking = phone.pendingAlerts.filter((alert) => alert.body.includes('Open the app'));
+
+  expect(asking).toEqual([phone.pendingAlerts[62]]);
+});
+
+test('with exactly 64 boundaries, none says to open the app', async () => {
+  const { phone } = await launchAndStart(tabata({ rounds: 32 }));
+
+  expect(phone.pendingAlerts.filter((alert) => alert.body.includes('Open the app'))).toEqual([]);
+});
+
+test('opening the app tops the alerts up', async () => {
+  const { phone } = await launchAndStart(tabata({ rounds: 99 }));
+
+  await leaveFor(phone, 900_000);
+
+  expect(phone.pendingAlerts[62]?.at).toBe(at('09:30:50'));
+});
+
+test('after ten fast taps with slow scheduling, the alerts are those of the last state', async () => {
+  const { app, phone } = await launchAndStart(
+    singleTimer(300),
+    createPhone({ schedulingDelayMs: 350 }),
+  );
+
+  for (let tap = 0; tap < 10; tap += 1) {
+    app.run.toggle();
+    await pass(100);
+  }
+  await pass(1000);
+
+  expect(phone.pendingAlerts).toMatchObject([{ at: at('09:05:00.500') }]);
+});
+
+test.each(['toggle', 'reset'] as const)('%s leaves no alert of a running timer', async (action) => {
+  const { app, phone } = await launchAndStart(POMODORO);
+
+  app.run[action]();
+  await pass(0);
+
+  expect(phone.pendingAlerts).toEqual([]);
+});
+
+test('another timer leaves no alert of the old one', async () => {
+  const { app, phone } = await launchAndStart(POMODORO);
+
+  app.run.load(singleTimer(600));
+  app.run.toggle();
+  await pass(0);
+
+  expect(phone.pendingAlerts).toMatchObject([{ at: at('09:10:00') }]);
+});
+
+test.each([
+  ['addMinute', '09:26:00'],
+  ['skipPhase', '09:05:00'],
+] as const)('%s moves the next alert to %s', async (action, time) => {
+  const { app, phone } = await launchAndStart(POMODORO);
+
+  app.run[action]();
+  await pass(0);
+
+  expect(phone.pendingAlerts[0]?.at).toBe(at(time));
+});
+
+test('a sound chosen mid-run reaches the pending alert', async () => {
+  const { app, phone } = await launchAndStart(singleTimer(300));
+
+  changeSettings(app, { soundId: 'sonar' });
+  await pass(0);
+
+  expect(phone.pendingAlerts).toMatchObject([{ soundFile: 'sonar.wav' }]);
+});
+
+test('alerts are in the phone’s language', async () => {
+  const { phone } = await launchAndStart(
+    singleTimer(300),
+    createPhone({ languageTags: ['de-DE'] }),
+  );
+
+  expect(phone.pendingAlerts).toMatchObject([{ title: 'Die Zeit ist um', body: '5 Minuten' }]);
+});

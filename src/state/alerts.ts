@@ -1,0 +1,96 @@
+import type { Boundary } from '@/core/boundaries';
+import type { EpochMs } from '@/core/time';
+import { type Alert, alertId, alertsFor } from '@/surfaces/alerts';
+
+import { onAppStateChange } from './app-state';
+import type { Context } from './context';
+import { attempt } from './errors';
+import { playPhaseEnd } from './feedback';
+import { isRunKnown, onStateStatusChange } from './load';
+import { askForPermissions, canAlert, refreshPermissions } from './permissions';
+import { createQueue } from './queue';
+import { onRunChange } from './run';
+import { getSettings, onSettingsChange } from './settings';
+import { getSnapshot } from './snapshot';
+import { storedValue } from './store';
+
+/** The first two resolve to whether they worked. */
+export interface Alerts {
+  /** Removes every alert of an earlier run, pending or delivered, and schedules this run's. */
+  reschedule(): Promise<boolean>;
+  /** Schedules the coming alerts again, and leaves alone one that is due or ringing. */
+  renew(): Promise<boolean>;
+  /** Plays a boundary that the ticker didn't see, unless the system has sounded it. */
+  playIfUnheard(boundary: Boundary, inFrontSince: EpochMs): void;
+}
+
+/** True when the last scheduling failed or wasn't permitted. It is stored, to outlive a kill. */
+const areAlertsMissing = storedValue('areAlertsMissing', false);
+
+/** Keeps the pending notifications those of the present run. */
+export function syncAlerts(context: Context): Alerts {
+  const { notifications, clock, log } = context.services;
+  const enqueue = createQueue();
+  let scheduled: Alert[] = [];
+
+  async function scheduleWith(send: (alerts: Alert[]) => Promise<void>): Promise<void> {
+    if (!isRunKnown(context)) return;
+    try {
+      const permissions = await askForPermissions(context);
+      const wanted = alertsFor(getSnapshot(context), clock.now());
+      const permitted = wanted.filter((alert) => canAlert(permissions, alert.ringsUntilStopped));
+      await send(permitted);
+      scheduled = permitted;
+      areAlertsMissing.set(context, permitted.length < wanted.length);
+    } catch (cause) {
+      areAlertsMissing.set(context, true);
+      throw cause;
+    }
+  }
+
+  const replaceAll = (): Promise<void> =>
+    scheduleWith(async (alerts) => {
+      await notifications.dismissDelivered();
+      await notifications.cancelAllExcept(alerts);
+      await notifications.schedule(alerts);
+    });
+
+  const scheduleAll = (): Promise<void> => scheduleWith((alerts) => notifications.schedule(alerts));
+
+  function scheduleNew(): Promise<void> {
+    if (areAlertsMissing.get(context)) return replaceAll();
+    const isNew = ({ id, body }: Alert): boolean =>
+      !scheduled.some((other) => other.id === id && other.body === body);
+    return scheduleWith((alerts) => notifications.schedule(alerts.filter(isNew)));
+  }
+
+  async function wasHeard({ at, next }: Boundary, inFrontSince: EpochMs): Promise<boolean> {
+    const isAlarm = !next && getSettings(context).ringUntilStopped;
+    if (!canAlert(await refreshPermissions(context), isAlarm)) return false;
+    if ((await notifications.deliveredIds()).includes(alertId(at))) return true;
+    // The system is silent once the app is on screen, even while the app is still launching.
+    if (areAlertsMissing.get(context) || at > inFrontSince) return false;
+    // An alert that is overdue and still pending was held up, or lost in a forced stop.
+    return !(await notifications.pendingIds()).includes(alertId(at));
+  }
+
+  const run = (task: () => Promise<void>): Promise<boolean> =>
+    attempt(context, 'alerts', () => enqueue(task));
+
+  onRunChange(context, (hasAdvanced) => run(hasAdvanced ? scheduleNew : replaceAll));
+  onSettingsChange(context, () => run(scheduleAll));
+  // Reschedule when the app is opened or left, because a permission or the clock may have changed.
+  onAppStateChange(context, (isInFront) => run(isInFront ? replaceAll : scheduleAll));
+  onStateStatusChange(context, () => run(replaceAll));
+
+  return {
+    reschedule: () => run(replaceAll),
+    renew: () => run(scheduleAll),
+    playIfUnheard(boundary, inFrontSince) {
+      // This goes through the queue, to ask the system before the old alerts are removed.
+      enqueue(async () => {
+        if (!(await wasHeard(boundary, inFrontSince))) playPhaseEnd(context, boundary);
+      }).catch(log.error);
+    },
+  };
+}

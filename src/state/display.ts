@@ -1,0 +1,54 @@
+import { MAX_OVERTIME_MS } from '@/core/reading';
+import { type EpochMs, MINUTE_MS } from '@/core/time';
+
+import { isInFront, onAppStateChange } from './app-state';
+import type { Context } from './context';
+import { attempt } from './errors';
+import { createQueue } from './queue';
+import { isRinging, onRingingChange } from './ringer';
+import { getRun, onRunChange } from './run';
+import { getSettings, onSettingsChange } from './settings';
+import { createTimeout } from './timeout';
+
+/** Holds the screen awake while the face counts, and turns it as Settings asks. */
+export function syncDisplay(context: Context): () => Promise<boolean> {
+  const { clock, display, power } = context.services;
+  const enqueue = createQueue();
+  const release = createTimeout(context);
+  /** When the run last stopped by itself, to finish or to wait for a tap. */
+  let stoppedAt = 0;
+
+  function awakeUntil(): EpochMs {
+    const { progress } = getRun(context);
+    if (progress.status === 'running') return Infinity;
+    if (progress.status !== 'finished') return stoppedAt + MINUTE_MS;
+    const isOvertime = getSettings(context).endBehaviour === 'overtime';
+    return progress.finishedAt + (isOvertime ? MAX_OVERTIME_MS : MINUTE_MS);
+  }
+
+  async function applySettings(): Promise<void> {
+    release.clear();
+    // Both belong to the app's window, and Android has none while the app runs headless.
+    if (!isInFront(context)) return;
+    const { keepAwake, landscape } = getSettings(context);
+    const isWanted = keepAwake === 'charging' ? await power.isPluggedIn() : keepAwake === 'always';
+    const awakeMs = isWanted ? awakeUntil() - clock.now() : 0;
+    if (awakeMs > 0 && awakeMs < Infinity) release.set(awakeMs, updateDisplay);
+    // A screen that locked itself would stop the ringing.
+    await display.keepAwake(awakeMs > 0 || isRinging(context));
+    await display.lockLandscape(landscape);
+  }
+
+  const updateDisplay = (): Promise<boolean> =>
+    attempt(context, 'display', () => enqueue(applySettings));
+
+  onRunChange(context, (hasAdvanced) => {
+    stoppedAt = hasAdvanced ? clock.now() : 0;
+    void updateDisplay();
+  });
+  onRingingChange(context, updateDisplay);
+  onSettingsChange(context, updateDisplay);
+  onAppStateChange(context, updateDisplay);
+  power.onChange(updateDisplay);
+  return updateDisplay;
+}

@@ -1,0 +1,32 @@
+import { useMemo } from 'react';
+
+import { settingsInEffect } from '@/core/pro';
+import { DEFAULT_SETTINGS, type Settings } from '@/core/settings';
+
+import type { Context } from './context';
+import { getIsPro, onProChange, useIsPro } from './pro';
+import { storedValue } from './store';
+
+const chosenSettings = storedValue('settings', DEFAULT_SETTINGS);
+
+export const getChosenSettings = chosenSettings.get;
+
+/** The settings in effect: the chosen ones, less those that need Pro when there is none. */
+export function getSettings(context: Context): Settings {
+  return settingsInEffect(chosenSettings.get(context), getIsPro(context));
+}
+
+export function useSettings(): Settings {
+  const chosen = chosenSettings.use();
+  const hasPro = useIsPro();
+  return useMemo(() => settingsInEffect(chosen, hasPro), [chosen, hasPro]);
+}
+
+export function onSettingsChange(context: Context, listener: () => void): void {
+  chosenSettings.onChange(context, listener);
+  onProChange(context, listener);
+}
+
+export function changeSettings(context: Context, change: Partial<Settings>): void {
+  chosenSettings.set(context, { ...chosenSettings.get(context), ...change });
+}

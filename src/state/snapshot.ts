@@ -1,0 +1,20 @@
+import type { Snapshot } from '@/surfaces/snapshot';
+
+import type { Context } from './context';
+import { getLocale } from './locale';
+import { getPurchase } from './purchase';
+import { getLastPresetMinutes } from './recent-timers';
+import { getStampedRun } from './run';
+import { getChosenSettings } from './settings';
+import { getTrial } from './trial';
+
+export function getSnapshot(context: Context): Snapshot {
+  return {
+    ...getStampedRun(context),
+    chosenSettings: getChosenSettings(context),
+    trial: getTrial(context),
+    purchased: getPurchase(context).purchased,
+    locale: getLocale(context),
+    lastPresetMinutes: getLastPresetMinutes(context),
+  };
+}
