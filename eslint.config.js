@@ -6,7 +6,16 @@ const typescript = require('typescript-eslint');
 
 // Each screen's folder is listed on its own, so that none imports another.
 const screenFolders = readdirSync(`${__dirname}/src/screens`).map((name) => `src/screens/${name}`);
-const screensMayImport = ['src/core', 'src/faces', 'src/words', 'src/services', 'src/state', 'src/hooks', 'src/ui', 'assets'];
+const screensMayImport = [
+  'src/core',
+  'src/faces',
+  'src/words',
+  'src/services',
+  'src/state',
+  'src/hooks',
+  'src/ui',
+  'assets',
+];
 
 // What each folder may import, besides itself. Tests may import anything.
 const mayImport = {

@@ -10,7 +10,12 @@ module.exports = {
   catalogs: [
     {
       path: '<rootDir>/src/locales/{locale}/screens',
-      include: ['<rootDir>/src/screens', '<rootDir>/src/ui', '<rootDir>/src/hooks', '<rootDir>/src/android-commands.ts'],
+      include: [
+        '<rootDir>/src/screens',
+        '<rootDir>/src/ui',
+        '<rootDir>/src/hooks',
+        '<rootDir>/src/android-commands.ts',
+      ],
     },
     {
       path: '<rootDir>/src/locales/{locale}/timer',

@@ -1,9 +1,9 @@
-import { getStampedRun } from '@/state/run';
 import { NO_PURCHASE } from '@/core/purchase';
 import { stamp } from '@/core/run';
 import { DAY_MS, SECOND_MS } from '@/core/time';
 import { beginTrial, seeTime } from '@/core/trial';
 import type { App } from '@/state/app';
+import { getStampedRun } from '@/state/run';
 import type { StoredValues } from '@/state/stored-values';
 
 import type { Seller } from './stand-ins/seller';

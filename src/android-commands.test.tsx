@@ -1,9 +1,9 @@
-import { getReading } from '@/state/ticker';
 import { readFileSync } from 'node:fs';
 
 import { AppRegistry, Linking, ToastAndroid } from 'react-native';
 
 import { launchApp } from '@/state/app';
+import { getReading } from '@/state/ticker';
 import { buildPlan } from '@/surfaces/android/build-plan';
 import { SHORTCUTS } from '@/surfaces/android/resources';
 

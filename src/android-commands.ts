@@ -2,13 +2,12 @@ import { msg } from '@lingui/core/macro';
 import { AppRegistry, Linking, ToastAndroid } from 'react-native';
 
 import type { Command } from '@/core/command';
-import { MODES_SCREEN_LINK, readRequest, TIMER_SCREEN_LINK } from '@/surfaces/android/links';
-import { CANNOT_RING, replyTo } from '@/surfaces/replies';
-import { startLink } from '@/surfaces/start-link';
-
 import type { App } from '@/state/app';
 import { isRunKnown } from '@/state/load';
 import { getPermissions } from '@/state/permissions';
+import { MODES_SCREEN_LINK, readRequest, TIMER_SCREEN_LINK } from '@/surfaces/android/links';
+import { CANNOT_RING, replyTo } from '@/surfaces/replies';
+import { startLink } from '@/surfaces/start-link';
 
 const FAILURE = msg`That didn’t work. Open the app to check your timer.`;
 
@@ -33,11 +32,7 @@ async function runHeadlessTask(app: App, taskData: unknown): Promise<void> {
   }
 }
 
-async function runCommand(
-  app: App,
-  command: Command,
-  opensApp: boolean,
-): Promise<void> {
+async function runCommand(app: App, command: Command, opensApp: boolean): Promise<void> {
   const result = app.run.command(command);
   const reply = replyTo(command, result, app.i18n);
   if (command.type === 'start' && result.outcome === 'needsConfirmation') {

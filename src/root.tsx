@@ -21,15 +21,15 @@ export function Root({ launch, routes }: RootProps): ReactNode {
 
   return (
     <AppContext value={app}>
-<StoreProvider store={app.store}>
-      <I18nProvider i18n={app.i18n}>
-        <GestureHandlerRootView>
-          <KeyboardProvider preload={false}>
-            <ExpoRoot context={routes} />
-          </KeyboardProvider>
-        </GestureHandlerRootView>
-      </I18nProvider>
-</StoreProvider>
+      <StoreProvider store={app.store}>
+        <I18nProvider i18n={app.i18n}>
+          <GestureHandlerRootView>
+            <KeyboardProvider preload={false}>
+              <ExpoRoot context={routes} />
+            </KeyboardProvider>
+          </GestureHandlerRootView>
+        </I18nProvider>
+      </StoreProvider>
     </AppContext>
   );
 }

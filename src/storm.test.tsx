@@ -1,6 +1,3 @@
-import { changeSettings } from '@/state/settings';
-import { getStampedRun } from '@/state/run';
-import { deleteTimer, saveTimer } from '@/state/saved-timers';
 import { screen } from '@testing-library/react-native';
 import * as fc from 'fast-check';
 
@@ -11,6 +8,9 @@ import { readingAt } from '@/core/reading';
 import { pause, reset, resume, stamp, type Transition } from '@/core/run';
 import { stampedRunSchema } from '@/core/run-schema';
 import { describeReading } from '@/screens/timer/describe-reading';
+import { getStampedRun } from '@/state/run';
+import { deleteTimer, saveTimer } from '@/state/saved-timers';
+import { changeSettings } from '@/state/settings';
 import { snapshotSchema } from '@/surfaces/snapshot';
 
 import { createPhone } from '../dev/stand-ins/phone';

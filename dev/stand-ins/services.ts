@@ -101,8 +101,8 @@ export function createStandIns(phone: Phone): StandIns {
       showNextPhase: show,
       readRun: () => phone.outsideRun.get(),
       onRunChanged(listener) {
-if (!phone.losesOutsideEvents) cancelWhenKilled(phone.outsideRun.listen(listener));
-},
+        if (!phone.losesOutsideEvents) cancelWhenKilled(phone.outsideRun.listen(listener));
+      },
     },
   };
 

@@ -1,10 +1,9 @@
-import { generateMessageId } from '@lingui/message-utils/generateMessageId';
 import { setupI18n } from '@lingui/core';
+import { generateMessageId } from '@lingui/message-utils/generateMessageId';
 import type { Page } from 'playwright-core';
 
 import type { Locale } from '@/core/locale';
-import { SCREENS_CATALOGUES } from '@/locales/screens-catalogues';
-import { TIMER_CATALOGUES } from '@/locales/timer-catalogues';
+import { appMessages } from '@/locales/messages';
 
 /** Walks through every screen from a fresh install, and has each one photographed. */
 export async function tour(
@@ -12,8 +11,7 @@ export async function tour(
   locale: Locale,
   photograph: (name: string) => Promise<void>,
 ): Promise<void> {
-  const messages = { ...TIMER_CATALOGUES[locale], ...SCREENS_CATALOGUES[locale] };
-  const i18n = setupI18n({ locale, messages: { [locale]: messages } });
+  const i18n = setupI18n({ locale, messages: { [locale]: appMessages(locale) } });
 
   /** Presses a button by its English name, whatever language it shows. */
   async function press(english: string, values?: Record<string, string>): Promise<void> {

@@ -26,7 +26,8 @@ export function createStorage(): Storage {
 
     await persister[direction]();
     await persister.destroy();
-    if (failures.length > 0) throw new Error(`SQLite could not ${direction}`, { cause: failures[0] });
+    if (failures.length > 0)
+      throw new Error(`SQLite could not ${direction}`, { cause: failures[0] });
   }
 
   return {

@@ -1,9 +1,9 @@
-import { getRun } from '@/state/run';
 import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
 
 import { isLive } from '@/core/run';
 import type { Run } from '@/core/run-schema';
+import { getRun } from '@/state/run';
 import { useApp } from '@/state/use-app';
 import { timerName } from '@/words/timer-names';
 
@@ -13,7 +13,7 @@ import { timerName } from '@/words/timer-names';
  */
 export function useChooseTimer(): (timer: Run) => Promise<boolean> {
   const app = useApp();
-const { services, run } = app;
+  const { services, run } = app;
   const { t, i18n } = useLingui();
 
   function mayReplaceWith(timer: Run): Promise<boolean> {

@@ -1,6 +1,6 @@
-import { useIsPro } from '@/state/pro';
 import { router } from 'expo-router';
 
+import { useIsPro } from '@/state/pro';
 
 export const UPGRADE_FOR_EDITOR = '/upgrade?feature=editor';
 

@@ -1,8 +1,8 @@
-import { useRun } from '@/state/run';
-import { usePurchase } from '@/state/purchase';
 import { router, useFocusEffect } from 'expo-router';
 import { useCallback } from 'react';
 
+import { usePurchase } from '@/state/purchase';
+import { useRun } from '@/state/run';
 
 /**
  * For the timer screen. Offers the code to a buyer whose payment was confirmed with the Upgrade

@@ -1,8 +1,8 @@
-import { useTrial } from '@/state/trial';
 import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 
 import { trialDaysLeft } from '@/core/trial';
+import { useTrial } from '@/state/trial';
 
 export function useTrialStatus(): string {
   const { t } = useLingui();

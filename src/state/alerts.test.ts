@@ -1,7 +1,7 @@
-import { changeSettings } from './settings';
-import { getReading } from './ticker';
 import { singleTimer } from '@/core/modes';
 
+import { changeSettings } from './settings';
+import { getReading } from './ticker';
 import { createPhone } from '../../dev/stand-ins/phone';
 import { launch, launchAndStart, leaveFor, pass } from '../../dev/testing/launch';
 import { POMODORO, tabata } from '../../dev/testing/timers';
@@ -132,4 +132,17 @@ test('alerts are in the phone’s language', async () => {
   );
 
   expect(phone.pendingAlerts).toMatchObject([{ title: 'Die Zeit ist um', body: '5 Minuten' }]);
+});
+
+test.each([
+  ['a Pomodoro', POMODORO, 1_500_000, 0],
+  // The new 63rd alert, and the one before it, which no longer says to open the app.
+  ['198 phases', tabata({ rounds: 99 }), 20_000, 2],
+])('a phase change in %s schedules only what is new', async (_, timer, phaseMs, count) => {
+  const { phone } = await launchAndStart(timer);
+  phone.alertsScheduled = 0;
+
+  await pass(phaseMs);
+
+  expect(phone.alertsScheduled).toBe(count);
 });

@@ -56,7 +56,7 @@ export function createDatabase(context: Context): Database {
     const isStateSaved = isLoaded && (await saveTable('state'));
     const areTimersSaved = isLoaded && (await saveTable('timers'));
     if (isStateSaved && areTimersSaved) retry.clear();
-else retry.set(RETRY_MS, sync);
+    else retry.set(RETRY_MS, sync);
     return isStateSaved;
   }
 

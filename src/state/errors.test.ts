@@ -1,6 +1,6 @@
-import { getErrors } from './errors';
 import { singleTimer } from '@/core/modes';
 
+import { getErrors } from './errors';
 import { createPhone } from '../../dev/stand-ins/phone';
 import { launchAndStart, pass } from '../../dev/testing/launch';
 import { fakeTheClock } from '../../dev/testing/times';

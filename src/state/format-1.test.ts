@@ -1,7 +1,7 @@
-import { getSettings } from './settings';
-import { getReading } from './ticker';
 import { getPurchase } from './purchase';
 import { getTimer } from './saved-timers';
+import { getSettings } from './settings';
+import { getReading } from './ticker';
 import { createPhone } from '../../dev/stand-ins/phone';
 import { launch } from '../../dev/testing/launch';
 import { fakeTheClock } from '../../dev/testing/times';

@@ -116,7 +116,8 @@ describe('unreadable data', () => {
   const CUT_PURCHASE = '{"token":"7K3M9QXA2B4CHJ5NPR6T","purch';
   const DAMAGE = {
     unreadableRun: (phone: Phone) => writeRows(phone.disk, 'state', { run: '{"run":{"mo' }),
-    unreadablePurchase: (phone: Phone) => writeRows(phone.disk, 'state', { purchase: CUT_PURCHASE }),
+    unreadablePurchase: (phone: Phone) =>
+      writeRows(phone.disk, 'state', { purchase: CUT_PURCHASE }),
     unreadableSettings: (phone: Phone) => writeRows(phone.disk, 'state', { settings: '{"sty' }),
     unreadableTimer: (phone: Phone) => writeRows(phone.disk, 'timers', { cut: '{"name":"Le' }),
     unreadableTimers: (phone: Phone) => void phone.failing.add('timersTable'),

@@ -1,8 +1,7 @@
 import '@/locales/intl-polyfills';
 
 import { chooseLocale, type Locale } from '@/core/locale';
-import { SCREENS_CATALOGUES } from '@/locales/screens-catalogues';
-import { TIMER_CATALOGUES } from '@/locales/timer-catalogues';
+import { appMessages } from '@/locales/messages';
 
 import type { Context } from './context';
 import { sessionValue } from './store';
@@ -16,7 +15,6 @@ export const useLocale = currentLocale.use;
 export function updateLocale(context: Context): void {
   const locale = chooseLocale(context.services.language.preferredTags());
   if (locale === context.i18n.locale) return;
-  const messages = { ...TIMER_CATALOGUES[locale], ...SCREENS_CATALOGUES[locale] };
-  context.i18n.loadAndActivate({ locale, messages });
+  context.i18n.loadAndActivate({ locale, messages: appMessages(locale) });
   currentLocale.set(context, locale);
 }

@@ -28,9 +28,9 @@ test('however the app is paused, left and killed, each of 16 boundaries sounds o
         phone.isInFront.set(true);
       } else {
         launched.kill();
-phone.isInFront.set(false);
-await pass(ms);
-phone.isInFront.set(true);
+        phone.isInFront.set(false);
+        await pass(ms);
+        phone.isInFront.set(true);
         launched = await launch(phone);
       }
       await pass(0);

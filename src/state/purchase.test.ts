@@ -1,7 +1,7 @@
-import { getPurchase } from './purchase';
-import { dismissError } from './errors';
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@/core/time';
 
+import { dismissError } from './errors';
+import { getPurchase } from './purchase';
 import { createPhone } from '../../dev/stand-ins/phone';
 import { launch, leaveFor, pass } from '../../dev/testing/launch';
 import { fakeTheClock } from '../../dev/testing/times';

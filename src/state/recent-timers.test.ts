@@ -49,7 +49,15 @@ test.each([
 test('the recent timers are the last three different custom durations and routines', async () => {
   const { app } = await launch();
   const egg = singleTimer(210);
-  const chosen = [singleTimer(60), egg, singleTimer(120), tabata(), egg, singleTimer(300), POMODORO];
+  const chosen = [
+    singleTimer(60),
+    egg,
+    singleTimer(120),
+    tabata(),
+    egg,
+    singleTimer(300),
+    POMODORO,
+  ];
 
   chosen.forEach(app.run.load);
 

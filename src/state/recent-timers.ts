@@ -34,9 +34,8 @@ export function rememberTimer(context: Context, timer: Run): void {
 
 /** Follows a saved timer that was edited. With no `edited` timer, it was deleted. */
 export function updateRecentTimer(context: Context, id: string, edited?: Countdown): void {
-  const updated = recentTimers
-    .get(context)
-    .map((timer) => (timer.sourceId === id ? edited : timer))
-    .filter((timer) => timer !== undefined);
+  const timers = recentTimers.get(context);
+  if (!timers.some((timer) => timer.sourceId === id)) return;
+  const updated = timers.flatMap((timer) => (timer.sourceId === id ? (edited ?? []) : timer));
   recentTimers.set(context, updated);
 }

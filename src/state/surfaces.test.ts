@@ -1,10 +1,10 @@
-import { changeSettings } from './settings';
-import { getRun } from './run';
-import { getReading } from './ticker';
-import { getSharedRun, markRunShared } from './shared-link';
 import { singleTimer, STOPWATCH } from '@/core/modes';
 import { pause, start } from '@/core/run';
 
+import { getRun } from './run';
+import { changeSettings } from './settings';
+import { getSharedRun, markRunShared } from './shared-link';
+import { getReading } from './ticker';
 import { createPhone } from '../../dev/stand-ins/phone';
 import { launch, launchAndStart, pass } from '../../dev/testing/launch';
 import { POMODORO } from '../../dev/testing/timers';

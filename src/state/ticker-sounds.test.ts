@@ -1,8 +1,8 @@
-import { changeSettings } from './settings';
 import { singleTimer, STOPWATCH } from '@/core/modes';
 
 import { launchApp } from './app';
 import { dismissError } from './errors';
+import { changeSettings } from './settings';
 import { createPhone } from '../../dev/stand-ins/phone';
 import { createStandIns } from '../../dev/stand-ins/services';
 import { launch, launchAndStart, leaveFor, pass } from '../../dev/testing/launch';

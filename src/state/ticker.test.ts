@@ -1,7 +1,7 @@
-import { getReading } from './ticker';
 import { singleTimer } from '@/core/modes';
 
 import type { App } from './app';
+import { getReading } from './ticker';
 import { createPhone } from '../../dev/stand-ins/phone';
 import { launchAndStart, leaveFor, pass } from '../../dev/testing/launch';
 import { POMODORO, tabata } from '../../dev/testing/timers';

@@ -1,10 +1,10 @@
-import { changeSettings, getSettings } from './settings';
-import { getReading } from './ticker';
-import { getTrial } from './trial';
-import { getIsPro } from './pro';
 import { DAY_MS, MINUTE_MS } from '@/core/time';
 import { trialDaysLeft } from '@/core/trial';
 
+import { getIsPro } from './pro';
+import { changeSettings, getSettings } from './settings';
+import { getReading } from './ticker';
+import { getTrial } from './trial';
 import { createPhone } from '../../dev/stand-ins/phone';
 import { launch, leaveFor, pass } from '../../dev/testing/launch';
 import { at, fakeTheClock } from '../../dev/testing/times';

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { Image, type ImageSourcePropType, StyleSheet } from 'react-native';
 
 import type { IconId } from '@/core/settings';
+
 import { useTheme } from './theme';
 
 const CORNER_SHARE = 0.2;

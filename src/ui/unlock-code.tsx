@@ -1,4 +1,3 @@
-import { attempt } from '@/state/errors';
 import { useLingui } from '@lingui/react/macro';
 import Check from 'lucide-react-native/icons/check';
 import Copy from 'lucide-react-native/icons/copy';
@@ -7,7 +6,9 @@ import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { formatUnlockCode, type PurchaseToken } from '@/core/unlock-code';
+import { attempt } from '@/state/errors';
 import { useApp } from '@/state/use-app';
+
 import { Row } from './row';
 import { Section } from './section';
 import { Text } from './text';
@@ -15,7 +16,7 @@ import { SPACE } from './theme';
 
 export function UnlockCode({ token }: { token: PurchaseToken }): ReactNode {
   const app = useApp();
-const { services } = app;
+  const { services } = app;
   const { t } = useLingui();
   const [isCopied, setIsCopied] = useState(false);
   const code = formatUnlockCode(token);

@@ -1,5 +1,3 @@
-import { useSettings } from '@/state/settings';
-import { getSoundChoice, playSound } from '@/state/feedback';
 import { msg } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import Check from 'lucide-react-native/icons/check';
@@ -8,6 +6,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { BLOCK_COLORS } from '@/core/block-colors';
 import { endSound, SOUND_IDS, type SoundId } from '@/core/sounds';
+import { getSoundChoice, playSound } from '@/state/feedback';
+import { useSettings } from '@/state/settings';
 import { useApp } from '@/state/use-app';
 import { Chip, Chips } from '@/ui/chip';
 import { Text } from '@/ui/text';

@@ -1,4 +1,3 @@
-import { playTapHaptic } from '@/state/feedback';
 import { useLingui } from '@lingui/react/macro';
 import Plus from 'lucide-react-native/icons/plus';
 import { createContext, type ReactNode, use } from 'react';
@@ -7,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import Sortable, { type SortableGridProps } from 'react-native-sortables';
 
 import { LIMITS } from '@/core/routine-schema';
+import { playTapHaptic } from '@/state/feedback';
 import { useApp } from '@/state/use-app';
 import { Button } from '@/ui/button';
 import { FieldError } from '@/ui/field-error';

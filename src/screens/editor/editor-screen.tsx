@@ -1,15 +1,15 @@
-import { useLoadTimers } from '@/state/use-load-timers';
-import { getIsPro } from '@/state/pro';
-import { getTimer, getTimerNames } from '@/state/saved-timers';
 import { useLingui } from '@lingui/react/macro';
 import { Redirect, Stack, useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 
+import { UPGRADE_FOR_EDITOR } from '@/hooks/use-editor-gate';
+import { getIsPro } from '@/state/pro';
+import { getTimer, getTimerNames } from '@/state/saved-timers';
 import { useApp } from '@/state/use-app';
+import { useLoadTimers } from '@/state/use-load-timers';
 
 import { Editor } from './editor';
 import { newTimer } from './starting-values';
-import { UPGRADE_FOR_EDITOR } from '@/hooks/use-editor-gate';
 
 /** `/editor` for a new timer, and `/editor?id=…` for a saved one. */
 export function EditorScreen(): ReactNode {

@@ -1,4 +1,3 @@
-import { saveTimer } from '@/state/saved-timers';
 import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
@@ -8,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { blocksTotalSec, DEFAULT_ROUTINE_OPTIONS, type Routine } from '@/core/routine';
 import { timerDraftSchema } from '@/core/saved-timer';
 import { HOUR_MS } from '@/core/time';
+import { saveTimer } from '@/state/saved-timers';
 import { useApp } from '@/state/use-app';
 import { BottomBar } from '@/ui/bottom-bar';
 import { Button } from '@/ui/button';

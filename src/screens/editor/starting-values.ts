@@ -4,7 +4,6 @@ import { msg } from '@lingui/core/macro';
 import { BLOCK_COLORS } from '@/core/block-colors';
 import { type Block, DEFAULT_ROUTINE_OPTIONS } from '@/core/routine';
 import type { TimerDraft } from '@/core/saved-timer';
-
 import { BLOCK_NAMES } from '@/words/block-names';
 
 // Everything new comes filled in, so that it can be saved without typing a word.

@@ -1,10 +1,12 @@
-import { saveTimer } from '@/state/saved-timers';
 import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
 import { phasedTimer } from '@/core/modes';
+import { useChooseTimer } from '@/hooks/use-choose-timer';
+import { useEditorGate } from '@/hooks/use-editor-gate';
+import { saveTimer } from '@/state/saved-timers';
 import { useApp } from '@/state/use-app';
 import { Chip } from '@/ui/chip';
 import { PRESSED_OPACITY, SPACE } from '@/ui/theme';
@@ -12,8 +14,6 @@ import { TimerSummary } from '@/ui/timer-summary';
 import { useFontScale } from '@/ui/use-font-scale';
 
 import { type Template, timerFromTemplate } from './template';
-import { useEditorGate } from '@/hooks/use-editor-gate';
-import { useChooseTimer } from '@/hooks/use-choose-timer';
 
 /** With less room than this for the summary, Use moves to a line of its own. */
 const MIN_SUMMARY_WIDTH = 170;

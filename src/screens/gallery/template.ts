@@ -3,7 +3,6 @@ import type { I18n, MessageDescriptor } from '@lingui/core';
 import { BLOCK_COLORS, type BlockColor } from '@/core/block-colors';
 import { type Block, DEFAULT_ROUTINE_OPTIONS } from '@/core/routine';
 import type { TimerDraft } from '@/core/saved-timer';
-
 import { BLOCK_NAMES } from '@/words/block-names';
 
 export type TemplateBlock = [

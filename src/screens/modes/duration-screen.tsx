@@ -1,10 +1,11 @@
-import { getLastCustomSec } from '@/state/recent-timers';
 import { useLingui } from '@lingui/react/macro';
 import { Stack } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
 import { singleTimer } from '@/core/modes';
+import { useChooseTimer } from '@/hooks/use-choose-timer';
+import { getLastCustomSec } from '@/state/recent-timers';
 import { useApp } from '@/state/use-app';
 import { Button } from '@/ui/button';
 import { usePageStyle } from '@/ui/page';
@@ -13,7 +14,6 @@ import { useIsSideways } from '@/ui/use-is-sideways';
 import { durationInWords } from '@/words/durations';
 
 import { MinutesWheel } from './minutes-wheel';
-import { useChooseTimer } from '@/hooks/use-choose-timer';
 
 /** The page doesn't scroll, so that the wheel gets every drag. Sideways, it has two columns. */
 export function DurationScreen(): ReactNode {

@@ -1,4 +1,3 @@
-import { useRun } from '@/state/run';
 import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
 import Coffee from 'lucide-react-native/icons/coffee';
@@ -9,13 +8,14 @@ import Timer from 'lucide-react-native/icons/timer';
 import type { ReactNode } from 'react';
 
 import { MAX_CUSTOM_MINUTES, pomodoro, STOPWATCH } from '@/core/modes';
+import { useChooseTimer } from '@/hooks/use-choose-timer';
+import { useRun } from '@/state/run';
 import { Page } from '@/ui/page';
 import { Row } from '@/ui/row';
 import { Section } from '@/ui/section';
 import { pomodoroNames } from '@/words/timer-names';
 
 import { PresetTiles } from './preset-tiles';
-import { useChooseTimer } from '@/hooks/use-choose-timer';
 
 export function ModesScreen(): ReactNode {
   const { t, i18n } = useLingui();

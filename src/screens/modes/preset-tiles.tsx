@@ -1,15 +1,14 @@
-import { useRun } from '@/state/run';
 import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
 import { PRESET_MINUTES, singleTimer } from '@/core/modes';
 import { blocksTotalSec } from '@/core/routine';
+import { useChooseTimer } from '@/hooks/use-choose-timer';
+import { useRun } from '@/state/run';
 import { Text } from '@/ui/text';
 import { PRESSED_OPACITY, RADIUS, SPACE, useTheme } from '@/ui/theme';
 import { durationInWords } from '@/words/durations';
-
-import { useChooseTimer } from '@/hooks/use-choose-timer';
 
 export function PresetTiles(): ReactNode {
   return (

@@ -1,4 +1,3 @@
-import { attempt } from '@/state/errors';
 import { screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 

@@ -1,11 +1,12 @@
-import { useLoadTimers } from '@/state/use-load-timers';
-import { useTimer, useTimerIds } from '@/state/saved-timers';
 import { useLingui } from '@lingui/react/macro';
 import { router, Stack } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
+import { useEditorGate } from '@/hooks/use-editor-gate';
+import { useTimer, useTimerIds } from '@/state/saved-timers';
+import { useLoadTimers } from '@/state/use-load-timers';
 import { BottomBar } from '@/ui/bottom-bar';
 import { Button } from '@/ui/button';
 import { usePageStyle } from '@/ui/page';
@@ -14,7 +15,6 @@ import { SPACE } from '@/ui/theme';
 
 import { NoTimers } from './no-timers';
 import { TimerRow } from './timer-row';
-import { useEditorGate } from '@/hooks/use-editor-gate';
 
 export function MyTimersScreen(): ReactNode {
   const { t } = useLingui();
@@ -33,7 +33,7 @@ export function MyTimersScreen(): ReactNode {
       <FlatList
         ref={list}
         data={timerIds}
-keyExtractor={String}
+        keyExtractor={String}
         renderItem={renderRow}
         ListEmptyComponent={status === 'loading' ? null : NoTimers}
         windowSize={3}

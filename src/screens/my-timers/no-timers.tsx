@@ -3,12 +3,11 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { pomodoro } from '@/core/modes';
 import { Button } from '@/ui/button';
 import { RoutineBar } from '@/ui/routine-bar';
 import { Text } from '@/ui/text';
 import { SPACE } from '@/ui/theme';
-
-import { pomodoro } from '@/core/modes';
 import { pomodoroNames } from '@/words/timer-names';
 
 export function NoTimers(): ReactNode {
@@ -17,9 +16,7 @@ export function NoTimers(): ReactNode {
   return (
     <View style={styles.empty}>
       <View style={styles.picture}>
-        <RoutineBar
-          routine={routine}
-        />
+        <RoutineBar routine={routine} />
       </View>
       <Text role="heading" variant="headline" style={styles.words}>
         {t`No custom timers yet`}

@@ -6,6 +6,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 
 import { phasedTimer } from '@/core/modes';
 import type { SavedTimer } from '@/core/saved-timer';
+import { useChooseTimer } from '@/hooks/use-choose-timer';
 import { ActionChips, screenReaderActions } from '@/ui/actions';
 import { IconButton } from '@/ui/icon-button';
 import { PRESSED_OPACITY, SPACE } from '@/ui/theme';
@@ -14,7 +15,6 @@ import { TimerSummary } from '@/ui/timer-summary';
 import { SwipeToDelete } from './swipe-to-delete';
 import { routineOutline } from './timer-words';
 import { useTimerActions } from './use-timer-actions';
-import { useChooseTimer } from '@/hooks/use-choose-timer';
 
 /** A tap loads the timer. Its actions are behind a button, and Delete behind a swipe too. */
 export function TimerRow({ timer }: { timer: SavedTimer }): ReactNode {

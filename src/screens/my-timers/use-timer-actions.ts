@@ -1,4 +1,3 @@
-import { deleteTimer, saveTimer } from '@/state/saved-timers';
 import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
 import Copy from 'lucide-react-native/icons/copy';
@@ -6,11 +5,12 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 
 import type { SavedTimer } from '@/core/saved-timer';
+import { useEditorGate } from '@/hooks/use-editor-gate';
+import { deleteTimer, saveTimer } from '@/state/saved-timers';
 import { useApp } from '@/state/use-app';
 import type { Action } from '@/ui/actions';
 
 import { copyName } from './timer-words';
-import { useEditorGate } from '@/hooks/use-editor-gate';
 
 interface TimerActions {
   actions: Action[];

@@ -1,4 +1,3 @@
-import { dismissError, useErrors } from '@/state/errors';
 import type { MessageDescriptor } from '@lingui/core';
 import { msg } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
@@ -10,6 +9,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { App } from '@/state/app';
+import { dismissError, useErrors } from '@/state/errors';
 import { type AppError } from '@/state/errors';
 import { useApp } from '@/state/use-app';
 import { IconButton } from '@/ui/icon-button';

@@ -1,13 +1,12 @@
-import { getSettings } from '@/state/settings';
 import { useLingui } from '@lingui/react/macro';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
 
 import { requestedTimer, timerRequestSchema } from '@/core/command';
+import { useChooseTimer } from '@/hooks/use-choose-timer';
+import { getSettings } from '@/state/settings';
 import { useApp } from '@/state/use-app';
 import { pomodoroFor } from '@/words/timer-names';
-
-import { useChooseTimer } from '@/hooks/use-choose-timer';
 
 /**
  * `/start?mode=pomodoro` or `/start?mode=duration&durationSec=300`. A control or a tile can't ask

@@ -1,10 +1,10 @@
-import { usePermissions } from '@/state/permissions';
-import { attempt } from '@/state/errors';
 import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import type { ReactNode } from 'react';
 
+import { attempt } from '@/state/errors';
+import { usePermissions } from '@/state/permissions';
 import { useApp } from '@/state/use-app';
 import { Row } from '@/ui/row';
 import { Section } from '@/ui/section';

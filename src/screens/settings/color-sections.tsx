@@ -6,9 +6,9 @@ import { PALETTE_IDS, SCHEME_IDS, type SchemeId } from '@/core/appearance';
 import { uncovered } from '@/core/settings';
 import { FaceCard } from '@/ui/face-card';
 import { Section } from '@/ui/section';
+import { PALETTE_NAMES, SCHEME_NAMES } from '@/words/appearance-names';
 
 import { CustomColorRow } from './custom-color-row';
-import { PALETTE_NAMES, SCHEME_NAMES } from '@/words/appearance-names';
 import { PicturePicker, THUMBNAIL } from './picture-picker';
 import { SettingSwitch } from './setting-switch';
 import { useSettingControls } from './use-setting-controls';

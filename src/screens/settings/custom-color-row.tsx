@@ -1,8 +1,8 @@
-import { useIsPro } from '@/state/pro';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsPro } from '@/state/pro';
 import { ProBadge } from '@/ui/pro-badge';
 import { Row } from '@/ui/row';
 import { useTheme } from '@/ui/theme';

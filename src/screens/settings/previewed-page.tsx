@@ -1,5 +1,3 @@
-import { useSettings } from '@/state/settings';
-import { useReading } from '@/state/ticker';
 import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -9,6 +7,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Appearance } from '@/core/appearance';
 import { uncovered } from '@/core/settings';
 import type { Size } from '@/faces/scene';
+import { useSettings } from '@/state/settings';
+import { useReading } from '@/state/ticker';
 import { FaceCard } from '@/ui/face-card';
 import { usePageStyle } from '@/ui/page';
 import { SPACE } from '@/ui/theme';

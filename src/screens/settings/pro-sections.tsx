@@ -1,15 +1,14 @@
-import { usePurchase } from '@/state/purchase';
 import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactNode } from 'react';
 
+import { useTrialStatus } from '@/hooks/use-trial-status';
+import { usePurchase } from '@/state/purchase';
 import { Row, RowContent } from '@/ui/row';
 import { Section } from '@/ui/section';
-
 import { UnlockCode } from '@/ui/unlock-code';
-import { useTrialStatus } from '@/hooks/use-trial-status';
 
 /** For someone who has not bought Pro. */
 export function TrialSection(): ReactNode {

@@ -1,5 +1,6 @@
-import { changeSettings, getSettings } from '@/state/settings';
 import { fireEvent, screen } from '@testing-library/react-native';
+
+import { changeSettings, getSettings } from '@/state/settings';
 
 import { createPhone } from '../../../dev/stand-ins/phone';
 import {

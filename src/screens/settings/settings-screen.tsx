@@ -1,19 +1,19 @@
-import { useLocale } from '@/state/locale';
-import { usePurchase } from '@/state/purchase';
 import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 
 import type { Locale } from '@/core/locale';
 import { ICON_IDS } from '@/core/settings';
+import { useLocale } from '@/state/locale';
+import { usePurchase } from '@/state/purchase';
+import { IconPicture } from '@/ui/icon-picture';
 import { RowContent } from '@/ui/row';
 import { Section } from '@/ui/section';
+import { ICON_NAMES } from '@/words/appearance-names';
 
 import { AlertSections } from './alert-sections';
 import { ColorSections } from './color-sections';
 import { DisplaySections } from './display-sections';
 import { EndSection } from './end-section';
-import { IconPicture } from '@/ui/icon-picture';
-import { ICON_NAMES } from '@/words/appearance-names';
 import { PicturePicker, THUMBNAIL } from './picture-picker';
 import { PreviewedPage } from './previewed-page';
 import { PurchaseSections, TrialSection } from './pro-sections';

@@ -1,4 +1,3 @@
-import { playSound } from '@/state/feedback';
 import { useLingui } from '@lingui/react/macro';
 import type { LucideIcon } from 'lucide-react-native';
 import Bell from 'lucide-react-native/icons/bell';
@@ -12,6 +11,7 @@ import VolumeX from 'lucide-react-native/icons/volume-x';
 import type { ReactNode } from 'react';
 
 import { SOUND_IDS, type SoundId } from '@/core/sounds';
+import { playSound } from '@/state/feedback';
 import { useApp } from '@/state/use-app';
 import { ProBadge } from '@/ui/pro-badge';
 import { Row } from '@/ui/row';

@@ -6,9 +6,9 @@ import { FaceCard } from '@/ui/face-card';
 import { ProBadge } from '@/ui/pro-badge';
 import { Section } from '@/ui/section';
 import { SwitchRow } from '@/ui/switch-row';
+import { STYLE_NAMES } from '@/words/appearance-names';
 
 import { DotWeightSlider } from './dot-weight-slider';
-import { STYLE_NAMES } from '@/words/appearance-names';
 import { PicturePicker, THUMBNAIL } from './picture-picker';
 import { useSettingControls } from './use-setting-controls';
 

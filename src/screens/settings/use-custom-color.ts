@@ -20,7 +20,10 @@ export function useCustomColor(setting: ColorSetting): CustomColor {
   const { t } = useLingui();
   const { settings } = useSettingControls();
   const isSystemDark = useIsSystemDark();
-  const { digitColors, background } = faceColors({ ...settings, palette: 'none' }, { isSystemDark });
+  const { digitColors, background } = faceColors(
+    { ...settings, palette: 'none' },
+    { isSystemDark },
+  );
   const custom = settings[setting];
 
   return setting === 'customText'

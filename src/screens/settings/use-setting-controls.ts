@@ -1,13 +1,12 @@
-import { changeSettings, useSettings } from '@/state/settings';
-import { useIsPro } from '@/state/pro';
 import { router } from 'expo-router';
 import { useCallback } from 'react';
 
 import { needsPro } from '@/core/pro';
 import { type Settings, uncovered } from '@/core/settings';
-import { useApp } from '@/state/use-app';
-
 import { upgradeLink } from '@/core/upgrade-link';
+import { useIsPro } from '@/state/pro';
+import { changeSettings, useSettings } from '@/state/settings';
+import { useApp } from '@/state/use-app';
 
 interface SettingControls {
   /** Those in effect. */

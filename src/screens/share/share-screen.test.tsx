@@ -1,6 +1,7 @@
-import { changeSettings } from '@/state/settings';
 import { screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
+
+import { changeSettings } from '@/state/settings';
 
 import { createPhone } from '../../../dev/stand-ins/phone';
 import { chooseMode, openApp, perform, press, tapFace } from '../../../dev/testing/drive-app';

@@ -1,7 +1,3 @@
-import { useSettings } from '@/state/settings';
-import { useRun } from '@/state/run';
-import { markRunShared } from '@/state/shared-link';
-import { attempt } from '@/state/errors';
 import { useLingui } from '@lingui/react/macro';
 import Check from 'lucide-react-native/icons/check';
 import Copy from 'lucide-react-native/icons/copy';
@@ -10,6 +6,10 @@ import { type ReactNode, useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { linkFragment } from '@/core/link-writer';
+import { attempt } from '@/state/errors';
+import { useRun } from '@/state/run';
+import { useSettings } from '@/state/settings';
+import { markRunShared } from '@/state/shared-link';
 import { useApp } from '@/state/use-app';
 import { Button } from '@/ui/button';
 import { Page } from '@/ui/page';
@@ -22,7 +22,7 @@ import { LinkCode } from './link-code';
 
 export function ShareScreen(): ReactNode {
   const app = useApp();
-const { services } = app;
+  const { services } = app;
   const { t } = useLingui();
   const run = useRun();
   const settings = useSettings();
@@ -54,7 +54,7 @@ const { services } = app;
 
 function LinkButtons({ link }: { link: string }): ReactNode {
   const app = useApp();
-const { services } = app;
+  const { services } = app;
   const { t } = useLingui();
   const [copiedLink, setCopiedLink] = useState<string>();
   const isCopied = copiedLink === link;

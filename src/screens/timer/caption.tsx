@@ -1,6 +1,3 @@
-import { useRun } from '@/state/run';
-import { useSharedRun } from '@/state/shared-link';
-import { useIsInFront } from '@/state/app-state';
 import { useLingui } from '@lingui/react/macro';
 import { type ReactNode, useEffect, useReducer } from 'react';
 import { StyleSheet } from 'react-native';
@@ -8,6 +5,9 @@ import { StyleSheet } from 'react-native';
 import { isLive, isSameProgress, projectedEnd } from '@/core/run';
 import type { Run } from '@/core/run-schema';
 import { MINUTE_MS } from '@/core/time';
+import { useIsInFront } from '@/state/app-state';
+import { useRun } from '@/state/run';
+import { useSharedRun } from '@/state/shared-link';
 import { useApp } from '@/state/use-app';
 import { Text } from '@/ui/text';
 

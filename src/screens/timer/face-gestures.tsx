@@ -1,4 +1,3 @@
-import { useSettings } from '@/state/settings';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -11,6 +10,7 @@ import {
 } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useSettings } from '@/state/settings';
 
 import { useToggleRun } from './use-toggle-run';
 

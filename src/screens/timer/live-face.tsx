@@ -1,13 +1,13 @@
-import { useSettings } from '@/state/settings';
-import { useRun } from '@/state/run';
-import { useReading } from '@/state/ticker';
-import { useIsInFront } from '@/state/app-state';
 import { useLingui } from '@lingui/react/macro';
 import { router, useIsFocused } from 'expo-router';
 import { type ReactNode, useMemo } from 'react';
 import { View, type ViewProps } from 'react-native';
 
 import { elapsedMs } from '@/core/run';
+import { useIsInFront } from '@/state/app-state';
+import { useRun } from '@/state/run';
+import { useSettings } from '@/state/settings';
+import { useReading } from '@/state/ticker';
 import { useApp } from '@/state/use-app';
 import { Face, type FaceProps } from '@/ui/face/face';
 

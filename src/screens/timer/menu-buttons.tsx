@@ -1,4 +1,3 @@
-import { useRun } from '@/state/run';
 import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
 import Settings from 'lucide-react-native/icons/settings';
@@ -7,6 +6,7 @@ import Timer from 'lucide-react-native/icons/timer';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useRun } from '@/state/run';
 import { IconButton } from '@/ui/icon-button';
 
 export function MenuButtons({ color }: { color: string }): ReactNode {

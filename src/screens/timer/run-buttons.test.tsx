@@ -1,5 +1,6 @@
-import { changeSettings } from '@/state/settings';
 import { fireEvent, screen, within } from '@testing-library/react-native';
+
+import { changeSettings } from '@/state/settings';
 
 import {
   chooseScreenReaderAction,

@@ -1,8 +1,8 @@
-import { useSettings } from '@/state/settings';
-import { useRun } from '@/state/run';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useRun } from '@/state/run';
+import { useSettings } from '@/state/settings';
 import { IconButton } from '@/ui/icon-button';
 
 import { useRunControls } from './use-run-controls';

@@ -1,5 +1,6 @@
-import { changeSettings } from '@/state/settings';
 import { screen } from '@testing-library/react-native';
+
+import { changeSettings } from '@/state/settings';
 
 import { createPhone } from '../../../dev/stand-ins/phone';
 import {

@@ -1,4 +1,3 @@
-import { useSettings } from '@/state/settings';
 import { useIsFocused } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
@@ -6,6 +5,8 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { faceColors } from '@/faces/colors';
+import { useOfferUnlockCode } from '@/hooks/use-offer-unlock-code';
+import { useSettings } from '@/state/settings';
 import { FaceBackdrop } from '@/ui/face/face-backdrop';
 import { SPACE, useIsSystemDark } from '@/ui/theme';
 
@@ -15,7 +16,6 @@ import { LiveFace } from './live-face';
 import { MenuButtons } from './menu-buttons';
 import { RunButtons } from './run-buttons';
 import { timerLayout } from './timer-layout';
-import { useOfferUnlockCode } from '@/hooks/use-offer-unlock-code';
 
 export function TimerScreen(): ReactNode {
   const settings = useSettings();

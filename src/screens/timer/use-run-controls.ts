@@ -1,5 +1,3 @@
-import { useRun } from '@/state/run';
-import { useUndoableAction } from '@/state/undo';
 import { useLingui } from '@lingui/react/macro';
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
@@ -9,6 +7,8 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 
 import { phaseCount } from '@/core/routine';
 import { canAddMinute, isLive } from '@/core/run';
+import { useRun } from '@/state/run';
+import { useUndoableAction } from '@/state/undo';
 import { useApp } from '@/state/use-app';
 import type { ButtonIcon } from '@/ui/icon-button';
 
@@ -32,7 +32,7 @@ interface RunControls {
 /** What can be done to the run now: the buttons and the screen reader's actions alike. */
 export function useRunControls(): RunControls {
   const { services, run: actions } = useApp();
-const toggle = useToggleRun();
+  const toggle = useToggleRun();
   const { t } = useLingui();
   const run = useRun();
   const canUndo = useUndoableAction() !== undefined;

@@ -1,5 +1,5 @@
-import { isRinging } from '@/state/ringer';
 import { playTapHaptic } from '@/state/feedback';
+import { isRinging } from '@/state/ringer';
 import { useApp } from '@/state/use-app';
 
 /** What a tap on the face does. While the finish rings, the tap only stops that. */

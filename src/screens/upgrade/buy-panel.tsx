@@ -1,4 +1,3 @@
-import { usePurchase } from '@/state/purchase';
 import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
 import { type ReactNode, useCallback, useEffect } from 'react';
@@ -6,6 +5,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { isAwaitingPayment } from '@/core/purchase';
 import type { Product } from '@/core/store-api';
+import { useTrialStatus } from '@/hooks/use-trial-status';
+import { usePurchase } from '@/state/purchase';
 import type { BuyOutcome } from '@/state/purchase';
 import { useApp } from '@/state/use-app';
 import { Button } from '@/ui/button';
@@ -15,7 +16,6 @@ import { SPACE } from '@/ui/theme';
 import { formatPrice } from './format-price';
 import { Notice, StoreUnavailable, WaitingForStore } from './store-status';
 import { useStoreRequest } from './use-store-request';
-import { useTrialStatus } from '@/hooks/use-trial-status';
 
 /** The trial's days, the price, Buy and Restore. */
 export function BuyPanel(): ReactNode {

@@ -1,9 +1,9 @@
-import { useSettings } from '@/state/settings';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { Appearance } from '@/core/appearance';
 import type { Reading } from '@/core/reading';
+import { useSettings } from '@/state/settings';
 import { FaceCard } from '@/ui/face-card';
 import { Text } from '@/ui/text';
 import { SPACE } from '@/ui/theme';

@@ -1,4 +1,3 @@
-import { playSound } from '@/state/feedback';
 import { useLingui } from '@lingui/react/macro';
 import Laptop from 'lucide-react-native/icons/laptop';
 import Play from 'lucide-react-native/icons/play';
@@ -10,17 +9,17 @@ import { pomodoro } from '@/core/modes';
 import { needsPro } from '@/core/pro';
 import { ICON_IDS } from '@/core/settings';
 import { PRO_SOUND_IDS } from '@/core/sounds';
+import { playSound } from '@/state/feedback';
 import { useApp } from '@/state/use-app';
 import { Chip } from '@/ui/chip';
 import { FaceCard } from '@/ui/face-card';
+import { IconPicture } from '@/ui/icon-picture';
 import { RoutineBar } from '@/ui/routine-bar';
 import { RowContent } from '@/ui/row';
 import { Section } from '@/ui/section';
 import { SPACE, useTheme } from '@/ui/theme';
 import { SOUND_NAMES } from '@/words/sound-names';
 import { pomodoroNames } from '@/words/timer-names';
-
-import { IconPicture } from '@/ui/icon-picture';
 
 const COLUMNS = 3;
 

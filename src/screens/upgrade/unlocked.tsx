@@ -1,16 +1,16 @@
-import { usePurchase } from '@/state/purchase';
 import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
 import { type ReactNode, useEffect } from 'react';
 
+import { usePurchase } from '@/state/purchase';
 import { useApp } from '@/state/use-app';
 import { Button } from '@/ui/button';
 import { Page } from '@/ui/page';
 import { SAMPLE_READINGS } from '@/ui/sample-readings';
+import { UnlockCode } from '@/ui/unlock-code';
 import { useAnnouncement } from '@/ui/use-announcement';
 
 import { Hero, HeroFace } from './hero';
-import { UnlockCode } from '@/ui/unlock-code';
 
 /** Thanks a buyer, and offers the unlock code to save. */
 export function Unlocked(): ReactNode {

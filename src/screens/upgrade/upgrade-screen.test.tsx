@@ -1,9 +1,9 @@
-import { changeSettings, getChosenSettings, getSettings } from '@/state/settings';
-import { getIsPro } from '@/state/pro';
 import { screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { DAY_MS } from '@/core/time';
+import { getIsPro } from '@/state/pro';
+import { changeSettings, getChosenSettings, getSettings } from '@/state/settings';
 
 import { createPhone, type Phone } from '../../../dev/stand-ins/phone';
 import { createSeller, type Seller } from '../../../dev/stand-ins/seller';

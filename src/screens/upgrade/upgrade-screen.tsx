@@ -1,17 +1,17 @@
-import { changeSettings } from '@/state/settings';
-import { usePurchase } from '@/state/purchase';
 import { useLingui } from '@lingui/react/macro';
 import { useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
 
 import { uncovered } from '@/core/settings';
+import { readWish, type Wish } from '@/core/upgrade-link';
+import { usePurchase } from '@/state/purchase';
+import { changeSettings } from '@/state/settings';
 import { useApp } from '@/state/use-app';
 import { PageWithActions } from '@/ui/page-with-actions';
 
 import { BuyPanel } from './buy-panel';
 import { ProFeatures } from './pro-features';
 import { Unlocked } from './unlocked';
-import { readWish, type Wish } from '@/core/upgrade-link';
 import { WishPreview } from './wish-preview';
 
 export function UpgradeScreen(): ReactNode {

@@ -1,4 +1,3 @@
-import { playSound } from '@/state/feedback';
 import type { MessageDescriptor } from '@lingui/core';
 import { msg } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
@@ -9,16 +8,17 @@ import { type Appearance, DEFAULT_APPEARANCE } from '@/core/appearance';
 import { pomodoro } from '@/core/modes';
 import { readingAt } from '@/core/reading';
 import { uncovered } from '@/core/settings';
+import type { Wish } from '@/core/upgrade-link';
+import { playSound } from '@/state/feedback';
 import { useApp } from '@/state/use-app';
 import { Button } from '@/ui/button';
+import { IconPicture } from '@/ui/icon-picture';
 import { RoutineBar } from '@/ui/routine-bar';
+import { ICON_NAMES, PALETTE_NAMES, SCHEME_NAMES, STYLE_NAMES } from '@/words/appearance-names';
 import { SOUND_NAMES } from '@/words/sound-names';
 import { pomodoroNames } from '@/words/timer-names';
 
 import { Hero, HeroFace } from './hero';
-import type { Wish } from '@/core/upgrade-link';
-import { IconPicture } from '@/ui/icon-picture';
-import { ICON_NAMES, PALETTE_NAMES, SCHEME_NAMES, STYLE_NAMES } from '@/words/appearance-names';
 
 const CUSTOM_LOOK: Partial<Appearance> = { customText: '#FFE45C', customBackground: '#1D3FD1' };
 const SHOWPIECE: Partial<Appearance> = {
