@@ -56,7 +56,7 @@ function shownPlan() {
 }
 
 function pressButton(label: string) {
-  const buttons = shownPlan()?.frames[0]?.notice?.buttons;
+  const buttons = shownPlan()?.entries[0]?.notification?.buttons;
   return sendCold(buttons?.find((button) => button.label === label)?.link);
 }
 
@@ -151,7 +151,7 @@ describe('the notification’s', () => {
     await pressButton('Reset');
 
     expect(phone.pendingAlerts).toEqual([]);
-    expect(shownPlan()?.frames).toMatchObject([{ notice: undefined }]);
+    expect(shownPlan()?.entries).toMatchObject([{ notification: undefined }]);
   });
 
   test('Pause, after the run has ended, says so', async () => {
@@ -217,7 +217,7 @@ test.each(['closed', 'in the background'])(
     if (appState === 'closed') first.kill();
     await (appState === 'closed' ? sendCold : first.send)('dotmatrixtimer://renew');
 
-    expect(shownPlan()?.frames[0]?.title).toBe('Block 0 73/99');
+    expect(shownPlan()?.entries[0]?.title).toBe('Block 0 73/99');
     expect(phone.pendingAlerts[0]).toMatchObject({ at: at('19:00:05'), title: 'Block 1 73/99' });
     expect([...toasts(), ...phone.sounds]).toEqual([]);
   },

@@ -12,8 +12,12 @@ import { iosModule } from './ios-module';
 export function createIosSurfaces(): SystemSurfaces {
   const native = iosModule();
 
+  const show: SystemSurfaces['show'] = (snapshot) =>
+    native.show(JSON.stringify(surfacesPlan(snapshot, Date.now())));
+
   return {
-    show: (snapshot) => native.show(JSON.stringify(surfacesPlan(snapshot, Date.now()))),
+    show,
+    showNextPhase: show,
     readRun: () => parseJson(stampedRunSchema, native.storedSnapshot() ?? ''),
     onRunChanged: (listener) => native.addListener('onRunChanged', listener),
     followQuestions,

@@ -19,6 +19,7 @@ export const STORED_SCHEMAS = {
   lastPresetMinutes: z.int(),
   lastCustomMinutes: z.number(),
   recentTimers: z.array(countdownSchema),
+  usedGestures: z.array(z.enum(['hold', 'swipe'])),
   areAlertsMissing: z.boolean(),
 };
 
