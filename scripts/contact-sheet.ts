@@ -56,7 +56,7 @@ function sevenFaces(): Picture {
     tile({ ...sample, isCompact: true }, { width: 540, height: 290 });
   return beside([
     tile(
-      { schemeId: 'amber', dotShape: 'round', seconds: 1499, label: 'Work 1/4' },
+      { schemeId: 'amber', dotShape: 'round', seconds: 1496, label: 'Work 1/4' },
       { width: 540, height: 902 },
     ),
     stacked([
@@ -65,7 +65,7 @@ function sevenFaces(): Picture {
       small({ styleId: 'sixteenSeg', schemeId: 'vfdCyan', seconds: 167, label: 'Round 7/12' }),
     ]),
     stacked([
-      small({ styleId: 'flip', seconds: 872 }),
+      small({ styleId: 'flip', seconds: 872, label: 'Talk' }),
       small({ styleId: 'pocketLcd', schemeId: 'light', seconds: 754, hundredths: 56 }),
       small({ styleId: 'crt', schemeId: 'greenTerminal', seconds: 298, label: 'Break 2/4' }),
     ]),

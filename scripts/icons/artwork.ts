@@ -27,7 +27,7 @@ export const ICON_LOOKS: Record<IconId, Appearance> = {
 };
 
 /** For where the system keeps only an icon's outline. */
-export const SILHOUETTE = look({ customText: '#FFFFFF' });
+export const SILHOUETTE = look({ customText: '#FFFFFF', dotWeight: 5 });
 
 interface Composition {
   /** The side of the square picture. */

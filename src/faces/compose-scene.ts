@@ -10,7 +10,7 @@ import type { FaceContent, Scene, Size, Sprite } from './scene';
 import { SIGNS } from './signs';
 import { drawStrip } from './strip';
 
-const WAITING_OPACITY: Partial<Record<ReadingStatus, number>> = { paused: 0.5, gap: 0.75 };
+const WAITING_OPACITY: Partial<Record<ReadingStatus, number>> = { paused: 0.55, gap: 0.75 };
 
 export interface SceneOptions extends Size {
   isSystemDark: boolean;

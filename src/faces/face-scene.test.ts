@@ -53,6 +53,13 @@ describe.each(STYLE_IDS)('%s', (styleId) => {
     expect(boundsOf(first?.shapes.slice(-1)).height).toBeGreaterThanOrEqual(190);
   });
 
+  test('sideways, has its digits within 20 pt of the middle of the screen', () => {
+    const [first] = digitsOf(sceneOf({ styleId, ...LANDSCAPE }));
+    const { y, height } = boundsOf(first?.shapes);
+
+    expect(Math.abs(LANDSCAPE.top + y + height / 2 - 393 / 2)).toBeLessThan(20);
+  });
+
   test('keeps the digits in their places through every status, time and label', () => {
     for (const status of STATUSES) {
       const scene = sceneOf({

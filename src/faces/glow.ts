@@ -3,19 +3,19 @@ import type { HexColor } from '@/core/appearance';
 import type { Paint } from './scene';
 
 /** How far the glow reaches from a lit shape, in glyph units. */
-export const GLOW_REACH = 11;
+export const GLOW_REACH = 10;
 
 // A blur filter is slow on phones, so the glow is made of strokes that lie on top of each other.
 // The wider a stroke is, the fainter it is, so that none of them shows an edge.
 const STROKES = [
-  { strokeWidth: 2 * GLOW_REACH, opacity: 0.01 },
-  { strokeWidth: 18.4, opacity: 0.015 },
-  { strokeWidth: 15.2, opacity: 0.021 },
-  { strokeWidth: 12.3, opacity: 0.028 },
-  { strokeWidth: 9.6, opacity: 0.036 },
-  { strokeWidth: 7.1, opacity: 0.045 },
-  { strokeWidth: 4.7, opacity: 0.056 },
-  { strokeWidth: 2.4, opacity: 0.075 },
+  { strokeWidth: 2 * GLOW_REACH, opacity: 0.012 },
+  { strokeWidth: 16.2, opacity: 0.018 },
+  { strokeWidth: 13, opacity: 0.024 },
+  { strokeWidth: 10.2, opacity: 0.03 },
+  { strokeWidth: 7.8, opacity: 0.035 },
+  { strokeWidth: 5.6, opacity: 0.04 },
+  { strokeWidth: 3.6, opacity: 0.048 },
+  { strokeWidth: 1.7, opacity: 0.07 },
 ];
 
 /** The soft halo that goes behind a lit path. */

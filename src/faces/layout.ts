@@ -24,7 +24,7 @@ export function layOut(style: FaceStyle, time: string, size: Size, stripUse: Str
   return stack.fit.scale > row.fit.scale ? stack : row;
 }
 
-/** The checkmark takes the digits' place, and the strip's too where nothing else needs it. */
+/** The checkmark takes the digits' place, and the strip's too if there is no label. */
 export function checkmarkCell(
   style: FaceStyle,
   { digits, bounds }: Layout,
@@ -127,7 +127,7 @@ function hundredthsCells(style: FaceStyle, cells: Cell[], strip: Box): Cell[] {
   const smallerThanAnyDigit = Math.min(...cells.map((cell) => cell.scale)) * 0.6;
   const scale = Math.min(strip.height / (GLYPH_HEIGHT + 2 * overhang), smallerThanAnyDigit);
   const advance = glyphs[0].advance * scale;
-  // Negative padding trims a full-size side bearing, of which these digits have only a share.
+  // Negative padding cuts off a large digit's margin. These digits have less margin, so they move in.
   const inset = Math.max(HUNDREDTHS_INSET, -padding.x * (1 - scale));
   return [2, 1].map((places) => ({
     x: strip.width - inset - places * advance,

@@ -1,6 +1,6 @@
 import type { Motion } from './scene';
 
-/** The measures of each motion, so that the app and the viewer play it alike. */
+/** The timings of each motion, so that the app and the viewer play it alike. */
 export const MOTIONS = {
   /** The eye is `viewingDistance` card heights away. */
   flip: { durationMs: 340, viewingDistance: 3 },
@@ -9,6 +9,6 @@ export const MOTIONS = {
   /** A step for each scan line in it. */
   scan: { durationMs: 640, steps: 16 },
   stamp: { durationMs: 360, fromScale: 0.2 },
-  /** From unseen, through each of these. */
+  /** Starts invisible, and passes through each of these opacities. */
   blink: { stepMs: 220, opacities: [1, 0.1, 1, 0.1, 1] },
 } satisfies Record<Motion, object>;

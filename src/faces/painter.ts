@@ -76,7 +76,7 @@ export function createPainter(style: FaceStyle, colors: FaceColors, fit: Placeme
   return { signColor, toPoints, place, lit, unlit, card, sprite, glyphSprite };
 }
 
-/** Rounds outwards from the middle, so that each half of a card that flips is whole too. */
+/** Rounds outwards from the middle, so that each half of a flip card is in whole points too. */
 function wholePoints({ x, y, width, height }: Box): Box {
   const middle = {
     x: Math.round(x + width / 2),

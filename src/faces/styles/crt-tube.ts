@@ -31,7 +31,7 @@ const tubePaths = memoize(
   },
 );
 
-/** The glass with its idle raster, brightest in the middle, and the rim around it. */
+/** The glass with its unlit scan lines, brightest in the middle, and the rim around it. */
 export function tube(
   bounds: Box,
   { background, controls, digitColors, isDark }: FaceColors,

@@ -29,7 +29,7 @@ const NUMERALS = cutSheet(
 ..######.. .########. ########## ..######.. .......##. ..######.. ..######.. ...##..... ..######.. ..#####...`,
 );
 
-/** The beam sweeps a rectangle line by line, and each line swells and dies away roundly. */
+/** Fills a rectangle with scan lines that have round ends. */
 const beam: Pen = (x, y, width, height) =>
   repeat(height, LINE_PITCH, (down) =>
     rectangle(x - 2, y + down + LINE_GAP / 2, width + 4, BEAM_WIDTH, BEAM_WIDTH / 2),

@@ -15,14 +15,19 @@ const DOT_SIZES: Record<DotShape, Record<DotWeight, number>> = {
   round: { 1: 0.46, 2: 0.6, 3: 0.74, 4: 0.87, 5: 1 },
 };
 
-// As shares of a dot's size.
-const CORNER_RADII: Record<DotShape, number> = { square: 0.12, round: 0.5 };
+// Of a digit's square dots. A label's are too small for round corners to show.
+const CORNER_RADIUS = 1.2;
 
 /** A station's LED board: bold digits of 8 × 12 dots, with the unlit dots faintly there. */
 export const dotMatrix = memoize((weight: DotWeight, shape: DotShape): FaceStyle => {
-  const digitPen = ledPen(weight, shape, BOLD_PITCH);
+  function penOf(dotWeight: DotWeight, pitch: number, cornerRadius: number): Pen {
+    const size = DOT_SIZES[shape][dotWeight] * pitch;
+    return dotPen(size, shape === 'round' ? size / 2 : cornerRadius, pitch);
+  }
+
+  const digitPen = penOf(weight, BOLD_PITCH, CORNER_RADIUS);
   // The lighter dots would vanish at the size of a label or a sign.
-  const pen = ledPen(weight === 5 ? 5 : 4, shape, DOT_PITCH);
+  const pen = penOf(weight === 5 ? 5 : 4, DOT_PITCH, 0);
 
   /** Leaves one unlit column on each side. */
   function onPanel(bitmap: Bitmap = []): Glyph {
@@ -60,8 +65,8 @@ export const dotMatrix = memoize((weight: DotWeight, shape: DotShape): FaceStyle
     lettering: dotLettering(pen),
     labelWeight: 700,
     rowGap: 16,
-    stripGap: 7,
-    stripHeights: { row: 42, stack: 40 },
+    stripGap: 6,
+    stripHeights: { row: 40, stack: 41 },
     padding: { x: -BOLD_PITCH, y: 0 },
     bleed: BOLD_PITCH,
     hasGrid: true,
@@ -70,8 +75,3 @@ export const dotMatrix = memoize((weight: DotWeight, shape: DotShape): FaceStyle
       panelsOf(layout).map((path) => ({ path, color: controls, opacity: UNLIT_OPACITY })),
   };
 });
-
-function ledPen(weight: DotWeight, shape: DotShape, pitch: number): Pen {
-  const size = DOT_SIZES[shape][weight] * pitch;
-  return dotPen(size, size * CORNER_RADII[shape], pitch);
-}

@@ -7,24 +7,26 @@ const ADVANCE = 124;
 const THICKNESS = 20;
 const [LEFT, CENTRE, RIGHT] = [23, 62, 101];
 const [TOP, MIDDLE, BOTTOM] = [10, 70, 130];
+// The upper and lower uprights only touch at their points, as on a real display.
+const [ABOVE_MIDDLE, BELOW_MIDDLE] = [60, 80];
 
-/** Neighbours overlap a little, since a gap between them would break up so small a letter. */
+/** The points reach past both ends, so that an upright is as tall as a letter with a bar on top. */
 function segment(x1: number, y1: number, x2: number, y2: number): string {
-  const overlapX = Math.sign(x2 - x1) * 4;
-  const overlapY = Math.sign(y2 - y1) * 4;
-  return bar(x1 - overlapX, y1 - overlapY, x2 + overlapX, y2 + overlapY, THICKNESS);
+  const share = THICKNESS / 2 / Math.hypot(x2 - x1, y2 - y1);
+  const [across, down] = [(x2 - x1) * share, (y2 - y1) * share];
+  return bar(x1 - across, y1 - down, x2 + across, y2 + down, THICKNESS);
 }
 
 // The segments of a starburst cell, by the same names. Here they are all equally thick.
 const SEGMENTS = {
   a: segment(LEFT, TOP, CENTRE, TOP),
   b: segment(CENTRE, TOP, RIGHT, TOP),
-  c: segment(RIGHT, TOP, RIGHT, MIDDLE),
-  d: segment(RIGHT, MIDDLE, RIGHT, BOTTOM),
+  c: segment(RIGHT, TOP, RIGHT, ABOVE_MIDDLE),
+  d: segment(RIGHT, BELOW_MIDDLE, RIGHT, BOTTOM),
   e: segment(CENTRE, BOTTOM, RIGHT, BOTTOM),
   f: segment(LEFT, BOTTOM, CENTRE, BOTTOM),
-  g: segment(LEFT, MIDDLE, LEFT, BOTTOM),
-  h: segment(LEFT, TOP, LEFT, MIDDLE),
+  g: segment(LEFT, BELOW_MIDDLE, LEFT, BOTTOM),
+  h: segment(LEFT, TOP, LEFT, ABOVE_MIDDLE),
   i: segment(LEFT, TOP, CENTRE, MIDDLE),
   j: segment(CENTRE, TOP, CENTRE, MIDDLE),
   k: segment(RIGHT, TOP, CENTRE, MIDDLE),
@@ -35,8 +37,8 @@ const SEGMENTS = {
   p: segment(LEFT, MIDDLE, CENTRE, MIDDLE),
 };
 
-const UPPER_DOT = segment(CENTRE, TOP, CENTRE, 28);
-const LOWER_DOT = segment(CENTRE, 112, CENTRE, BOTTOM);
+const UPPER_DOT = segment(CENTRE, TOP, CENTRE, 18);
+const LOWER_DOT = segment(CENTRE, 122, CENTRE, BOTTOM);
 
 // These would be lopsided or hard to read with the cell's own segments, or lie outside the cell.
 const OWN_SHAPES: Record<string, string> = {
@@ -56,13 +58,13 @@ const OWN_SHAPES: Record<string, string> = {
   '?': pickSegments(SEGMENTS, 'abcl') + LOWER_DOT,
   '¿': UPPER_DOT + pickSegments(SEGMENTS, 'pgfe'),
   '.': LOWER_DOT,
-  ':': segment(CENTRE, 32, CENTRE, 50) + segment(CENTRE, 90, CENTRE, 108),
+  ':': segment(CENTRE, 36, CENTRE, 44) + segment(CENTRE, 96, CENTRE, 104),
   // Grave, acute, circumflex, tilde, diaeresis and cedilla.
   '\u0300': segment(42, -38, 76, -18),
   '\u0301': segment(48, -18, 82, -38),
   '\u0302': segment(34, -17, CENTRE, -38) + segment(CENTRE, -38, 90, -17),
   '\u0303': segment(30, -24, 94, -24),
-  '\u0308': segment(30, -24, 50, -24) + segment(74, -24, 94, -24),
+  '\u0308': segment(34, -24, 44, -24) + segment(80, -24, 90, -24),
   '\u0327': segment(68, 146, 50, 170),
 };
 

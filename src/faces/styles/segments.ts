@@ -1,7 +1,7 @@
 import { CHECKMARK, type Digit, type Glyph, glyph, GLYPH_HEIGHT, type Pen } from '../glyphs';
 import { mapPoints, move, rectangle } from '../path';
 
-// What a cell's side bearings and cut corners take off its diagonal.
+// A cell's margins and cut corners are empty, so the tipped cell is this much smaller.
 const EMPTY_CORNERS = 33;
 
 // Segments go by their usual names: a to f clockwise from the top, and g across the middle.

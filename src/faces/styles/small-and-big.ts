@@ -11,7 +11,7 @@ const SIX =
   'M28,0 L80,0 80,37 38,37 38,50 62,50 Q88,50 88,76 L88,112 Q88,140 60,140 L28,140 Q0,140 0,112 ' +
   'L0,28 Q0,0 28,0Z M38,85 L38,105 50,105 50,85Z';
 
-// Poster slabs: each is one block, rounded where a pen would turn and slit where it would open.
+// Each numeral is a solid block with rounded corners and narrow openings, as on a poster.
 const NUMERALS: Record<Digit, string> = {
   0:
     'M28,0 L60,0 Q88,0 88,28 L88,112 Q88,140 60,140 L28,140 Q0,140 0,112 L0,28 Q0,0 28,0Z' +
