@@ -1,46 +1,44 @@
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { memo, type ReactNode } from 'react';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
-import { phaseAt, phaseCount, type Routine } from '@/core/routine';
+import type { Routine } from '@/core/routine';
+import { barStripes, type Stripe } from '@/core/routine-bar';
 
 import { useTheme } from './theme';
 
-/** More stripes than this blur into one colour on a phone. */
-const CLEAR_STRIPES = 40;
+/** With more stripes than this, the usual space between them would take up much of the bar. */
+const MANY_STRIPES = 30;
 
-interface Stripe {
-  weight: number;
-  color?: string;
+/** A routine's phases in their colours, each as wide as it is long. It is only a picture. */
+export function RoutineBar({ routine }: { routine: Routine }): ReactNode {
+  const { secondary } = useTheme();
+  return <Stripes stripes={barStripes(routine)} defaultColor={secondary} style={styles.bar} />;
 }
 
-/** A routine's phases in their colours, each as wide as it is long. A picture only. */
-export function RoutineBar({ routine }: { routine: Routine }): ReactNode {
-  const theme = useTheme();
-  const stripes = stripesOf(routine);
+interface StripesProps {
+  stripes: Stripe[];
+  /** The colour of a block that has none of its own. */
+  defaultColor: string;
+  style: StyleProp<ViewStyle>;
+}
+
+export const Stripes = memo(function Stripes(props: StripesProps): ReactNode {
+  const { stripes, defaultColor, style } = props;
+  const marginHorizontal = stripes.length > MANY_STRIPES ? 0.5 : 1;
   return (
-    <View aria-hidden style={[styles.bar, stripes.length > CLEAR_STRIPES && styles.crowded]}>
-      {stripes.map(({ weight, color = theme.secondary }, index) => (
-        <View key={index} style={[styles.stripe, { flexGrow: weight, backgroundColor: color }]} />
+    <View aria-hidden style={[styles.row, style]}>
+      {stripes.map(({ width, colorHex = defaultColor }, index) => (
+        // The space is inside each stripe's share, so that a position on the bar stays true.
+        <View key={index} style={{ flex: width }}>
+          <View style={[styles.stripe, { marginHorizontal, backgroundColor: colorHex }]} />
+        </View>
       ))}
     </View>
   );
-}
-
-/** A routine of many rounds is drawn with fewer and wider ones. */
-function stripesOf(routine: Routine): Stripe[] {
-  const roundsThatFit = Math.max(1, Math.floor(CLEAR_STRIPES / routine.blocks.length));
-  const drawn = { ...routine, rounds: Math.min(routine.rounds, roundsThatFit) };
-  return Array.from({ length: phaseCount(drawn) }, (_, index) => {
-    const { durationSec, colorHex } = phaseAt(drawn, index);
-    const isWarmUp = drawn.warmUp && index === 0;
-    const isCoolDown = drawn.coolDown && index === phaseCount(drawn) - 1;
-    const stretch = isWarmUp || isCoolDown ? 1 : routine.rounds / drawn.rounds;
-    return { weight: durationSec * stretch, color: colorHex };
-  });
-}
+});
 
 const styles = StyleSheet.create({
-  bar: { height: 10, flexDirection: 'row', gap: 2, overflow: 'hidden' },
-  crowded: { gap: StyleSheet.hairlineWidth },
-  stripe: { flexBasis: 2, flexShrink: 1, borderRadius: 2 },
+  bar: { height: 10 },
+  row: { flexDirection: 'row' },
+  stripe: { flex: 1, borderRadius: 2 },
 });
