@@ -45,7 +45,8 @@ module.exports = {
       ...common,
       displayName: 'node',
       testMatch: ['<rootDir>/**/*.test.ts'],
-      transform: { '\\.m?[jt]s$': ['babel-jest', { caller: nodeCaller }] },
+      // The first pattern that matches is used, so the preset only adds sounds and pictures.
+      transform: { '\\.m?[jt]s$': ['babel-jest', { caller: nodeCaller }], ...appPreset.transform },
     },
     {
       ...common,

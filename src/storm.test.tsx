@@ -2,7 +2,6 @@ import { screen } from '@testing-library/react-native';
 import * as fc from 'fast-check';
 
 import { STYLE_IDS } from '@/core/appearance';
-import { boundariesToSchedule } from '@/core/boundaries';
 import { phasedTimer, singleTimer, STOPWATCH } from '@/core/modes';
 import { readingAt } from '@/core/reading';
 import { pause, reset, resume, stamp, type Transition } from '@/core/run';
@@ -11,6 +10,8 @@ import { describeReading } from '@/screens/timer/describe-reading';
 import { getStampedRun } from '@/state/run';
 import { deleteTimer, saveTimer } from '@/state/saved-timers';
 import { changeSettings } from '@/state/settings';
+import { isRinging } from '@/state/ringer';
+import { alertsFor } from '@/surfaces/alerts';
 import { snapshotSchema } from '@/surfaces/snapshot';
 
 import { createPhone } from '../dev/stand-ins/phone';
@@ -24,7 +25,7 @@ import {
   tapFace,
   wait,
 } from '../dev/testing/drive-app';
-import { POMODORO, tabata } from '../dev/testing/timers';
+import { POMODORO, tabata, THREE_TABATAS } from '../dev/testing/timers';
 
 type Event = (open: OpenApp) => Promise<unknown>;
 
@@ -36,10 +37,17 @@ const durations = fc.oneof(fc.nat(3000), fc.nat(60_000), fc.nat(4_000_000));
 
 const taps = fc.constant<Event>(tapFace);
 const buttons = fc
-  .constantFrom('addMinute', 'skipPhase', 'reset', 'undo')
+  .constantFrom('addMinute', 'goBack', 'skipPhase', 'reset', 'undo')
   .map((name) => action(({ app }) => app.run[name]()));
 const choices = fc
-  .constantFrom(singleTimer(6), POMODORO, STOPWATCH, tabata({ rounds: 99, hasGaps: true }))
+  .constantFrom(
+    singleTimer(6),
+    POMODORO,
+    STOPWATCH,
+    THREE_TABATAS,
+    tabata({ rounds: 99, hasGaps: true }),
+    tabata({ rounds: 1, waitsForTap: true, warningsSec: [15, 5] }),
+  )
   .map((timer) => action(({ app }) => app.run.load(timer)));
 const edits = fc.oneof(
   fc
@@ -51,7 +59,25 @@ const edits = fc.oneof(
     .constantFrom(...STYLE_IDS)
     .map((styleId) => action(({ app }) => changeSettings(app, { styleId }))),
 );
-const actions = fc.oneof({ arbitrary: taps, weight: 3 }, buttons, choices, edits);
+const switches = fc
+  .record({ ringUntilStopped: fc.boolean(), pomodoroWaitsForTap: fc.boolean() })
+  .map((change) => action(({ app }) => changeSettings(app, change)));
+const actions = fc.oneof(
+  { arbitrary: taps, weight: 4 },
+  { arbitrary: buttons, weight: 3 },
+  choices,
+  edits,
+  switches,
+);
+
+/** Leaves a finish ringing, for the next event to meet. */
+const ringings = fc.constant<Event>(async ({ app }) => {
+  await perform(() => changeSettings(app, { ringUntilStopped: true }));
+  await perform(() => app.run.load(singleTimer(5)));
+  await perform(app.run.toggle);
+  await wait(5000);
+  expect(isRinging(app)).toBe(true);
+});
 
 const waits = fc.nat(25_000).map(
   (ms): Event =>
@@ -102,6 +128,7 @@ const failures = fc
 const events = fc.oneof(
   { arbitrary: actions, weight: 6 },
   waits,
+  ringings,
   absences,
   kills,
   clockJumps,
@@ -116,13 +143,12 @@ function expectAgreement({ app, phone }: OpenApp) {
 
   expect(face()).toHaveAccessibleName(describeReading(readingAt(run, now), app.i18n));
   expect(phone.shownSnapshot?.run).toEqual(run);
-  expect(phone.pendingAlerts.map((alert) => alert.at)).toEqual(
-    boundariesToSchedule(run, now).map((boundary) => boundary.at),
-  );
+  expect(phone.pendingAlerts).toEqual(alertsFor(snapshotSchema.parse(phone.shownSnapshot), now));
+  expect(isRinging(app) && run.progress.status !== 'finished').toBe(false);
 }
 
 test.each([1, 2, 3])(
-  'through storm %i, the face, the stored run, the alerts and the surfaces agree',
+  'through storm %i, the face, the stored run, the alerts, the surfaces and the ringing agree',
   async (seed) => {
     const open = await openApp(createPhone({ permission: 'granted' }));
     await tapFace();

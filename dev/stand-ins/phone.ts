@@ -21,6 +21,9 @@ export interface Phone {
   allowsExactAlarms: boolean;
   grantsPermission: boolean;
   confirms: boolean;
+  mediaVolume: number;
+  isSilentSwitchOn: boolean;
+  hasHeadphones: boolean;
   isInFront: Observable<boolean>;
   isPluggedIn: Observable<boolean>;
   /** Set this as a voice action or a control would. */
@@ -47,6 +50,8 @@ export interface Phone {
   /** Those of them that it still shows. */
   deliveredAlerts: Alert[];
   sounds: AudibleSound[];
+  /** Where each sound that got past the volume and the silent switch came from. */
+  heard: string[];
   speech: string[];
   haptics: ('tap' | 'phaseEnd')[];
   questions: Question[];
@@ -67,6 +72,9 @@ export function createPhone(setUp: Partial<Phone> = {}): Phone {
     allowsExactAlarms: true,
     grantsPermission: true,
     confirms: true,
+    mediaVolume: 1,
+    isSilentSwitchOn: false,
+    hasHeadphones: false,
     isInFront: observable(true),
     isPluggedIn: observable(false),
     outsideRun: observable<StampedRun | undefined>(undefined),
@@ -82,6 +90,7 @@ export function createPhone(setUp: Partial<Phone> = {}): Phone {
     alertsGiven: [],
     deliveredAlerts: [],
     sounds: [],
+    heard: [],
     speech: [],
     haptics: [],
     questions: [],
