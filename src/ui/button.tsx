@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 
+import { ProBadge } from './pro-badge';
 import { Text } from './text';
 import { PRESSED_OPACITY, RADIUS, SPACE, useTheme } from './theme';
 
@@ -11,10 +12,11 @@ interface Props {
   variant?: 'primary' | 'secondary' | 'plain';
   icon?: LucideIcon;
   disabled?: boolean;
+  needsPro?: boolean;
 }
 
 export function Button(props: Props): ReactNode {
-  const { label, onPress, variant = 'primary', icon: Icon, disabled } = props;
+  const { label, onPress, variant = 'primary', icon: Icon, disabled, needsPro } = props;
   const theme = useTheme();
   const backgrounds = { primary: theme.accent, secondary: theme.fill, plain: 'transparent' };
   const tone = variant === 'primary' ? 'onAccent' : 'accent';
@@ -33,6 +35,7 @@ export function Button(props: Props): ReactNode {
       <Text variant="headline" tone={tone} style={styles.label}>
         {label}
       </Text>
+      {needsPro && <ProBadge />}
     </Pressable>
   );
 }
