@@ -2,9 +2,10 @@ import { useMemo } from 'react';
 import { useRow, useSortedRowIds } from 'tinybase/ui-react';
 
 import { phasedTimer } from '@/core/modes';
-import { type SavedTimer, savedTimerSchema, type TimerDraft } from '@/core/saved-timer';
+import { type SavedTimer, savedTimerSchema, type TimerDraft, unusedName } from '@/core/saved-timer';
 
 import type { Context } from './context';
+import { discardEditorDraft } from './editor-draft';
 import { updateRecentTimer } from './recent-timers';
 import { updateRunSource } from './run';
 
@@ -44,8 +45,22 @@ export function saveTimer(
   return timer;
 }
 
+/**
+ * Adds a timer, and numbers its name if that is taken. A second call with the same id adds nothing,
+ * so a caller that settles the id beforehand is safe from a double tap.
+ */
+export function addTimer(
+  context: Context,
+  draft: TimerDraft,
+  id = context.services.random.uuid(),
+): SavedTimer {
+  const name = unusedName(draft.name, getTimerNames(context));
+  return getTimer(context, id) ?? saveTimer(context, { ...draft, name }, id);
+}
+
 export function deleteTimer(context: Context, id: string): void {
   context.store.delRow('timers', id);
+  discardEditorDraft(context, id);
   updateRunSource(context, id);
   updateRecentTimer(context, id);
 }

@@ -2,6 +2,7 @@ import * as z from 'zod/mini';
 
 import { purchaseSchema } from '@/core/purchase';
 import { countdownSchema, runSchema, stampedRunSchema } from '@/core/run-schema';
+import { unfinishedTimerSchema } from '@/core/saved-timer';
 import { settingsSchema } from '@/core/settings';
 import { trialSchema } from '@/core/trial';
 
@@ -12,6 +13,7 @@ export const STORED_SCHEMAS = {
   unreadableData: z.array(z.object({ id: z.string(), text: z.string(), isReported: z.boolean() })),
   run: stampedRunSchema,
   editedTimer: z.nullable(z.object({ id: z.string(), timer: countdownSchema })),
+  editorDrafts: z.record(z.string(), unfinishedTimerSchema),
   settings: settingsSchema,
   trial: trialSchema,
   purchase: purchaseSchema,
