@@ -16,7 +16,8 @@ export const linguiPlugin: Plugin = {
         filename: path,
         configFile: false,
         parserOpts: { plugins: ['typescript'] },
-        plugins: [linguiMacro],
+        // The English text is in its catalogue already.
+        plugins: [[linguiMacro, { stripMessageField: true }]],
       });
       if (!expanded?.code) throw new Error(`Babel gave no code for ${path}`);
       return { contents: expanded.code, loader: 'ts' };

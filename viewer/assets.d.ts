@@ -3,9 +3,3 @@ declare module '*?url' {
   const url: string;
   export default url;
 }
-
-/** Imported with `{ type: 'text' }`. */
-declare module '*.css' {
-  const text: string;
-  export default text;
-}

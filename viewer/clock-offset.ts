@@ -1,6 +1,6 @@
 import type { EpochMs } from '@/core/time';
 
-const TOLERANCE_MS = 3000;
+export const TOLERANCE_MS = 3000;
 /** The `Date` header drops the fraction of its second. */
 const HEADER_PRECISION_MS = 1000;
 

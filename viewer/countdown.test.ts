@@ -1,6 +1,7 @@
 import { DEFAULT_APPEARANCE } from '@/core/appearance';
 import { linkFragment } from '@/core/link-writer';
 import { singleTimer } from '@/core/modes';
+import { DAY_MS } from '@/core/time';
 
 import {
   changeFragment,
@@ -20,18 +21,18 @@ test('the example link counts down', async () => {
 
   await page.clock.runFor(1000);
 
-  expect(await pageText(page)).toEqual(['Work', '24:59']);
+  expect(await pageText(page)).toEqual(['Work', '24:59', 'Ends at 06:38']);
 });
 
 test('a link that the app wrote finishes at the same instant as the app', async () => {
   const progress = { status: 'running', phaseIndex: 0, startedAt: T, endsAt: T + 600_000 } as const;
   const fragment = linkFragment({ ...singleTimer(600), progress }, DEFAULT_APPEARANCE, T + 5000);
   const page = await openViewer(`${fragment}`, { now: T + 599_999 });
-  expect(await pageText(page)).toEqual(['00:01']);
+  expect(await pageText(page)).toEqual(['00:01', 'Ends at 06:23']);
 
   await page.clock.runFor(1);
 
-  expect(await pageText(page)).toEqual(['00:00', 'Finished']);
+  expect(await pageText(page)).toEqual(['00:00', 'Finished Ended at 06:23']);
 });
 
 test('a page opened mid-second turns over on the sharer’s second', async () => {
@@ -66,7 +67,7 @@ test('a gap holds the next phase at its full length', async () => {
 
   await page.clock.runFor(2400);
 
-  expect(await pageText(page)).toEqual(['Rest 1/2', '00:10']);
+  expect(await pageText(page)).toEqual(['Rest 1/2', '00:10', 'Next: Work · 0:45 left']);
 });
 
 test('a paused link says so and stands still', async () => {
@@ -82,13 +83,46 @@ test('overtime counts up from the finish', async () => {
 
   await page.clock.runFor(8000);
 
-  expect(await pageText(page)).toEqual(['+00:07', 'Overtime']);
+  expect(await pageText(page)).toEqual(['+00:07', 'Overtime Ended at 06:23']);
 });
 
-test('markup in a name stays text', async () => {
-  const page = await openViewer(`w=${encodeURIComponent('& <b>more</b> #2 💪')},60,&${INTERVALS}`);
+test('a week-old link with overtime is finished, and says on which day', async () => {
+  const page = await openViewer(`${TEN_MINUTES}&e=overtime`, { now: T + 7 * DAY_MS });
 
-  expect(await pageText(page)).toEqual(['& <b>more</b> #2 💪', '00:20']);
+  expect(await pageText(page)).toEqual(['00:00', 'Finished 10 Jun 2024 · 06:23']);
+});
+
+test('three Tabatas at 325 s say the set, the next phase and the time left', async () => {
+  const routine = 'p=Work,20,&p=Rest,10,&b=Recover,60,&n=8&k=3&x=1&g=0';
+
+  const page = await openViewer(`v=2&${routine}&t=${T}&r=20000&st=running`, { now: T + 325_000 });
+
+  expect(await pageText(page)).toEqual([
+    'Work 2/8',
+    '00:15',
+    'Set 2 of 3 · Next: Rest · 8:05 left',
+  ]);
+});
+
+test('markup in a name stays text, in the heading, the face and the caption', async () => {
+  const name = '& <b>more</b> #2 💪';
+  const escaped = encodeURIComponent(name);
+
+  const page = await openViewer(`nm=${escaped}&p=${escaped},60,&n=2&v=1&t=${T}&r=60000&st=running`);
+
+  const label = `${name} 1/2`;
+  expect(await pageText(page)).toEqual([name, label, label, '01:00', `Next: ${name} · 2:02 left`]);
+});
+
+test.each([',', '"', '。'])(
+  'a link that a chat passed on with %s after it reads',
+  async (ending) => {
+    expect(await shownTime(await openViewer(TEN_MINUTES + ending))).toBe('10:00');
+  },
+);
+
+test.each(['/%23', '/?from=chat%23'])('a link whose # became %s is invalid', async (path) => {
+  expect(await pageText(await openViewer(TEN_MINUTES, { path }))).toContain('Link invalid');
 });
 
 test('a page with no link says what it is for', async () => {
@@ -116,7 +150,7 @@ test('a changed fragment is followed without a reload', async () => {
   await changeFragment(page, INTERVALS);
   await page.clock.runFor(1000);
 
-  expect(await pageText(page)).toEqual(['Work 1/2', '00:19']);
+  expect(await pageText(page)).toEqual(['Work 1/2', '00:19', 'Next: Rest · 1:04 left']);
 });
 
 test.each([

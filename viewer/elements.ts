@@ -1,10 +1,15 @@
+import { onChange } from './on-change';
+
 export function byId(id: string): HTMLElement {
   const element = document.getElementById(id);
   if (!element) throw new Error(`The page has no #${id}`);
   return element;
 }
 
-/** Leaves equal text alone, since a screen reader may announce any write to a live region. */
-export function setText(element: HTMLElement, text: string): void {
-  if (element.textContent !== text) element.textContent = text;
+/** Gives a function that sets the text of the element with this id. */
+export function textSetter(id: string): (text: string) => void {
+  const node = byId(id).appendChild(new Text());
+  return onChange((text) => {
+    node.data = text;
+  });
 }

@@ -1,15 +1,12 @@
-import type { I18n } from '@lingui/core';
-import { msg } from '@lingui/core/macro';
+import { t } from '@lingui/core/macro';
 
 import { byId } from './elements';
-import type { MomentStore } from './moment';
 
-export function offerFullScreen($moment: MomentStore, i18n: I18n): void {
-  // Safari on iPhone has no full screen for pages.
-  if (!document.fullscreenEnabled) return;
-
+export function offerFullScreen(): void {
   const button = byId('full-screen');
-  button.title = i18n._(msg`Full screen`);
+  // Safari on iPhone has no full screen for pages.
+  button.hidden = !document.fullscreenEnabled;
+  button.title = t`Full screen`;
   button.addEventListener('click', () =>
     document.fullscreenElement
       ? document.exitFullscreen()
@@ -17,8 +14,5 @@ export function offerFullScreen($moment: MomentStore, i18n: I18n): void {
   );
   document.addEventListener('fullscreenchange', () => {
     button.setAttribute('aria-pressed', String(document.fullscreenElement !== null));
-  });
-  $moment.subscribe((moment) => {
-    button.hidden = !moment;
   });
 }

@@ -1,16 +1,30 @@
-import { atom } from 'nanostores';
+import { createClock } from './clock';
+import { createClockWarning } from './clock-warning';
+import { createControls } from './controls';
+import { createFace } from './face';
+import { fadeButtonsAtRest } from './fading-buttons';
+import { offerFullScreen } from './full-screen';
+import { activateBrowserLanguage } from './language';
+import { createPageText } from './page-text';
+import { createProgressBar } from './progress-bar';
+import { createSounds } from './sounds';
+import { createTimer, type PagePart } from './timer';
+import { createWakeLock } from './wake-lock';
 
-import { showFace } from './face';
-import { followLink } from './moment';
-import { showTimeAsText } from './time-text';
+activateBrowserLanguage();
 
-const $clockOffsetMs = atom(0);
-const $moment = followLink($clockOffsetMs);
+const clock = createClock(() => timer.update());
+const timer = createTimer(clock, (view) => parts.forEach((show) => show(view)));
+const parts: PagePart[] = [
+  createPageText(),
+  createProgressBar(),
+  createControls(timer),
+  createClockWarning(clock),
+  createSounds(),
+  createWakeLock(),
+  createFace(),
+];
 
-showFace($moment);
-showTimeAsText($moment);
-
-// The digits need no word and no button, so they don't wait for them.
-void import('./surroundings').then(({ showSurroundings }) =>
-  showSurroundings($moment, $clockOffsetMs),
-);
+offerFullScreen();
+fadeButtonsAtRest();
+timer.update();

@@ -1,7 +1,7 @@
 import { MOTIONS } from '@/faces/motions';
 import type { Box, Motion, Shape, Sprite } from '@/faces/scene';
 
-import { paintShapes } from './canvas';
+import { drawShapes } from './scene-elements';
 
 const { wipe, scan, stamp, blink } = MOTIONS;
 
@@ -28,15 +28,15 @@ const FALL = { duration: MOTIONS.flip.durationMs, easing: 'ease-in', fill: 'forw
 const TOP_HALF = 'inset(0 0 50%)';
 const BOTTOM_HALF = 'inset(50% 0 0)';
 
-/** Plays the motion of a sprite that has just been painted in `layer`. */
-export async function play(layer: HTMLElement, sprite: Sprite, before?: Sprite): Promise<void> {
+/** Plays the motion of a sprite that has just been drawn in `layer`. */
+export function playMotion(layer: HTMLElement, sprite: Sprite, before?: Sprite): void {
   const { motion, box, shapes, character, blank } = sprite;
   if (!motion || document.hidden || matchMedia('(prefers-reduced-motion)').matches) return;
 
   if (motion === 'flip') {
     const isInPlace = before?.box.x === box.x && before.box.y === box.y;
     const leaving = isInPlace ? before.shapes : blank;
-    if (leaving && before?.character !== character) await flip(layer, box, leaving, shapes);
+    if (leaving && before?.character !== character) void flip(layer, box, leaving, shapes);
   } else if (!before) {
     layer.animate(...ENTRANCES[motion]);
   }
@@ -45,9 +45,9 @@ export async function play(layer: HTMLElement, sprite: Sprite, before?: Sprite):
 /** The old card's top half falls over its bottom half, with the new card's on its back. */
 async function flip(layer: HTMLElement, box: Box, old: Shape[], next: Shape[]): Promise<void> {
   function addHalf(shapes: Shape[], clipPath: string): HTMLElement {
-    const half = layer.appendChild(document.createElement('canvas'));
+    const half = layer.appendChild(document.createElement('div'));
     Object.assign(half.style, { clipPath, backfaceVisibility: 'hidden' });
-    paintShapes(half, box, shapes);
+    drawShapes(half, box, shapes);
     return half;
   }
 

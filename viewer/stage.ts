@@ -1,27 +1,25 @@
 import { isSameSprite, type Scene, type Sprite } from '@/faces/scene';
 
-import { paintShapes, place, textCanvas } from './canvas';
-
-// The face is whole without its motions, so it is drawn without waiting for them.
-const motions = import('./motion');
+import { playMotion } from './motion';
+import { appendText, drawShapes, place } from './scene-elements';
 
 interface Layer {
   element: HTMLElement;
   show: (sprite: Sprite) => void;
 }
 
-/** Shows scenes in `container`. Each sprite has a canvas, so a tick repaints only what changed. */
+/** Shows scenes in `container`. Each sprite has its own SVG, so a tick redraws only what changed. */
 export function createStage(container: HTMLElement): (scene: Scene) => void {
   let layers = new Map<string, Layer>();
-  let shownCast = '';
+  let shownContents = '';
 
   return ({ sprites, texts }) => {
-    const cast = JSON.stringify([sprites.map(({ id }) => id), texts]);
-    if (cast !== shownCast) {
-      shownCast = cast;
+    const contents = JSON.stringify([sprites.map(({ id }) => id), texts]);
+    if (contents !== shownContents) {
+      shownContents = contents;
       layers = new Map(sprites.map(({ id }) => [id, layers.get(id) ?? createLayer()]));
-      const elements = [...layers.values()].map(({ element }) => element);
-      container.replaceChildren(...elements, ...texts.map(textCanvas));
+      container.replaceChildren(...[...layers.values()].map(({ element }) => element));
+      for (const line of texts) appendText(container, line);
     }
     for (const sprite of sprites) layers.get(sprite.id)?.show(sprite);
   };
@@ -29,16 +27,14 @@ export function createStage(container: HTMLElement): (scene: Scene) => void {
 
 function createLayer(): Layer {
   const element = document.createElement('div');
-  const canvas = element.appendChild(document.createElement('canvas'));
   let shown: Sprite | undefined;
 
   function show(sprite: Sprite): void {
-    const before = shown;
-    if (before && isSameSprite(before, sprite)) return;
-    shown = sprite;
+    if (shown && isSameSprite(shown, sprite)) return;
     place(element, sprite.box);
-    paintShapes(canvas, sprite.box, sprite.shapes);
-    if (sprite.motion) void motions.then(({ play }) => play(element, sprite, before));
+    drawShapes(element, sprite.box, sprite.shapes);
+    playMotion(element, sprite, shown);
+    shown = sprite;
   }
 
   return { element, show };

@@ -17,6 +17,28 @@ test('a link that a chat app has added a query to still opens', async () => {
   expect(answer.body).toBe('<!doctype html><title>Viewer</title>');
 });
 
+test.each(['/%23v=1&p=Work,1500,&st=running', '/timer/5'])(
+  'the unknown page %s is the viewer',
+  async (url) => {
+    expect(await start().inject(url)).toMatchObject({
+      statusCode: 404,
+      headers: { 'content-security-policy': expect.stringContaining("default-src 'none'") },
+      body: '<!doctype html><title>Viewer</title>',
+    });
+  },
+);
+
+test('an address that is cut off inside an escape leads to the viewer', async () => {
+  expect(await start().inject('/%23v=1&p=%E4%B')).toMatchObject({
+    statusCode: 302,
+    headers: { location: '/invalid-link' },
+  });
+});
+
+test.each(['/api/nothing', '/assets/gone.js'])('the unknown %s is refused in JSON', async (url) => {
+  expect((await start().inject(url)).json()).toMatchObject({ statusCode: 404 });
+});
+
 test.each([
   ['gzip, deflate, br', 'br', brotliDecompressSync],
   ['gzip, deflate', 'gzip', gunzipSync],

@@ -1,6 +1,8 @@
 import helmet from '@fastify/helmet';
 import fastifyStatic from '@fastify/static';
-import type { FastifyInstance } from 'fastify';
+import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
+
+import { Refusal } from '../refusal';
 
 const SELF = "'self'";
 const NONE = "'none'";
@@ -37,4 +39,17 @@ export async function viewerRoutes(app: FastifyInstance, { dir }: { dir: string 
       reply.header('cache-control', isPage ? 'no-cache' : 'public, max-age=31536000, immutable');
     },
   });
+
+  // A person with a damaged link gets the page, which says so. A program gets JSON.
+  app.setNotFoundHandler((request, reply) => {
+    const isPage = request.method === 'GET' && !/^\/(api|assets)\//.test(request.url);
+    if (!isPage) throw new Refusal(404, 'There is no such address');
+    // With a validator, the browser's next request would get a 404 without a body.
+    return reply.code(404).sendFile('index.html', { etag: false, lastModified: false });
+  });
+}
+
+/** An address with a broken `%` escape reaches no route, so it is sent on to one that does. */
+export function redirectBadUrl(_error: Error, _request: FastifyRequest, reply: FastifyReply): void {
+  reply.redirect('/invalid-link');
 }
