@@ -9,7 +9,7 @@ import { faceGlyphs } from '@/faces/face-scene';
 import { CHECKMARK, GLYPH_HEIGHT } from '@/faces/glyphs';
 import { type FontChoice, type FontLayer, fontName, smallFontName } from '@/surfaces/ios/font-name';
 
-import { type Font, fontOf } from './font';
+import type { Font } from './font';
 import { smallDotGlyphs } from './small-dots';
 
 export const FONTS_DIR = 'targets/widget/fonts';
@@ -42,11 +42,10 @@ export const FONTS = [...FULL_SIZE_FONTS, ...SMALL_FONTS].map((font) => ({
   file: `${font.name}.ttf`,
 }));
 
-/** The fonts, the list that registers them, and their measures, by path from the project's root. */
-export function fontFiles(): Record<string, Buffer> {
+/** The list that registers the fonts, and their measures, by path from the project's root. */
+export function fontListings(): Record<string, Buffer> {
   const metrics = Object.fromEntries(STYLE_IDS.map((styleId) => [styleId, metricsOf(styleId)]));
   return {
-    ...Object.fromEntries(FONTS.map((font) => [`${FONTS_DIR}/${font.file}`, fontOf(font)])),
     'targets/widget/Info.plist': Buffer.from(infoPlist()),
     'src/surfaces/ios/font-metrics.json': Buffer.from(`${JSON.stringify(metrics, null, 2)}\n`),
   };

@@ -5,7 +5,7 @@ import { parse } from 'opentype.js';
 
 import { CHECKMARK, DIGITS, GLYPH_HEIGHT } from '@/faces/glyphs';
 
-import { fontFiles, FONTS, FONTS_DIR } from './files';
+import { fontListings, FONTS, FONTS_DIR } from './files';
 
 const CHARACTERS = [...DIGITS, ':', CHECKMARK] as const;
 
@@ -28,8 +28,8 @@ function largestDifference(first: Buffer, second: Buffer) {
   return largest / 255;
 }
 
-test('the committed fonts are what `npm run generate:fonts` makes of the faces', () => {
-  const outdated = Object.entries(fontFiles())
+test('the committed list and measures of the fonts are up to date', () => {
+  const outdated = Object.entries(fontListings())
     .filter(([path, contents]) => !readFileSync(path).equals(contents))
     .map(([path]) => path);
 

@@ -1,9 +1,9 @@
 import { mkdirSync, rmSync, writeFileSync } from 'node:fs';
 
-import { fontFiles, FONTS_DIR } from './files';
-
-const files = fontFiles();
+import { fontListings, FONTS, FONTS_DIR } from './files';
+import { fontOf } from './font';
 
 rmSync(FONTS_DIR, { recursive: true, force: true });
 mkdirSync(FONTS_DIR);
-for (const [path, contents] of Object.entries(files)) writeFileSync(path, contents);
+for (const font of FONTS) writeFileSync(`${FONTS_DIR}/${font.file}`, fontOf(font));
+for (const [path, contents] of Object.entries(fontListings())) writeFileSync(path, contents);
