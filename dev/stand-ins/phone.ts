@@ -24,6 +24,7 @@ export interface Phone {
   mediaVolume: number;
   isSilentSwitchOn: boolean;
   hasHeadphones: boolean;
+  dismissesShareSheet: boolean;
   isInFront: Observable<boolean>;
   isPluggedIn: Observable<boolean>;
   /** Set this as a voice action or a control would. */
@@ -75,6 +76,7 @@ export function createPhone(setUp: Partial<Phone> = {}): Phone {
     mediaVolume: 1,
     isSilentSwitchOn: false,
     hasHeadphones: false,
+    dismissesShareSheet: false,
     isInFront: observable(true),
     isPluggedIn: observable(false),
     outsideRun: observable<StampedRun | undefined>(undefined),

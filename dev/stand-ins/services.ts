@@ -85,7 +85,12 @@ export function createStandIns(phone: Phone): StandIns {
     sharing: {
       viewerUrl: 'https://timer.example',
       copy: async (text) => void (phone.clipboard = text),
-      share: async (text) => void phone.opened.push(text),
+      async share(text) {
+        await call('share');
+        if (phone.dismissesShareSheet) return false;
+        phone.opened.push(text);
+        return true;
+      },
     },
     sound: {
       async play(sound) {

@@ -27,8 +27,8 @@ export interface Sharing {
   /** Where the viewer is served, with no trailing slash. */
   viewerUrl: string;
   copy(text: string): Promise<void>;
-  /** Opens the system's share sheet. */
-  share(text: string): Promise<void>;
+  /** Opens the system's share sheet. Resolves to false if it was dismissed, which only iOS tells. */
+  share(text: string): Promise<boolean>;
 }
 
 export interface Browser {

@@ -37,7 +37,7 @@ export function dismissError(context: Context, error: AppError): void {
 export async function attempt(
   context: Context,
   error: AppError,
-  task: () => Promise<void>,
+  task: () => Promise<unknown>,
 ): Promise<boolean> {
   try {
     await task();

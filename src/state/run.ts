@@ -11,7 +11,7 @@ import type { Context } from './context';
 import { reportError } from './errors';
 import { rememberTimer } from './recent-timers';
 import { getSettings } from './settings';
-import { forgetSharedRun } from './shared-link';
+import { forgetLinkToOtherTimer } from './shared-link';
 import { sessionValue, storedValue } from './store';
 import { clearUndoHistory, createUndoHistory, type UndoableAction } from './undo';
 
@@ -154,7 +154,7 @@ function changeRun(context: Context, run: Run, now: EpochMs): void {
 
 function onTimerChosen(context: Context, timer: Run): void {
   rememberTimer(context, transitions.reset(timer));
-  forgetSharedRun(context);
+  forgetLinkToOtherTimer(context, timer);
   editedTimer.set(context, null);
 }
 

@@ -30,7 +30,3 @@ export function forgetLinkToOtherTimer(context: Context, chosen: Run): void {
   const shared = sharedRun.get(context);
   if (shared && !isSameTimer(shared, chosen)) sharedRun.set(context, null);
 }
-
-export function forgetSharedRun(context: Context): void {
-  sharedRun.set(context, null);
-}
