@@ -114,6 +114,7 @@ module.exports = defineConfig(
   withoutPhone('src/{services,state}/**', [
     'zod/mini',
     '@lingui/core',
+    'intl-pluralrules',
     'tinybase/store',
     'tinybase/ui-react',
     'react',

@@ -5,7 +5,6 @@ const needsBabel = [
   '(jest-)?react-native',
   '@react-native',
   '@?expo',
-  '@formatjs',
   '@hookform',
   '@lingui',
   '@messageformat',

@@ -58,3 +58,11 @@ export function largestRoutine(character = 'W'): Countdown {
     },
   });
 }
+
+/** Twenty sets of 800 five-second phases, with rests and warnings: 16,019 phases in all. */
+export const MOST_PHASES = tabata({
+  blocks: largestRoutine().routine.blocks.map((block) => ({ ...block, durationSec: 5 })),
+  sets: LIMITS.sets,
+  setRest: { name: 'Recover', durationSec: 60 },
+  warningsSec: [3, 1],
+});

@@ -1,4 +1,5 @@
-import '@/locales/intl-polyfills';
+// Hermes has no Intl.PluralRules, which Lingui needs.
+import 'intl-pluralrules';
 
 import { chooseLocale, type Locale } from '@/core/locale';
 import { appMessages } from '@/locales/messages';
