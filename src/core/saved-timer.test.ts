@@ -1,5 +1,5 @@
 import { DEFAULT_ROUTINE_OPTIONS } from './routine';
-import { timerDraftSchema } from './saved-timer';
+import { timerDraftSchema, unusedName } from './saved-timer';
 
 function parse(name: string, blockName = 'Work') {
   const blocks = [{ name: blockName, durationSec: 20 }];
@@ -27,4 +27,20 @@ test('each block of a saved timer needs a name', () => {
   expect(parse('Leg day', '  ').error?.issues).toMatchObject([
     { path: ['routine', 'blocks', 0, 'name'], message: 'nameMissing' },
   ]);
+});
+
+test.each([
+  ['Tabata', [], 'Tabata'],
+  ['Tabata', ['Tabata'], 'Tabata (2)'],
+  ['Tabata', ['Tabata', 'Tabata (2)'], 'Tabata (3)'],
+  ['Tabata (2)', ['Tabata', 'Tabata (2)'], 'Tabata (3)'],
+  ['Plan (2027)', ['Plan (2027)'], 'Plan (2027) (2)'],
+])('%s, among %j, is named %s', (name, takenNames, expected) => {
+  expect(unusedName(name, takenNames)).toBe(expected);
+});
+
+test('a numbered name is cut to 40 whole characters', () => {
+  const name = '💪'.repeat(40);
+
+  expect(unusedName(name, [name])).toBe(`${'💪'.repeat(36)} (2)`);
 });

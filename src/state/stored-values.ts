@@ -18,6 +18,7 @@ export const STORED_SCHEMAS = {
   trial: trialSchema,
   purchase: purchaseSchema,
   sharedRun: z.nullable(runSchema),
+  receivedLink: z.nullable(z.string()),
   lastPresetMinutes: z.int(),
   lastCustomMinutes: z.number(),
   recentTimers: z.array(countdownSchema),

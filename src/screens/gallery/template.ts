@@ -1,47 +1,50 @@
 import type { I18n, MessageDescriptor } from '@lingui/core';
 
 import { BLOCK_COLORS, type BlockColor } from '@/core/block-colors';
-import { type Block, DEFAULT_ROUTINE_OPTIONS } from '@/core/routine';
+import { type Block, DEFAULT_ROUTINE_OPTIONS, type Routine } from '@/core/routine';
 import type { TimerDraft } from '@/core/saved-timer';
+import type { BlockSoundId } from '@/core/sounds';
 import { BLOCK_NAMES } from '@/words/block-names';
 
 export type TemplateBlock = [
   name: keyof typeof BLOCK_NAMES,
   durationSec: number,
   color: BlockColor,
+  soundAtEnd?: BlockSoundId,
 ];
 
-/** A gallery timer, in no language yet. */
-export interface Template {
+type RoutineOptions = Omit<Routine, 'warmUp' | 'blocks' | 'setRest' | 'coolDown'>;
+
+/** A gallery timer before it is translated. The options that it leaves out take their defaults. */
+export interface Template extends Partial<RoutineOptions> {
   id: string;
   name: MessageDescriptor;
   description: MessageDescriptor;
   warmUp?: TemplateBlock;
   blocks: TemplateBlock[];
-  rounds: number;
+  setRest?: TemplateBlock;
   coolDown?: TemplateBlock;
-  skipsLastBlock?: boolean;
   /** Off where the protocol is exact. */
   hasGaps: boolean;
 }
 
 export function timerFromTemplate(template: Template, i18n: I18n): TimerDraft {
-  const { id, name, warmUp, blocks, rounds, coolDown, skipsLastBlock = false, hasGaps } = template;
+  const { id, name, description, warmUp, blocks, setRest, coolDown, ...options } = template;
 
-  function toBlock([blockName, durationSec, color]: TemplateBlock): Block {
-    return { name: i18n._(BLOCK_NAMES[blockName]), durationSec, colorHex: BLOCK_COLORS[color] };
+  function toBlock([blockName, durationSec, color, soundId]: TemplateBlock): Block {
+    const colorHex = BLOCK_COLORS[color];
+    return { name: i18n._(BLOCK_NAMES[blockName]), durationSec, colorHex, soundId };
   }
 
   return {
     name: i18n._(name),
     routine: {
       ...DEFAULT_ROUTINE_OPTIONS,
+      ...options,
       warmUp: warmUp && toBlock(warmUp),
       blocks: blocks.map(toBlock),
-      rounds,
+      setRest: setRest && toBlock(setRest),
       coolDown: coolDown && toBlock(coolDown),
-      skipsLastBlock,
-      hasGaps,
     },
     fromTemplateId: id,
   };
