@@ -153,6 +153,15 @@ test.each(['dotMatrix', 'sevenSeg', 'sixteenSeg', 'crt'] as const)(
   },
 );
 
+test.each([
+  ['a whole screen', true, PORTRAIT],
+  ['a thumbnail', false, { width: 90, height: 50 }],
+])('in a glowing scheme, %s has a halo: %s', (_, hasHalo, size) => {
+  const [first] = digitsOf(sceneOf({ schemeId: 'amber', ...size }));
+
+  expect(first?.shapes.some(({ strokeWidth }) => strokeWidth)).toBe(hasHalo);
+});
+
 test('Small & Big draws even 00 minutes big when they stand alone', () => {
   const minutesOnly = (minutes: string) =>
     faceScene(

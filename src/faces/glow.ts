@@ -4,6 +4,8 @@ import type { Paint } from './scene';
 
 /** How far the glow reaches from a lit shape, in glyph units. */
 export const GLOW_REACH = 10;
+// A thumbnail's or a label's glow would be too narrow to see, and as costly to draw as any other.
+const MIN_REACH_PT = 4;
 
 // A blur filter is slow on phones, so the glow is made of strokes that lie on top of each other.
 // The wider a stroke is, the fainter it is, so that none of them shows an edge.
@@ -18,7 +20,8 @@ const STROKES = [
   { strokeWidth: 1.7, opacity: 0.07 },
 ];
 
-/** The soft halo that goes behind a lit path. */
-export function glow(path: string, color: HexColor): Paint[] {
+/** The soft halo that goes behind a lit path that is drawn at `scale` points a unit. */
+export function glow(path: string, color: HexColor, scale: number): Paint[] {
+  if (GLOW_REACH * scale < MIN_REACH_PT) return [];
   return STROKES.map((stroke) => ({ path, color, ...stroke }));
 }

@@ -48,7 +48,7 @@ export function createPainter(style: FaceStyle, colors: FaceColors, fit: Placeme
   }
 
   function lit({ path, ...at }: PlacedPath, color: HexColor, opacity = 1): Shape[] {
-    const halo = colors.hasGlow ? glow(path, color) : [];
+    const halo = colors.hasGlow ? glow(path, color, at.scale * fit.scale) : [];
     const fill = style.light?.(path, color, colors) ?? [{ path, color }];
     return place([...halo, ...fill], at, opacity);
   }
