@@ -43,6 +43,24 @@ test('a page opened mid-second turns over on the sharer’s second', async () =>
   expect(await shownTime(page)).toBe('09:59');
 });
 
+test('the page wakes once a second', async () => {
+  const page = await openViewer(TEN_MINUTES);
+  const delaysMs = await page.evaluateHandle(() => {
+    const delays: unknown[] = [];
+    const schedule = window.setTimeout;
+    const setTimeout = (callback: () => void, delay: number) => {
+      delays.push(delay);
+      return schedule(callback, delay);
+    };
+    Object.assign(window, { setTimeout });
+    return delays;
+  });
+
+  await page.clock.runFor(3000);
+
+  expect(await delaysMs.jsonValue()).toEqual([1000, 1000, 1000]);
+});
+
 test('a tab hidden until 400 s shows 03:20 at once', async () => {
   const page = await openViewer(TEN_MINUTES);
   await setHidden(page, true);

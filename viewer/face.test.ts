@@ -39,6 +39,17 @@ test.each(STYLE_IDS)('%s is drawn in the sharer’s colour, with no error', asyn
   expect([...(await page.pageErrors()), ...(await page.consoleMessages())]).toEqual([]);
 });
 
+test.each([
+  ['05:00', 'amber', 300_000, /^f.[ab].0.$/],
+  ['01:00', 'red', 60_000, /^f.[0-5].[0-5].$/],
+])('with warnings at 5:00 and 1:00, %s is %s', async (_time, _name, leftMs, color) => {
+  const talk = `v=1&p=,1200,&a=300&a=60&t=${T}&r=${leftMs}&st=running`;
+
+  const all = await pixels(await openViewer(talk, SMALL_AND_STILL));
+
+  expect(all.filter((pixel) => color.test(pixel)).length).toBeGreaterThan(1000);
+});
+
 test('the sharer’s background fills the window', async () => {
   const page = await openViewer(`${TEN_MINUTES}&bg=123456`);
 

@@ -122,7 +122,7 @@ main {
 
 #bar {
   position: relative;
-  margin: 0.75rem 0.5rem 0.25rem;
+  margin: 0.9rem 0.5rem 0.4rem;
 }
 
 #bar::after {
@@ -137,7 +137,7 @@ main {
 #stripes {
   display: flex;
   height: 0.4rem;
-  mask: linear-gradient(to right, #000 var(--position), #0006 0);
+  mask: linear-gradient(to right, #000 var(--position), #0008 0);
 }
 
 #stripes div {
