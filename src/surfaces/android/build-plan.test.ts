@@ -18,13 +18,22 @@ function planOf(run: Run, settings: Partial<Settings> = {}, now = NINE) {
   return buildPlan(snapshotOf(run, settings), now);
 }
 
-/** Reads a entry's face back from the paths that it draws. */
+/** Looks up a picture's shapes and joins their paths, as Painter.kt does. */
+function shapesOf(plan: Plan, pictureIndex = -1) {
+  const shapes = plan.pictures[pictureIndex]?.shapes.flatMap((index) => plan.shapes[index] ?? []);
+  return shapes?.map(({ color, path }) => ({
+    color,
+    pathData: plan.paths[path]?.pieces.map((index) => plan.pathPieces[index]).join(''),
+  }));
+}
+
+/** The characters that an entry's face draws, without its colons. */
 function faceOf(plan: Plan, entryIndex: number, settings: Partial<Settings> = {}) {
   const glyphs = Object.entries(faceGlyphs({ ...DEFAULT_SETTINGS, ...settings }));
-  const picture = plan.pictures[plan.entries.at(entryIndex)?.faces[0] ?? -1];
-  return picture?.shapes
-    .flatMap(({ path }) => glyphs.find(([, { lit }]) => lit === plan.paths[path])?.[0] ?? [])
-    .filter((character) => character !== ':')
+  const characters = new Map(glyphs.map(([character, { lit }]) => [lit, character]));
+  return shapesOf(plan, plan.entries.at(entryIndex)?.faces[0])
+    ?.map(({ pathData = '' }) => characters.get(pathData))
+    .filter((character) => character !== undefined && character !== ':')
     .join(' ');
 }
 
@@ -159,7 +168,7 @@ describe('the face', () => {
   test.each([
     ['freeze', '0 0 0 0'],
     ['overtime', '✓'],
-  ] as const)('ends, when set to %s, as %s', (endBehaviour, face) => {
+  ] as const)('with the end set to %s finishes as %s', (endBehaviour, face) => {
     expect(faceOf(planOf(fiveMinutes, { endBehaviour }), -1)).toBe(face);
   });
 
@@ -173,10 +182,10 @@ describe('the face', () => {
   test.each([
     ['amber', ['#FF120A00']],
     ['transparent', []],
-  ] as const)('lies, in the %s scheme, on %j', (schemeId, fills) => {
-    const { entries, pictures } = planOf(singleTimer(300), { schemeId });
+  ] as const)('in the %s scheme has the background colours %j', (schemeId, fills) => {
+    const plan = planOf(singleTimer(300), { schemeId });
 
-    expect(pictures[entries[0]?.backdrop ?? -1]?.shapes.map(({ color }) => color)).toEqual(fills);
+    expect(shapesOf(plan, plan.entries[0]?.backdrop)?.map(({ color }) => color)).toEqual(fills);
   });
 
   test('keeps its background under Transparent where the style needs one', () => {

@@ -16,8 +16,14 @@ import { timerI18n } from '../timer-i18n';
 import { isTransparent } from '../transparency';
 import { notificationContent } from './notification-content';
 import { argb } from './paint';
-import { backdropPicture, facePicture, NO_BACKDROP, ON_WALLPAPER } from './pictures';
-import type { Picture, Plan, PlanEntry } from './plan';
+import {
+  backdropPicture,
+  facePicture,
+  NO_BACKDROP,
+  ON_WALLPAPER,
+  type PictureParts,
+} from './pictures';
+import type { Picture, PictureShape, Plan, PlanEntry } from './plan';
 import { createPool } from './pool';
 import { type Redraw, timelineOf } from './timeline';
 
@@ -27,18 +33,23 @@ const TALL = { width: 300, height: 800 };
 
 const EMPTY_MINUTES = '--';
 
+/** The command that starts a part of a path, such as `M13.7,0.9`. The group makes `split` keep it. */
+const MOVE_COMMAND = /(M[\d.,-]+)/;
+
 export function buildPlan(snapshot: Snapshot, now: EpochMs): Plan {
   const { run } = snapshot;
   const i18n = timerI18n(snapshot.locale);
-  const paths = createPool<string>(String);
   const pictures = createPool<Picture>(JSON.stringify);
+  const shapes = createPool<PictureShape>(JSON.stringify);
+  const paths = createPool<string>(String);
+  const parts: PictureParts = { shapes, paths };
 
   function entryOf(redraw: Redraw): PlanEntry {
     const appearance = appearanceAt(snapshot, redraw.at);
     const reading = surfaceReading(run, redraw.at, i18n);
     const face = faceContent(snapshot, redraw, reading, i18n);
     const colors = faceColors(appearance, { ...ON_WALLPAPER, phaseColor: face.phase?.colorHex });
-    const backdrop = isTransparent(appearance) ? NO_BACKDROP : backdropPicture(colors, paths);
+    const backdrop = isTransparent(appearance) ? NO_BACKDROP : backdropPicture(colors, parts);
     const sizes = redraw.chronometer ? [WIDE] : [WIDE, TALL];
     return {
       startsAt: redraw.at,
@@ -46,7 +57,7 @@ export function buildPlan(snapshot: Snapshot, now: EpochMs): Plan {
       title: redraw.isOverview ? timerName(run, i18n) : reading.title,
       description: describe(redraw, reading, i18n),
       chronometer: redraw.chronometer,
-      faces: sizes.map((size) => pictures.add(facePicture(appearance, face, size, paths))),
+      faces: sizes.map((size) => pictures.add(facePicture(appearance, face, size, parts))),
       backdrop: pictures.add(backdrop),
       isTransparent: isTransparent(appearance),
       captionColor: argb(colors.controls),
@@ -60,7 +71,8 @@ export function buildPlan(snapshot: Snapshot, now: EpochMs): Plan {
   return {
     entries,
     pictures: pictures.items,
-    paths: paths.items,
+    shapes: shapes.items,
+    ...splitIntoPieces(paths.items),
     channelName: i18n._(msg`Running timer`),
     pomodoroTile: { label: pomodoroNames(i18n).pomodoro, link: startLink({ mode: 'pomodoro' }) },
     presetTile: {
@@ -69,6 +81,13 @@ export function buildPlan(snapshot: Snapshot, now: EpochMs): Plan {
     },
     renewal: renewsAt === undefined ? undefined : { at: renewsAt },
   };
+}
+
+/** A face can have hundreds of dots that differ only in where they start, so they share the rest. */
+function splitIntoPieces(pathData: string[]): Pick<Plan, 'paths' | 'pathPieces'> {
+  const pieces = createPool<string>(String);
+  const paths = pathData.map((path) => ({ pieces: path.split(MOVE_COMMAND).map(pieces.add) }));
+  return { paths, pathPieces: pieces.items };
 }
 
 /** Surfaces show overtime as the finish. */

@@ -6,12 +6,18 @@ import { grow, outline } from '@/faces/path';
 import type { Box, FaceContent, Shape, Size, SystemText } from '@/faces/scene';
 
 import { isTransparent } from '../transparency';
-import { argb, fadeGradient, backgroundGradient } from './paint';
+import { argb, backgroundGradient, fadeGradient } from './paint';
 import type { Picture, PictureShape, PictureText } from './plan';
 import type { Pool } from './pool';
 
 const BACKDROP: Box = { x: 0, y: 0, width: 100, height: 100 };
 const EDGE_WIDTH = 8;
+
+/** The parts that the pictures of one plan share. */
+export interface PictureParts {
+  shapes: Pool<PictureShape>;
+  paths: Pool<string>;
+}
 
 export const NO_BACKDROP: Picture = { bounds: BACKDROP, shapes: [], texts: [] };
 
@@ -26,21 +32,21 @@ export function facePicture(
   appearance: Appearance,
   content: FaceContent,
   size: Size,
-  paths: Pool<string>,
+  { shapes, paths }: PictureParts,
 ): Picture {
   const { sprites, texts } = faceScene(appearance, content, { ...size, ...ON_WALLPAPER });
-  const shapes = sprites.flatMap((sprite) => sprite.shapes);
+  const sceneShapes = sprites.flatMap((sprite) => sprite.shapes);
   const picture = {
     bounds: boundsOf([...sprites, ...texts]),
-    shapes: shapes.map((shape) => pictureShape(shape, paths)),
+    shapes: sceneShapes.map((shape) => shapes.add(pictureShape(shape, paths))),
     texts: texts.map(pictureText),
   };
   if (!isTransparent(appearance)) return picture;
 
   // Unlit dots, glows and shadows are too faint to need an edge.
-  const edges = shapes
+  const edges = sceneShapes
     .filter(({ opacity, fade }) => opacity >= 0.5 && !fade)
-    .map((shape) => asDarkEdge(pictureShape(shape, paths), shape.scale));
+    .map((shape) => shapes.add(asDarkEdge(pictureShape(shape, paths), shape.scale)));
   return {
     bounds: grow(picture.bounds, EDGE_WIDTH / 2),
     shapes: [...edges, ...picture.shapes],
@@ -50,7 +56,7 @@ export function facePicture(
 
 export function backdropPicture(
   { background, gradients }: FaceColors,
-  paths: Pool<string>,
+  { shapes, paths }: PictureParts,
 ): Picture {
   const path = paths.add(outline(BACKDROP, 0));
   const fill = { path, color: argb(background), strokeWidth: 0, x: 0, y: 0, scale: 1 };
@@ -58,7 +64,7 @@ export function backdropPicture(
     ...fill,
     gradient: backgroundGradient(layer, BACKDROP),
   }));
-  return { bounds: BACKDROP, shapes: [fill, ...layers], texts: [] };
+  return { bounds: BACKDROP, shapes: [fill, ...layers].map(shapes.add), texts: [] };
 }
 
 function asDarkEdge<T extends PictureShape | PictureText>(part: T, scale: number): T {

@@ -31,8 +31,8 @@ function fieldsOf(data: unknown): { name: string; value: unknown }[] {
 const fields = fieldsOf(JSON.parse(JSON.stringify(plans)));
 
 test('the quoted names in Plan.kt are exactly the fields of a plan', () => {
-  const pieces = readFileSync(PLAN_KT, 'utf8').split('"');
-  const quotedNames = pieces.filter((_, index) => index % 2 === 1);
+  const quotes = readFileSync(PLAN_KT, 'utf8').matchAll(/"(\w+)"/g);
+  const quotedNames = [...quotes].map(([, name]) => name);
 
   expect(new Set(quotedNames)).toEqual(new Set(fields.map(({ name }) => name)));
 });
@@ -47,10 +47,10 @@ test('every colour is written as #AARRGGBB', () => {
   expect(colors.filter(({ value }) => !/^#[0-9A-F]{8}$/.test(String(value)))).toEqual([]);
 });
 
-test('a full plan of glowing round dots, the heaviest face, stays under half a megabyte', () => {
+test.each(STYLE_IDS)('a full plan of a glowing %s face stays under 100 kB', (styleId) => {
   const twoHours = start(singleTimer(7200), NINE);
 
-  const plan = buildPlan(snapshotOf(twoHours, { schemeId: 'amber', dotShape: 'round' }), NINE);
+  const plan = buildPlan(snapshotOf(twoHours, { styleId, schemeId: 'amber' }), NINE);
 
-  expect(JSON.stringify(plan).length).toBeLessThan(500_000);
+  expect(JSON.stringify(plan).length).toBeLessThan(100_000);
 });

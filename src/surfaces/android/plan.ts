@@ -12,8 +12,9 @@ export interface Plan {
   /** In order of time. Each shows until the next begins. */
   entries: PlanEntry[];
   pictures: Picture[];
-  /** SVG path data. */
-  paths: string[];
+  shapes: PictureShape[];
+  paths: PlanPath[];
+  pathPieces: string[];
   channelName: string;
   pomodoroTile: Button;
   presetTile: Button;
@@ -65,7 +66,8 @@ interface Button {
 
 export interface Picture {
   bounds: Box;
-  shapes: PictureShape[];
+  /** Indexes into `shapes`, from back to front. */
+  shapes: number[];
   texts: PictureText[];
 }
 
@@ -77,6 +79,11 @@ export interface PictureShape extends Placement {
   /** Zero fills the path. */
   strokeWidth: number;
   gradient?: Gradient;
+}
+
+interface PlanPath {
+  /** Indexes into `pathPieces`. Joined in this order, the pieces are SVG path data. */
+  pieces: number[];
 }
 
 /** In the path's own units. A radial one runs from its centre to a point on its rim. */

@@ -1,7 +1,8 @@
 /** Keeps each distinct item once, so that a plan can name it by its index. */
 export interface Pool<T> {
   items: T[];
-  add(item: T): number;
+  /** Returns the item's index. */
+  add: (item: T) => number;
 }
 
 export function createPool<T>(keyOf: (item: T) => string): Pool<T> {

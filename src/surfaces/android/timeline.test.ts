@@ -53,7 +53,8 @@ test('a chronometer that rounds down reaches 0:00 with the chime', () => {
 test('the longest preset runs to its end without the app', () => {
   const { redraws, renewsAt } = timelineOf(snapshotOf(running([45 * 60])), NINE);
 
-  expect([redraws.at(-1)?.at, renewsAt]).toEqual([at('09:45:00'), undefined]);
+  expect(redraws.at(-1)?.at).toBe(at('09:45:00'));
+  expect(renewsAt).toBeUndefined();
 });
 
 test('a stopwatch asks for a new plan after 48 minutes', () => {
@@ -90,7 +91,7 @@ test('a Pro look is redrawn when the trial ends', () => {
   expect(timelineOf(snapshot, NINE).redraws[1]?.at).toBe(snapshot.trial.trialEndsAt);
 });
 
-test('a Pro look that has been bought is not', () => {
+test('a Pro look needs no later redraw once Pro has been bought', () => {
   const snapshot = { ...snapshotOf(singleTimer(300), { schemeId: 'amber' }), purchased: true };
 
   expect(timelineOf(snapshot, NINE).redraws).toHaveLength(1);
