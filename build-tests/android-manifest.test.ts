@@ -13,6 +13,7 @@ import {
 } from './android-project';
 
 const EXACT_ALARMS_GRANTED = 'SCHEDULE_EXACT_ALARM_PERMISSION_STATE_CHANGED';
+const EXPO_NOTIFICATIONS = 'node_modules/expo-notifications/android';
 
 const libraries = linkedProjects();
 
@@ -34,6 +35,11 @@ async function componentsOf(project: string) {
       return [$['android:name'], words];
     }),
   );
+}
+
+async function receiverOf(project: string, name: string) {
+  const receivers = (await readApplication(project))?.receiver;
+  return receivers?.find(({ $ }) => $['android:name'] === name);
 }
 
 test('our own modules are linked', () => {
@@ -96,21 +102,18 @@ test('the surfaces export only the tiles and the assistant’s entry, each behin
   });
 });
 
-test.each([
-  ['.AlertsReceiver', '0', SURFACES_MODULE],
-  ['.service.NotificationsService', '-1', 'node_modules/expo-notifications/android'],
-])('alerts go to our receiver, because %s has the priority %s', async (name, priority, project) => {
-  const receivers = (await readApplication(project))?.receiver;
+test('our receiver for alerts has a higher priority than expo-notifications’ own', async () => {
+  const ours = await receiverOf(SURFACES_MODULE, '.AlertsReceiver');
+  const theirs = await receiverOf(EXPO_NOTIFICATIONS, '.service.NotificationsService');
 
-  expect(receivers?.find(({ $ }) => $['android:name'] === name)).toMatchObject({
-    'intent-filter': [{ $: { 'android:priority': priority } }],
-  });
+  expect(ours).toMatchObject({ 'intent-filter': [{ $: { 'android:priority': '0' } }] });
+  expect(theirs).toMatchObject({ 'intent-filter': [{ $: { 'android:priority': '-1' } }] });
 });
 
 test('the app itself has its screen and its icons, and no service', async () => {
   expect(await componentsOf(APP)).toEqual({
     '.MainActivity': ['public', 'VIEW'],
-    'app.dotmatrix.icon.LauncherActivity': ['private'],
+    'app.dotmatrix.icon.LauncherActivity': ['public'],
     '.Launcher_default': ['public', 'MAIN'],
     '.Launcher_amber': ['public', 'MAIN'],
     '.Launcher_terminal': ['public', 'MAIN'],

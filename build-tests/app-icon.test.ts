@@ -39,6 +39,12 @@ describe('on Android', () => {
     ]);
   });
 
+  test('the activity that Expo’s command line starts is exported', async () => {
+    const activity = AndroidConfig.Manifest.getRunnableActivity(await readManifest(APP));
+
+    expect(activity?.$['android:exported']).toBe('true');
+  });
+
   test('the activities are declared before the aliases, as Android demands', () => {
     const manifest = readFileSync(`${APP}/src/main/AndroidManifest.xml`, 'utf8');
 

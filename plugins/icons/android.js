@@ -33,14 +33,17 @@ function withAliases(config) {
   });
 }
 
-/** The empty affinity keeps it out of the app's task. LauncherActivity.kt says why. */
+/**
+ * The empty affinity keeps this activity out of the app's task, and LauncherActivity.kt says why.
+ * It is exported because `expo run:android --app-id` starts it directly, and not through an alias.
+ */
 function launcherActivity() {
   return {
     $: {
       'android:name': LAUNCHER_ACTIVITY,
       'android:taskAffinity': '',
       'android:excludeFromRecents': 'true',
-      'android:exported': 'false',
+      'android:exported': 'true',
       'android:theme': '@android:style/Theme.Translucent.NoTitleBar',
     },
   };
