@@ -42,6 +42,11 @@ function alertAt(time: string, soundFile?: string) {
   };
 }
 
+function listAsPending(identifier: string) {
+  const pending = [{ identifier }] as NotificationRequest[];
+  jest.mocked(getAllScheduledNotificationsAsync).mockResolvedValueOnce(pending);
+}
+
 function scheduled() {
   return jest.mocked(scheduleNotificationAsync).mock.calls.map(([request]) => request);
 }
@@ -60,7 +65,7 @@ test('alerts are in a group of their own, apart from the ongoing notification', 
   expect(scheduled()).toMatchObject([{ content: { threadIdentifier: 'boundaries' } }]);
 });
 
-test('each sound has one channel, and so has silence', async () => {
+test('there is one channel for each sound, and one for silent alerts', async () => {
   const alerts = [alertAt('09:01:00', 'coin.wav'), alertAt('09:02:00', 'coin.wav')];
 
   await createAndroidNotifications().schedule([...alerts, alertAt('09:03:00')]);
@@ -71,18 +76,29 @@ test('each sound has one channel, and so has silence', async () => {
   ]);
 });
 
-test('only an alert that is both pending and about to sound is not set again', async () => {
-  const pending = [{ identifier: '09:00:02' }, { identifier: '09:00:20' }] as NotificationRequest[];
-  jest.mocked(getAllScheduledNotificationsAsync).mockResolvedValueOnce(pending);
+test('a pending alert that is two seconds away is not set again, which would delay it', async () => {
+  listAsPending('09:00:02');
 
-  await createAndroidNotifications().schedule(
-    ['09:00:02', '09:00:03', '09:00:20'].map((time) => alertAt(time)),
-  );
+  await createAndroidNotifications().schedule([alertAt('09:00:02')]);
 
-  expect(scheduled().map(({ identifier }) => identifier)).toEqual(['09:00:03', '09:00:20']);
+  expect(scheduled()).toEqual([]);
 });
 
-test('only an alert that rings until it is stopped is marked so for Kotlin', async () => {
+test('a new alert is set even when it is two seconds away', async () => {
+  await createAndroidNotifications().schedule([alertAt('09:00:02')]);
+
+  expect(scheduled()).toMatchObject([{ identifier: '09:00:02' }]);
+});
+
+test('a later pending alert is set again, in case a forced stop cleared its alarm', async () => {
+  listAsPending('09:00:20');
+
+  await createAndroidNotifications().schedule([alertAt('09:00:20')]);
+
+  expect(scheduled()).toMatchObject([{ identifier: '09:00:20' }]);
+});
+
+test('each alert tells Kotlin whether it rings until it is stopped', async () => {
   const finish = { ...alertAt('09:02:00', 'chime.wav'), ringsUntilStopped: true };
 
   await createAndroidNotifications().schedule([alertAt('09:01:00', 'chime.wav'), finish]);
