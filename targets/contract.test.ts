@@ -1,3 +1,5 @@
+import { readFileSync } from 'node:fs';
+
 import { PRESET_MINUTES, singleTimer, STOPWATCH } from '@/core/modes';
 import { pause, start } from '@/core/run';
 import { surfacesPlan } from '@/surfaces/ios/plan';
@@ -78,6 +80,15 @@ test('Swift waits for no field that TypeScript never writes', () => {
   ];
 
   expect(unfilledFields('RulesAnswer', answers)).toEqual([]);
+});
+
+test('the Expo module has just the functions that TypeScript declares', () => {
+  const typeScript = readFileSync('src/device/ios-module.ts', 'utf8');
+  const swift = readFileSync('modules/ios-surfaces/ios/IosSurfacesModule.swift', 'utf8');
+  const declared = [...typeScript.matchAll(/^ {2}(\w+)\(/gm)].map(([, name]) => name);
+  const defined = [...swift.matchAll(/Function\("(\w+)"\)/g)].map(([, name]) => name);
+
+  expect(new Set(declared)).toEqual(new Set([...defined, 'addListener']));
 });
 
 test('Siri and the control offer the app’s presets', () => {

@@ -9,11 +9,16 @@ export interface IosModule {
   show(plan: string): Promise<void>;
   addListener(event: 'onRunChanged', listener: () => void): void;
 
+  /** Whether the media volume is at zero. iOS can miss a change made while the app was behind. */
+  isMediaMuted(): boolean;
+
   alarmPermission(): Promise<Permission | 'unavailable'>;
   askAlarmPermission(): Promise<void>;
-  /** Replaces the pending alarm and the alert's notification. If it rejects, both are still there. */
+  /** Sets an alarm in place of the pending one and of the alert's notification. */
   scheduleAlarm(alert: string): Promise<void>;
   cancelPendingAlarm(): Promise<void>;
+  /** The instant for which an alarm is set that has not begun to ring. */
+  pendingAlarmAt(): Promise<EpochMs | null>;
   /** The instant for which the ringing alarm was set. */
   ringingAlarmAt(): Promise<EpochMs | null>;
   stopRingingAlarm(): Promise<void>;

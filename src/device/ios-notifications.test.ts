@@ -21,6 +21,8 @@ function createIPhone() {
     mayNotify: true,
     alarmPermission: 'granted',
     isAlarmKitBroken: false,
+    alarmLatenessMs: 0,
+    isMediaMuted: false,
     /** The seconds until each pending notification, by its id. */
     notifications: new Map<string, number>(),
     hasDeliveredNotifications: false,
@@ -29,7 +31,8 @@ function createIPhone() {
 }
 
 let mockPhone = createIPhone();
-const mockIsRinging = () => mockPhone.alarmAt !== null && mockPhone.alarmAt <= Date.now();
+const mockIsRinging = () =>
+  mockPhone.alarmAt !== null && mockPhone.alarmAt + mockPhone.alarmLatenessMs <= Date.now();
 
 jest.mock('expo-notifications', () => ({
   SchedulableTriggerInputTypes: { TIME_INTERVAL: 'timeInterval' },
@@ -50,6 +53,7 @@ jest.mock('expo', () => {
   }
   return {
     requireNativeModule: () => ({
+      isMediaMuted: () => mockPhone.isMediaMuted,
       alarmPermission: async () => mockPhone.alarmPermission,
       async scheduleAlarm(json: string) {
         callAlarmKit();
@@ -60,6 +64,7 @@ jest.mock('expo', () => {
         callAlarmKit();
         if (!mockIsRinging()) mockPhone.alarmAt = null;
       },
+      pendingAlarmAt: async () => (mockIsRinging() ? null : mockPhone.alarmAt),
       ringingAlarmAt: async () => (mockIsRinging() ? mockPhone.alarmAt : null),
       async stopRingingAlarm() {
         if (mockIsRinging()) mockPhone.alarmAt = null;
@@ -138,7 +143,7 @@ describe('a finish that rings until stopped', () => {
     expect(pending()).toEqual(['alarm']);
   });
 
-  test('is left to the app when that is in front just before zero', async () => {
+  test('is left to an app that is in front two seconds before zero', async () => {
     await reschedule([RINGING_FINISH]);
 
     await waitUntil('09:04:58');
@@ -174,6 +179,48 @@ describe('a finish that rings until stopped', () => {
     await notifications.schedule([RINGING_FINISH]);
 
     expect(pending()).toEqual(['alarm']);
+  });
+
+  test('stays an alarm in front when the media volume is at zero', async () => {
+    await reschedule([RINGING_FINISH]);
+    mockPhone.isMediaMuted = true;
+
+    await waitUntil('09:04:59.999');
+
+    expect(pending()).toEqual(['alarm']);
+  });
+
+  test('leaves nothing behind after a pause at the instant when the app takes over', async () => {
+    await reschedule([RINGING_FINISH]);
+    jest.advanceTimersByTime(at('09:04:58') - Date.now());
+
+    await reschedule([]);
+    await waitUntil('09:04:59');
+
+    expect(pending()).toEqual([]);
+  });
+
+  test('is only an alarm when the app is left at the instant when it takes over', async () => {
+    await reschedule([RINGING_FINISH]);
+    jest.advanceTimersByTime(at('09:04:58') - Date.now());
+
+    mockPhone.isInFront = false;
+    await notifications.schedule([RINGING_FINISH]);
+    await waitUntil('09:04:59');
+
+    expect(pending()).toEqual(['alarm']);
+  });
+
+  test('gets no late notification when AlarmKit throws only after zero', async () => {
+    jest.spyOn(console, 'error').mockImplementation();
+    mockPhone.isInFront = false;
+    mockPhone.isAlarmKitBroken = true;
+
+    const scheduling = notifications.schedule([RINGING_FINISH]);
+    jest.setSystemTime(at('09:05:00.050'));
+    await scheduling;
+
+    expect(pending()).toEqual([]);
   });
 
   test.each(['unavailable', 'askable', 'denied'])(
@@ -229,6 +276,16 @@ describe('a finish that rings until stopped', () => {
 
     expect(mockPhone.alarmAt).toBe(at('09:10:00'));
   });
+});
+
+test('an alarm that is late counts as pending, so the app knows that it was not heard', async () => {
+  mockPhone.isInFront = false;
+  mockPhone.alarmLatenessMs = 20_000;
+  await reschedule([RINGING_FINISH]);
+
+  await waitUntil('09:05:10');
+
+  expect(await notifications.pendingIds()).toEqual([FINISH.id]);
 });
 
 describe('a ringing alarm', () => {

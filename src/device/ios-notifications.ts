@@ -42,7 +42,7 @@ export function createIosNotifications(
   async function scheduleRingingFinish(alert: Alert): Promise<void> {
     clearTimeout(takeOverTimer);
     const takeOverAt = alert.at - TAKE_OVER_MS;
-    if (Date.now() >= takeOverAt && isInFront()) return takeOver(alert);
+    if (Date.now() >= takeOverAt && canAppBeHeard()) return takeOver(alert);
 
     if (!(await tryToScheduleAlarm(alert))) {
       await cancelAlarm();
@@ -50,8 +50,12 @@ export function createIosNotifications(
     }
     alarmId = alert.id;
     takeOverTimer = setTimeout(() => {
-      if (isInFront()) takeOver(alert).catch(console.error);
+      if (canAppBeHeard()) void takeOver(alert);
     }, takeOverAt - Date.now());
+  }
+
+  function canAppBeHeard(): boolean {
+    return isInFront() && !native.isMediaMuted();
   }
 
   async function tryToScheduleAlarm(alert: Alert): Promise<boolean> {
@@ -65,11 +69,13 @@ export function createIosNotifications(
     }
   }
 
-  /** The notification is silent in front. It sounds if the app is killed in the last seconds. */
+  /**
+   * Swaps the alarm for a notification, which sounds if the app is killed in the last seconds. It
+   * may be refused, since notifications can be off. The two calls are sent together, so that a
+   * pause can't come between them.
+   */
   async function takeOver(alert: Alert): Promise<void> {
-    await cancelAlarm();
-    const mayNotify = (await commonNotifications.permission()) === 'granted';
-    if (mayNotify && isAhead(alert)) await scheduleNotification(alert);
+    await Promise.allSettled([cancelAlarm(), scheduleNotification(alert)]);
   }
 
   async function cancelAlarm(): Promise<void> {
@@ -95,10 +101,16 @@ export function createIosNotifications(
       await commonNotifications.cancelAllExcept(alerts);
     },
 
+    async pendingIds() {
+      const ids = await commonNotifications.pendingIds();
+      const alarmAt = await native.pendingAlarmAt().catch(console.error);
+      return alarmAt ? [...ids, alertId(alarmAt)] : ids;
+    },
+
     async deliveredIds() {
       const ids = await commonNotifications.deliveredIds();
-      const ringingAt = await native.ringingAlarmAt().catch(console.error);
-      return ringingAt ? [...ids, alertId(ringingAt)] : ids;
+      const alarmAt = await native.ringingAlarmAt().catch(console.error);
+      return alarmAt ? [...ids, alertId(alarmAt)] : ids;
     },
 
     async dismissDelivered() {
@@ -114,8 +126,9 @@ function isAhead({ at }: Alert): boolean {
 }
 
 async function scheduleNotification({ id, at, title, body, soundFile }: Alert): Promise<void> {
-  // A date trigger is floored to the second. An interval is exact, but must be above zero.
-  const seconds = Math.max(at - Date.now(), 1) / SECOND_MS;
+  // A date trigger is floored to the second, so the trigger is an interval.
+  const seconds = (at - Date.now()) / SECOND_MS;
+  if (seconds <= 0) return;
   await scheduleNotificationAsync({
     identifier: id,
     content: { title, body, sound: soundFile ?? false, interruptionLevel: 'timeSensitive' },

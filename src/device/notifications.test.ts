@@ -32,10 +32,11 @@ test.each([
 });
 
 test.each([
-  ['in front is silent and unseen', true, { shouldPlaySound: false, shouldShowBanner: false }],
-  ['behind is heard and seen', false, { shouldPlaySound: true, shouldShowBanner: true }],
-])('an alert that arrives with the app %s', async (_, isInFront, expected) => {
-  silenceNotificationsInFront({ isInFront: () => isInFront });
+  { isInFront: true, isAppMuted: false, shouldPlaySound: false, shouldShowBanner: false },
+  { isInFront: true, isAppMuted: true, shouldPlaySound: true, shouldShowBanner: false },
+  { isInFront: false, isAppMuted: false, shouldPlaySound: true, shouldShowBanner: true },
+])('an alert is presented as %j', async ({ isInFront, isAppMuted, ...expected }) => {
+  silenceNotificationsInFront({ isInFront: () => isInFront }, () => isAppMuted);
   const handler = expo.setNotificationHandler.mock.lastCall?.[0];
 
   const behaviour = await handler?.handleNotification({} as ExpoNotifications.Notification);

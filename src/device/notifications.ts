@@ -3,13 +3,19 @@ import * as ExpoNotifications from 'expo-notifications';
 import type { Notifications } from '@/services/alerting';
 import type { AppState } from '@/services/system';
 
-/** In front, the app plays the sound itself. Android also asks while a tile's command is running. */
-export function silenceNotificationsInFront({ isInFront }: Pick<AppState, 'isInFront'>): void {
+/**
+ * In front, the app plays the sound itself, so a notification sounds only if the app is muted.
+ * Android also calls this handler from behind, while a tile's command is running.
+ */
+export function silenceNotificationsInFront(
+  { isInFront }: Pick<AppState, 'isInFront'>,
+  isAppMuted: () => boolean = () => false,
+): void {
   ExpoNotifications.setNotificationHandler({
     handleNotification: async () => ({
       shouldShowBanner: !isInFront(),
       shouldShowList: !isInFront(),
-      shouldPlaySound: !isInFront(),
+      shouldPlaySound: !isInFront() || isAppMuted(),
       shouldSetBadge: false,
     }),
   });

@@ -4,7 +4,9 @@ import { speak } from 'expo-speech';
 import { createSound } from './sound';
 
 let mockPlayer: { playing: boolean; volume: number };
+const mockIosModule = { stopRingingAlarm: jest.fn(async () => undefined) };
 
+jest.mock('expo', () => ({ requireNativeModule: () => mockIosModule }));
 jest.mock('expo-speech', () => ({ speak: jest.fn() }));
 jest.mock('expo-audio', () => ({
   setAudioModeAsync: jest.fn(),
@@ -56,6 +58,12 @@ test('a playing sound can be stopped', async () => {
   await sound.stop();
 
   expect(mockPlayer.playing).toBe(false);
+});
+
+test('stopping the sound also stops an alarm that rings in its place', async () => {
+  await createSound().stop();
+
+  expect(mockIosModule.stopRingingAlarm).toHaveBeenCalled();
 });
 
 test('a sound that is stopped before it has begun never plays', async () => {

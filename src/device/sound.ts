@@ -4,6 +4,7 @@ import { speak } from 'expo-speech';
 import type { AudibleSound } from '@/core/sounds';
 import type { Sound } from '@/services/alerting';
 
+import { iosModule } from './ios-module';
 import { VOICE_LANGUAGES } from './sound-voices';
 
 const FILES: Record<AudibleSound, number> = {
@@ -48,6 +49,8 @@ export function createSound(): Sound {
     async stop() {
       latestSound = undefined;
       player?.pause();
+      // With the media volume at zero, the alarm rings in the app's place.
+      await iosModule().stopRingingAlarm();
     },
 
     speak: (text, locale) =>
