@@ -249,6 +249,14 @@ describe.each([
   });
 });
 
+test('a timer that gained a minute while it was paused keeps its activity when it resumes', () => {
+  const longer = addMinute(pause(TEN_MINUTES, at('09:00:10')), at('09:00:20'));
+
+  expect(planAt('09:01:00', resume(longer, at('09:01:00')))).toMatchObject({
+    startedAt: undefined,
+  });
+});
+
 test('a routine keeps its activity in the next phase', () => {
   expect(planAt('09:26:00', advance(RUNNING_POMODORO, at('09:26:00')))).toMatchObject({
     startedAt: undefined,

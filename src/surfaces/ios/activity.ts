@@ -8,7 +8,7 @@ import { phasesAhead } from '@/core/schedule';
 import { type EpochMs, SECOND_MS } from '@/core/time';
 
 import { settingsAt, type Snapshot } from '../snapshot';
-import { type Card, lastCard, phaseCard, unchangingRunCard } from './card';
+import { type Card, staleCard, phaseCard, unchangingRunCard } from './card';
 import { stopwatchWidensAt, wholeRunTicking } from './ticking';
 
 const FINISH_HOLD_MS = 4 * SECOND_MS;
@@ -26,11 +26,11 @@ interface ActivityContent {
   staleAt?: EpochMs;
 }
 
-/** Every update delays the switch, so Swift sends `cards` only if the activity shows others. */
+/** Every update delays the switch, so Swift sends `cards` only if they have changed. */
 export interface ActivityPlan extends ActivityContent {
-  /** An activity that got these earlier in the phase will switch on time, so it keeps them. */
+  /** The cards from earlier in the phase. An activity that has them switches on time if left alone. */
   earlierCards?: ActivityCards;
-  /** When the run was started, for as long as the run tells. Each start gets its own activity. */
+  /** When the run was started. A new value gets a new activity, and no value keeps the current one. */
   startedAt?: EpochMs;
   /** The activity shows the finish, and is to be ended at this instant. */
   endsAt?: EpochMs;
@@ -51,7 +51,7 @@ export function activityPlan(
     return now < endsAt ? { ...content, endsAt } : undefined;
   }
 
-  const startedAt = startOf(snapshot.run);
+  const startedAt = runStartedAt(snapshot.run);
   const wouldSwitchLate = (content.staleAt ?? Infinity) - now < MIN_SWITCH_DELAY_MS;
   const wholeRun = wouldSwitchLate ? wholeRunContent(snapshot, now, i18n) : undefined;
   if (wholeRun) return { ...wholeRun, earlierCards: content.cards, startedAt };
@@ -67,7 +67,7 @@ function phaseContent(snapshot: Snapshot, now: EpochMs, i18n: I18n): ActivityCon
   const changesAt = phase?.endsAt ?? stopwatchWidensAt(run, now)[0];
   if (changesAt === undefined) return { cards: { fresh } };
 
-  const stale = lastCard(run, changesAt, appearanceAt(snapshot, changesAt), i18n);
+  const stale = staleCard(run, changesAt, appearanceAt(snapshot, changesAt), i18n);
   return { cards: { fresh, stale }, staleAt: staleInstant(changesAt, now) };
 }
 
@@ -91,8 +91,8 @@ function staleInstant(changesAt: EpochMs, now: EpochMs): EpochMs {
   return Math.max(changesAt, now + SECOND_MS);
 }
 
-/** A run holds the instant of its start until it is paused or leaves its first phase. */
-function startOf(run: Run): EpochMs | undefined {
+/** The start is known only until the run is paused, is lengthened or leaves its first phase. */
+function runStartedAt(run: Run): EpochMs | undefined {
   if (run.mode === 'stopwatch') {
     const { progress } = run;
     return progress.status === 'running' && progress.elapsedMs === 0
@@ -101,8 +101,8 @@ function startOf(run: Run): EpochMs | undefined {
   }
   const { progress, routine } = run;
   if (progress.status !== 'running' || progress.phaseIndex > 0) return undefined;
-  const wasResumed = progress.endsAt - progress.startedAt < lengthMs(phaseAt(routine, 0));
-  return wasResumed ? undefined : progress.startedAt;
+  const isUnchanged = progress.endsAt - progress.startedAt === lengthMs(phaseAt(routine, 0));
+  return isUnchanged ? progress.startedAt : undefined;
 }
 
 /** A live activity ends on the checkmark, whatever the app's own face does. */

@@ -83,8 +83,8 @@ export function unchangingRunCard(
   };
 }
 
-/** The card after which no other can follow. It may be left at zero, so it never says "Running". */
-export function lastCard(run: Run, at: EpochMs, appearance: Appearance, i18n: I18n): Card {
+/** The live activity's second card. It can be left standing at zero, so it never says "Running". */
+export function staleCard(run: Run, at: EpochMs, appearance: Appearance, i18n: I18n): Card {
   const card = wholeRunCard(run, at, appearance, i18n);
   return card.digits.ticking?.countsDown ? { ...card, caption: i18n._(TOTAL) } : card;
 }
