@@ -1,84 +1,230 @@
 import { screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
+import { singleTimer } from '@/core/modes';
+import type { Countdown } from '@/core/run-schema';
+import { DAY_MS } from '@/core/time';
+import { saveTimer } from '@/state/saved-timers';
 import { changeSettings } from '@/state/settings';
 
 import { createPhone } from '../../../dev/stand-ins/phone';
-import { chooseMode, openApp, perform, press, tapFace } from '../../../dev/testing/drive-app';
-import { tabata } from '../../../dev/testing/timers';
+import { openApp, perform, press, skipAhead, wait } from '../../../dev/testing/drive-app';
+import { intervals } from '../../../dev/testing/drive-my-timers';
+import { largestRoutine } from '../../../dev/testing/timers';
 
+const TEN_MINUTES = singleTimer(600);
+const TOO_LONG_FOR_A_CODE = largestRoutine();
 const TEN_MINUTES_LINK = 'https://timer.example/#v=1&p=,600,&t=1803891600000&r=600000&st=running';
 
-async function shareTenMinutes() {
-  const opened = await openApp();
-  await chooseMode('10 minutes');
-  await tapFace();
-  await press('Share');
+const qrCode = () => screen.queryByRole('img', { name: 'QR code of the link' });
+const outOfDateHint = () => screen.queryByText(/Link out of date/);
+const phoneWithoutPro = () => createPhone({ firstLaunchAt: Date.now() - 15 * DAY_MS });
+
+async function startAndOpenShare(timer: Countdown, phone = createPhone()) {
+  const opened = await openApp(phone);
+  await perform(() => opened.app.run.load(timer));
+  await perform(opened.app.run.toggle);
+  await perform(() => router.navigate('/share'));
   return opened;
 }
 
-test('Copy puts the link on the clipboard', async () => {
-  const { phone } = await shareTenMinutes();
+describe('a running countdown', () => {
+  test('has its link copied', async () => {
+    const { phone } = await startAndOpenShare(TEN_MINUTES);
 
-  await press('Copy link');
+    await press('Copy link');
 
-  expect(phone.clipboard).toBe(TEN_MINUTES_LINK);
+    expect(phone.clipboard).toBe(TEN_MINUTES_LINK);
+  });
+
+  test('has its link given to the system’s share sheet', async () => {
+    const { phone } = await startAndOpenShare(TEN_MINUTES);
+
+    await press('Share link');
+
+    expect(phone.opened).toEqual([TEN_MINUTES_LINK]);
+  });
+
+  test('has a QR code', async () => {
+    await startAndOpenShare(TEN_MINUTES);
+
+    expect(qrCode()).toBeOnTheScreen();
+  });
+
+  test('says why it has no QR code when its link is too long', async () => {
+    await startAndOpenShare(TOO_LONG_FOR_A_CODE);
+
+    expect(qrCode()).toBeNull();
+    expect(screen.getByText(/too long for a QR code/)).toBeOnTheScreen();
+  });
+
+  test('has no Pro style in its link without Pro', async () => {
+    const { app, phone } = await startAndOpenShare(TEN_MINUTES, phoneWithoutPro());
+    await perform(() => changeSettings(app, { styleId: 'flip' }));
+
+    await press('Copy link');
+
+    expect(phone.clipboard).toBe(TEN_MINUTES_LINK);
+  });
+
+  test('says so when it finishes under the open sheet', async () => {
+    await startAndOpenShare(TEN_MINUTES);
+
+    await skipAhead(600_000);
+
+    expect(screen.getByText('The countdown has finished.')).toBeOnTheScreen();
+  });
 });
 
-test('the system’s share sheet gets the link', async () => {
-  const { phone } = await shareTenMinutes();
+test('an idle countdown is not shared', async () => {
+  await openApp();
+
+  await perform(() => router.navigate('/share'));
+
+  expect(screen.getByText('Start a countdown to share it.')).toBeOnTheScreen();
+});
+
+test('a share that fails says so', async () => {
+  await startAndOpenShare(TEN_MINUTES, createPhone({ failing: new Set(['share']) }));
 
   await press('Share link');
 
-  expect(phone.opened).toEqual([TEN_MINUTES_LINK]);
+  expect(screen.getByRole('alert')).toHaveTextContent('That didn’t work. Please try again.');
 });
 
-test('a short link has a QR code', async () => {
-  await shareTenMinutes();
+describe('a saved timer', () => {
+  test('is shared as a ready link, without Pro and before My timers has been opened', async () => {
+    const { app, phone, kill } = await openApp(phoneWithoutPro());
+    await perform(() => saveTimer(app, intervals('Legs'), 'legs'));
+    await kill();
+    await openApp(phone);
 
-  expect(screen.getByRole('img', { name: 'QR code of the link' })).toBeOnTheScreen();
+    await perform(() => router.navigate('/share?id=legs'));
+    await press('Copy link');
+
+    expect(phone.clipboard).toBe(
+      'https://timer.example/#v=2&nm=Legs&p=Work,20,&p=Rest,10,&n=8&g=0&st=ready',
+    );
+  });
+
+  test('is not mistaken for the running countdown when its id is unknown', async () => {
+    await startAndOpenShare(TEN_MINUTES);
+
+    await perform(() => router.navigate('/share?id=gone'));
+
+    expect(screen.getByText('This timer isn’t in My timers.')).toBeOnTheScreen();
+  });
 });
 
-test('a link too long to scan has no QR code, and says why', async () => {
-  const { app } = await openApp();
-  const blocks = Array(100).fill({ name: 'Burpees', durationSec: 20 });
-  await perform(() => app.run.load(tabata({ blocks })));
-  await tapFace();
+describe('"Link out of date"', () => {
+  async function showCode() {
+    const opened = await startAndOpenShare(TEN_MINUTES);
+    await perform(router.back);
+    await wait(1000);
+    return opened;
+  }
 
-  await press('Share');
+  test('is not shown while the run goes as shared', async () => {
+    await showCode();
 
-  expect(screen.queryByRole('img', { name: 'QR code of the link' })).toBeNull();
-  expect(screen.getByText(/too long for a QR code/)).toBeOnTheScreen();
-});
+    expect(outOfDateHint()).toBeNull();
+  });
 
-test('without Pro, the link leaves a Pro style out', async () => {
-  const { app, phone } = await openApp(createPhone({ firstLaunchAt: 0 }));
-  await perform(() => changeSettings(app, { styleId: 'flip' }));
-  await chooseMode('10 minutes');
-  await tapFace();
+  test.each([
+    ['a pause', ['toggle']],
+    ['an added minute', ['addMinute']],
+    ['a reset', ['reset']],
+    ['a reset and a new start', ['reset', 'toggle']],
+  ] as const)('is shown after %s', async (_, actions) => {
+    const { app } = await showCode();
 
-  await press('Share');
-  await press('Copy link');
+    for (const action of actions) await perform(app.run[action]);
 
-  expect(phone.clipboard).toBe(TEN_MINUTES_LINK);
-});
+    expect(outOfDateHint()).toBeOnTheScreen();
+  });
 
-test('a pause after sharing says that the link is out of date', async () => {
-  await shareTenMinutes();
-  await perform(router.back);
-  expect(screen.queryByText(/Link out of date/)).toBeNull();
+  test('is shown when the same timer is chosen and started again', async () => {
+    const { app } = await showCode();
 
-  await tapFace();
+    await perform(() => app.run.load(TEN_MINUTES));
+    await perform(app.run.toggle);
 
-  expect(screen.getByText(/Link out of date/)).toBeOnTheScreen();
-});
+    expect(outOfDateHint()).toBeOnTheScreen();
+  });
 
-test('the next run is not held against the old link', async () => {
-  await shareTenMinutes();
-  await perform(router.back);
+  test('is not shown for another timer', async () => {
+    const { app } = await showCode();
 
-  await chooseMode('5 minutes');
-  await tapFace();
+    await perform(() => app.run.load(singleTimer(300)));
+    await perform(app.run.toggle);
 
-  expect(screen.queryByText(/Link out of date/)).toBeNull();
+    expect(outOfDateHint()).toBeNull();
+  });
+
+  test('is not shown once the shared run has finished and been cleared', async () => {
+    const { app } = await showCode();
+    await skipAhead(600_000);
+
+    await perform(app.run.reset);
+
+    expect(outOfDateHint()).toBeNull();
+  });
+
+  test('goes when a new code has been shown', async () => {
+    const { app } = await showCode();
+    await perform(app.run.toggle);
+
+    await perform(() => router.navigate('/share'));
+    await perform(router.back);
+
+    expect(outOfDateHint()).toBeNull();
+  });
+
+  test('stays when a saved timer is shared', async () => {
+    const { app } = await showCode();
+    await perform(app.run.toggle);
+    await perform(() => saveTimer(app, intervals('Legs'), 'legs'));
+
+    await perform(() => router.navigate('/share?id=legs'));
+    await press('Copy link');
+    await perform(router.back);
+
+    expect(outOfDateHint()).toBeOnTheScreen();
+  });
+
+  describe('for a link that has no code', () => {
+    async function copyPauseAndOpenShare(phone = createPhone()) {
+      const { app } = await startAndOpenShare(TOO_LONG_FOR_A_CODE, phone);
+      await press('Copy link');
+      await perform(router.back);
+      await perform(app.run.toggle);
+      await perform(() => router.navigate('/share'));
+    }
+
+    test('stays when Share is only opened and closed', async () => {
+      await copyPauseAndOpenShare();
+
+      await perform(router.back);
+
+      expect(outOfDateHint()).toBeOnTheScreen();
+    });
+
+    test('stays when the system’s sheet is dismissed', async () => {
+      await copyPauseAndOpenShare(createPhone({ dismissesShareSheet: true }));
+
+      await press('Share link');
+      await perform(router.back);
+
+      expect(outOfDateHint()).toBeOnTheScreen();
+    });
+
+    test.each(['Share link', 'Copy link'])('goes after "%s"', async (button) => {
+      await copyPauseAndOpenShare();
+
+      await press(button);
+      await perform(router.back);
+
+      expect(outOfDateHint()).toBeNull();
+    });
+  });
 });

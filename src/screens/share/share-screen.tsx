@@ -1,92 +1,75 @@
 import { useLingui } from '@lingui/react/macro';
-import Check from 'lucide-react-native/icons/check';
-import Copy from 'lucide-react-native/icons/copy';
-import Share from 'lucide-react-native/icons/share';
-import { type ReactNode, useEffect, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { useLocalSearchParams } from 'expo-router';
+import TimerOff from 'lucide-react-native/icons/timer-off';
+import type { ReactNode } from 'react';
 
 import { linkFragment } from '@/core/link-writer';
-import { attempt } from '@/state/errors';
+import { phasedTimer } from '@/core/modes';
+import { isLive, statusAt } from '@/core/run';
 import { useRun } from '@/state/run';
+import { useTimer } from '@/state/saved-timers';
 import { useSettings } from '@/state/settings';
 import { markRunShared } from '@/state/shared-link';
 import { useApp } from '@/state/use-app';
-import { Button } from '@/ui/button';
-import { Page } from '@/ui/page';
-import { PageWithActions } from '@/ui/page-with-actions';
-import { Section } from '@/ui/section';
-import { Text } from '@/ui/text';
-import { SPACE } from '@/ui/theme';
+import { useLoadTimers } from '@/state/use-load-timers';
+import { MessagePage } from '@/ui/message-page';
 
-import { LinkCode } from './link-code';
+import { LinkPage } from './link-page';
 
+/** `/share` for the running or paused countdown, and `/share?id=…` for a saved timer. */
 export function ShareScreen(): ReactNode {
+  const { id } = useLocalSearchParams<{ id?: string }>();
+  return id === undefined ? <ShareCountdown /> : <ShareSavedTimer id={id} />;
+}
+
+function ShareCountdown(): ReactNode {
   const app = useApp();
-  const { services } = app;
   const { t } = useLingui();
   const run = useRun();
   const settings = useSettings();
-  const fragment = run.mode !== 'stopwatch' && linkFragment(run, settings, services.clock.now());
-
-  // Showing the code is sharing, too.
-  useEffect(() => markRunShared(app, run), [app, run]);
+  const now = app.services.clock.now();
+  const fragment = run.mode !== 'stopwatch' && isLive(run, now) && linkFragment(run, settings, now);
 
   if (!fragment) {
+    const hasFinished = statusAt(run, now) === 'finished';
     return (
-      <Page title={t`Share`}>
-        <Text tone="secondary" style={styles.centred}>{t`Start a countdown to share it.`}</Text>
-      </Page>
+      <NothingToShare
+        reason={hasFinished ? t`The countdown has finished.` : t`Start a countdown to share it.`}
+      />
     );
   }
-
-  const link = `${services.sharing.viewerUrl}/#${fragment}`;
   return (
-    <PageWithActions title={t`Share`} actions={<LinkButtons link={link} />}>
-      <LinkCode link={link} />
-      <Section>
-        <Text variant="caption" selectable numberOfLines={3} style={styles.link}>
-          {link}
-        </Text>
-      </Section>
-    </PageWithActions>
+    <LinkPage
+      title={t`Share`}
+      fragment={fragment}
+      note={t`Pauses or changes after sharing need a new link.`}
+      onShared={() => markRunShared(app, run)}
+    />
   );
 }
 
-function LinkButtons({ link }: { link: string }): ReactNode {
-  const app = useApp();
-  const { services } = app;
+function ShareSavedTimer({ id }: { id: string }): ReactNode {
+  const { clock } = useApp().services;
   const { t } = useLingui();
-  const [copiedLink, setCopiedLink] = useState<string>();
-  const isCopied = copiedLink === link;
+  const status = useLoadTimers();
+  const timer = useTimer(id);
+  const settings = useSettings();
+  const fragment = timer && linkFragment(phasedTimer(timer), settings, clock.now());
 
-  async function copy(): Promise<void> {
-    await services.sharing.copy(link);
-    setCopiedLink(link);
-  }
-
+  if (status === 'loading') return null;
+  if (!fragment) return <NothingToShare reason={t`This timer isn’t in My timers.`} />;
   return (
-    <>
-      <Text
-        variant="caption"
-        tone="secondary"
-        style={styles.centred}
-      >{t`Pauses or changes after sharing need a new link.`}</Text>
-      <Button
-        icon={Share}
-        label={t`Share link`}
-        onPress={() => attempt(app, 'open', () => services.sharing.share(link))}
-      />
-      <Button
-        variant="secondary"
-        icon={isCopied ? Check : Copy}
-        label={isCopied ? t`Copied` : t`Copy link`}
-        onPress={() => attempt(app, 'open', copy)}
-      />
-    </>
+    <LinkPage
+      title={timer.name}
+      fragment={fragment}
+      note={t`Anyone with the link can run this timer in a browser, or open it in the app.`}
+    />
   );
 }
 
-const styles = StyleSheet.create({
-  centred: { textAlign: 'center' },
-  link: { margin: SPACE.l },
-});
+function NothingToShare({ reason }: { reason: string }): ReactNode {
+  const { t } = useLingui();
+  return (
+    <MessagePage title={t`Share`} icon={TimerOff} heading={t`Nothing to share`} detail={reason} />
+  );
+}
