@@ -10,6 +10,8 @@ import type { Site } from './serve-viewer';
 export async function servePreview(): Promise<Site> {
   runExpo(['export', '--platform', 'web', 'dev']);
   const server = fastify().register(fastifyStatic, { root: path.resolve('dev/dist') });
+  // The app's own router reads every other path.
+  server.setNotFoundHandler((_request, reply) => reply.sendFile('index.html'));
   return {
     origin: await server.listen({ host: '127.0.0.1', port: 0 }),
     close: () => server.close(),

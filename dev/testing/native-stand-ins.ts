@@ -90,8 +90,12 @@ const NATIVE_MODULES: Record<string, object> = {
     isMediaMuted: () => phone.mediaVolume === 0,
     alarmPermission: async () => phone.alarmPermission,
     ringingAlarmAt: async () => (alarm && alarm.at <= Date.now() ? alarm.at : null),
+    pendingAlarmAt: async () => (alarm && alarm.at > Date.now() ? alarm.at : null),
     stopRingingAlarm: async () => undefined,
-    cancelPendingAlarm: async () => clearTimeout(alarm?.timeout),
+    async cancelPendingAlarm() {
+      clearTimeout(alarm?.timeout);
+      alarm = undefined;
+    },
     async scheduleAlarm(json: string) {
       const { id, at } = JSON.parse(json) as { id: string; at: EpochMs };
       clearTimeout(alarm?.timeout);

@@ -49,7 +49,7 @@ const TABLE: [...Case, string, string][] = [
   ['android', 'behind', 'the silent switch on', 'notification', 'insistent notification'],
   ['android', 'behind', 'notifications off', 'nothing', 'nothing'],
   ['ios', 'in front', 'nothing muted', 'app', 'app, app'],
-  ['ios', 'in front', 'the media volume at zero', 'nothing', 'nothing'],
+  ['ios', 'in front', 'the media volume at zero', 'notification', 'alarm'],
   ['ios', 'in front', 'the silent switch on', 'app', 'app, app'],
   ['ios', 'in front', 'notifications off', 'app', 'app, app'],
   ['ios', 'behind', 'nothing muted', 'notification', 'alarm'],
@@ -66,7 +66,10 @@ beforeEach(fakeTheClock);
 function launchOn(platform: Case[0], phone: Phone) {
   switchToPhone(phone, platform);
   const { services } = createStandIns(phone);
-  silenceNotificationsInFront(services.appState);
+  silenceNotificationsInFront(
+    services.appState,
+    () => platform === 'ios' && phone.mediaVolume === 0,
+  );
   const device =
     platform === 'ios'
       ? { sound: createSound(), notifications: createIosNotifications(phone.isInFront.get) }

@@ -146,3 +146,26 @@ test.each([
 
   expect(phone.alertsScheduled).toBe(count);
 });
+
+test('a late alert does not sound a finish that the app has already sounded', async () => {
+  const { phone } = await launchAndStart(singleTimer(60));
+  phone.pendingAlerts = phone.pendingAlerts.map((alert) => ({ ...alert, at: alert.at + 4000 }));
+  await pass(61_000);
+
+  await leaveFor(phone, 5000);
+
+  expect([...phone.sounds, ...phone.alertsGiven]).toEqual(['chime']);
+});
+
+test('a finish that falls while a Reset is being carried out is not left ringing', async () => {
+  const { app, phone } = await launchAndStart(singleTimer(60));
+  phone.isInFront.set(false);
+  await pass(59_950);
+  const slowCancel = () => new Promise<void>((resolve) => setTimeout(resolve, 100));
+  app.services.notifications.cancelAllExcept = slowCancel;
+
+  app.run.command({ type: 'reset' });
+  await pass(1000);
+
+  expect(phone.deliveredAlerts).toEqual([]);
+});

@@ -50,8 +50,9 @@ export function syncAlerts(context: Context): Alerts {
 
   const replaceAll = (): Promise<void> =>
     scheduleWith(async (alerts) => {
-      await notifications.dismissDelivered();
+      // In this order, an alert that comes due between the two calls is not left ringing.
       await notifications.cancelAllExcept(alerts);
+      await notifications.dismissDelivered();
       await notifications.schedule(alerts);
     });
 
@@ -61,7 +62,11 @@ export function syncAlerts(context: Context): Alerts {
     if (areAlertsMissing.get(context)) return replaceAll();
     const isNew = ({ id, body }: Alert): boolean =>
       !scheduled.some((other) => other.id === id && other.body === body);
-    return scheduleWith((alerts) => notifications.schedule(alerts.filter(isNew)));
+    return scheduleWith(async (alerts) => {
+      // The app has sounded the boundary, so an alert that is running late must not sound it again.
+      await notifications.cancelAllExcept(alerts);
+      await notifications.schedule(alerts.filter(isNew));
+    });
   }
 
   async function wasHeard({ at, next }: Boundary, inFrontSince: EpochMs): Promise<boolean> {
