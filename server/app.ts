@@ -8,20 +8,24 @@ import type { Settings } from './settings';
 
 const BODY_LIMIT_BYTES = 4096;
 const REQUEST_TIMEOUT_MS = 10_000;
+const TIMEOUT_CHECK_INTERVAL_MS = 500;
 
 interface AppOptions {
   settings: Settings;
   viewerDir: string;
   migrationsDir: string;
   logger: FastifyServerOptions['logger'];
+  /** How long a client may take to send its whole request. */
+  requestTimeoutMs?: number;
 }
 
-/** The whole server but its listener. */
+/** Builds the whole server, without listening on a port. */
 export function buildApp({
   settings,
   viewerDir,
   migrationsDir,
   logger,
+  requestTimeoutMs = REQUEST_TIMEOUT_MS,
 }: AppOptions): FastifyInstance {
   const app = fastify({
     logger,
@@ -29,7 +33,13 @@ export function buildApp({
     logController: new LogController({ disableRequestLogging: true }),
     trustProxy: settings.trustedProxies,
     bodyLimit: BODY_LIMIT_BYTES,
-    requestTimeout: REQUEST_TIMEOUT_MS,
+    requestTimeout: requestTimeoutMs,
+    // By default Node allows the headers 60 s, which it then allows the body too, and it looks for
+    // late requests only every 30 s.
+    http: {
+      headersTimeout: requestTimeoutMs,
+      connectionsCheckingInterval: TIMEOUT_CHECK_INTERVAL_MS,
+    },
   });
 
   const { databaseUrl, offer, sellerSecret } = settings;

@@ -15,6 +15,7 @@ import {
   startServerProcess,
 } from '../dev/server/testing/server-process';
 import { bearer, SELLER_SETTINGS, TOKEN } from '../dev/server/testing/store-calls';
+import { scripts } from '../package.json';
 
 let dir: string;
 let database: ScratchDatabase;
@@ -39,6 +40,18 @@ async function start(environment = {}) {
 
 function purchase() {
   return fetch(`${server.url}/api/purchase`, { method: 'POST', headers: bearer(TOKEN) });
+}
+
+/** A request that the server has begun to read, and whose body is still to come. */
+async function beginRequest() {
+  const headers = { ...bearer(TOKEN), expect: '100-continue' };
+  const underWay = request(`${server.url}/api/purchase`, { method: 'POST', headers });
+  await once(underWay, 'continue');
+  return underWay;
+}
+
+async function untilStopping() {
+  while (!server.output().includes('Stopping')) await sleep(10);
 }
 
 test('the build is one script, the migrations and the viewer', async () => {
@@ -94,16 +107,34 @@ test('requests leave nothing in the log, so it holds no address and no token', a
 
 test('on SIGTERM it finishes the request under way, and exits with 0', async () => {
   await start();
-  const headers = { ...bearer(TOKEN), expect: '100-continue' };
-  const underWay = request(`${server.url}/api/purchase`, { method: 'POST', headers });
-  await once(underWay, 'continue');
+  const underWay = await beginRequest();
 
   const stopped = server.stop();
-  while (!server.output().includes('Stopping')) await sleep(10);
+  await untilStopping();
   const [response] = await once(underWay.end('{}'), 'response');
 
   expect(response.statusCode).toBe(200);
   expect(await stopped).toBe(0);
+});
+
+test('a second SIGTERM does not cut the request under way short', async () => {
+  await start();
+  const underWay = await beginRequest();
+
+  void server.stop();
+  await untilStopping();
+  void server.stop();
+  const [response] = await once(underWay.end('{}'), 'response');
+
+  expect(response.statusCode).toBe(200);
+});
+
+// npm runs a script in `sh`, and passes a signal on to that shell alone.
+test('SIGTERM to the shell of `start:server` reaches the server', async () => {
+  const script = scripts['start:server'].replace('dist/server/', '');
+  server = await startServerProcess(['-c', script], {}, dir, 'sh');
+
+  expect(await server.stop()).toBe(0);
 });
 
 test('on SIGTERM it exits with 0 while the database hangs', async () => {

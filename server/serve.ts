@@ -17,7 +17,8 @@ export async function serve(app: FastifyInstance, { port, host }: Settings): Pro
     process.exit(0);
   }
 
-  process.once('SIGTERM', stop).once('SIGINT', stop);
+  // A signal can arrive twice, from the terminal and from npm. The second must change nothing.
+  void new Promise((resolve) => process.on('SIGTERM', resolve).on('SIGINT', resolve)).then(stop);
   await app.listen({
     port,
     host,

@@ -1,3 +1,6 @@
+import { once } from 'node:events';
+import { request } from 'node:http';
+
 import type { FastifyInstance, LightMyRequestResponse } from 'fastify';
 
 import {
@@ -88,4 +91,17 @@ test('a body over 4 KB answers 413', async () => {
   const answer = await putOrder(start(), 'any', 'x'.repeat(4096));
 
   expect(answer.json()).toMatchObject({ statusCode: 413, message: 'Request body is too large' });
+});
+
+// With Node's own settings the body would arrive whole, after 5 s, and be answered with 200.
+test('a body that is sent a byte at a time is cut off with 408', async () => {
+  const url = await start({}, { requestTimeoutMs: 100 }).listen({ host: '127.0.0.1', port: 0 });
+  const headers = { ...bearer(tokenNumber(1)), 'content-length': 25 };
+  const slow = request(`${url}/api/purchase`, { method: 'POST', headers });
+  const sending = setInterval(() => slow.write(' '), 200);
+
+  const [response] = await once(slow, 'response').finally(() => clearInterval(sending));
+  slow.destroy();
+
+  expect(response.statusCode).toBe(408);
 });

@@ -23,14 +23,15 @@ export async function buildServerElsewhere(): Promise<string> {
   return dir;
 }
 
-/** Runs Node with `args` on a free port. Rejects with its output if it ends without listening. */
+/** Runs the command on a free port. Rejects with its output if it ends without listening. */
 export async function startServerProcess(
   args: string[],
   environment: Record<string, string>,
   cwd = ROOT,
+  command = process.execPath,
 ): Promise<ServerProcess> {
   const env = { ...process.env, HOST: '127.0.0.1', PORT: '0', ...environment };
-  const child = spawn(process.execPath, args, { cwd, env });
+  const child = spawn(command, args, { cwd, env });
   const closed = once(child, 'close');
   let output = '';
 

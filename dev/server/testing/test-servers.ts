@@ -17,7 +17,10 @@ const VIEWER_FILES = {
 
 interface TestServers {
   /** The real app, with a seller and the database unless `environment` says otherwise. */
-  start(environment?: Record<string, string | undefined>): FastifyInstance;
+  start(
+    environment?: Record<string, string | undefined>,
+    options?: { requestTimeoutMs: number },
+  ): FastifyInstance;
   database(): ScratchDatabase;
   /** The messages that this test's servers have logged. */
   logged(): string[];
@@ -48,12 +51,13 @@ export function setUpTestServers(): TestServers {
   });
 
   return {
-    start(environment) {
+    start(environment, options) {
       const app = buildApp({
         settings: readSettings({ DATABASE_URL: database.url, ...SELLER_SETTINGS, ...environment }),
         viewerDir,
         migrationsDir: join(__dirname, '../../../server/migrations'),
         logger: { stream: { write: (line) => logged.push(JSON.parse(line).msg) } },
+        ...options,
       });
       apps.push(app);
       return app;
