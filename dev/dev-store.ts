@@ -3,9 +3,9 @@ import type { EntitlementProvider } from '@/services/entitlement-provider';
 
 import { createStandInEntitlements, type Seller } from './stand-ins/seller';
 
-/** The dev server runs beside Metro, on the same host. */
+/** The dev server runs beside Metro, on the same host. `app.config.js` sets its port. */
 export function devServerUrl(hostname: string): string {
-  return `http://${hostname}:3000`;
+  return `http://${hostname}:${process.env.EXPO_PUBLIC_SERVER_PORT}`;
 }
 
 /** The fake store, or with `EXPO_PUBLIC_STORE=server` the real client on the dev server. */
