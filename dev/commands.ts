@@ -1,10 +1,12 @@
-import { NO_PURCHASE } from '@/core/purchase';
+import { NO_PURCHASE, paidToken } from '@/core/purchase';
 import { stamp } from '@/core/run';
 import { DAY_MS, SECOND_MS } from '@/core/time';
-import { beginTrial, seeTime } from '@/core/trial';
+import { beginTrial } from '@/core/trial';
 import type { App } from '@/state/app';
+import { getPurchase, refreshPurchase } from '@/state/purchase';
 import { getStampedRun } from '@/state/run';
 import type { StoredValues } from '@/state/stored-values';
+import { updateTrial } from '@/state/trial';
 
 import type { Seller } from './stand-ins/seller';
 
@@ -17,6 +19,11 @@ export function devCommands(app: App, seller: Seller): Record<string, () => void
     app.store.setCell('state', id, 'value', value);
   }
 
+  function beginTrialDaysAgo(days: number): void {
+    overwrite('trial', beginTrial(now() - days * DAY_MS));
+    updateTrial(app);
+  }
+
   return {
     /** Leaves five seconds of the running phase. */
     nearPhaseEnd() {
@@ -26,14 +33,20 @@ export function devCommands(app: App, seller: Seller): Record<string, () => void
       const progress = { ...run.progress, startedAt: now(), endsAt: now() + 5 * SECOND_MS };
       overwrite('run', stamp({ ...run, progress }, stamped, now()));
     },
-    expireTrial: () => overwrite('trial', seeTime(beginTrial(now() - 15 * DAY_MS), now())),
-    restartTrial: () => overwrite('trial', beginTrial(now())),
+    expireTrial: () => beginTrialDaysAgo(15),
+    restartTrial: () => beginTrialDaysAgo(0),
     /** While this is on, the fake store's Buy and Restore unlock Pro. */
     toggleStorePurchased() {
       seller.entitlement = { purchased: !seller.entitlement.purchased };
     },
     toggleStoreDown() {
       seller.connection = seller.connection === 'up' ? 'down' : 'up';
+    },
+    /** The fake store refunds the paid code, and the app asks about it at once. */
+    refundPurchase() {
+      const token = paidToken(getPurchase(app));
+      if (token !== undefined) seller.refundedTokens.add(token);
+      refreshPurchase(app, new AbortController().signal).catch(app.services.log.error);
     },
     forgetPurchase: () => overwrite('purchase', NO_PURCHASE),
   };

@@ -7,6 +7,8 @@ import { StagedFailure } from './staged-failure';
 /** The fake store's toggles, and what it has been asked. */
 export interface Seller {
   paidTokens: Set<PurchaseToken>;
+  /** A refund is final, so it counts even for a token that is also among the paid ones. */
+  refundedTokens: Set<PurchaseToken>;
   /** What it answers for any other token. */
   entitlement: EntitlementAnswer;
   connection: 'up' | 'down' | 'hanging';
@@ -16,6 +18,7 @@ export interface Seller {
 export function createSeller(): Seller {
   return {
     paidTokens: new Set(),
+    refundedTokens: new Set(),
     entitlement: { purchased: false },
     connection: 'up',
     requests: 0,
@@ -33,6 +36,7 @@ export function createStandInEntitlements(seller: Seller): EntitlementProvider {
   }
 
   function entitlementOf(token: PurchaseToken): EntitlementAnswer {
+    if (seller.refundedTokens.has(token)) return { purchased: false, refunded: true };
     return seller.paidTokens.has(token) ? { purchased: true } : seller.entitlement;
   }
 

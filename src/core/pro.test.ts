@@ -20,6 +20,8 @@ test.each([
 test.each([
   { dotWeight: 1 },
   { endBehaviour: 'overtime' },
+  { ringUntilStopped: true },
+  { pomodoroWaitsForTap: true },
   { speakPhases: true },
   { countdownBeeps: true },
   { keepAwake: 'charging' },

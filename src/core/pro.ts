@@ -1,13 +1,12 @@
 import type { SchemeId, StyleId } from './appearance';
-import { DEFAULT_SETTINGS, type Settings } from './settings';
+import { DEFAULT_SETTINGS, hasChoice, type Settings } from './settings';
 import { isProSound } from './sounds';
-import { type Trial, trialDaysLeft } from './trial';
 
 const FREE_STYLES: readonly StyleId[] = ['dotMatrix', 'sevenSeg'];
 const FREE_SCHEMES: readonly SchemeId[] = ['transparent', 'dark', 'light'];
 
-export function hasPro(trial: Trial, purchased: boolean): boolean {
-  return purchased || trialDaysLeft(trial) > 0;
+export function hasPro(isPaid: boolean, trialDaysLeft: number): boolean {
+  return isPaid || trialDaysLeft > 0;
 }
 
 /**
@@ -32,6 +31,5 @@ export function settingsInEffect(chosen: Settings, isPro: boolean): Settings {
 
 /** Whether a choice would have no effect without Pro. */
 export function needsPro(choice: Partial<Settings>): boolean {
-  const free: Record<string, unknown> = settingsInEffect({ ...DEFAULT_SETTINGS, ...choice }, false);
-  return Object.entries(choice).some(([key, value]) => free[key] !== value);
+  return !hasChoice(settingsInEffect({ ...DEFAULT_SETTINGS, ...choice }, false), choice);
 }

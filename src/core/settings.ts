@@ -45,8 +45,17 @@ export type Settings = z.infer<typeof settingsSchema>;
 
 export const DEFAULT_SETTINGS: Settings = settingsSchema.parse({});
 
-/** A palette covers a custom colour, and both cover the scheme. So a choice clears what covers it. */
-export function uncovered(choice: Partial<Settings>): Partial<Settings> {
+/** Whether the settings already have every value of the choice. */
+export function hasChoice(settings: Settings, choice: Partial<Settings>): boolean {
+  const values: Record<string, unknown> = settings;
+  return Object.entries(choice).every(([key, value]) => values[key] === value);
+}
+
+/**
+ * A palette overrides a custom text colour, and both override the scheme. So that a choice shows,
+ * this adds to it the clearing of whatever would override it.
+ */
+export function withOverridesCleared(choice: Partial<Settings>): Partial<Settings> {
   if (choice.schemeId) {
     return { palette: 'none', customText: undefined, customBackground: undefined, ...choice };
   }

@@ -2,32 +2,66 @@ import * as z from 'zod/mini';
 
 import { DAY_MS, type EpochMs } from './time';
 
-const TRIAL_MS = 14 * DAY_MS;
+export const TRIAL_DAYS = 14;
 
-export const trialSchema = z.object({
+/** The app did not exist before this date, so a clock that shows an earlier one is wrong. */
+const EARLIEST_REAL_TIME = Date.UTC(2025, 0, 1);
+/** A clock that jumps further than this is not believed. */
+const MAX_JUMP_MS = 90 * DAY_MS;
+
+export const begunTrialSchema = z.object({
   firstLaunchAt: z.number(),
   trialEndsAt: z.number(),
-  /** The trial is judged by this and not by the clock, which can be set back. */
+  /** This never moves back, so setting the clock back does not reopen the trial. */
   latestSeenAt: z.number(),
+  /** When the clock first showed a time long before the first launch. */
+  clockCorrectedAt: z.optional(z.number()),
 });
 
-export type Trial = z.infer<typeof trialSchema>;
+/** The trial is `null` until it has begun. */
+export const trialSchema = z.nullable(begunTrialSchema);
+
+export type Trial = z.infer<typeof begunTrialSchema>;
 
 export function beginTrial(firstLaunchAt: EpochMs): Trial {
-  return { firstLaunchAt, trialEndsAt: firstLaunchAt + TRIAL_MS, latestSeenAt: firstLaunchAt };
+  const trialEndsAt = firstLaunchAt + TRIAL_DAYS * DAY_MS;
+  return { firstLaunchAt, trialEndsAt, latestSeenAt: firstLaunchAt };
 }
 
-export function seeTime(trial: Trial, now: EpochMs): Trial {
-  return now > trial.latestSeenAt ? { ...trial, latestSeenAt: now } : trial;
+/** Begins the trial or moves it on. A plainly wrong clock does neither. */
+export function advanceTrial(trial: Trial | null, now: EpochMs): Trial | null {
+  if (now < EARLIEST_REAL_TIME) return trial;
+  // Version 1.0 began the trial on any date. One that began on a wrong date begins again.
+  if (!trial || trial.firstLaunchAt < EARLIEST_REAL_TIME) return beginTrial(now);
+  if (now < trial.firstLaunchAt - MAX_JUMP_MS) return advanceOnCorrectedClock(trial, now);
+  return withLatestTime(trial, now);
 }
 
 /** After a reinstall, the trial counts from the first launch of the earlier install. */
-export function recallFirstLaunch(trial: Trial, firstLaunchAt: EpochMs): Trial {
-  if (firstLaunchAt >= trial.firstLaunchAt) return trial;
-  return seeTime(beginTrial(firstLaunchAt), trial.latestSeenAt);
+export function withEarlierInstall(trial: Trial, firstLaunchAt: EpochMs): Trial {
+  if (firstLaunchAt < EARLIEST_REAL_TIME || firstLaunchAt >= trial.firstLaunchAt) return trial;
+  return withLatestTime(beginTrial(firstLaunchAt), trial.latestSeenAt);
 }
 
-/** A started day counts, so the last one reads "1 day left". */
-export function trialDaysLeft(trial: Trial): number {
-  return Math.max(0, Math.ceil((trial.trialEndsAt - trial.latestSeenAt) / DAY_MS));
+/**
+ * A started day counts, so the last one reads "1 day left". A clock that is far ahead leaves no
+ * days, but only while it lasts, because its time is never stored.
+ */
+export function trialDaysLeft(trial: Trial | null, now: EpochMs): number {
+  const current = advanceTrial(trial, now);
+  if (!current) return TRIAL_DAYS;
+  const leftMs = current.trialEndsAt - Math.max(current.latestSeenAt, now);
+  return Math.max(0, Math.ceil(leftMs / DAY_MS));
+}
+
+function withLatestTime(trial: Trial, time: EpochMs): Trial {
+  const jumpMs = time - trial.latestSeenAt;
+  return jumpMs > 0 && jumpMs <= MAX_JUMP_MS ? { ...trial, latestSeenAt: time } : trial;
+}
+
+/** The clock was far ahead at the first launch, so the days count from when it was corrected. */
+function advanceOnCorrectedClock(trial: Trial, now: EpochMs): Trial {
+  const { clockCorrectedAt = now } = trial;
+  const usedMs = now - clockCorrectedAt;
+  return withLatestTime({ ...trial, clockCorrectedAt }, trial.firstLaunchAt + usedMs);
 }

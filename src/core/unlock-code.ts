@@ -16,12 +16,17 @@ export function createToken(randomBytes: (count: number) => Uint8Array): Purchas
   return Array.from(randomBytes(TOKEN_LENGTH), (byte) => ALPHABET[byte % ALPHABET.length]).join('');
 }
 
+/** The first whole token in a text, such as a stored row that was cut short. */
+export function findToken(text: string): PurchaseToken | undefined {
+  return new RegExp(`[${ALPHABET}]{${TOKEN_LENGTH}}`).exec(text)?.[0];
+}
+
 /** In groups of four: `7K3M-9QXA-2B4C-HJ5N-PR6T`. */
 export function formatUnlockCode(token: PurchaseToken): string {
   return token.replace(/.{4}(?=.)/g, '$&-');
 }
 
-/** Reads a code as people type or paste it, the full-width letters of a Chinese keyboard too. */
+/** Reads a code as people type or paste it, even in a Chinese keyboard's full-width letters. */
 export function parseUnlockCode(typed: string): ParsedUnlockCode {
   const token = typed
     .normalize('NFKC')

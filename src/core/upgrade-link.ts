@@ -18,7 +18,7 @@ const choiceSchema = z.union([
 ]);
 
 /** What brought someone to the Upgrade sheet: `?feature=editor`, `?styleId=flip`, or nothing. */
-export interface Wish {
+export interface UpgradeReason {
   feature?: z.infer<typeof featureSchema>['feature'];
   choice?: Partial<Settings>;
 }
@@ -28,8 +28,8 @@ export function upgradeLink(choice: Partial<Settings>): string {
   return `/upgrade?${new URLSearchParams(params)}`;
 }
 
-/** Any link can open the sheet, so whatever is not a Pro feature or choice is passed over. */
-export function readWish(params: unknown): Wish {
+/** Any link can open the sheet, so whatever is not a Pro feature or choice is ignored. */
+export function readUpgradeReason(params: unknown): UpgradeReason {
   const choice = choiceSchema.safeParse(params).data;
   if (choice && needsPro(choice)) return { choice };
   return featureSchema.safeParse(params).data ?? {};

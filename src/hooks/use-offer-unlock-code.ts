@@ -9,9 +9,9 @@ import { useRun } from '@/state/run';
  * sheet closed. It never covers a running timer, nor its finish.
  */
 export function useOfferUnlockCode(): void {
-  const { isCodeUnseen } = usePurchase();
+  const purchase = usePurchase();
   const { progress } = useRun();
-  const isDue = isCodeUnseen && progress.status === 'idle';
+  const isDue = purchase.status === 'paid' && purchase.isCodeUnseen && progress.status === 'idle';
 
   useFocusEffect(
     useCallback(() => {

@@ -1,10 +1,14 @@
+import { DAY_MS } from '@/core/time';
+
 import { getPurchase } from './purchase';
 import { getTimer } from './saved-timers';
 import { getSettings } from './settings';
 import { getReading } from './ticker';
+import { getTrial, getTrialDaysLeft } from './trial';
 import { createPhone } from '../../dev/stand-ins/phone';
-import { launch } from '../../dev/testing/launch';
-import { fakeTheClock } from '../../dev/testing/times';
+import { writeRows } from '../../dev/stand-ins/storage';
+import { launch, leaveFor } from '../../dev/testing/launch';
+import { at, fakeTheClock } from '../../dev/testing/times';
 
 // Rows as format 1 writes them. Every later release must open these, so never edit them.
 const STATE = {
@@ -17,6 +21,26 @@ const STATE = {
 };
 const TIMER =
   '{"name":"Legs 💪","routine":{"warmUp":{"name":"Jog","durationSec":120},"blocks":[{"name":"Squat","durationSec":40,"colorHex":"#FF5A4E","soundId":"coin"},{"name":"Rest","durationSec":20}],"rounds":5,"skipsLastBlock":true,"hasGaps":false},"id":"legs","createdAt":"2027-01-02T10:00:00.000Z","updatedAt":"2027-01-03T10:00:00.000Z"}';
+const PURCHASES = {
+  untouched: '{"purchased":false}',
+  ordered: '{"token":"7K3M9QXA2B4CHJ5NPR6T","purchased":false}',
+  inCheckout: '{"token":"7K3M9QXA2B4CHJ5NPR6T","purchased":false,"checkoutOpenedAt":1803891480000}',
+  justPaid:
+    '{"token":"7K3M9QXA2B4CHJ5NPR6T","purchased":true,"lastVerifiedAt":1803891480000,"isCodeUnseen":true}',
+  paidWithCheckout:
+    '{"token":"7K3M9QXA2B4CHJ5NPR6T","purchased":true,"lastVerifiedAt":1803891480000,"isCodeUnseen":false,"checkoutOpenedAt":1803891480000}',
+  refunded: '{"token":"7K3M9QXA2B4CHJ5NPR6T","purchased":false,"lastVerifiedAt":1803891480000}',
+  inCheckoutAfterRefund:
+    '{"token":"7K3M9QXA2B4CHJ5NPR6T","purchased":false,"lastVerifiedAt":1803891400000,"checkoutOpenedAt":1803891480000}',
+};
+const TRIALS = {
+  threeDaysOld:
+    '{"firstLaunchAt":1803632400000,"trialEndsAt":1804842000000,"latestSeenAt":1803891600000}',
+  endedBeforeClockWasSetBack:
+    '{"firstLaunchAt":1803632400000,"trialEndsAt":1804842000000,"latestSeenAt":1804928400000}',
+  begunIn2020:
+    '{"firstLaunchAt":1577836800000,"trialEndsAt":1579046400000,"latestSeenAt":1803891480000}',
+};
 
 beforeEach(fakeTheClock);
 
@@ -43,7 +67,7 @@ test('every setting is kept', async () => {
 test('a buyer has Pro and their code', async () => {
   const app = await launchOnFormat1();
 
-  expect(getPurchase(app)).toMatchObject({ purchased: true, token: '7K3M9QXA2B4CHJ5NPR6T' });
+  expect(getPurchase(app)).toMatchObject({ status: 'paid', token: '7K3M9QXA2B4CHJ5NPR6T' });
 });
 
 test('a saved timer is whole', async () => {
@@ -52,4 +76,72 @@ test('a saved timer is whole', async () => {
   await app.database.loadTimers();
 
   expect(getTimer(app, 'legs')).toMatchObject(JSON.parse(TIMER));
+});
+
+describe('a purchase', () => {
+  const token = '7K3M9QXA2B4CHJ5NPR6T';
+
+  function launchWith(purchase: string, phone = createPhone()) {
+    writeRows(phone.disk, 'state', { ...STATE, purchase });
+    return launch(phone);
+  }
+
+  test.each([
+    ['untouched', { status: 'none' }],
+    ['ordered', { status: 'awaitingPayment', order: { token } }],
+    [
+      'inCheckout',
+      { status: 'awaitingPayment', order: { token, checkoutOpenedAt: 1803891480000 } },
+    ],
+    ['justPaid', { status: 'paid', token, lastVerifiedAt: 1803891480000, isCodeUnseen: true }],
+    ['paidWithCheckout', { status: 'paid', token, isCodeUnseen: false }],
+    ['refunded', { status: 'refunded' }],
+  ] as const)('that is %s opens as %j', async (name, expected) => {
+    const { app } = await launchWith(PURCHASES[name]);
+
+    expect(getPurchase(app)).toMatchObject(expected);
+  });
+
+  test('that was made with a refunded code still gets its payment', async () => {
+    const phone = createPhone();
+    phone.seller.entitlement = { purchased: false, refunded: true };
+    const { app } = await launchWith(PURCHASES.inCheckoutAfterRefund, phone);
+
+    phone.seller.paidTokens.add(token);
+    await leaveFor(phone, DAY_MS);
+
+    expect(getPurchase(app)).toMatchObject({ status: 'paid', token });
+  });
+});
+
+describe('a trial', () => {
+  function launchWith(trial: string) {
+    const phone = createPhone({ firstLaunchAt: JSON.parse(trial).firstLaunchAt });
+    writeRows(phone.disk, 'state', { ...STATE, trial });
+    return launch(phone);
+  }
+
+  test('that is under way is kept whole', async () => {
+    const { app } = await launchWith(TRIALS.threeDaysOld);
+
+    expect(getTrial(app)).toEqual(JSON.parse(TRIALS.threeDaysOld));
+  });
+
+  test('that has ended stays ended, though the clock was set back', async () => {
+    const { app } = await launchWith(TRIALS.endedBeforeClockWasSetBack);
+
+    expect(getTrialDaysLeft(app)).toBe(0);
+  });
+
+  test('that was lost to a first launch in 2020 begins again', async () => {
+    const { app } = await launchWith(TRIALS.begunIn2020);
+
+    expect(getTrialDaysLeft(app)).toBe(14);
+  });
+
+  test('that begins again replaces the wrong date in the secure store', async () => {
+    const { phone } = await launchWith(TRIALS.begunIn2020);
+
+    expect(phone.firstLaunchAt).toBe(at('09:00:00'));
+  });
 });

@@ -1,24 +1,23 @@
 import { hasPro } from '@/core/pro';
-import { trialDaysLeft } from '@/core/trial';
 
 import type { Context } from './context';
 import { getPurchase, onPurchaseChange, usePurchase } from './purchase';
-import { getTrial, onTrialChange, useTrial } from './trial';
+import { getTrialDaysLeft, onTrialDaysChange, useTrialDaysLeft } from './trial';
 
 export function getIsPro(context: Context): boolean {
-  return hasPro(getTrial(context), getPurchase(context).purchased);
+  return hasPro(getPurchase(context).status === 'paid', getTrialDaysLeft(context));
 }
 
 export function useIsPro(): boolean {
-  return hasPro(useTrial(), usePurchase().purchased);
+  return hasPro(usePurchase().status === 'paid', useTrialDaysLeft());
 }
 
-/** Listens for a purchase, a refund, and a change in the trial's days. */
+/** Listens for a payment, a refund, and a change in the trial's days. */
 export function onProChange(context: Context, listener: () => void): void {
   onPurchaseChange(context, (purchase, previous) => {
-    if (purchase.purchased !== previous.purchased) listener();
+    const isPaid = purchase.status === 'paid';
+    const wasPaid = previous.status === 'paid';
+    if (isPaid !== wasPaid) listener();
   });
-  onTrialChange(context, (trial, previous) => {
-    if (trialDaysLeft(trial) !== trialDaysLeft(previous)) listener();
-  });
+  onTrialDaysChange(context, listener);
 }

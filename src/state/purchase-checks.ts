@@ -1,49 +1,65 @@
-import { isAwaitingPayment } from '@/core/purchase';
+import { checkoutOpenedAt, isPaymentExpected, isPaymentImminent } from '@/core/purchase';
 import { DAY_MS, MINUTE_MS, SECOND_MS } from '@/core/time';
 
 import { isInFront, onAppStateChange } from './app-state';
 import type { Context } from './context';
-import { getPurchase, onPurchaseChange, refreshPurchase } from './purchase';
+import { dismissError } from './errors';
+import { onStateStatusChange } from './load';
+import {
+  getPurchase,
+  onPurchaseChange,
+  recoverUnreadablePurchase,
+  refreshPurchase,
+} from './purchase';
 import { createTimeout } from './timeout';
 
 const FIRST_RETRY_MS = 2 * SECOND_MS;
 const LONGEST_RETRY_MS = MINUTE_MS;
 
 /**
- * Asks the store about this device's token when the app comes to the front: each time while it is
- * unpaid, and at launch and then daily once it is paid. With no token there is nothing to ask.
+ * Checks the purchase with the store when the app comes to the front. An expected payment is
+ * checked each time, and a paid code at launch and then daily.
  */
 export function watchPurchase(context: Context): void {
   const { clock, log } = context.services;
   const retry = createTimeout(context);
   let request = new AbortController();
-  let hasAsked = false;
+  let hasCheckedSinceLaunch = false;
 
-  /** Asks once, and again ever more rarely while a payment is awaited: sellers confirm late. */
-  async function ask(retryMs: number, signal: AbortSignal): Promise<void> {
+  function isCheckDue(): boolean {
+    const purchase = getPurchase(context);
+    if (isPaymentExpected(purchase, clock.now())) return true;
+    if (purchase.status !== 'paid') return false;
+    return !hasCheckedSinceLaunch || Math.abs(clock.now() - purchase.lastVerifiedAt) >= DAY_MS;
+  }
+
+  /** Sellers confirm late, so just after a checkout the check is repeated, ever more rarely. */
+  async function check(retryMs: number, signal: AbortSignal): Promise<void> {
     try {
       await refreshPurchase(context, signal);
     } catch (cause) {
       // The app works offline, so this is nothing to tell the person about.
       if (!signal.aborted) log.error(cause);
     }
-    if (signal.aborted || !isAwaitingPayment(getPurchase(context), clock.now())) return;
-    retry.set(retryMs, () => void ask(Math.min(2 * retryMs, LONGEST_RETRY_MS), signal));
+    if (signal.aborted || !isPaymentImminent(getPurchase(context), clock.now())) return;
+    retry.set(retryMs, () => void check(Math.min(2 * retryMs, LONGEST_RETRY_MS), signal));
   }
 
-  function askIfDue(): void {
+  function checkIfDue(): void {
     request.abort();
     retry.clear();
-    const { token, purchased, lastVerifiedAt = 0 } = getPurchase(context);
-    if (!isInFront(context) || token === undefined) return;
-    if (purchased && hasAsked && clock.now() - lastVerifiedAt < DAY_MS) return;
-    hasAsked = true;
+    if (!isInFront(context)) return;
+    recoverUnreadablePurchase(context);
+    if (!isCheckDue()) return;
+    hasCheckedSinceLaunch = true;
     request = new AbortController();
-    void ask(FIRST_RETRY_MS, request.signal);
+    void check(FIRST_RETRY_MS, request.signal);
   }
 
-  onAppStateChange(context, askIfDue);
+  onAppStateChange(context, checkIfDue);
+  onStateStatusChange(context, checkIfDue);
   onPurchaseChange(context, (purchase, previous) => {
-    if (purchase.checkoutOpenedAt !== previous.checkoutOpenedAt) askIfDue();
+    if (checkoutOpenedAt(purchase) !== checkoutOpenedAt(previous)) checkIfDue();
+    if (purchase.status === 'paid') dismissError(context, 'unreadablePurchase');
   });
 }

@@ -1,8 +1,10 @@
+import { heldTokens } from '@/core/purchase';
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@/core/time';
 
-import { dismissError } from './errors';
+import { dismissError, getErrors } from './errors';
 import { getPurchase } from './purchase';
 import { createPhone } from '../../dev/stand-ins/phone';
+import { writeRows } from '../../dev/stand-ins/storage';
 import { launch, leaveFor, pass } from '../../dev/testing/launch';
 import { fakeTheClock } from '../../dev/testing/times';
 
@@ -19,8 +21,8 @@ async function launchBuyer(phone = createPhone()) {
     kill,
     buy: () => app.purchase.buy(new AbortController().signal),
     restore: (token: string) => app.purchase.restore(token, new AbortController().signal),
-    token: () => String(getPurchase(app).token),
-    isPurchased: () => getPurchase(app).purchased,
+    token: () => String(heldTokens(getPurchase(app))[0]),
+    isPurchased: () => getPurchase(app).status === 'paid',
   };
 }
 
@@ -86,6 +88,45 @@ describe('buying', () => {
 
     expect(token()).toBe(first);
   });
+
+  test('an "unpaid" answer that arrives after a check has said "paid" opens nothing', async () => {
+    const { app, phone, buy, token } = await launchBuyer();
+    await buy();
+    const unpaid = { purchased: false, checkoutUrl: 'https://checkout.example/again' };
+    app.services.entitlements.purchase = () =>
+      new Promise((resolve) => setTimeout(resolve, 10 * SECOND_MS, unpaid));
+
+    const outcome = buy();
+    phone.seller.paidTokens.add(token());
+    await pass(10 * SECOND_MS);
+
+    expect(await outcome).toBe('unlocked');
+    expect(phone.opened).toEqual(['https://checkout.example/']);
+  });
+
+  test('a purchase after the refund of a restored code has a new code', async () => {
+    const { phone, buy, restore, token } = await launchBuyer();
+    phone.seller.paidTokens.add(OTHER_TOKEN);
+    await restore(OTHER_TOKEN);
+    phone.seller.refundedTokens.add(OTHER_TOKEN);
+    await leaveFor(phone, DAY_MS);
+
+    expect(await buy()).toBe('checkoutOpened');
+    expect(token()).not.toBe(OTHER_TOKEN);
+  });
+
+  test('a purchase after a refund that the phone has not heard of has a new code', async () => {
+    const { app, phone, buy, token } = await launchBuyer();
+    await buy();
+    const refundedToken = token();
+    phone.seller.refundedTokens.add(refundedToken);
+
+    await buy();
+    await pass(MINUTE_MS);
+
+    expect(getPurchase(app).status).toBe('awaitingPayment');
+    expect(token()).not.toBe(refundedToken);
+  });
 });
 
 describe('after the checkout', () => {
@@ -123,7 +164,7 @@ describe('after the checkout', () => {
   });
 
   test('an abandoned checkout stops waking the app after an hour', async () => {
-    const pastItsTrial = createPhone({ firstLaunchAt: 0 });
+    const pastItsTrial = createPhone({ firstLaunchAt: Date.now() - 15 * DAY_MS });
     const { phone, buy } = await launchBuyer(pastItsTrial);
     await buy();
     await pass(HOUR_MS + MINUTE_MS);
@@ -132,6 +173,20 @@ describe('after the checkout', () => {
     await pass(DAY_MS);
 
     expect(phone.wakeUps).toBe(0);
+  });
+
+  test.each([
+    [6, 1],
+    [7, 0],
+    [30, 0],
+  ])('a return %i days after an abandoned checkout makes %i requests', async (days, requests) => {
+    const { phone, buy } = await launchBuyer();
+    await buy();
+    phone.seller.requests = 0;
+
+    await leaveFor(phone, days * DAY_MS);
+
+    expect(phone.seller.requests).toBe(requests);
   });
 
   test('the store is not asked from the background', async () => {
@@ -192,6 +247,15 @@ describe('restoring', () => {
     expect(second.isPurchased()).toBe(true);
   });
 
+  test('a new code replaces one whose refund the phone has not heard of', async () => {
+    const { phone, restore, token } = await launchAndPay();
+    phone.seller.refundedTokens.add(token());
+    phone.seller.paidTokens.add(OTHER_TOKEN);
+
+    expect(await restore(OTHER_TOKEN)).toBe('unlocked');
+    expect(token()).toBe(OTHER_TOKEN);
+  });
+
   test('a slow answer about the old token does not undo a restore', async () => {
     const { app, phone, buy, restore, isPurchased } = await launchBuyer();
     app.services.entitlements.readEntitlement = () =>
@@ -203,5 +267,72 @@ describe('restoring', () => {
     await pass(5 * SECOND_MS);
 
     expect(isPurchased()).toBe(true);
+  });
+});
+
+describe('a code that is restored before the seller confirms the own one', () => {
+  async function payForBoth() {
+    const buyer = await launchBuyer();
+    await buyer.buy();
+    const ownToken = buyer.token();
+    buyer.phone.seller.paidTokens.add(OTHER_TOKEN);
+    await buyer.restore(OTHER_TOKEN);
+    buyer.phone.seller.paidTokens.add(ownToken);
+    return { ...buyer, ownToken };
+  }
+
+  test('leaves the own payment when it is refunded, even a month later', async () => {
+    const { app, phone, ownToken } = await payForBoth();
+    phone.seller.refundedTokens.add(OTHER_TOKEN);
+
+    await leaveFor(phone, 30 * DAY_MS);
+
+    expect(getPurchase(app)).toMatchObject({ status: 'paid', token: ownToken });
+  });
+
+  test('still unlocks Pro when the own payment is refunded', async () => {
+    const { app, phone, ownToken } = await payForBoth();
+    await leaveFor(phone, MINUTE_MS);
+    phone.seller.refundedTokens.add(ownToken);
+
+    await leaveFor(phone, DAY_MS);
+
+    expect(getPurchase(app)).toMatchObject({ status: 'paid', token: OTHER_TOKEN });
+  });
+});
+
+describe('a purchase row that was cut short', () => {
+  function phoneWithRow(purchase = `{"token":"${OTHER_TOKEN}","purch`) {
+    const phone = createPhone();
+    phone.seller.paidTokens.add(OTHER_TOKEN);
+    writeRows(phone.disk, 'state', { purchase });
+    return phone;
+  }
+
+  test('gives Pro back when the store says that its code is paid', async () => {
+    const { app } = await launchBuyer(phoneWithRow());
+
+    expect(getPurchase(app)).toMatchObject({ status: 'paid', token: OTHER_TOKEN });
+  });
+
+  test('leaves no banner once Pro is back', async () => {
+    const { app } = await launchBuyer(phoneWithRow());
+
+    expect(getErrors(app)).toEqual([]);
+  });
+
+  test('gives no Pro without the store’s answer', async () => {
+    const phone = phoneWithRow();
+    phone.seller.connection = 'down';
+
+    const { isPurchased } = await launchBuyer(phone);
+
+    expect(isPurchased()).toBe(false);
+  });
+
+  test('causes no request when the cut is inside the code', async () => {
+    const { phone } = await launchBuyer(phoneWithRow('{"token":"7K3M9QXA0B'));
+
+    expect(phone.seller.requests).toBe(0);
   });
 });

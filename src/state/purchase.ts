@@ -1,8 +1,17 @@
-import { NO_PURCHASE, withAnswer, withTypedCode } from '@/core/purchase';
-import { createToken, type PurchaseToken } from '@/core/unlock-code';
+import {
+  applyAnswer,
+  heldTokens,
+  NO_PURCHASE,
+  openCheckout,
+  paidToken,
+  placeOrder,
+  restoreCode,
+} from '@/core/purchase';
+import { createToken, findToken, type PurchaseToken } from '@/core/unlock-code';
 
 import type { Context } from './context';
 import { storedValue } from './store';
+import { getUnreadableText } from './unreadable-data';
 
 export type BuyOutcome = 'unlocked' | 'checkoutOpened' | 'tokenNotSaved' | 'cancelled';
 export type RestoreOutcome = 'unlocked' | 'alreadyUnlocked' | 'notPaid' | 'refunded';
@@ -27,46 +36,77 @@ export function createPurchaseActions(
   const { entitlements, browser, clock, random } = context.services;
 
   async function buy(signal: AbortSignal): Promise<BuyOutcome> {
-    const token = purchase.get(context).token ?? createToken(random.bytes);
-    purchase.set(context, { ...purchase.get(context), token });
+    const newToken = createToken(random.bytes);
+    const ordered = placeOrder(purchase.get(context), newToken);
+    if (ordered.status !== 'awaitingPayment') return 'unlocked';
+    const { token } = ordered.order;
+    purchase.set(context, ordered);
     // The token is the only proof of payment, and the app may be killed behind the checkout.
     if (!(await saveState())) return 'tokenNotSaved';
 
     const answer = await entitlements.purchase(token, signal);
-    if (signal.aborted) return 'cancelled';
     if (answer.purchased) {
-      purchase.set(context, withAnswer(purchase.get(context), answer, clock.now()));
+      purchase.set(context, applyAnswer(purchase.get(context), token, answer, clock.now()));
       return 'unlocked';
     }
+    // The store also opens an order for a code that it has refunded, and doesn't say so.
+    if (token !== newToken) await refreshPurchase(context, signal);
+    if (signal.aborted) return 'cancelled';
 
-    purchase.set(context, { ...purchase.get(context), checkoutOpenedAt: clock.now() });
+    purchase.set(context, openCheckout(purchase.get(context), clock.now()));
+    await saveState();
+    const latest = purchase.get(context);
+    if (latest.status === 'paid') return 'unlocked';
+    const wasRefunded = !heldTokens(latest).includes(token);
+    if (wasRefunded) return buy(signal);
+
     await browser.open(answer.checkoutUrl);
     return 'checkoutOpened';
   }
 
   async function restore(token: PurchaseToken, signal: AbortSignal): Promise<RestoreOutcome> {
-    const answer = await entitlements.restore(token, signal);
-    const before = purchase.get(context);
-    purchase.set(context, withTypedCode(before, token, answer, clock.now()));
+    const ownToken = paidToken(purchase.get(context));
+    // The typed code may be the replacement for one whose refund this phone has not heard of.
+    if (ownToken !== undefined) await refreshPurchase(context, signal);
 
-    if (answer.purchased) return before.purchased ? 'alreadyUnlocked' : 'unlocked';
-    return answer.refunded ? 'refunded' : 'notPaid';
+    const answer = await entitlements.restore(token, signal);
+    if (!answer.purchased) return answer.refunded ? 'refunded' : 'notPaid';
+    purchase.set(context, restoreCode(purchase.get(context), token, clock.now()));
+    return paidToken(purchase.get(context)) === ownToken ? 'alreadyUnlocked' : 'unlocked';
   }
 
   function markCodeSeen(): void {
-    purchase.set(context, { ...purchase.get(context), isCodeUnseen: undefined });
+    const current = purchase.get(context);
+    if (current.status === 'paid') purchase.set(context, { ...current, isCodeUnseen: false });
   }
 
   return { buy, restore, markCodeSeen };
 }
 
-/** Asks the store about this device's token. */
+/**
+ * Asks the store about each code that this phone holds. The answers are applied together, so a
+ * refund of one code doesn't interrupt Pro when the other is paid.
+ */
 export async function refreshPurchase(context: Context, signal: AbortSignal): Promise<void> {
   const { entitlements, clock } = context.services;
-  const { token } = purchase.get(context);
-  if (token === undefined) return;
-  const answer = await entitlements.readEntitlement(token, signal);
-  // The answer says nothing about a code that was restored in the meantime.
+  const tokens = heldTokens(purchase.get(context));
+  if (tokens.length === 0) return;
+  const answers = await Promise.all(
+    tokens.map(async (token) => ({
+      token,
+      answer: await entitlements.readEntitlement(token, signal),
+    })),
+  );
+
+  let next = purchase.get(context);
+  for (const { token, answer } of answers) next = applyAnswer(next, token, answer, clock.now());
+  purchase.set(context, next);
+}
+
+/** A damaged row may still hold a whole code. As an open order, it gets checked with the store. */
+export function recoverUnreadablePurchase(context: Context): void {
   const current = purchase.get(context);
-  if (current.token === token) purchase.set(context, withAnswer(current, answer, clock.now()));
+  const token = findToken(getUnreadableText(context, 'purchase') ?? '');
+  if (current.status !== 'none' || token === undefined) return;
+  purchase.set(context, openCheckout(placeOrder(current, token), context.services.clock.now()));
 }

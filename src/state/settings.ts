@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 
 import { settingsInEffect } from '@/core/pro';
-import { DEFAULT_SETTINGS, type Settings } from '@/core/settings';
+import { DEFAULT_SETTINGS, hasChoice, type Settings, withOverridesCleared } from '@/core/settings';
 
 import type { Context } from './context';
 import { getIsPro, onProChange, useIsPro } from './pro';
@@ -29,4 +29,16 @@ export function onSettingsChange(context: Context, listener: () => void): void {
 
 export function changeSettings(context: Context, change: Partial<Settings>): void {
   chosenSettings.set(context, { ...chosenSettings.get(context), ...change });
+}
+
+/** Stores what the person picked in Settings, so that it shows now and after a purchase. */
+export function chooseSetting(context: Context, choice: Partial<Settings>): void {
+  // Without Pro, the ticked choice may only stand in for a Pro one, which must stay stored.
+  if (!getIsPro(context) && hasChoice(getSettings(context), choice)) return;
+  changeSettings(context, withOverridesCleared(choice));
+}
+
+/** Applies the choice that Pro was bought for. If it was stored already, its colours come back too. */
+export function applyBoughtChoice(context: Context, choice: Partial<Settings>): void {
+  if (!hasChoice(chosenSettings.get(context), choice)) chooseSetting(context, choice);
 }

@@ -1,3 +1,4 @@
+import { beginTrial } from '@/core/trial';
 import type { Snapshot } from '@/surfaces/snapshot';
 
 import type { Context } from './context';
@@ -12,8 +13,8 @@ export function getSnapshot(context: Context): Snapshot {
   return {
     ...getStampedRun(context),
     chosenSettings: getChosenSettings(context),
-    trial: getTrial(context),
-    purchased: getPurchase(context).purchased,
+    trial: getTrial(context) ?? beginTrial(context.services.clock.now()),
+    purchased: getPurchase(context).status === 'paid',
     locale: getLocale(context),
     lastPresetMinutes: getLastPresetMinutes(context),
   };

@@ -1,15 +1,16 @@
 import { DAY_MS, MINUTE_MS } from '@/core/time';
-import { trialDaysLeft } from '@/core/trial';
 
 import { getIsPro } from './pro';
 import { changeSettings, getSettings } from './settings';
 import { getReading } from './ticker';
-import { getTrial } from './trial';
+import { getTrialDaysLeft } from './trial';
 import { createPhone } from '../../dev/stand-ins/phone';
 import { launch, leaveFor, pass } from '../../dev/testing/launch';
 import { at, fakeTheClock } from '../../dev/testing/times';
 
 const INSTALLED_AT = at('09:00:00');
+const IN_2020 = Date.parse('2020-01-01T09:00:00Z');
+const YEAR_MS = 365 * DAY_MS;
 const TRIAL_MS = 14 * DAY_MS;
 const PRO_CHOICES = {
   styleId: 'flip',
@@ -23,7 +24,7 @@ beforeEach(fakeTheClock);
 test('a fresh install has 14 days', async () => {
   const { app } = await launch();
 
-  expect(trialDaysLeft(getTrial(app))).toBe(14);
+  expect(getTrialDaysLeft(app)).toBe(14);
 });
 
 test('Pro lasts to the trial’s last millisecond', async () => {
@@ -76,11 +77,15 @@ test('a purchase brings the Pro choices back', async () => {
   expect(getSettings(app)).toMatchObject(PRO_CHOICES);
 });
 
-test('a clock set back does not reopen an ended trial', async () => {
+test.each([
+  ['to the first launch', INSTALLED_AT],
+  ['by a year', INSTALLED_AT - YEAR_MS],
+  ['to 2020', IN_2020],
+])('a clock set back %s does not reopen an ended trial', async (_, time) => {
   const { phone, kill } = await launch();
   await leaveFor(phone, TRIAL_MS);
   kill();
-  jest.setSystemTime(INSTALLED_AT);
+  jest.setSystemTime(time);
 
   const { app } = await launch(phone);
 
@@ -94,7 +99,63 @@ test('a reinstall counts the trial from the first install', async () => {
 
   const { app } = await launch(createPhone({ firstLaunchAt: phone.firstLaunchAt }));
 
-  expect(trialDaysLeft(getTrial(app))).toBe(4);
+  expect(getTrialDaysLeft(app)).toBe(4);
+});
+
+test('a reinstall a year later has no trial', async () => {
+  const { app } = await launch(createPhone({ firstLaunchAt: INSTALLED_AT - YEAR_MS }));
+
+  expect(getIsPro(app)).toBe(false);
+});
+
+describe('a wrong clock', () => {
+  const day = (days: number) => INSTALLED_AT + days * DAY_MS;
+
+  /** Launches the app on one phone at each time, and returns the days left at each. */
+  async function daysLeftAt(...times: number[]) {
+    const phone = createPhone();
+    const daysLeft = [];
+    for (const time of times) {
+      jest.setSystemTime(time);
+      const { app, kill } = await launch(phone);
+      daysLeft.push(getTrialDaysLeft(app));
+      kill();
+    }
+    return daysLeft;
+  }
+
+  test('that is a year ahead suspends the trial only while it lasts', async () => {
+    expect(await daysLeftAt(day(0), day(365), day(3))).toEqual([14, 0, 11]);
+  });
+
+  test('is believed when it is 90 days ahead', async () => {
+    expect(await daysLeftAt(day(0), day(90), day(3))).toEqual([14, 0, 0]);
+  });
+
+  test('that is a year behind costs no days', async () => {
+    expect(await daysLeftAt(day(0), day(-365), day(3))).toEqual([14, 14, 11]);
+  });
+
+  test('that shows 2020 at the first launch does not begin the trial', async () => {
+    expect(await daysLeftAt(IN_2020, day(0), day(3))).toEqual([14, 14, 11]);
+  });
+
+  test('that is a year ahead at the first launch gives 14 days, once', async () => {
+    expect(await daysLeftAt(day(365), day(0), day(3), day(14), day(366))).toEqual([
+      14, 14, 11, 0, 0,
+    ]);
+  });
+
+  test('is not recorded as the first launch, and the corrected one is', async () => {
+    jest.setSystemTime(IN_2020);
+    const { phone } = await launch();
+    const recordedIn2020 = phone.firstLaunchAt;
+
+    jest.setSystemTime(INSTALLED_AT);
+    await leaveFor(phone, 0);
+
+    expect([recordedIn2020, phone.firstLaunchAt]).toEqual([undefined, INSTALLED_AT]);
+  });
 });
 
 describe('a trial that ends mid-run', () => {

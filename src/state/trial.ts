@@ -1,45 +1,64 @@
 import { DAY_MS } from '@/core/time';
-import { beginTrial, recallFirstLaunch, seeTime } from '@/core/trial';
+import { advanceTrial, TRIAL_DAYS, trialDaysLeft, withEarlierInstall } from '@/core/trial';
 
 import { isInFront, onAppStateChange } from './app-state';
 import type { Context } from './context';
-import { storedValue } from './store';
+import { sessionValue, storedValue } from './store';
 import { createTimeout } from './timeout';
 
-/** Until the trial begins, its first launch is 0. */
-const trial = storedValue('trial', beginTrial(0));
+const trial = storedValue('trial', null);
+/** This depends on the clock too, which may be wrong, so it is not saved. */
+const daysLeft = sessionValue('trialDaysLeft', TRIAL_DAYS);
 
 export const getTrial = trial.get;
-export const useTrial = trial.use;
-export const onTrialChange = trial.onChange;
+export const getTrialDaysLeft = daysLeft.get;
+export const useTrialDaysLeft = daysLeft.use;
+export const onTrialDaysChange = daysLeft.onChange;
 
-/** Begins the trial at the first launch, and after that moves it on. It never moves back. */
+/** Reads the clock, to begin the trial or to count its days down. */
 export function updateTrial(context: Context): void {
   const now = context.services.clock.now();
-  const current = trial.get(context);
-  trial.set(context, current.firstLaunchAt === 0 ? beginTrial(now) : seeTime(current, now));
+  const current = advanceTrial(trial.get(context), now);
+  trial.set(context, current);
+  daysLeft.set(context, trialDaysLeft(current, now));
 }
 
 /** Keeps the first launch where it may outlive a reinstall, and counts the trial from there. */
 export async function syncFirstLaunch(context: Context): Promise<void> {
   const { installRecord } = context.services;
-  const recorded = await installRecord.readFirstLaunch();
+  const recordedAt = await installRecord.readFirstLaunch();
   const current = trial.get(context);
-  if (recorded === undefined) await installRecord.writeFirstLaunch(current.firstLaunchAt);
-  else trial.set(context, recallFirstLaunch(current, recorded));
+  if (!current) return;
+
+  const synced = recordedAt === undefined ? current : withEarlierInstall(current, recordedAt);
+  trial.set(context, synced);
+  updateTrial(context);
+  if (synced.firstLaunchAt !== recordedAt) {
+    await installRecord.writeFirstLaunch(synced.firstLaunchAt);
+  }
 }
 
 /** Counts the trial's days down, and ends it on time, while the app lies open and untouched. */
 export function watchTrial(context: Context): void {
+  const { clock, log } = context.services;
   const timeout = createTimeout(context);
 
   function wakeAtNextDay(): void {
-    const leftMs = trial.get(context).trialEndsAt - context.services.clock.now();
     timeout.clear();
-    if (!isInFront(context) || leftMs <= 0) return;
-    timeout.set(leftMs % DAY_MS || DAY_MS, () => updateTrial(context));
+    const current = trial.get(context);
+    if (!current || !isInFront(context) || daysLeft.get(context) === 0) return;
+    const leftMs = current.trialEndsAt - clock.now();
+    timeout.set(leftMs % DAY_MS || DAY_MS, () => {
+      updateTrial(context);
+      wakeAtNextDay();
+    });
   }
 
   trial.onChange(context, wakeAtNextDay);
   onAppStateChange(context, wakeAtNextDay);
+  // When a wrong clock is corrected, the trial begins later than the launch, and is recorded then.
+  trial.onChange(context, (current, previous) => {
+    const hasJustBegun = current?.firstLaunchAt !== previous?.firstLaunchAt;
+    if (hasJustBegun) syncFirstLaunch(context).catch(log.error);
+  });
 }

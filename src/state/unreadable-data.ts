@@ -14,6 +14,11 @@ const ERRORS: Partial<Record<string, AppError>> = {
 
 const unreadableData = storedValue('unreadableData', []);
 
+/** The text that a row had when it was last found unreadable. */
+export function getUnreadableText(context: Context, id: string): string | undefined {
+  return unreadableData.get(context).findLast((entry) => entry.id === id)?.text;
+}
+
 /** Keeps a copy of text that can't be read, since its row may be written over later. */
 export function keepUnreadableData(context: Context, id: string, text: string): void {
   const kept = unreadableData.get(context);

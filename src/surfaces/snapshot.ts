@@ -5,12 +5,12 @@ import { hasPro, needsPro, settingsInEffect } from '@/core/pro';
 import { stampedRunSchema } from '@/core/run-schema';
 import { type Settings, settingsSchema } from '@/core/settings';
 import type { EpochMs } from '@/core/time';
-import { seeTime, trialSchema } from '@/core/trial';
+import { begunTrialSchema, trialDaysLeft } from '@/core/trial';
 
 /** All that the system surfaces need to know, now and at any later time with the app closed. */
 export const snapshotSchema = z.extend(stampedRunSchema, {
   chosenSettings: settingsSchema,
-  trial: trialSchema,
+  trial: begunTrialSchema,
   purchased: z.boolean(),
   locale: z.enum(LOCALES),
   lastPresetMinutes: z.int(),
@@ -19,7 +19,7 @@ export const snapshotSchema = z.extend(stampedRunSchema, {
 export type Snapshot = z.infer<typeof snapshotSchema>;
 
 export function isProAt(snapshot: Snapshot, at: EpochMs): boolean {
-  return hasPro(seeTime(snapshot.trial, at), snapshot.purchased);
+  return hasPro(snapshot.purchased, trialDaysLeft(snapshot.trial, at));
 }
 
 export function settingsAt(snapshot: Snapshot, at: EpochMs): Settings {

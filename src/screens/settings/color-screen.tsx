@@ -3,6 +3,7 @@ import { type ReactNode, useCallback, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { HexColor } from '@/core/appearance';
+import { parseHexColor } from '@/faces/hex-color';
 import { useApp } from '@/state/use-app';
 import { Button } from '@/ui/button';
 import { Section } from '@/ui/section';
@@ -29,12 +30,20 @@ function ColorScreen({ setting }: { setting: ColorSetting }): ReactNode {
   const { clock } = useApp().services;
   const { choose } = useSettingControls();
   const { title, custom, color } = useCustomColor(setting);
-  // A moving finger changes only the preview, and not the disk and the lock screen at every frame.
+  // While a colour is being dragged or typed, only the preview shows it. Nothing is stored yet.
   const [dragged, setDragged] = useState<HexColor>();
+  const [typed, setTyped] = useState<string>();
+  const draft = typed === undefined ? dragged : parseHexColor(typed);
+
+  const drag = useCallback((draggedTo: HexColor) => {
+    setTyped(undefined);
+    setDragged(draggedTo);
+  }, []);
 
   const pick = useCallback(
     (picked: HexColor | undefined) => {
       setDragged(undefined);
+      setTyped(undefined);
       choose({ [setting]: picked });
     },
     [choose, setting],
@@ -47,11 +56,11 @@ function ColorScreen({ setting }: { setting: ColorSetting }): ReactNode {
   );
 
   return (
-    <PreviewedPage title={title} draft={dragged ? { [setting]: dragged } : undefined}>
+    <PreviewedPage title={title} draft={draft ? { [setting]: draft } : undefined}>
       <Section>
         <View style={styles.picker}>
-          <HexField color={dragged ?? color} custom={custom} onChange={pick} />
-          <ColorPanel color={color} onDrag={setDragged} onPick={pick} />
+          <HexField color={dragged ?? color} typed={typed} onType={setTyped} onPick={pick} />
+          <ColorPanel color={color} onDrag={drag} onPick={pick} />
         </View>
       </Section>
       {custom && (

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { PALETTE_IDS, SCHEME_IDS, type SchemeId } from '@/core/appearance';
-import { uncovered } from '@/core/settings';
+import { withOverridesCleared } from '@/core/settings';
 import { FaceCard } from '@/ui/face-card';
 import { Section } from '@/ui/section';
 import { PALETTE_NAMES, SCHEME_NAMES } from '@/words/appearance-names';
@@ -52,7 +52,9 @@ export function ColorSections(): ReactNode {
 
 function SchemePicture({ schemeId }: { schemeId: SchemeId }): ReactNode {
   const { settings } = useSettingControls();
-  return <FaceCard appearance={{ ...settings, ...uncovered({ schemeId }) }} {...THUMBNAIL} />;
+  return (
+    <FaceCard appearance={{ ...settings, ...withOverridesCleared({ schemeId }) }} {...THUMBNAIL} />
+  );
 }
 
 /** Transparent follows the system, so its own picture would be a copy of Light or of Dark. */

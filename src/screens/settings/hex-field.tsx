@@ -1,5 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
 
 import type { HexColor } from '@/core/appearance';
 import { parseHexColor } from '@/faces/hex-color';
@@ -8,44 +8,35 @@ import { TextField } from '@/ui/text-field';
 interface Props {
   /** Shown while nothing is typed. */
   color: HexColor;
-  custom: HexColor | undefined;
-  onChange: (custom: HexColor | undefined) => void;
+  typed: string | undefined;
+  onType: (text: string) => void;
+  onPick: (color: HexColor) => void;
 }
 
-interface Typing {
-  text: string;
-  /** The custom colour from before, which holds while the text is no colour. */
-  before: HexColor | undefined;
-  isRefused?: boolean;
-}
-
-/** Applies a colour as it is typed. */
-export function HexField({ color, custom, onChange }: Props): ReactNode {
+/** Picks the colour only when typing ends, since `FFB` is a colour on the way to `FFB0G0`. */
+export function HexField({ color, typed, onType, onPick }: Props): ReactNode {
   const { t } = useLingui();
-  const [typing, setTyping] = useState<Typing>();
+  const [refusedText, setRefusedText] = useState<string>();
+  const isRefused = typed !== undefined && typed === refusedText;
 
-  const wasChangedElsewhere = typing && colorOf(typing) !== custom;
-  if (wasChangedElsewhere) setTyping(undefined);
-
-  function type(text: string): void {
-    const next = { text, before: typing ? typing.before : custom };
-    setTyping(next);
-    if (colorOf(next) !== custom) onChange(colorOf(next));
+  function finishTyping(): void {
+    if (typed === undefined) return;
+    const typedColor = parseHexColor(typed);
+    if (typedColor) onPick(typedColor);
+    else setRefusedText(typed);
   }
 
-  function finish(): void {
-    setTyping(typing && !parseHexColor(typing.text) ? { ...typing, isRefused: true } : undefined);
-  }
+  // A field gets no blur event when its screen is closed with the keyboard still open.
+  const finishOnClose = useEffectEvent(finishTyping);
+  useEffect(() => () => finishOnClose(), []);
 
   return (
     <TextField
       label={t`Hex code`}
-      value={typing?.text ?? color}
-      error={
-        typing?.isRefused ? t`Use 3 or 6 of the characters 0–9 and A–F, like FFB000.` : undefined
-      }
-      onChangeText={type}
-      onBlur={finish}
+      value={typed ?? color}
+      error={isRefused ? t`Use 3 or 6 of the characters 0–9 and A–F, like FFB000.` : undefined}
+      onChangeText={onType}
+      onBlur={finishTyping}
       autoCapitalize="characters"
       autoComplete="off"
       autoCorrect={false}
@@ -54,8 +45,4 @@ export function HexField({ color, custom, onChange }: Props): ReactNode {
       selectTextOnFocus
     />
   );
-}
-
-function colorOf({ text, before }: Typing): HexColor | undefined {
-  return parseHexColor(text) ?? before;
 }

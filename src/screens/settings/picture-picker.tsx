@@ -1,19 +1,18 @@
 import type { MessageDescriptor } from '@lingui/core';
 import { useLingui } from '@lingui/react/macro';
 import { type ReactNode, useRef } from 'react';
-import { type LayoutChangeEvent, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { type LayoutChangeEvent, ScrollView, StyleSheet } from 'react-native';
 
 import type { Settings } from '@/core/settings';
-import { ProBadge } from '@/ui/pro-badge';
-import { Text } from '@/ui/text';
-import { PRESSED_OPACITY, SPACE, useTheme } from '@/ui/theme';
+import { useSettings } from '@/state/settings';
+import { SPACE } from '@/ui/theme';
 
-import { useSettingControls } from './use-setting-controls';
+import { PictureTile } from './picture-tile';
 
 /** At this width a phone's edge cuts through a picture, which shows that there are more. */
 export const THUMBNAIL = { width: 92, height: 54 };
 
-type PictureSetting = 'styleId' | 'schemeId' | 'palette' | 'endBehaviour' | 'iconId';
+type PictureSetting = 'schemeId' | 'palette' | 'endBehaviour' | 'iconId';
 
 interface Props<Key extends PictureSetting> {
   setting: Key;
@@ -26,7 +25,7 @@ interface Props<Key extends PictureSetting> {
 export function PicturePicker<Key extends PictureSetting>(props: Props<Key>): ReactNode {
   const { setting, options, names, renderPicture } = props;
   const { t } = useLingui();
-  const { settings, isLocked, choose } = useSettingControls();
+  const settings = useSettings();
   const row = useRef<ScrollView>(null);
 
   function scrollIntoView({ nativeEvent: { layout } }: LayoutChangeEvent): void {
@@ -43,60 +42,19 @@ export function PicturePicker<Key extends PictureSetting>(props: Props<Key>): Re
       contentContainerStyle={styles.row}
     >
       {options.map((option) => (
-        <Tile
+        <PictureTile
           key={option}
           name={t(names[option])}
-          isChosen={option === settings[setting]}
-          isLocked={isLocked({ [setting]: option })}
-          onPress={() => choose({ [setting]: option })}
+          choice={{ [setting]: option }}
           onLayout={(event) => option === settings[setting] && scrollIntoView(event)}
         >
           {renderPicture(option)}
-        </Tile>
+        </PictureTile>
       ))}
     </ScrollView>
   );
 }
 
-interface TileProps {
-  name: string;
-  isChosen: boolean;
-  isLocked: boolean;
-  onPress: () => void;
-  onLayout: (event: LayoutChangeEvent) => void;
-  children: ReactNode;
-}
-
-function Tile({ name, isChosen, isLocked, children, ...handlers }: TileProps): ReactNode {
-  const { t } = useLingui();
-  const theme = useTheme();
-  return (
-    <Pressable
-      role="radio"
-      aria-label={isLocked ? t`${name}, needs Pro` : name}
-      aria-checked={isChosen}
-      style={({ pressed }) => [styles.tile, pressed && { opacity: PRESSED_OPACITY }]}
-      {...handlers}
-    >
-      <View style={[styles.ring, { borderColor: isChosen ? theme.accent : 'transparent' }]}>
-        {children}
-        {isLocked && (
-          <View style={styles.badge}>
-            <ProBadge />
-          </View>
-        )}
-      </View>
-      <Text variant="caption" tone={isChosen ? 'accent' : 'secondary'} style={styles.name}>
-        {name}
-      </Text>
-    </Pressable>
-  );
-}
-
 const styles = StyleSheet.create({
-  row: { gap: SPACE.xs, padding: SPACE.m },
-  tile: { alignItems: 'center', gap: SPACE.xs },
-  ring: { padding: 2, borderWidth: 2.5, borderRadius: 14 },
-  badge: { position: 'absolute', top: -5, right: -3 },
-  name: { paddingHorizontal: SPACE.xs, fontWeight: '500' },
+  row: { gap: SPACE.xs, paddingHorizontal: SPACE.s, paddingVertical: SPACE.m },
 });

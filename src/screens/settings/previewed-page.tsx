@@ -5,7 +5,7 @@ import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Appearance } from '@/core/appearance';
-import { uncovered } from '@/core/settings';
+import { withOverridesCleared } from '@/core/settings';
 import type { Size } from '@/faces/scene';
 import { useSettings } from '@/state/settings';
 import { useReading } from '@/state/ticker';
@@ -59,7 +59,7 @@ export function PreviewedPage({ title, draft, children }: Props): ReactNode {
 function LivePreview({ draft, ...size }: Size & Pick<Props, 'draft'>): ReactNode {
   const settings = useSettings();
   const reading = useReading();
-  const appearance = draft ? { ...settings, ...uncovered(draft) } : settings;
+  const appearance = draft ? { ...settings, ...withOverridesCleared(draft) } : settings;
   // A pause would dim the colours that are being chosen, and a checkmark would hide the digits.
   const status = reading.status === 'overtime' ? 'overtime' : 'running';
   return <FaceCard appearance={appearance} reading={{ ...reading, status }} {...size} />;

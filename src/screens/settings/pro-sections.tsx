@@ -4,22 +4,23 @@ import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactNode } from 'react';
 
-import { useTrialStatus } from '@/hooks/use-trial-status';
+import { paidToken } from '@/core/purchase';
+import { useProStatus } from '@/hooks/use-pro-status';
 import { usePurchase } from '@/state/purchase';
 import { Row, RowContent } from '@/ui/row';
 import { Section } from '@/ui/section';
 import { UnlockCode } from '@/ui/unlock-code';
 
 /** For someone who has not bought Pro. */
-export function TrialSection(): ReactNode {
+export function GetProSection(): ReactNode {
   const { t } = useLingui();
-  const trialStatus = useTrialStatus();
+  const proStatus = useProStatus();
   return (
     <Section>
       <Row
         icon={Sparkles}
         title={t`Get Pro`}
-        detail={trialStatus}
+        detail={proStatus}
         opensScreen
         onPress={() => router.navigate('/upgrade')}
       />
@@ -29,14 +30,14 @@ export function TrialSection(): ReactNode {
 
 export function PurchaseSections(): ReactNode {
   const { t } = useLingui();
-  const { purchased, token } = usePurchase();
+  const token = paidToken(usePurchase());
   return (
     <>
       <Section title={t`Pro`}>
-        {purchased && <RowContent icon={BadgeCheck} title={t`Pro is unlocked`} />}
+        {token !== undefined && <RowContent icon={BadgeCheck} title={t`Pro is unlocked`} />}
         <Row title={t`Restore purchase`} opensScreen onPress={() => router.navigate('/restore')} />
       </Section>
-      {purchased && token !== undefined && <UnlockCode token={token} />}
+      {token !== undefined && <UnlockCode token={token} />}
     </>
   );
 }

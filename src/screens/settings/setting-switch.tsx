@@ -7,7 +7,14 @@ import { useSettingControls } from './use-setting-controls';
 
 interface Props {
   setting:
-    'colorByPhase' | 'haptics' | 'speakPhases' | 'countdownBeeps' | 'landscape' | 'showButton';
+    | 'colorByPhase'
+    | 'haptics'
+    | 'ringUntilStopped'
+    | 'pomodoroWaitsForTap'
+    | 'speakPhases'
+    | 'countdownBeeps'
+    | 'landscape'
+    | 'showButton';
   title: string;
   detail?: string;
 }

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
 import { changeSettings, getSettings } from '@/state/settings';
 
@@ -67,6 +68,8 @@ test('the settings that are not about the digits survive a restart', async () =>
   await pick('Overtime', 'endBehaviour');
   await pick('VFD Cyan', 'iconId');
   await setSwitch('Haptics', false);
+  await setSwitch('Ring until stopped', true);
+  await setSwitch('Wait for a tap', true);
   await setSwitch('Spoken phase names', true);
   await setSwitch('3-2-1 beeps', true);
   await setSwitch('Landscape', true);
@@ -82,6 +85,8 @@ test('the settings that are not about the digits survive a restart', async () =>
     endBehaviour: 'overtime',
     iconId: 'vfdCyan',
     haptics: false,
+    ringUntilStopped: true,
+    pomodoroWaitsForTap: true,
     speakPhases: true,
     countdownBeeps: true,
     landscape: true,
@@ -136,6 +141,24 @@ test('refused notifications are named, and their row opens the system’s page',
   await press(/^Notifications off — open settings/);
 
   expect(phone.opened).toEqual(['notification settings']);
+});
+
+test('exact alarms that are off are named, and their row opens the system’s page', async () => {
+  const { phone } = await openOverRunningTimer(createPhone({ allowsExactAlarms: false }));
+
+  await press(/^Alarms & reminders off — open settings/);
+
+  expect(phone.opened).toEqual(['exact alarm settings']);
+});
+
+test.each([
+  ['granted', /rings like an alarm clock/],
+  ['denied', /only a notification, because alarms are off/],
+  ['unavailable', /only a notification, because this phone doesn’t let apps set alarms/],
+] as const)('with alarms %s, "Ring until stopped" says %s', async (alarmPermission, text) => {
+  await openOverRunningTimer(createPhone({ alarmPermission }));
+
+  expect(screen.getByText(text)).toBeVisible();
 });
 
 test('a fresh install shows 14 days of trial', async () => {
@@ -193,5 +216,24 @@ describe('custom colours', () => {
 
     expect(screen.getByRole('alert')).toHaveTextContent(/^Use 3 or 6 of the characters/);
     expect(getSettings(app).customText).toBeUndefined();
+  });
+
+  test('leave the palette alone when the typed text is refused', async () => {
+    const { app } = await openOverRunningTimer();
+    await pick('Rainbow', 'palette');
+
+    await typeColor(/^Text colour/, 'FFB', 'FFB0G0');
+
+    expect(getSettings(app).palette).toBe('rainbow');
+  });
+
+  test('are kept when the screen is left with the keyboard open', async () => {
+    const { app } = await openOverRunningTimer();
+    await press(/^Text colour/);
+    await type('Hex code', 'FFB000');
+
+    await perform(router.back);
+
+    expect(getSettings(app).customText).toBe('#FFB000');
   });
 });

@@ -16,7 +16,8 @@ import { DisplaySections } from './display-sections';
 import { EndSection } from './end-section';
 import { PicturePicker, THUMBNAIL } from './picture-picker';
 import { PreviewedPage } from './previewed-page';
-import { PurchaseSections, TrialSection } from './pro-sections';
+import { GetProSection, PurchaseSections } from './pro-sections';
+import { SettingSwitch } from './setting-switch';
 import { StyleSection } from './style-section';
 
 /** Each in its own language, so they are never translated. */
@@ -31,16 +32,23 @@ const LANGUAGE_NAMES: Record<Locale, string> = {
 
 export function SettingsScreen(): ReactNode {
   const { t } = useLingui();
-  const { purchased } = usePurchase();
+  const isPaid = usePurchase().status === 'paid';
   const language = LANGUAGE_NAMES[useLocale()];
 
   return (
     <PreviewedPage title={t`Settings`}>
-      {!purchased && <TrialSection />}
+      {!isPaid && <GetProSection />}
       <StyleSection />
       <ColorSections />
       <EndSection />
       <AlertSections />
+      <Section title={t`Pomodoro`}>
+        <SettingSwitch
+          setting="pomodoroWaitsForTap"
+          title={t`Wait for a tap`}
+          detail={t`After each phase, the next one starts only when you tap.`}
+        />
+      </Section>
       <DisplaySections />
       <Section title={t`App icon`}>
         <PicturePicker

@@ -2,14 +2,14 @@ import { router } from 'expo-router';
 import { useCallback } from 'react';
 
 import { needsPro } from '@/core/pro';
-import { type Settings, uncovered } from '@/core/settings';
+import type { Settings } from '@/core/settings';
 import { upgradeLink } from '@/core/upgrade-link';
 import { useIsPro } from '@/state/pro';
-import { changeSettings, useSettings } from '@/state/settings';
+import { chooseSetting, useSettings } from '@/state/settings';
 import { useApp } from '@/state/use-app';
 
 interface SettingControls {
-  /** Those in effect. */
+  /** The settings in effect. */
   settings: Settings;
   isLocked(choice: Partial<Settings>): boolean;
   /** Applies the choice, or offers Pro with a preview of it. */
@@ -23,10 +23,8 @@ export function useSettingControls(): SettingControls {
 
   const choose = useCallback(
     (choice: Partial<Settings>) => {
-      // Without Pro nothing covers a choice, and the stored Pro colours wait for a purchase.
-      if (isPro) changeSettings(app, uncovered(choice));
-      else if (needsPro(choice)) router.navigate(upgradeLink(choice));
-      else changeSettings(app, choice);
+      if (isPro || !needsPro(choice)) chooseSetting(app, choice);
+      else router.navigate(upgradeLink(choice));
     },
     [isPro, app],
   );

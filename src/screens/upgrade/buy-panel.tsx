@@ -3,53 +3,58 @@ import { router } from 'expo-router';
 import { type ReactNode, useCallback, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { isAwaitingPayment } from '@/core/purchase';
+import { isPaymentExpected } from '@/core/purchase';
 import type { Product } from '@/core/store-api';
-import { useTrialStatus } from '@/hooks/use-trial-status';
-import { usePurchase } from '@/state/purchase';
-import type { BuyOutcome } from '@/state/purchase';
+import { useProStatus } from '@/hooks/use-pro-status';
+import type { App } from '@/state/app';
+import { type BuyOutcome, refreshPurchase, usePurchase } from '@/state/purchase';
 import { useApp } from '@/state/use-app';
 import { Button } from '@/ui/button';
 import { Text } from '@/ui/text';
 import { SPACE } from '@/ui/theme';
 
 import { formatPrice } from './format-price';
-import { Notice, StoreUnavailable, WaitingForStore } from './store-status';
+import { StatusMessage, StoreUnavailable, WaitingForStore } from './store-status';
 import { useStoreRequest } from './use-store-request';
 
-/** The trial's days, the price, Buy and Restore. */
+/** The trial's days or the awaited payment, with Buy and Restore. */
 export function BuyPanel(): ReactNode {
-  const { services, purchase } = useApp();
+  const app = useApp();
   const { t } = useLingui();
-  const trialStatus = useTrialStatus();
-  const isAwaited = isAwaitingPayment(usePurchase(), services.clock.now());
-  const { send: askForProduct, ...product } = useStoreRequest<Product>();
+  const proStatus = useProStatus();
+  const isAwaitingPayment = isPaymentExpected(usePurchase(), app.services.clock.now());
+  const { send: sendCheck, ...check } = useStoreRequest<Product>();
   const order = useStoreRequest<BuyOutcome>();
 
-  const fetchProduct = useCallback(
-    () => askForProduct(services.entitlements.fetchProduct),
-    [askForProduct, services],
+  const checkStore = useCallback(
+    () => sendCheck((signal) => refreshAndFetchProduct(app, signal)),
+    [sendCheck, app],
   );
-  useEffect(fetchProduct, [fetchProduct]);
+  useEffect(checkStore, [checkStore]);
 
-  const [languageTag] = services.language.preferredTags();
-  const price = product.answer && formatPrice(product.answer.price, languageTag);
-  const waiting = [product, order].find(({ status }) => status === 'waiting');
+  function checkAgain(): void {
+    // This clears the error of an earlier Buy.
+    order.cancel();
+    checkStore();
+  }
+
+  const buy = (): void => order.send(app.purchase.buy);
+  const [languageTag] = app.services.language.preferredTags();
+  const price = check.answer && formatPrice(check.answer.price, languageTag);
+  const waiting = [check, order].find(({ status }) => status === 'waiting');
 
   return (
     <View style={styles.panel}>
-      <Text variant="caption" tone="secondary" style={styles.trial}>
-        {trialStatus}
-      </Text>
-      {isAwaited && (
-        <Notice
-          tone="secondary"
-          message={t`Already paid? Pro unlocks here as soon as the seller confirms it.`}
-        />
+      {isAwaitingPayment ? (
+        <AwaitedPayment isBusy={waiting !== undefined} onOpenCheckout={buy} />
+      ) : (
+        <Text variant="caption" tone="secondary" style={styles.centred}>
+          {proStatus}
+        </Text>
       )}
-      {(product.status === 'failed' || order.status === 'failed') && <StoreUnavailable />}
+      {(check.status === 'failed' || order.status === 'failed') && <StoreUnavailable />}
       {order.answer === 'tokenNotSaved' && (
-        <Notice
+        <StatusMessage
           tone="danger"
           message={t`This phone can’t save a purchase right now. Free some space, or restart the app.`}
         />
@@ -58,10 +63,13 @@ export function BuyPanel(): ReactNode {
         <WaitingForStore onCancel={waiting.cancel} />
       ) : (
         <View>
-          {price ? (
-            <Button label={t`Buy Pro for ${price}`} onPress={() => order.send(purchase.buy)} />
+          {price && !isAwaitingPayment ? (
+            <Button label={t`Buy Pro for ${price}`} onPress={buy} />
           ) : (
-            <Button label={t`Try again`} onPress={fetchProduct} />
+            <Button
+              label={isAwaitingPayment ? t`Check again` : t`Try again`}
+              onPress={checkAgain}
+            />
           )}
           <Button
             variant="plain"
@@ -74,7 +82,42 @@ export function BuyPanel(): ReactNode {
   );
 }
 
+/** The purchase is checked first, so that someone who has paid is never shown the price. */
+async function refreshAndFetchProduct(app: App, signal: AbortSignal): Promise<Product> {
+  await refreshPurchase(app, signal);
+  return app.services.entitlements.fetchProduct(signal);
+}
+
+interface AwaitedPaymentProps {
+  isBusy: boolean;
+  onOpenCheckout: () => void;
+}
+
+function AwaitedPayment({ isBusy, onOpenCheckout }: AwaitedPaymentProps): ReactNode {
+  const { t } = useLingui();
+  return (
+    <>
+      <View style={styles.awaited}>
+        <Text role="heading" variant="headline" style={styles.centred}>
+          {t`Waiting for your payment`}
+        </Text>
+        <StatusMessage
+          tone="secondary"
+          message={t`Already paid? Pro unlocks here as soon as the seller confirms it.`}
+        />
+      </View>
+      <Button
+        variant="secondary"
+        label={t`Not paid yet? Pay now`}
+        disabled={isBusy}
+        onPress={onOpenCheckout}
+      />
+    </>
+  );
+}
+
 const styles = StyleSheet.create({
   panel: { gap: SPACE.s },
-  trial: { textAlign: 'center' },
+  awaited: { gap: SPACE.xs, marginBottom: SPACE.xs },
+  centred: { textAlign: 'center' },
 });

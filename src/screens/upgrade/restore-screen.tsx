@@ -15,7 +15,7 @@ import { Section } from '@/ui/section';
 import { TextField } from '@/ui/text-field';
 import { SPACE } from '@/ui/theme';
 
-import { Notice, StoreUnavailable, WaitingForStore } from './store-status';
+import { StatusMessage, StoreUnavailable, WaitingForStore } from './store-status';
 import { useStoreRequest } from './use-store-request';
 
 /** Keeps the field's error above the keyboard too. */
@@ -39,13 +39,13 @@ export function RestoreScreen(): ReactNode {
   const [typed, setTyped] = useState('');
   const [typingError, setTypingError] = useState<MessageDescriptor>();
   const error = typingError ?? (request.answer && STORE_ERRORS[request.answer]);
-  const unlockedNews = t`Pro is unlocked`;
+  const unlockedMessage = t`Pro is unlocked`;
 
   useEffect(() => {
     if (request.answer !== 'unlocked') return;
-    AccessibilityInfo.announceForAccessibility(unlockedNews);
+    AccessibilityInfo.announceForAccessibility(unlockedMessage);
     router.back();
-  }, [request.answer, unlockedNews]);
+  }, [request.answer, unlockedMessage]);
 
   function type(text: string): void {
     setTyped(text);
@@ -89,7 +89,10 @@ export function RestoreScreen(): ReactNode {
       </Section>
       {request.status === 'failed' && <StoreUnavailable />}
       {request.answer === 'alreadyUnlocked' && (
-        <Notice tone="secondary" message={t`This phone already has Pro, and keeps its own code.`} />
+        <StatusMessage
+          tone="secondary"
+          message={t`This phone already has Pro, and keeps its own code.`}
+        />
       )}
       {request.status === 'waiting' ? (
         <WaitingForStore onCancel={request.cancel} />

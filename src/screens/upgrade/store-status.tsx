@@ -14,7 +14,7 @@ export function WaitingForStore({ onCancel }: { onCancel: () => void }): ReactNo
     <View>
       <View style={styles.waiting}>
         <ActivityIndicator aria-hidden color={theme.accent} />
-        <Notice tone="secondary" message={t`Contacting the store…`} />
+        <StatusMessage tone="secondary" message={t`Contacting the store…`} />
       </View>
       <Button variant="plain" label={t`Cancel`} onPress={onCancel} />
     </View>
@@ -23,19 +23,19 @@ export function WaitingForStore({ onCancel }: { onCancel: () => void }): ReactNo
 
 export function StoreUnavailable(): ReactNode {
   const { t } = useLingui();
-  return <Notice tone="danger" message={t`Store unavailable, try later`} />;
+  return <StatusMessage tone="danger" message={t`Store unavailable, try later`} />;
 }
 
-interface NoticeProps {
+interface StatusMessageProps {
   message: string;
   tone: 'secondary' | 'danger';
 }
 
-/** A line of news, which a screen reader speaks as it appears. */
-export function Notice({ message, tone }: NoticeProps): ReactNode {
+/** A screen reader speaks the message as it appears. */
+export function StatusMessage({ message, tone }: StatusMessageProps): ReactNode {
   useAnnouncement(message);
   return (
-    <Text tone={tone} style={styles.notice}>
+    <Text tone={tone} style={styles.message}>
       {message}
     </Text>
   );
@@ -49,5 +49,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: SPACE.s,
   },
-  notice: { flexShrink: 1, fontSize: 15, textAlign: 'center' },
+  message: { flexShrink: 1, fontSize: 15, textAlign: 'center' },
 });

@@ -2,7 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
 import { type ReactNode, useEffect } from 'react';
 
-import { usePurchase } from '@/state/purchase';
+import type { PurchaseToken } from '@/core/unlock-code';
 import { useApp } from '@/state/use-app';
 import { Button } from '@/ui/button';
 import { Page } from '@/ui/page';
@@ -13,13 +13,12 @@ import { useAnnouncement } from '@/ui/use-announcement';
 import { Hero, HeroFace } from './hero';
 
 /** Thanks a buyer, and offers the unlock code to save. */
-export function Unlocked(): ReactNode {
+export function Unlocked({ token }: { token: PurchaseToken }): ReactNode {
   const { purchase } = useApp();
   const { t } = useLingui();
-  const { token } = usePurchase();
   const title = t`Pro is unlocked`;
 
-  useEffect(() => purchase.markCodeSeen(), [purchase]);
+  useEffect(() => purchase.markCodeSeen(), [purchase, token]);
   useAnnouncement(title);
 
   return (
@@ -27,7 +26,7 @@ export function Unlocked(): ReactNode {
       <Hero title={title} detail={t`Thank you. It is yours for good.`}>
         <HeroFace look={{ endBehaviour: 'checkmark' }} reading={SAMPLE_READINGS.finished} />
       </Hero>
-      {token !== undefined && <UnlockCode token={token} />}
+      <UnlockCode token={token} />
       <Button label={t`Done`} onPress={router.back} />
     </Page>
   );

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
-import { DAY_MS } from '@/core/time';
+import { DAY_MS, HOUR_MS } from '@/core/time';
 import { getIsPro } from '@/state/pro';
 import { changeSettings, getChosenSettings, getSettings } from '@/state/settings';
 
@@ -54,13 +54,77 @@ describe('a Pro choice without Pro', () => {
   });
 });
 
-test('a free scheme chosen without Pro leaves the stored Pro colours for a purchase', async () => {
-  const { app } = await openAt('/settings');
-  await perform(() => changeSettings(app, { palette: 'neon' }));
+test('buying from the locked tile of the stored scheme brings its colours back', async () => {
+  const { app, phone } = await openAt('/settings');
+  const stored = { schemeId: 'amber', customBackground: '#112233', palette: 'neon' } as const;
+  await perform(() => changeSettings(app, stored));
+  await pick('Amber, needs Pro', 'schemeId');
 
-  await pick('Light');
+  await buyAndPay(phone);
 
-  expect(getChosenSettings(app)).toMatchObject({ schemeId: 'light', palette: 'neon' });
+  expect(getSettings(app)).toMatchObject(stored);
+});
+
+describe('after a checkout', () => {
+  async function leaveCheckoutFor(ms: number) {
+    const opened = await openAt('/upgrade');
+    await press(/^Buy Pro/);
+    await perform(router.back);
+    jest.setSystemTime(Date.now() + ms);
+    await wait(2000);
+    return opened;
+  }
+
+  test('the sheet says that a payment is awaited, in place of Buy', async () => {
+    await leaveCheckoutFor(2 * HOUR_MS);
+
+    await perform(() => router.navigate('/upgrade'));
+
+    expect(screen.getByText('Waiting for your payment')).toBeVisible();
+    expect(screen.queryByText(/^Buy Pro/)).toBeNull();
+  });
+
+  test.each([
+    ['two hours', 2 * HOUR_MS],
+    ['a month', 30 * DAY_MS],
+  ])('the sheet finds a payment that was confirmed %s late', async (_, ms) => {
+    const { phone } = await leaveCheckoutFor(ms);
+    phone.seller.entitlement = { purchased: true };
+
+    await perform(() => router.navigate('/upgrade'));
+
+    expect(screen.getByRole('heading', { name: 'Pro is unlocked' })).toBeVisible();
+  });
+
+  test('Check again finds the payment', async () => {
+    const { phone } = await leaveCheckoutFor(2 * HOUR_MS);
+    await perform(() => router.navigate('/upgrade'));
+    phone.seller.entitlement = { purchased: true };
+
+    await press('Check again');
+
+    expect(screen.getByRole('heading', { name: 'Pro is unlocked' })).toBeVisible();
+  });
+
+  test('someone who has not paid can open the checkout again', async () => {
+    const { phone } = await openAt('/upgrade');
+    await press(/^Buy Pro/);
+
+    await press('Not paid yet? Pay now');
+
+    expect(phone.opened).toEqual(['https://checkout.example/', 'https://checkout.example/']);
+  });
+});
+
+test('Settings says that a purchase was refunded', async () => {
+  const { phone, kill } = await openAt('/upgrade');
+  await buyAndPay(phone);
+  await kill();
+  phone.seller.entitlement = { purchased: false, refunded: true };
+
+  await openAt('/settings', phone);
+
+  expect(screen.getByText('Your purchase was refunded')).toBeVisible();
 });
 
 test('Settings alone causes no request', async () => {

@@ -7,8 +7,8 @@ import type { ReactNode } from 'react';
 import { type Appearance, DEFAULT_APPEARANCE } from '@/core/appearance';
 import { pomodoro } from '@/core/modes';
 import { readingAt } from '@/core/reading';
-import { uncovered } from '@/core/settings';
-import type { Wish } from '@/core/upgrade-link';
+import { withOverridesCleared } from '@/core/settings';
+import type { UpgradeReason } from '@/core/upgrade-link';
 import { playSound } from '@/state/feedback';
 import { useApp } from '@/state/use-app';
 import { Button } from '@/ui/button';
@@ -27,13 +27,13 @@ const SHOWPIECE: Partial<Appearance> = {
   schemeId: 'sunset',
 };
 
-/** Shows the very thing that someone reached for, on a Pomodoro so that a phase shows too. */
-export function WishPreview({ wish }: { wish: Wish }): ReactNode {
+/** Previews the Pro feature that someone tapped. The sample is a Pomodoro, so a phase shows too. */
+export function UpgradePreview({ reason }: { reason: UpgradeReason }): ReactNode {
   const app = useApp();
   const { t, i18n } = useLingui();
-  const { iconId, soundId, colorByPhase } = wish.choice ?? {};
+  const { iconId, soundId, colorByPhase } = reason.choice ?? {};
   const sample = pomodoro(pomodoroNames(i18n));
-  const name = nameOf(wish);
+  const name = nameOf(reason);
 
   return (
     <Hero
@@ -45,9 +45,9 @@ export function WishPreview({ wish }: { wish: Wish }): ReactNode {
       {iconId ? (
         <IconPicture iconId={iconId} size={128} />
       ) : (
-        <HeroFace look={uncovered(lookOf(wish))} reading={readingAt(sample, 0)} />
+        <HeroFace look={withOverridesCleared(lookOf(reason))} reading={readingAt(sample, 0)} />
       )}
-      {(wish.feature === 'editor' || colorByPhase) && <RoutineBar routine={sample.routine} />}
+      {(reason.feature === 'editor' || colorByPhase) && <RoutineBar routine={sample.routine} />}
       {soundId && (
         <Button
           variant="secondary"
@@ -60,13 +60,13 @@ export function WishPreview({ wish }: { wish: Wish }): ReactNode {
   );
 }
 
-function lookOf({ feature, choice }: Wish): Partial<Appearance> {
+function lookOf({ feature, choice }: UpgradeReason): Partial<Appearance> {
   if (feature === 'editor') return { colorByPhase: true };
   if (feature === 'colors') return CUSTOM_LOOK;
   return choice ?? SHOWPIECE;
 }
 
-function nameOf({ feature, choice = {} }: Wish): MessageDescriptor | undefined {
+function nameOf({ feature, choice = {} }: UpgradeReason): MessageDescriptor | undefined {
   if (feature === 'editor') return msg`Your own timers`;
   if (feature === 'colors') return msg`Any colour you like`;
   if (choice.styleId) return STYLE_NAMES[choice.styleId];
