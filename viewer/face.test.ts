@@ -82,12 +82,12 @@ describe.each(['light', 'dark'] as const)('Transparent, on a %s system,', (color
 });
 
 test('a routine’s bar has its phases’ colours, each as wide as it is long', async () => {
-  const page = await openViewer(`v=1&p=A,30,FF0000&p=B,10,0000FF&i=1&t=${T}&r=0&st=running`);
+  const page = await openViewer(`v=1&p=A,30,FF0000&p=B,10,00FF00&i=1&t=${T}&r=0&st=running`);
 
   const all = await pixels(page);
 
   const count = (color: string) => all.filter((pixel) => pixel === color).length;
-  expect(count('ff0000') / count('0000ff')).toBeCloseTo(3, 0);
+  expect(count('ff0000') / count('00ff00')).toBeCloseTo(3, 0);
 });
 
 test('the mark in a routine’s bar moves with the time', async () => {

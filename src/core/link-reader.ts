@@ -1,5 +1,3 @@
-import * as z from 'zod/mini';
-
 import {
   type Appearance,
   DEFAULT_APPEARANCE,
@@ -10,9 +8,9 @@ import {
   SCHEME_IDS,
   STYLE_IDS,
 } from './appearance';
+import { fitsLength, isHexColor, isWithinLimits, LIMITS } from './limits';
 import { withSounds } from './link-sounds';
 import { type Block, DEFAULT_ROUTINE_OPTIONS, phaseCount, type Routine } from './routine';
-import { blockSchema, hexColorSchema, LIMITS, nameSchema, routineOf } from './routine-schema';
 import type { Countdown } from './run-schema';
 import { DAY_MS } from './time';
 
@@ -23,13 +21,6 @@ export interface SharedTimer {
   run: Countdown;
   appearance: Appearance;
 }
-
-const timerSchema = z.object({
-  name: nameSchema(LIMITS.timerNameLength),
-  routine: routineOf(blockSchema),
-  customText: z.optional(hexColorSchema),
-  customBackground: z.optional(hexColorSchema),
-});
 
 /** Reads the part of a share link after `#`. An invalid link gives nothing. */
 export function readLink(fragment: string): SharedTimer | undefined {
@@ -56,47 +47,42 @@ function readKeys(keys: URLSearchParams): SharedTimer | undefined {
   const version = keys.get('v');
   if (version !== '1' && version !== '2') return undefined;
 
-  const timer = timerSchema.safeParse({
-    name: keys.get('nm') ?? '',
-    routine: version === '1' ? version1Routine(keys) : version2Routine(keys),
-    customText: color(keys.get('fg')),
-    customBackground: color(keys.get('bg')),
-  });
-  if (!timer.success) return undefined;
+  const name = keys.get('nm')?.trim() ?? '';
+  const routine = version === '1' ? version1Routine(keys) : version2Routine(keys);
+  const appearance = chosenAppearance(keys);
+  const isValid =
+    ['0', '1'].includes(keys.get('x') ?? '0') &&
+    (['0', '1'].includes(keys.get('g') ?? '1') || routine.waitsForTap) &&
+    [appearance.customText, appearance.customBackground].every((hex) => !hex || isHexColor(hex)) &&
+    fitsLength(name, LIMITS.timerNameLength) &&
+    isWithinLimits(routine);
+  if (!isValid) return undefined;
 
-  const { name, routine, ...customColors } = timer.data;
   const isReady = version === '2' && keys.get('st') === 'ready';
   const progress = isReady ? ({ status: 'idle' } as const) : liveProgress(keys, routine);
-  if (!progress) return undefined;
-  return {
-    run: { mode: 'phased', name, routine, progress },
-    appearance: { ...chosenAppearance(keys), ...customColors },
-  };
+  return progress && { run: { mode: 'phased', name, routine, progress }, appearance };
 }
 
-/** A routine as a link gives it, before the schema has checked it. */
-type UncheckedRoutine = Partial<Routine> & Pick<Routine, 'blocks'>;
-
 /** To version 1 the keys of version 2 are unknown, so that every viewer reads its links alike. */
-function version1Routine(keys: URLSearchParams): UncheckedRoutine {
+function version1Routine(keys: URLSearchParams): Routine {
   return {
     ...DEFAULT_ROUTINE_OPTIONS,
     warmUp: keys.getAll('w').map(block)[0],
     blocks: keys.getAll('p').map(block),
     coolDown: keys.getAll('d').map(block)[0],
     rounds: wholeNumber(keys.get('n') ?? '1'),
-    skipsLastBlock: yesOrNo(keys.get('x') ?? '0', '1', '0'),
-    hasGaps: yesOrNo(keys.get('g') ?? '1', '1', '0'),
+    skipsLastBlock: keys.get('x') === '1',
+    hasGaps: keys.get('g') !== '0',
     warningsSec: keys.getAll('a').map(wholeNumber),
   };
 }
 
-function version2Routine(keys: URLSearchParams): UncheckedRoutine {
+function version2Routine(keys: URLSearchParams): Routine {
   const routine = {
     ...version1Routine(keys),
     sets: wholeNumber(keys.get('k') ?? '1'),
     setRest: keys.getAll('b').map(block)[0],
-    ...(keys.get('g') === '2' && { waitsForTap: true, hasGaps: true }),
+    waitsForTap: keys.get('g') === '2',
   };
   return { ...routine, ...withSounds(routine, keys.get('so') ?? '') };
 }
@@ -121,6 +107,8 @@ function chosenAppearance(keys: URLSearchParams): Appearance {
   return {
     styleId: choice('s', STYLE_IDS) ?? DEFAULT_APPEARANCE.styleId,
     schemeId: choice('c', SCHEME_IDS) ?? DEFAULT_APPEARANCE.schemeId,
+    customText: color(keys.get('fg')),
+    customBackground: color(keys.get('bg')),
     dotWeight: choice('dw', DOT_WEIGHTS) ?? DEFAULT_APPEARANCE.dotWeight,
     dotShape: choice('ds', DOT_SHAPES) ?? DEFAULT_APPEARANCE.dotShape,
     palette: choice('pl', PALETTE_IDS) ?? DEFAULT_APPEARANCE.palette,
@@ -134,16 +122,12 @@ function chosenAppearance(keys: URLSearchParams): Appearance {
 /** The last two commas separate, so a name may hold commas. */
 function block(text: string): Block {
   const [, name = '', seconds, hexDigits] = /^(.*),([^,]*),([^,]*)$/s.exec(text) ?? [];
-  return { name, durationSec: wholeNumber(seconds), colorHex: color(hexDigits) };
+  return { name: name.trim(), durationSec: wholeNumber(seconds), colorHex: color(hexDigits) };
 }
 
 /** `Number` alone would accept `1e3`, `0x10` and an empty text. */
 function wholeNumber(text?: string | null): number {
   return text && /^\d+$/.test(text) ? Number(text) : NaN;
-}
-
-function yesOrNo(text: string | null, yes: string, no: string): boolean | undefined {
-  return text === yes || text === no ? text === yes : undefined;
 }
 
 function color(hexDigits?: string | null): string | undefined {

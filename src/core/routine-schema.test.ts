@@ -1,11 +1,15 @@
-import type { Routine } from './routine';
+import { isWithinLimits } from './limits';
+import { DEFAULT_ROUTINE_OPTIONS, type Routine } from './routine';
 import { routineSchema } from './routine-schema';
 
 const block = (durationSec: number, name = 'Work') => ({ name, durationSec });
 
+function routineWith(change: Partial<Routine>) {
+  return { ...DEFAULT_ROUTINE_OPTIONS, blocks: [block(20)], ...change };
+}
+
 function problemsWith(change: Partial<Routine>) {
-  const routine = { blocks: [block(20)], rounds: 1, skipsLastBlock: false, hasGaps: true };
-  const { error } = routineSchema.safeParse({ ...routine, ...change });
+  const { error } = routineSchema.safeParse(routineWith(change));
   return error?.issues.map(({ message }) => message) ?? [];
 }
 
@@ -18,6 +22,7 @@ test.each([
   ['a sound that no longer exists', { blocks: [{ ...block(20), soundId: 'gong' }] }],
 ])('a routine may have %s', (_case, change) => {
   expect(problemsWith(change)).toEqual([]);
+  expect(isWithinLimits(routineWith(change))).toBe(true);
 });
 
 test.each([
@@ -42,4 +47,16 @@ test.each([
   ],
 ])('a routine with %s is refused as %s', (_case, problem, change) => {
   expect(problemsWith(change)).toEqual([problem]);
+  expect(isWithinLimits(routineWith(change))).toBe(false);
+});
+
+test('a routine that was stored without sets, a wait and warnings takes their defaults', () => {
+  const stored = { blocks: [block(20)], rounds: 1, skipsLastBlock: false, hasGaps: true };
+
+  expect(routineSchema.parse(stored)).toEqual({
+    ...stored,
+    sets: 1,
+    waitsForTap: false,
+    warningsSec: [],
+  });
 });

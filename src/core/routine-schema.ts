@@ -1,19 +1,17 @@
 import * as z from 'zod/mini';
 
-import { type Block, blocksTotalSec, DEFAULT_ROUTINE_OPTIONS, type Routine } from './routine';
+import {
+  areDistinct,
+  fitsLength,
+  fitsTotal,
+  isCount,
+  isHexColor,
+  keepsABlock,
+  LIMITS,
+} from './limits';
+import { type Block, DEFAULT_ROUTINE_OPTIONS, type Routine } from './routine';
 
-/** The limits of a timer. The editor, the store and the share link all hold these. */
-export const LIMITS = {
-  timerNameLength: 40,
-  blockNameLength: 20,
-  minBlockSec: 5,
-  maxBlockSec: 3 * 3600,
-  blocks: 100,
-  rounds: 99,
-  sets: 20,
-  warnings: 2,
-  totalSec: 24 * 3600,
-} as const;
+export { LIMITS };
 
 /** The message of each schema issue that a person can cause. The editor puts them into words. */
 export type RoutineProblem =
@@ -34,17 +32,16 @@ function problem(error: RoutineProblem): { error: RoutineProblem } {
   return { error };
 }
 
-/** Lengths count code points, so that 💪 is one character. */
 export function nameSchema(maxLength: number): z.ZodMiniString<string> {
   return z.string().check(
     z.trim(),
-    z.refine((name) => [...name].length <= maxLength, problem('nameTooLong')),
+    z.refine((name) => fitsLength(name, maxLength), problem('nameTooLong')),
   );
 }
 
 export const isNamed = z.minLength(1, problem('nameMissing'));
 
-export const hexColorSchema = z.string().check(z.regex(/^#[0-9A-F]{6}$/));
+export const hexColorSchema = z.string().check(z.refine(isHexColor));
 
 export const blockSchema = z.object({
   name: nameSchema(LIMITS.blockNameLength),
@@ -59,13 +56,12 @@ export const blockSchema = z.object({
 });
 
 function countSchema(max: number, error: RoutineProblem): z.ZodMiniNumberFormat {
-  return z.int(problem(error)).check(z.gte(1, problem(error)), z.lte(max, problem(error)));
+  return z.int(problem(error)).check(z.refine((count) => isCount(count, max), problem(error)));
 }
 
-const warningsSchema = z.array(countSchema(LIMITS.maxBlockSec, 'warningOutOfRange')).check(
-  z.maxLength(LIMITS.warnings),
-  z.refine((warnings) => new Set(warnings).size === warnings.length, problem('warningsAlike')),
-);
+const warningsSchema = z
+  .array(countSchema(LIMITS.maxBlockSec, 'warningOutOfRange'))
+  .check(z.maxLength(LIMITS.warnings), z.refine(areDistinct, problem('warningsAlike')));
 
 export function routineOf(block: z.ZodMiniType<Block, Block>): z.ZodMiniType<Routine, Routine> {
   return z
@@ -87,11 +83,11 @@ export function routineOf(block: z.ZodMiniType<Block, Block>): z.ZodMiniType<Rou
       warningsSec: warningsSchema,
     })
     .check(
-      z.refine((routine) => !routine.skipsLastBlock || routine.blocks.length > 1, {
+      z.refine(keepsABlock, {
         ...problem('nothingToLeaveOut'),
         path: ['skipsLastBlock'],
       }),
-      z.refine((routine) => blocksTotalSec(routine) <= LIMITS.totalSec, problem('totalTooLong')),
+      z.refine(fitsTotal, problem('totalTooLong')),
     );
 }
 
