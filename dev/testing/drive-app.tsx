@@ -3,10 +3,12 @@ import path from 'node:path';
 import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
 import { requireContext } from 'expo-router/internal/testing';
 import type { ComponentType, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { Root } from '@/root';
 import { type App, launchApp } from '@/state/app';
+import { DOUBLE_TAP_MS } from '@/ui/double-tap';
 
 import { POMODORO } from './timers';
 import { createPhone, type Phone } from '../stand-ins/phone';
@@ -58,6 +60,7 @@ export async function perform(action: () => unknown): Promise<void> {
 }
 
 export async function press(name: string | RegExp): Promise<void> {
+  await waitOutDoubleTap();
   await fireEvent.press(screen.getByRole('button', { name }));
   await wait(0);
 }
@@ -102,12 +105,30 @@ export function face(): ReturnType<typeof screen.getByTestId> {
   return screen.getByTestId('timer');
 }
 
-export function tapFace(): Promise<void> {
-  return perform(() => fireGestureHandler(getByGestureTestId('tap')));
+/** Gesture Handler's test helpers know nothing of `pointerEvents`, so this looks for them. */
+function isTimerIgnoringTouches(): boolean {
+  const style = screen.queryByTestId('timer-screen')?.props.style;
+  return StyleSheet.flatten(style)?.pointerEvents === 'none';
 }
 
-function holdFace(): Promise<void> {
-  return perform(() => fireGestureHandler(getByGestureTestId('hold')));
+/** A person's next tap comes later than the second tap of a double tap would. */
+async function waitOutDoubleTap(): Promise<void> {
+  if (isTimerIgnoringTouches()) await wait(DOUBLE_TAP_MS);
+}
+
+/** A tap that follows the last one at once. */
+export async function tapFaceAtOnce(): Promise<void> {
+  if (!isTimerIgnoringTouches()) await perform(() => fireGestureHandler(getByGestureTestId('tap')));
+}
+
+export async function tapFace(): Promise<void> {
+  await waitOutDoubleTap();
+  await tapFaceAtOnce();
+}
+
+export async function holdFace(): Promise<void> {
+  await waitOutDoubleTap();
+  await perform(() => fireGestureHandler(getByGestureTestId('hold')));
 }
 
 export async function chooseMode(name: string | RegExp): Promise<void> {

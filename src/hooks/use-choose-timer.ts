@@ -1,5 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
+import { useRef } from 'react';
 
 import { isLive } from '@/core/run';
 import type { Run } from '@/core/run-schema';
@@ -15,6 +16,8 @@ export function useChooseTimer(): (timer: Run) => Promise<boolean> {
   const app = useApp();
   const { services, run } = app;
   const { t, i18n } = useLingui();
+  // A second tap can come before the question is up, or while the sheet is closing.
+  const hasChosen = useRef(false);
 
   function mayReplaceWith(timer: Run): Promise<boolean> {
     const current = timerName(getRun(app), i18n);
@@ -28,8 +31,13 @@ export function useChooseTimer(): (timer: Run) => Promise<boolean> {
   }
 
   return async (timer) => {
+    if (hasChosen.current) return false;
+    hasChosen.current = true;
     const mustAsk = isLive(getRun(app), services.clock.now());
-    if (mustAsk && !(await mayReplaceWith(timer))) return false;
+    if (mustAsk && !(await mayReplaceWith(timer))) {
+      hasChosen.current = false;
+      return false;
+    }
     run.load(timer);
     router.dismissTo('/');
     return true;

@@ -7,30 +7,32 @@ import ListOrdered from 'lucide-react-native/icons/list-ordered';
 import Timer from 'lucide-react-native/icons/timer';
 import type { ReactNode } from 'react';
 
-import { MAX_CUSTOM_MINUTES, pomodoro, STOPWATCH } from '@/core/modes';
+import { MAX_CUSTOM_MINUTES, STOPWATCH } from '@/core/modes';
 import { useChooseTimer } from '@/hooks/use-choose-timer';
 import { useRun } from '@/state/run';
+import { useSettings } from '@/state/settings';
 import { Page } from '@/ui/page';
 import { Row } from '@/ui/row';
 import { Section } from '@/ui/section';
-import { pomodoroNames } from '@/words/timer-names';
+import { pomodoroFor } from '@/words/timer-names';
 
 import { PresetTiles } from './preset-tiles';
+import { RecentTimers } from './recent-timers';
 
 export function ModesScreen(): ReactNode {
   const { t, i18n } = useLingui();
-  const { mode } = useRun();
+  const run = useRun();
+  const settings = useSettings();
   const chooseTimer = useChooseTimer();
 
   return (
     <Page title={t`Modes`}>
-      <PresetTiles />
+      <PresetTiles loaded={run} onChoose={chooseTimer} />
       <Section>
         <Row
           icon={Hourglass}
           title={t`Custom duration`}
           detail={t`1 to ${MAX_CUSTOM_MINUTES} minutes`}
-          isSelected={mode === 'custom'}
           opensScreen
           onPress={() => router.navigate('/modes/duration')}
         />
@@ -38,14 +40,14 @@ export function ModesScreen(): ReactNode {
           icon={Coffee}
           title={t`Pomodoro`}
           detail={t`4 rounds of 25 minutes, with breaks`}
-          isSelected={mode === 'pomodoro'}
-          onPress={() => chooseTimer(pomodoro(pomodoroNames(i18n)))}
+          isSelected={run.mode === 'pomodoro'}
+          onPress={() => chooseTimer(pomodoroFor(settings, i18n))}
         />
         <Row
           icon={Timer}
           title={t`Stopwatch`}
           detail={t`Counts up, to the hundredth`}
-          isSelected={mode === 'stopwatch'}
+          isSelected={run.mode === 'stopwatch'}
           onPress={() => chooseTimer(STOPWATCH)}
         />
       </Section>
@@ -63,6 +65,7 @@ export function ModesScreen(): ReactNode {
           onPress={() => router.navigate('/modes/gallery')}
         />
       </Section>
+      <RecentTimers loaded={run} onChoose={chooseTimer} />
     </Page>
   );
 }

@@ -2,38 +2,40 @@ import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
-import { PRESET_MINUTES, singleTimer } from '@/core/modes';
-import { blocksTotalSec } from '@/core/routine';
-import { useChooseTimer } from '@/hooks/use-choose-timer';
-import { useRun } from '@/state/run';
+import { isSameTimer, PRESET_MINUTES, singleTimer } from '@/core/modes';
+import type { Run } from '@/core/run-schema';
 import { Text } from '@/ui/text';
 import { PRESSED_OPACITY, RADIUS, SPACE, useTheme } from '@/ui/theme';
 import { durationInWords } from '@/words/durations';
 
-export function PresetTiles(): ReactNode {
+interface Props {
+  loaded: Run;
+  onChoose: (timer: Run) => void;
+}
+
+export function PresetTiles(props: Props): ReactNode {
   return (
     <View style={styles.tiles}>
       {PRESET_MINUTES.map((minutes) => (
-        <PresetTile key={minutes} minutes={minutes} />
+        <PresetTile key={minutes} minutes={minutes} {...props} />
       ))}
     </View>
   );
 }
 
-function PresetTile({ minutes }: { minutes: number }): ReactNode {
+function PresetTile({ minutes, loaded, onChoose }: Props & { minutes: number }): ReactNode {
   const { t, i18n } = useLingui();
   const theme = useTheme();
-  const run = useRun();
-  const chooseTimer = useChooseTimer();
   const durationSec = minutes * 60;
-  const isSelected = run.mode === 'preset' && blocksTotalSec(run.routine) === durationSec;
+  const timer = singleTimer(durationSec);
+  const isSelected = isSameTimer(timer, loaded);
 
   return (
     <Pressable
       role="button"
       aria-label={durationInWords(durationSec, i18n)}
       aria-selected={isSelected}
-      onPress={() => chooseTimer(singleTimer(durationSec))}
+      onPress={() => onChoose(timer)}
       style={({ pressed }) => [
         styles.tile,
         { backgroundColor: isSelected ? theme.accent : theme.card },

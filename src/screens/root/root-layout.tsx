@@ -1,18 +1,24 @@
 import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
 import type { ReactNode } from 'react';
+import { Platform } from 'react-native';
 
 import { CloseButton } from '@/ui/close-button';
 import { useIsSystemDark, useTheme } from '@/ui/theme';
 
-import { ErrorBanner } from './error-banner';
 import { HEADER_OPTIONS } from './sheet-layout';
+import { withErrorBanner } from './with-error-banner';
 
 /** For a route that only acts on its link and leaves. */
-const UNSEEN = { presentation: 'transparentModal', headerShown: false, animation: 'none' } as const;
+const INVISIBLE = {
+  presentation: 'transparentModal',
+  headerShown: false,
+  animation: 'none',
+} as const;
 
 export function RootLayout(): ReactNode {
   const { accent, ground, text } = useTheme();
-  const base = useIsSystemDark() ? DarkTheme : DefaultTheme;
+  const isDark = useIsSystemDark();
+  const base = isDark ? DarkTheme : DefaultTheme;
   const colors = { ...base.colors, primary: accent, background: ground, card: ground, text };
 
   return (
@@ -22,14 +28,10 @@ export function RootLayout(): ReactNode {
           ...HEADER_OPTIONS,
           presentation: 'modal',
           headerLeft: () => <CloseButton />,
+          // iOS picks a readable style by itself.
+          statusBarStyle: Platform.select({ android: isDark ? 'light' : 'dark' } as const),
         }}
-        // A native sheet covers everything drawn beside the stack, so each gets its own banner.
-        screenLayout={({ children }) => (
-          <>
-            {children}
-            <ErrorBanner />
-          </>
-        )}
+        screenLayout={withErrorBanner}
       >
         <Stack.Screen
           name="index"
@@ -38,12 +40,15 @@ export function RootLayout(): ReactNode {
             headerShown: false,
             headerLeft: undefined,
             autoHideHomeIndicator: true,
+            statusBarHidden: true,
+            // Android would draw its three buttons on a bar of the system's colour, across the face.
+            navigationBarHidden: true,
           }}
         />
         <Stack.Screen name="modes" options={{ headerShown: false }} />
         <Stack.Screen name="settings" options={{ headerShown: false }} />
-        <Stack.Screen name="start" options={UNSEEN} />
-        <Stack.Screen name="+not-found" options={UNSEEN} />
+        <Stack.Screen name="start" options={INVISIBLE} />
+        <Stack.Screen name="+not-found" options={INVISIBLE} />
       </Stack>
     </ThemeProvider>
   );

@@ -3,6 +3,8 @@ import type { ReactNode } from 'react';
 
 import { CloseButton } from '@/ui/close-button';
 
+import { withErrorBanner } from './with-error-banner';
+
 export const HEADER_OPTIONS = {
   headerShadowVisible: false,
   headerTitleAlign: 'center',
@@ -12,7 +14,7 @@ export const HEADER_OPTIONS = {
 /** A sheet with screens of its own inside it. */
 export function SheetLayout(): ReactNode {
   return (
-    <Stack screenOptions={HEADER_OPTIONS}>
+    <Stack screenOptions={HEADER_OPTIONS} screenLayout={withErrorBanner}>
       <Stack.Screen name="index" options={{ headerLeft: () => <CloseButton /> }} />
     </Stack>
   );

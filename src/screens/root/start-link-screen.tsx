@@ -10,7 +10,7 @@ import { pomodoroFor } from '@/words/timer-names';
 
 /**
  * `/start?mode=pomodoro` or `/start?mode=duration&durationSec=300`. A control or a tile can't ask
- * before it replaces a running timer, so it sends the person here.
+ * before it replaces a running or paused timer, so it sends the person here.
  */
 export function StartLinkScreen(): null {
   const app = useApp();

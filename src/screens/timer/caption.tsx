@@ -1,59 +1,115 @@
 import { useLingui } from '@lingui/react/macro';
-import { type ReactNode, useEffect, useReducer } from 'react';
-import { StyleSheet } from 'react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-import { isLive, isSameProgress, projectedEnd } from '@/core/run';
-import type { Run } from '@/core/run-schema';
-import { MINUTE_MS } from '@/core/time';
-import { useIsInFront } from '@/state/app-state';
+import { joinCaption } from '@/core/caption';
+import { projectedEnd } from '@/core/run';
+import type { Countdown } from '@/core/run-schema';
+import { useRenderEachMinute } from '@/hooks/use-render-each-minute';
 import { useRun } from '@/state/run';
-import { useSharedRun } from '@/state/shared-link';
+import { useIsLinkOutOfDate } from '@/state/shared-link';
+import { useReading } from '@/state/ticker';
 import { useApp } from '@/state/use-app';
 import { Text } from '@/ui/text';
+import { useIsSideways } from '@/ui/use-is-sideways';
 
-/** The quiet line under the face: the timer's name, when it would end, and an outdated link. */
-export function Caption({ color }: { color: string }): ReactNode {
-  const { services } = useApp();
-  const { t } = useLingui();
+import { Announcement } from './announcement';
+import {
+  describeEnd,
+  describeNext,
+  describeSet,
+  describeTotalLeft,
+  nextPhase,
+} from './caption-words';
+import { MAX_CAPTION_SCALE, type Rect } from './timer-layout';
+import { useAlertHint, useGestureHint, useTapHint } from './use-caption-hints';
+
+/** The quiet words under the face: where the timer stands, and under that one note at most. */
+export function Caption({ rect, color }: { rect: Rect; color: string }): ReactNode {
+  const { clock, language } = useApp().services;
+  const { t, i18n } = useLingui();
   const run = useRun();
-  const sharedRun = useSharedRun();
-  const time = useEndTime(run);
-  const now = services.clock.now();
+  const now = clock.now();
+  const { status } = run.progress;
+  const tapHint = useTapHint(run);
+  const alertHint = useAlertHint(run);
+  const gestureHint = useGestureHint(run);
+  const linkHint = useIsLinkOutOfDate(run, now) && t`Link out of date`;
+  const fontSize = useIsSideways() ? 13 : 15;
+  useRenderEachMinute(status === 'running' ? undefined : projectedEnd(run, now));
 
-  const parts: string[] = [];
-  if (run.mode !== 'stopwatch' && run.progress.status === 'idle' && run.name) parts.push(run.name);
-  if (time) parts.push(t`Ends at ${time}`);
-  if (sharedRun && isLive(run, now) && !isSameProgress(sharedRun, run, now)) {
-    parts.push(t`Link out of date`);
+  function renderLines(): ReactNode {
+    const shared = { note: joinCaption([alertHint, linkHint]) || gestureHint, color, fontSize };
+    if (run.mode === 'stopwatch') return <Lines text={tapHint} {...shared} />;
+
+    const set = describeSet(run, i18n);
+    const next = status === 'running' && nextPhase(run);
+    if (next) {
+      return (
+        <LinesWithTimeLeft
+          run={run}
+          text={joinCaption([set, describeNext(next, i18n)])}
+          {...shared}
+        />
+      );
+    }
+    const name = status === 'idle' && run.name;
+    const end = describeEnd(run, now, i18n, language);
+    return <Lines text={joinCaption([tapHint, name, set, end])} {...shared} />;
   }
-  if (parts.length === 0) return null;
 
   return (
-    <Text
-      numberOfLines={2}
-      adjustsFontSizeToFit
-      maxFontSizeMultiplier={1.6}
-      style={[styles.caption, { color }]}
-    >
-      {parts.join(' · ')}
-    </Text>
+    <View testID="caption" style={[styles.caption, rect]}>
+      {renderLines()}
+      {alertHint !== '' && <Announcement message={alertHint} />}
+    </View>
   );
 }
 
-/** The clock time at which a stopped countdown would end. It slips, so this wakes once a minute. */
-function useEndTime(run: Run): string | undefined {
-  const { services } = useApp();
-  const { clock, language } = services;
-  const isInFront = useIsInFront();
-  const [, renderAgain] = useReducer((count: number) => count + 1, 0);
-  const endsAt = run.progress.status === 'running' ? undefined : projectedEnd(run, clock.now());
-
-  useEffect(() => {
-    if (endsAt === undefined || !isInFront) return undefined;
-    return clock.wakeAfter(MINUTE_MS - (endsAt % MINUTE_MS), renderAgain);
-  }, [endsAt, isInFront, clock]);
-
-  return endsAt === undefined ? undefined : language.formatClockTime(endsAt);
+interface LinesProps {
+  text: string;
+  /** What a screen reader says in place of `text`. */
+  spokenText?: string;
+  note: string;
+  color: string;
+  fontSize: number;
 }
 
-const styles = StyleSheet.create({ caption: { fontSize: 15, textAlign: 'center' } });
+/** This renders each second, so it is handed everything but the time. */
+function LinesWithTimeLeft({ run, text, ...rest }: LinesProps & { run: Countdown }): ReactNode {
+  const { services, i18n } = useApp();
+  useReading();
+  const { shown, spoken } = describeTotalLeft(run, services.clock.now(), i18n);
+  return (
+    <Lines text={joinCaption([text, shown])} spokenText={joinCaption([text, spoken])} {...rest} />
+  );
+}
+
+function Lines({ text, spokenText, note, color, fontSize }: LinesProps): ReactNode {
+  return (
+    <>
+      {text !== '' && (
+        <Text {...FITTED} aria-label={spokenText} style={[styles.line, { color, fontSize }]}>
+          {text}
+        </Text>
+      )}
+      {note !== '' && (
+        <Text {...FITTED} style={[styles.line, styles.note, { color }]}>
+          {note}
+        </Text>
+      )}
+    </>
+  );
+}
+
+const FITTED = {
+  numberOfLines: 2,
+  adjustsFontSizeToFit: true,
+  maxFontSizeMultiplier: MAX_CAPTION_SCALE,
+};
+
+const styles = StyleSheet.create({
+  caption: { position: 'absolute', justifyContent: 'center', gap: 2 },
+  line: { flexShrink: 1, textAlign: 'center', fontVariant: ['tabular-nums'] },
+  note: { fontSize: 12 },
+});

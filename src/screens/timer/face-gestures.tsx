@@ -10,8 +10,12 @@ import {
 } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { markGestureUsed } from '@/state/gesture-hints';
+import { useIsRinging } from '@/state/ringer';
 import { useSettings } from '@/state/settings';
+import { useApp } from '@/state/use-app';
 
+import type { Rect } from './timer-layout';
 import { useToggleRun } from './use-toggle-run';
 
 const MAX_TAP_TRAVEL = 12;
@@ -19,8 +23,19 @@ const MIN_SWIPE_TRAVEL = 80;
 /** A swipe that starts this close to the home bar is meant for the system. */
 const HOME_SWIPE_ZONE = 32;
 
-/** Tap to start or pause, hold for the modes, swipe up for Settings: anywhere on the screen. */
-export function FaceGestures({ children }: { children: ReactNode }): ReactNode {
+interface Props {
+  rect: Rect;
+  /** They are placed from the screen's corner, as the buttons are. */
+  children: ReactNode;
+}
+
+/**
+ * Tap to start or pause, hold for the modes, swipe up for Settings. The area stops short of the
+ * buttons, because on Android a gesture passes through any view that has no background.
+ */
+export function FaceGestures({ rect, children }: Props): ReactNode {
+  const app = useApp();
+  const isRinging = useIsRinging();
   const toggle = useToggleRun();
   const { showButton } = useSettings();
   const homeSwipeTop = useWindowDimensions().height - useSafeAreaInsets().bottom - HOME_SWIPE_ZONE;
@@ -28,7 +43,7 @@ export function FaceGestures({ children }: { children: ReactNode }): ReactNode {
   const tap = useTapGesture({
     testID: 'tap',
     runOnJS: true,
-    enabled: !showButton,
+    enabled: !showButton || isRinging,
     maxDistance: MAX_TAP_TRAVEL,
     onActivate: toggle,
   });
@@ -36,7 +51,10 @@ export function FaceGestures({ children }: { children: ReactNode }): ReactNode {
   const hold = useLongPressGesture({
     testID: 'hold',
     runOnJS: true,
-    onActivate: () => router.navigate('/modes'),
+    onActivate: () => {
+      markGestureUsed(app, 'hold');
+      router.navigate('/modes');
+    },
   });
 
   const swipe = usePanGesture({
@@ -46,17 +64,22 @@ export function FaceGestures({ children }: { children: ReactNode }): ReactNode {
     onDeactivate: ({ translationX, translationY, absoluteY, canceled }) => {
       const isUpwards = -translationY >= Math.max(MIN_SWIPE_TRAVEL, 2 * Math.abs(translationX));
       const startY = absoluteY - translationY;
-      if (isUpwards && startY < homeSwipeTop && !canceled) router.navigate('/settings');
+      if (canceled || !isUpwards || startY >= homeSwipeTop) return;
+      markGestureUsed(app, 'swipe');
+      router.navigate('/settings');
     },
   });
 
   return (
     <GestureDetector gesture={useCompetingGestures(swipe, hold, tap)}>
-      <View collapsable={false} style={styles.surface}>
-        {children}
+      <View collapsable={false} style={[styles.area, rect]}>
+        <View style={[styles.origin, { left: -rect.left, top: -rect.top }]}>{children}</View>
       </View>
     </GestureDetector>
   );
 }
 
-const styles = StyleSheet.create({ surface: { flex: 1 } });
+const styles = StyleSheet.create({
+  area: { position: 'absolute' },
+  origin: { position: 'absolute', right: 0, bottom: 0, pointerEvents: 'box-none' },
+});

@@ -11,34 +11,34 @@ import { useReading } from '@/state/ticker';
 import { useApp } from '@/state/use-app';
 import { Face, type FaceProps } from '@/ui/face/face';
 
-import { describeReading } from './describe-reading';
-import type { Frame } from './timer-layout';
+import { Announcement } from './announcement';
+import { describeReading, describeWarning } from './describe-reading';
+import type { Rect } from './timer-layout';
 import { useRunControls } from './use-run-controls';
 
 /** To a screen reader the face is one control, with every button as a named action. */
-export function LiveFace({ frame }: { frame: Frame }): ReactNode {
+export function LiveFace({ rect }: { rect: Rect }): ReactNode {
   const { t } = useLingui();
   const appearance = useSettings();
   const hundredths = useHundredths();
-  const { main, ...others } = useRunControls();
+  const controls = useRunControls();
 
-  const actions = [
-    main,
-    ...Object.values(others),
-    { name: 'modes', label: t`Modes`, perform: () => router.navigate('/modes') },
-    { name: 'settings', label: t`Settings`, perform: () => router.navigate('/settings') },
-  ];
+  const actions = Object.entries({
+    ...controls,
+    modes: { label: t`Modes`, perform: () => router.navigate('/modes') },
+    settings: { label: t`Settings`, perform: () => router.navigate('/settings') },
+  }).map(([name, control]) => ({ name, ...control }));
 
   return (
     <TickingFace
-      face={{ appearance, hundredths, width: frame.width, height: frame.height }}
+      face={{ appearance, hundredths, width: rect.width, height: rect.height }}
       accessibilityActions={actions.map(({ name, label }) => ({ name, label }))}
       onAccessibilityAction={({ nativeEvent }) =>
         actions.find(({ name }) => name === nativeEvent.actionName)?.perform()
       }
-      onAccessibilityTap={main.perform}
+      onAccessibilityTap={controls.activate.perform}
       testID="timer"
-      style={{ position: 'absolute', ...frame }}
+      style={{ position: 'absolute', ...rect }}
     />
   );
 }
@@ -47,13 +47,14 @@ interface TickingFaceProps extends ViewProps {
   face: Omit<FaceProps, 'reading'>;
 }
 
-/** The only part of the screen that renders each second. */
+/** This renders each second, so it is handed everything but the reading. */
 function TickingFace({ face, ...control }: TickingFaceProps): ReactNode {
   const { i18n } = useLingui();
   const reading = useReading();
   return (
     <View accessible role="button" aria-label={describeReading(reading, i18n)} {...control}>
       <Face reading={reading} {...face} />
+      {reading.warning && <Announcement message={describeWarning(reading, i18n)} />}
     </View>
   );
 }

@@ -1,47 +1,42 @@
 import { useLingui } from '@lingui/react/macro';
-import { router } from 'expo-router';
+import { type Href, router } from 'expo-router';
+import LayoutList from 'lucide-react-native/icons/layout-list';
 import Settings from 'lucide-react-native/icons/settings';
 import Share from 'lucide-react-native/icons/share';
-import Timer from 'lucide-react-native/icons/timer';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useRun } from '@/state/run';
-import { IconButton } from '@/ui/icon-button';
+import { type ButtonIcon, IconButton } from '@/ui/icon-button';
+import { useIsSideways } from '@/ui/use-is-sideways';
 
-export function MenuButtons({ color }: { color: string }): ReactNode {
+import type { Rect } from './timer-layout';
+
+/** Share is all that a running timer shows, so it has the corner either way up. */
+export function MenuButtons({ rect, color }: { rect: Rect; color: string }): ReactNode {
   const { t } = useLingui();
   const { mode, progress } = useRun();
+  const flexDirection = useIsSideways() ? 'row-reverse' : 'row';
   const isRunning = progress.status === 'running';
   const canShare = mode !== 'stopwatch' && (isRunning || progress.status === 'paused');
 
+  function buttonTo(href: Href, label: string, icon: ButtonIcon): ReactNode {
+    return (
+      <IconButton label={label} icon={icon} color={color} onPress={() => router.navigate(href)} />
+    );
+  }
+
   return (
-    <>
-      {!isRunning && (
-        <IconButton
-          label={t`Modes`}
-          icon={Timer}
-          color={color}
-          onPress={() => router.navigate('/modes')}
-        />
-      )}
-      {!isRunning && (
-        <IconButton
-          label={t`Settings`}
-          icon={Settings}
-          color={color}
-          onPress={() => router.navigate('/settings')}
-        />
-      )}
-      <View style={{ flex: 1 }} />
-      {canShare && (
-        <IconButton
-          label={t`Share`}
-          icon={Share}
-          color={color}
-          onPress={() => router.navigate('/share')}
-        />
-      )}
-    </>
+    <View style={[styles.row, rect, { flexDirection }]}>
+      {!isRunning && buttonTo('/modes', t`Modes`, LayoutList)}
+      {!isRunning && buttonTo('/settings', t`Settings`, Settings)}
+      <View style={styles.space} />
+      {canShare && buttonTo('/share', t`Share`, Share)}
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { position: 'absolute', alignItems: 'center' },
+  space: { flex: 1 },
+});

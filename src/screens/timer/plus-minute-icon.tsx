@@ -5,7 +5,7 @@ import { Text } from '@/ui/text';
 /** No picture says "one more minute" as plainly as the figure does. */
 export function PlusMinuteIcon({ color }: { color: string }): ReactNode {
   return (
-    <Text variant="caption" allowFontScaling={false} style={{ color, fontWeight: '700' }}>
+    <Text allowFontScaling={false} style={{ color, fontSize: 15, fontWeight: '600' }}>
       +1:00
     </Text>
   );

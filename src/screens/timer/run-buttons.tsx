@@ -1,38 +1,65 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsRinging } from '@/state/ringer';
 import { useRun } from '@/state/run';
 import { useSettings } from '@/state/settings';
 import { IconButton } from '@/ui/icon-button';
+import { useIsSideways } from '@/ui/use-is-sideways';
 
+import type { Rect } from './timer-layout';
 import { useRunControls } from './use-run-controls';
 
-/** Each button has a place of its own, so a second tap on the same spot never hits another. */
-export function RunButtons({ color }: { color: string }): ReactNode {
-  const { showButton } = useSettings();
-  const isRunning = useRun().progress.status === 'running';
-  const { main, ...others } = useRunControls();
-  const { resetOrUndo, addMinute, skip } = isRunning ? {} : others;
-  const places = showButton
-    ? [resetOrUndo, addMinute, main, skip, undefined]
-    : [resetOrUndo, addMinute, skip];
+// The button that is used most is in the middle, or sideways in the corner, under a thumb.
+const UPRIGHT_PLACES = {
+  usual: ['reset', 'back', 'addMinute', 'skip', 'empty'],
+  withMainButton: ['reset', 'back', 'main', 'skip', 'addMinute'],
+} as const;
+const SIDEWAYS_PLACES = {
+  usual: ['reset', 'back', 'skip', 'addMinute'],
+  withMainButton: ['reset', 'back', 'skip', 'addMinute', 'main'],
+} as const;
 
-  return places.map((control, place) => (
-    <View key={place} testID={`button-place-${place}`} style={styles.place}>
-      {control && (
-        <IconButton
-          label={control.label}
-          icon={control.icon}
-          color={color}
-          onPress={control.perform}
-          style={[styles.button, { borderColor: control === main ? color : `${color}66` }]}
-        />
-      )}
+/** Each button has a place of its own, so a second tap on the same spot never hits another. */
+export function RunButtons({ rect, color }: { rect: Rect; color: string }): ReactNode {
+  const { showButton } = useSettings();
+  const { status } = useRun().progress;
+  const isRinging = useIsRinging();
+  const { activate, reset, back, addMinute, skip } = useRunControls();
+  const { usual, withMainButton } = useIsSideways() ? SIDEWAYS_PLACES : UPRIGHT_PLACES;
+
+  const buttons = {
+    // If the main button cleared a finish, a second tap on it would start the timer again.
+    main: status === 'finished' && !isRinging ? undefined : activate,
+    reset: status === 'running' ? undefined : reset,
+    back,
+    addMinute,
+    skip,
+    empty: undefined,
+  };
+
+  return (
+    <View style={[styles.row, rect]}>
+      {(showButton ? withMainButton : usual).map((name) => (
+        <View key={name} testID="button-place" style={styles.place}>
+          {buttons[name] && (
+            <IconButton
+              label={buttons[name].label}
+              icon={buttons[name].icon}
+              color={color}
+              onPress={buttons[name].perform}
+              style={name === 'main' ? [styles.main, { borderColor: color }] : styles.button}
+            />
+          )}
+        </View>
+      ))}
     </View>
-  ));
+  );
 }
 
 const styles = StyleSheet.create({
-  place: { width: 52, pointerEvents: 'box-none' },
-  button: { height: 52, borderRadius: 26, borderWidth: 1 },
+  row: { position: 'absolute', flexDirection: 'row' },
+  place: { flex: 1, justifyContent: 'center' },
+  button: { flex: 1 },
+  main: { alignSelf: 'center', width: 46, height: 46, borderRadius: 23, borderWidth: 1 },
 });

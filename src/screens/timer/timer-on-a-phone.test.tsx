@@ -1,9 +1,10 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { changeSettings } from '@/state/settings';
 
 import { createPhone } from '../../../dev/stand-ins/phone';
 import {
+  face,
   openApp,
   perform,
   press,
@@ -60,4 +61,23 @@ describe('the phone', () => {
     expect(screen.queryByRole('alert')).toBeNull();
     expect(phone.disk.getItem('state')).toContain('pomodoro');
   });
+});
+
+test('the face makes room for an error banner', async () => {
+  await startPomodoro(createPhone({ failing: new Set(['save']) }));
+
+  await fireEvent(screen.getByTestId('banner-room'), 'layout', {
+    nativeEvent: { layout: { height: 100 } },
+  });
+
+  expect(face()).toHaveStyle({ top: 144 });
+});
+
+test.each(['Share', 'Modes'])('an error is shown on the %s sheet too', async (sheet) => {
+  await startPomodoro(createPhone({ failing: new Set(['save']) }));
+  await tapFace();
+
+  await press(sheet);
+
+  expect(screen.getByRole('alert')).toHaveTextContent(/couldn’t be saved/);
 });

@@ -1,11 +1,19 @@
 import { screen } from '@testing-library/react-native';
-import { Dimensions } from 'react-native';
+import { router } from 'expo-router';
+import { Profiler } from 'react';
+import { AccessibilityInfo, Dimensions } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
+import type { Run } from '@/core/run-schema';
+import { getRun } from '@/state/run';
+import { markRunShared } from '@/state/shared-link';
+
+import { createPhone } from '../../../dev/stand-ins/phone';
 import {
   chooseMode,
   face,
+  holdFace,
   openApp,
   perform,
   skipAhead,
@@ -13,6 +21,13 @@ import {
   tapFace,
   wait,
 } from '../../../dev/testing/drive-app';
+import { largestRoutine, TALK, THREE_TABATAS } from '../../../dev/testing/timers';
+
+async function start(timer: Run) {
+  const { app } = await openApp();
+  await perform(() => app.run.load(timer));
+  await tapFace();
+}
 
 function swipe(end: { translationX: number; translationY: number; absoluteY: number }) {
   return perform(() =>
@@ -119,21 +134,154 @@ describe('a swipe', () => {
   });
 });
 
-describe('the end time', () => {
-  test('is that of the whole run', async () => {
+describe('the caption', () => {
+  test('of an idle routine says how to start it, and when it would end', async () => {
     await openApp();
 
     await chooseMode(/^Pomodoro/);
 
-    expect(screen.getByText('Pomodoro · Ends at 11:10')).toBeOnTheScreen();
+    expect(screen.getByText('Tap to start · Pomodoro · Ends at 11:10')).toBeOnTheScreen();
   });
 
-  test('slips while the timer is paused', async () => {
+  test('has an end time that slips while the timer is paused', async () => {
     await startPomodoro();
     await tapFace();
 
     await wait(60_000);
 
-    expect(screen.getByText('Ends at 11:11')).toBeOnTheScreen();
+    expect(screen.getByText('Tap to resume · Ends at 11:11')).toBeOnTheScreen();
+  });
+
+  test('of a plain running timer is its end time alone', async () => {
+    await openApp();
+
+    await tapFace();
+
+    expect(screen.getByTestId('caption')).toHaveTextContent('Ends at 09:25');
+  });
+
+  test('of a running routine has the set, the next phase and what is left in all', async () => {
+    await start(THREE_TABATAS);
+
+    await skipAhead(324_000);
+    await wait(1000);
+
+    expect(screen.getByText('Set 2 of 3 · Next: Rest · 8:05 left')).toHaveAccessibleName(
+      'Set 2 of 3 · Next: Rest · 8 minutes 5 seconds left',
+    );
+  });
+
+  test.each([
+    ['an hour', 1, /^Ended at 09:20$/],
+    ['a day', 24, /^\w+ \d+ · Ended at 09:20$/],
+  ])('says when a timer ended, %s after its start', async (_name, hours, expected) => {
+    await start(TALK);
+
+    await skipAhead(hours * 3_600_000);
+
+    expect(screen.getByText(expected)).toBeOnTheScreen();
+  });
+
+  test('no longer names the hold once it has been used, even after a kill', async () => {
+    const { phone, kill } = await openApp();
+    await holdFace();
+    await kill();
+
+    await openApp(phone);
+
+    expect(screen.getByText('Swipe up for settings')).toBeOnTheScreen();
+  });
+
+  test('no longer names the swipe once it has been used', async () => {
+    await openApp();
+
+    await swipe({ translationX: 0, translationY: -200, absoluteY: 400 });
+    await perform(router.back);
+
+    expect(screen.getByText('Hold for modes')).toBeOnTheScreen();
+  });
+
+  test.each([
+    [{ grantsPermission: false }, 'Notifications off: can’t ring in the background'],
+    [{ allowsExactAlarms: false }, 'Exact alarms off: alerts may come late'],
+  ])('of a running timer warns on a phone with %j', async (setUp, expected) => {
+    await startPomodoro(createPhone(setUp));
+
+    expect(screen.getByText(expected)).toBeOnTheScreen();
+  });
+
+  test('says that a link is out of date after a pause', async () => {
+    const { app } = await startPomodoro();
+    await perform(() => markRunShared(app, getRun(app)));
+
+    await tapFace();
+
+    expect(screen.getByText('Link out of date')).toBeOnTheScreen();
+  });
+});
+
+describe('the bar', () => {
+  test('moves on with a routine', async () => {
+    await startPomodoro();
+
+    await skipAhead(800_000);
+
+    expect(screen.getByRole('progressbar')).toHaveAccessibilityValue({ now: 10 });
+  });
+
+  test('is left out for a plain timer', async () => {
+    await start(TALK);
+
+    expect(screen.queryByRole('progressbar')).toBeNull();
+  });
+});
+
+describe('a screen reader', () => {
+  test('is told of a warning once, and of no second', async () => {
+    await start(TALK);
+    const announce = jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
+
+    await skipAhead(899_000);
+    for (let second = 0; second < 3; second += 1) await wait(1000);
+
+    expect(announce.mock.calls).toEqual([['time warning']]);
+  });
+
+  test('finds the warning in the face’s name', async () => {
+    await start(TALK);
+
+    await skipAhead(1_140_000);
+
+    expect(face()).toHaveAccessibleName('1 minute left, running, final time warning');
+  });
+});
+
+describe('over time, the screen', () => {
+  test('drifts by a few points', async () => {
+    await start(TALK);
+
+    for (let minute = 0; minute < 5; minute += 1) await skipAhead(60_000);
+
+    expect(screen.getByTestId('drift')).toHaveStyle({
+      transform: [{ translateX: 3 }, { translateY: 3 }],
+    });
+  });
+
+  test('wakes once and commits once a second, even with 9,900 phases', async () => {
+    const onCommit = jest.fn();
+    const { app, phone } = await openApp(createPhone(), ({ children }) => (
+      <Profiler id="app" onRender={onCommit}>
+        {children}
+      </Profiler>
+    ));
+    await perform(() => app.run.load(largestRoutine()));
+    await tapFace();
+    await skipAhead(58_000);
+    onCommit.mockClear();
+    phone.wakeUps = 0;
+
+    for (let second = 0; second < 5; second += 1) await wait(1000);
+
+    expect([phone.wakeUps, onCommit.mock.calls.length]).toEqual([5, 5]);
   });
 });

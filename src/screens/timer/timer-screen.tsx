@@ -1,55 +1,82 @@
-import { useIsFocused } from 'expo-router';
-import { StatusBar } from 'expo-status-bar';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { faceColors } from '@/faces/colors';
+import { useOfferEditorDraft } from '@/hooks/use-offer-editor-draft';
 import { useOfferUnlockCode } from '@/hooks/use-offer-unlock-code';
 import { useSettings } from '@/state/settings';
+import { useApp } from '@/state/use-app';
+import { ErrorBanner } from '@/ui/error-banner';
 import { FaceBackdrop } from '@/ui/face/face-backdrop';
-import { SPACE, useIsSystemDark } from '@/ui/theme';
+import { useIsSystemDark } from '@/ui/theme';
+import { useIsSideways } from '@/ui/use-is-sideways';
 
 import { Caption } from './caption';
+import { Drift } from './drift';
 import { FaceGestures } from './face-gestures';
 import { LiveFace } from './live-face';
 import { MenuButtons } from './menu-buttons';
+import { RoutineProgress } from './routine-progress';
 import { RunButtons } from './run-buttons';
 import { timerLayout } from './timer-layout';
+import { UndoOffer } from './undo-offer';
+import { useDoubleTapGuard } from './use-double-tap-guard';
 
 export function TimerScreen(): ReactNode {
+  const app = useApp();
   const settings = useSettings();
-  const layout = timerLayout(useWindowDimensions(), useSafeAreaInsets());
-  const { controls } = faceColors(settings, { isSystemDark: useIsSystemDark() });
+  const insets = useSafeAreaInsets();
+  const [bannerHeight, setBannerHeight] = useState(0);
+  const { isGuarding, startGuarding } = useDoubleTapGuard();
+  const { controls, background } = faceColors(settings, { isSystemDark: useIsSystemDark() });
+  const layout = timerLayout({
+    ...useWindowDimensions(),
+    insets: { ...insets, top: insets.top + bannerHeight },
+    isSideways: useIsSideways(),
+    hasMainButton: settings.showButton,
+  });
   useOfferUnlockCode();
+  useOfferEditorDraft();
+
+  function undoOnce(): void {
+    if (isGuarding) return;
+    startGuarding();
+    app.run.undo();
+  }
 
   return (
-    <FaceBackdrop appearance={settings} style={styles.screen}>
-      <StatusBar hidden={useIsFocused()} />
-      <FaceGestures>
-        <LiveFace frame={layout.face} />
-        <View style={[styles.caption, layout.caption]}>
-          <Caption color={controls} />
-        </View>
-      </FaceGestures>
-      <View style={[styles.bar, layout.menuBar]}>
-        <MenuButtons color={controls} />
+    <FaceBackdrop appearance={settings} style={styles.fill}>
+      <View testID="timer-screen" style={[styles.fill, isGuarding && styles.untouchable]}>
+        <Drift>
+          <FaceGestures rect={layout.gestures}>
+            <LiveFace rect={layout.face} />
+            <RoutineProgress rect={layout.progress} color={controls} background={background} />
+            <Caption rect={layout.caption} color={controls} />
+          </FaceGestures>
+          <MenuButtons rect={layout.menu} color={controls} />
+          <RunButtons rect={layout.runButtons} color={controls} />
+          <UndoOffer
+            rect={layout.undo}
+            color={controls}
+            background={background}
+            onPress={undoOnce}
+          />
+        </Drift>
       </View>
-      <View style={[styles.bar, styles.runBar, layout.runBar]}>
-        <RunButtons color={controls} />
+      <View
+        testID="banner-room"
+        onLayout={({ nativeEvent }) => setBannerHeight(nativeEvent.layout.height)}
+        style={[styles.banner, { top: insets.top }]}
+      >
+        <ErrorBanner />
       </View>
     </FaceBackdrop>
   );
 }
 
 const styles = StyleSheet.create({
-  screen: { flex: 1 },
-  caption: { position: 'absolute', justifyContent: 'center' },
-  bar: {
-    position: 'absolute',
-    flexDirection: 'row',
-    alignItems: 'center',
-    pointerEvents: 'box-none',
-  },
-  runBar: { justifyContent: 'center', gap: SPACE.s },
+  fill: { flex: 1 },
+  untouchable: { pointerEvents: 'none' },
+  banner: { position: 'absolute', left: 0, right: 0 },
 });

@@ -1,12 +1,15 @@
 import { useLingui } from '@lingui/react/macro';
+import BellOff from 'lucide-react-native/icons/bell-off';
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import SkipBack from 'lucide-react-native/icons/skip-back';
 import SkipForward from 'lucide-react-native/icons/skip-forward';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 
 import { phaseCount } from '@/core/routine';
 import { canAddMinute, isLive } from '@/core/run';
+import { useIsRinging } from '@/state/ringer';
 import { useRun } from '@/state/run';
 import { useUndoableAction } from '@/state/undo';
 import { useApp } from '@/state/use-app';
@@ -16,58 +19,52 @@ import { PlusMinuteIcon } from './plus-minute-icon';
 import { useToggleRun } from './use-toggle-run';
 
 interface RunControl {
-  name: string;
   label: string;
   icon: ButtonIcon;
   perform: () => void;
 }
 
-interface RunControls {
-  main: RunControl;
-  resetOrUndo?: RunControl;
-  addMinute?: RunControl;
-  skip?: RunControl;
-}
+/** `activate` is the system's name for a control's main action, which here is a tap on the face. */
+type RunControls = { activate: RunControl } & Partial<
+  Record<'reset' | 'back' | 'addMinute' | 'skip' | 'undo', RunControl>
+>;
 
 /** What can be done to the run now: the buttons and the screen reader's actions alike. */
 export function useRunControls(): RunControls {
   const { services, run: actions } = useApp();
-  const toggle = useToggleRun();
   const { t } = useLingui();
   const run = useRun();
-  const canUndo = useUndoableAction() !== undefined;
+  const toggle = useToggleRun();
+  const isRinging = useIsRinging();
+  const undoable = useUndoableAction();
   const { status } = run.progress;
   const now = services.clock.now();
 
-  const mainLooks = {
+  const mainButtons = {
     idle: { label: t`Start`, icon: Play },
     running: { label: t`Pause`, icon: Pause },
     paused: { label: t`Resume`, icon: Play },
+    ringing: { label: t`Stop ringing`, icon: BellOff },
     finished: { label: t`Reset`, icon: RotateCcw },
   };
   const controls: RunControls = {
-    main: { name: 'activate', ...mainLooks[status], perform: toggle },
+    activate: { ...mainButtons[isRinging ? 'ringing' : status], perform: toggle },
   };
 
-  if (isLive(run, now)) {
-    const label = t`Reset`;
-    controls.resetOrUndo = { name: 'reset', label, icon: RotateCcw, perform: actions.reset };
-  } else if (canUndo) {
-    const label = t`Undo`;
-    controls.resetOrUndo = { name: 'undo', label, icon: Undo2, perform: actions.undo };
+  if (status !== 'idle') {
+    controls.reset = { label: t`Reset`, icon: RotateCcw, perform: actions.reset };
   }
   if (canAddMinute(run, now)) {
     const label = t`One more minute`;
-    controls.addMinute = {
-      name: 'addMinute',
-      label,
-      icon: PlusMinuteIcon,
-      perform: actions.addMinute,
-    };
+    controls.addMinute = { label, icon: PlusMinuteIcon, perform: actions.addMinute };
   }
   if (run.mode !== 'stopwatch' && phaseCount(run.routine) > 1 && isLive(run, now)) {
-    const label = t`Skip this phase`;
-    controls.skip = { name: 'skip', label, icon: SkipForward, perform: actions.skipPhase };
+    controls.back = { label: t`Restart phase or go back`, icon: SkipBack, perform: actions.goBack };
+    controls.skip = { label: t`Skip this phase`, icon: SkipForward, perform: actions.skipPhase };
+  }
+  if (undoable) {
+    const labels = { reset: t`Undo reset`, back: t`Undo going back`, skip: t`Undo skip` };
+    controls.undo = { label: labels[undoable], icon: Undo2, perform: actions.undo };
   }
   return controls;
 }

@@ -4,18 +4,19 @@ import { useLingui } from '@lingui/react/macro';
 import { useIsFocused } from 'expo-router';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { App } from '@/state/app';
-import { dismissError, useErrors } from '@/state/errors';
-import { type AppError } from '@/state/errors';
+import { type AppError, dismissError, useErrors } from '@/state/errors';
 import { useApp } from '@/state/use-app';
-import { IconButton } from '@/ui/icon-button';
-import { Text } from '@/ui/text';
-import { RADIUS, SPACE, useTheme } from '@/ui/theme';
-import { useAnnouncement } from '@/ui/use-announcement';
+
+import { DOUBLE_TAP_MS } from './double-tap';
+import { IconButton } from './icon-button';
+import { Text } from './text';
+import { RADIUS, SPACE, useTheme } from './theme';
+import { useAnnouncement } from './use-announcement';
 
 const MESSAGES: Record<AppError, MessageDescriptor> = {
   load: msg`Your saved data couldn’t be opened. It is untouched, and the app keeps trying. Until then, changes won’t be kept.`,
@@ -47,18 +48,39 @@ function retriesOf(app: App): Partial<Record<AppError, () => void>> {
   };
 }
 
-/** Tells of a failed save, schedule or the like, until it is put right or dismissed. */
+/**
+ * Tells of a failed save, schedule or the like, until it is put right or dismissed. It takes room
+ * of its own at the top of a screen, so it covers nothing.
+ */
 export function ErrorBanner(): ReactNode {
-  const [error] = useErrors();
-  const isFocused = useIsFocused();
-  return error && isFocused && <Banner error={error} />;
+  const { clock } = useApp().services;
+  const [firstError] = useErrors();
+  const error = useIsFocused() ? firstError : undefined;
+  const { left, right } = useSafeAreaInsets();
+  const [height, setHeight] = useState(0);
+
+  // The room is kept for a moment longer, so that no button slides under a second tap on Dismiss.
+  useEffect(() => {
+    if (error || height === 0) return undefined;
+    return clock.wakeAfter(DOUBLE_TAP_MS, () => setHeight(0));
+  }, [error, height, clock]);
+
+  if (!error) return <View style={{ height }} />;
+  return (
+    <View
+      key="banner"
+      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+      style={[styles.room, { marginLeft: left, marginRight: right }]}
+    >
+      <Banner error={error} />
+    </View>
+  );
 }
 
 function Banner({ error }: { error: AppError }): ReactNode {
   const app = useApp();
   const { t } = useLingui();
   const theme = useTheme();
-  const { bottom } = useSafeAreaInsets();
   const message = t(MESSAGES[error]);
   const retry = retriesOf(app)[error];
 
@@ -66,8 +88,8 @@ function Banner({ error }: { error: AppError }): ReactNode {
 
   const colors = { backgroundColor: theme.card, borderColor: theme.danger };
   return (
-    <View style={[styles.banner, colors, { bottom: bottom + 80 }]}>
-      <Text role="alert" variant="caption" style={styles.words}>
+    <View style={[styles.banner, colors]}>
+      <Text role="alert" variant="caption" maxFontSizeMultiplier={1.4} style={styles.words}>
         {message}
       </Text>
       {retry && <IconButton label={t`Try again`} icon={RefreshCw} onPress={retry} />}
@@ -77,11 +99,11 @@ function Banner({ error }: { error: AppError }): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  room: { paddingHorizontal: SPACE.l, paddingVertical: SPACE.s },
   banner: {
-    position: 'absolute',
     alignSelf: 'center',
-    width: '92%',
-    maxWidth: 560,
+    width: '100%',
+    maxWidth: 588,
     flexDirection: 'row',
     alignItems: 'center',
     borderRadius: RADIUS,

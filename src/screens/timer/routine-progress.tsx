@@ -1,0 +1,89 @@
+import { useLingui } from '@lingui/react/macro';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { HexColor } from '@/core/appearance';
+import { phaseCount } from '@/core/routine';
+import { barPosition, barStripes, type Stripe } from '@/core/routine-bar';
+import type { Countdown } from '@/core/run-schema';
+import { readableOn } from '@/faces/hex-color';
+import { useRun } from '@/state/run';
+import { useReading } from '@/state/ticker';
+import { useApp } from '@/state/use-app';
+import { Stripes } from '@/ui/routine-bar';
+
+import type { Rect } from './timer-layout';
+
+const STRIPE_HEIGHT = 4;
+const MARKER_WIDTH = 2;
+/** What WCAG asks of a graphic. */
+const STRIPE_CONTRAST = 3;
+
+interface Props {
+  rect: Rect;
+  color: HexColor;
+  background: HexColor;
+}
+
+/** A routine's bar, bright as far as the run has come. A timer of one phase has none. */
+export function RoutineProgress({ rect, color, background }: Props): ReactNode {
+  const { t } = useLingui();
+  const run = useRun();
+  if (run.mode === 'stopwatch' || phaseCount(run.routine) === 1) return null;
+
+  const stripes = barStripes(run.routine).map((stripe) => ({
+    ...stripe,
+    colorHex: stripe.colorHex && readableOn(background, stripe.colorHex, STRIPE_CONTRAST),
+  }));
+  return (
+    <TickingBar run={run} stripes={stripes} label={t`Routine progress`} rect={rect} color={color} />
+  );
+}
+
+interface TickingBarProps extends Omit<Props, 'background'> {
+  run: Countdown;
+  stripes: Stripe[];
+  label: string;
+}
+
+/** This renders each second. The stripes are memoised, so only the marker and the clip move. */
+function TickingBar({ run, stripes, label, rect, color }: TickingBarProps): ReactNode {
+  const { clock } = useApp().services;
+  const hasStarted = useReading().status !== 'idle';
+  const position = barPosition(stripes, run, clock.now());
+  const doneWidth = Math.round(position * rect.width);
+
+  return (
+    <View
+      accessible
+      role="progressbar"
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={Math.floor(position * 100)}
+      style={[styles.bar, rect]}
+    >
+      <Stripes stripes={stripes} defaultColor={color} style={styles.ahead} />
+      <View style={[styles.clip, { width: doneWidth }]}>
+        <View style={{ width: rect.width }}>
+          <Stripes stripes={stripes} defaultColor={color} style={styles.done} />
+        </View>
+      </View>
+      {hasStarted && <View style={[styles.marker, { left: doneWidth, backgroundColor: color }]} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { position: 'absolute', justifyContent: 'center' },
+  ahead: { height: STRIPE_HEIGHT, opacity: 0.4 },
+  done: { height: STRIPE_HEIGHT },
+  clip: { position: 'absolute', overflow: 'hidden' },
+  marker: {
+    position: 'absolute',
+    width: MARKER_WIDTH,
+    height: '100%',
+    marginLeft: -MARKER_WIDTH / 2,
+    borderRadius: MARKER_WIDTH / 2,
+  },
+});
