@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { faceColors } from '@/faces/colors';
 import { useOfferEditorDraft } from '@/hooks/use-offer-editor-draft';
 import { useOfferUnlockCode } from '@/hooks/use-offer-unlock-code';
+import { useReopenReceivedTimer } from '@/hooks/use-reopen-received-timer';
 import { useSettings } from '@/state/settings';
 import { useApp } from '@/state/use-app';
 import { ErrorBanner } from '@/ui/error-banner';
@@ -37,6 +38,7 @@ export function TimerScreen(): ReactNode {
     hasMainButton: settings.showButton,
   });
   useOfferUnlockCode();
+  useReopenReceivedTimer();
   useOfferEditorDraft();
 
   function undoOnce(): void {
