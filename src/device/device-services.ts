@@ -10,7 +10,6 @@ import { createEntitlementProvider } from './entitlement-provider';
 import { haptics } from './haptics';
 import { installRecord } from './install-record';
 import { language } from './language';
-import { silenceNotificationsInFront } from './notifications';
 import { createPlatformServices } from './platform-services';
 import { power } from './power';
 import { random } from './random';
@@ -18,7 +17,6 @@ import { createSharing } from './sharing';
 import { createStorage } from './storage';
 
 export function createDeviceServices(backendUrl: string): Services {
-  silenceNotificationsInFront(appState);
   return {
     ...createPlatformServices(),
     appIcon: createAppIcon(),
