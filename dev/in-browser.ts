@@ -28,7 +28,11 @@ export async function launchDevApp(): Promise<App> {
       ...services.language,
       formatClockTime: (at) => new Date(at).toLocaleTimeString([], { timeStyle: 'short' }),
     },
-    sharing: createSharing(backendUrl),
+    sharing: {
+      ...createSharing(backendUrl),
+      // In a browser, React Native's `Share` doesn't say whether the text was sent.
+      share: (text) => navigator.share({ text }).then(() => true),
+    },
     sound: createSound(),
   });
 

@@ -9,7 +9,7 @@ import { devCommands } from './commands';
 import { devEntitlements, devServerUrl } from './dev-store';
 import { createSeller } from './stand-ins/seller';
 
-/** A development build has the phone's real services, but for the store. */
+/** A development build has the phone's real services, except for the store. */
 export async function launchDevApp(): Promise<App> {
   const backendUrl = devServerUrl(new URL(`http://${Constants.expoConfig?.hostUri}`).hostname);
   const seller = { ...createSeller(), entitlement: { purchased: true } };

@@ -3,7 +3,7 @@ import { fastify, type FastifyInstance, type FastifyServerOptions, LogController
 import { NO_DATABASE, openDatabase } from './database';
 import { buyerRoutes } from './routes/buyer';
 import { sellerRoutes } from './routes/seller';
-import { viewerRoutes } from './routes/viewer';
+import { redirectBadUrl, viewerRoutes } from './routes/viewer';
 import type { Settings } from './settings';
 
 const BODY_LIMIT_BYTES = 4096;
@@ -32,6 +32,7 @@ export function buildApp({
     // A request's log line would hold the visitor's address.
     logController: new LogController({ disableRequestLogging: true }),
     trustProxy: settings.trustedProxies,
+    frameworkErrors: redirectBadUrl,
     bodyLimit: BODY_LIMIT_BYTES,
     requestTimeout: requestTimeoutMs,
     // By default Node allows the headers 60 s, which it then allows the body too, and it looks for
