@@ -169,3 +169,14 @@ test('a finish that falls while a Reset is being carried out is not left ringing
 
   expect(phone.deliveredAlerts).toEqual([]);
 });
+
+test('a refusal that leaves the permission askable, as on Android, is not asked again', async () => {
+  const { app, phone } = await launch();
+  const ask = jest.spyOn(app.services.notifications, 'askPermission').mockResolvedValue();
+
+  app.run.toggle();
+  await pass(0);
+  await leaveFor(phone, 1000);
+
+  expect(ask).toHaveBeenCalledTimes(1);
+});

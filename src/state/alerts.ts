@@ -7,7 +7,7 @@ import type { Context } from './context';
 import { attempt } from './errors';
 import { playPhaseEnd } from './feedback';
 import { isRunKnown, onStateStatusChange } from './load';
-import { askForPermissions, canAlert, refreshPermissions } from './permissions';
+import { askForPermission, canAlert, refreshPermissions } from './permissions';
 import { createQueue } from './queue';
 import { onRunChange } from './run';
 import { getSettings, onSettingsChange } from './settings';
@@ -31,18 +31,22 @@ const areAlertsMissing = storedValue('areAlertsMissing', false);
 export function syncAlerts(context: Context): Alerts {
   const { notifications, clock, log } = context.services;
   const enqueue = createQueue();
+  const enqueuePrompt = createQueue();
   let scheduled: Alert[] = [];
 
   async function scheduleWith(send: (alerts: Alert[]) => Promise<void>): Promise<void> {
     if (!isRunKnown(context)) return;
     try {
-      const permissions = await askForPermissions(context);
+      const permissions = await refreshPermissions(context);
+      // A prompt can stay open for long, and what is already allowed must not wait for it.
+      enqueuePrompt(askAndSchedule).catch(log.error);
       const wanted = alertsFor(getSnapshot(context), clock.now());
       const permitted = wanted.filter((alert) => canAlert(permissions, alert.ringsUntilStopped));
       await send(permitted);
       scheduled = permitted;
-      areAlertsMissing.set(context, permitted.length < wanted.length);
+      areAlertsMissing.set(context, wanted.length > 0 && permitted.length === 0);
     } catch (cause) {
+      scheduled = [];
       areAlertsMissing.set(context, true);
       throw cause;
     }
@@ -59,7 +63,6 @@ export function syncAlerts(context: Context): Alerts {
   const scheduleAll = (): Promise<void> => scheduleWith((alerts) => notifications.schedule(alerts));
 
   function scheduleNew(): Promise<void> {
-    if (areAlertsMissing.get(context)) return replaceAll();
     const isNew = ({ id, body }: Alert): boolean =>
       !scheduled.some((other) => other.id === id && other.body === body);
     return scheduleWith(async (alerts) => {
@@ -67,6 +70,10 @@ export function syncAlerts(context: Context): Alerts {
       await notifications.cancelAllExcept(alerts);
       await notifications.schedule(alerts.filter(isNew));
     });
+  }
+
+  async function askAndSchedule(): Promise<void> {
+    if (await askForPermission(context)) await run(scheduleAll);
   }
 
   async function wasHeard({ at, next }: Boundary, inFrontSince: EpochMs): Promise<boolean> {

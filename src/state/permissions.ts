@@ -14,13 +14,16 @@ export interface Permissions {
   canScheduleExactly: boolean;
 }
 
+const KINDS = ['notifications', 'alarms'] as const;
+type Kind = (typeof KINDS)[number];
+
 const permissions = sessionValue<Permissions>('permissions', {
   notifications: 'askable',
   alarms: 'askable',
   canScheduleExactly: true,
 });
 /** Android lets an app ask again after a refusal, but once in a launch is enough. */
-const refused = sessionValue('wasPermissionRefused', false);
+const asked = sessionValue<Kind[]>('askedPermissions', []);
 
 export const getPermissions = permissions.get;
 export const usePermissions = permissions.use;
@@ -37,29 +40,32 @@ export async function refreshPermissions(context: Context): Promise<Permissions>
     system.alarmPermission(),
     system.canScheduleExactly(),
   ]);
-  const isRefused = notifications === 'askable' && refused.get(context);
+  const wasAsked = (kind: Kind): boolean => asked.get(context).includes(kind);
+  const areNotificationsRefused = notifications === 'askable' && wasAsked('notifications');
+  // On Android the two are one permission, so that refusal counts for alarms too.
+  const areAlarmsRefused = alarms === 'askable' && (wasAsked('alarms') || areNotificationsRefused);
   permissions.set(context, {
-    notifications: isRefused ? 'denied' : notifications,
-    alarms: isRefused ? 'denied' : alarms,
+    notifications: areNotificationsRefused ? 'denied' : notifications,
+    alarms: areAlarmsRefused ? 'denied' : alarms,
     canScheduleExactly,
   });
   return permissions.get(context);
 }
 
-/** Asks for alarms when ringing is switched on, and for notifications at the first Start. */
-export async function askForPermissions(context: Context): Promise<Permissions> {
+/**
+ * Asks for notifications at the first Start, or for alarms once ringing is switched on. Resolves to
+ * whether there was anything to ask.
+ */
+export async function askForPermission(context: Context): Promise<boolean> {
   const { notifications: system, clock } = context.services;
+  const isNeeded = {
+    notifications: lastPhaseAhead(getRun(context), clock.now()) !== undefined,
+    alarms: getSettings(context).ringUntilStopped,
+  };
+  const kind = KINDS.find((each) => isNeeded[each] && permissions.get(context)[each] === 'askable');
+  if (!kind || !isInFront(context)) return false;
 
-  async function askIfNeeded(kind: 'notifications' | 'alarms', isNeeded: boolean): Promise<void> {
-    if (!isNeeded || !isInFront(context) || permissions.get(context)[kind] !== 'askable') return;
-    await (kind === 'alarms' ? system.askAlarmPermission() : system.askPermission());
-    if ((await refreshPermissions(context))[kind] !== 'askable') return;
-    refused.set(context, true);
-    await refreshPermissions(context);
-  }
-
-  await refreshPermissions(context);
-  await askIfNeeded('notifications', lastPhaseAhead(getRun(context), clock.now()) !== undefined);
-  await askIfNeeded('alarms', getSettings(context).ringUntilStopped);
-  return permissions.get(context);
+  await (kind === 'alarms' ? system.askAlarmPermission() : system.askPermission());
+  asked.set(context, [...asked.get(context), kind]);
+  return true;
 }

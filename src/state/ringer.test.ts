@@ -2,7 +2,8 @@ import { singleTimer } from '@/core/modes';
 import type { Run } from '@/core/run-schema';
 
 import { changeSettings } from './settings';
-import { type LaunchedApp, launchAndStart, leaveFor, pass } from '../../dev/testing/launch';
+import { createPhone } from '../../dev/stand-ins/phone';
+import { launch, launchAndStart, type LaunchedApp, leaveFor, pass } from '../../dev/testing/launch';
 import { tabata } from '../../dev/testing/timers';
 import { fakeTheClock } from '../../dev/testing/times';
 
@@ -84,4 +85,25 @@ test('a renewal leaves the system ringing', async () => {
   await app.alerts.renew();
 
   expect(phone.deliveredAlerts).toHaveLength(1);
+});
+
+test('the alarm is set while the question about notifications is still open', async () => {
+  const { app, phone } = await launch(createPhone({ alarmPermission: 'granted' }));
+  app.services.notifications.askPermission = () => new Promise(() => undefined);
+  changeSettings(app, { ringUntilStopped: true });
+
+  app.run.toggle();
+  await pass(0);
+
+  expect(phone.pendingAlerts).toMatchObject([{ ringsUntilStopped: true }]);
+});
+
+test('an alarm that rang with notifications off is not replayed', async () => {
+  const phone = createPhone({ permission: 'denied', alarmPermission: 'granted' });
+  const { app } = await launchAndStart(tabata({ rounds: 1 }), phone);
+  changeSettings(app, { ringUntilStopped: true });
+
+  await leaveFor(phone, 60_000);
+
+  expect(phone.sounds).toEqual([]);
 });
