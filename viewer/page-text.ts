@@ -1,10 +1,11 @@
 import { t } from '@lingui/core/macro';
 
+import { formatDuration, joinCaption } from '@/core/caption';
 import type { Reading } from '@/core/reading';
 import { totalMs } from '@/core/routine';
 import type { Countdown } from '@/core/run-schema';
 
-import { captionOf, durationText, joined } from './caption';
+import { captionOf } from './caption';
 import { byId, textSetter } from './elements';
 import { onChange } from './on-change';
 import type { PagePart } from './timer';
@@ -20,7 +21,7 @@ export function createPageText(): PagePart {
   const setMessageText = textSetter('message-text');
   const showHeading = onChange((run: Countdown | undefined) => {
     byId('name').textContent = run?.name ?? '';
-    byId('total').textContent = run ? `${t`Total`} ${durationText(totalMs(run.routine))}` : '';
+    byId('total').textContent = run ? `${t`Total`} ${formatDuration(totalMs(run.routine))}` : '';
     document.body.classList.toggle('has-timer', run !== undefined);
   });
 
@@ -36,7 +37,7 @@ export function createPageText(): PagePart {
     setMessageTitle(message?.title ?? '');
     setMessageText(message?.text ?? '');
     showHeading(view?.run);
-    document.title = view ? joined([time, status, label]) : appName;
+    document.title = view ? joinCaption([time, status, label]) : appName;
   };
 }
 
