@@ -43,7 +43,7 @@ export function DurationScreen(): ReactNode {
   return (
     <View style={[styles.fill, usePageStyle(), isSideways && styles.columns]}>
       <Stack.Screen options={{ title: t`Custom duration` }} />
-      <View style={[styles.group, isSideways && styles.fill]}>
+      <View style={[styles.group, isSideways && styles.wheelColumn]}>
         <DurationWheels
           minutes={minutes}
           seconds={seconds}
@@ -85,6 +85,7 @@ function loadedWarningsSec(app: App): number[] {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   columns: { flexDirection: 'row' },
+  wheelColumn: { flex: 1, justifyContent: 'center' },
   group: { gap: SPACE.s },
   endTime: { fontSize: 15, textAlign: 'center' },
 });

@@ -1,12 +1,14 @@
 import WheelPicker, { withVirtualized } from '@quidone/react-native-wheel-picker';
 import { type ReactElement, type ReactNode, useCallback, useState } from 'react';
-import { type AccessibilityActionEvent, StyleSheet, View } from 'react-native';
+import { type AccessibilityActionEvent, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Text } from '@/ui/text';
 import { SPACE, TOUCH_TARGET } from '@/ui/theme';
 
 const Wheel = withVirtualized(WheelPicker);
 const MAX_TEXT_SCALE = 1.4;
+/** On a shorter screen, five numbers would leave too little room for the rest of the page. */
+const TALL_SCREEN_HEIGHT = 700;
 
 export interface WheelItem {
   value: number;
@@ -26,6 +28,7 @@ interface Props {
 }
 
 export function NumberWheel({ label, valueText, unit, items, value, onChange }: Props): ReactNode {
+  const visibleItemCount = useWindowDimensions().height >= TALL_SCREEN_HEIGHT ? 5 : 3;
   // The wheel scrolls to any value that it is given, which would cut a flick short.
   const [restingValue, setRestingValue] = useState(value);
   const onTurn = useCallback(({ item }: { item: WheelItem }) => onChange(item.value), [onChange]);
@@ -58,6 +61,7 @@ export function NumberWheel({ label, valueText, unit, items, value, onChange }: 
           onValueChanged={({ item }) => setRestingValue(item.value)}
           enableScrollByTapOnItem
           itemHeight={TOUCH_TARGET}
+          visibleItemCount={visibleItemCount}
           renderItem={renderItem}
           renderOverlay={null}
         />

@@ -39,7 +39,7 @@ export function RecentTimers({ loaded, onChoose }: Props): ReactNode {
   );
 }
 
-/** The loaded timer always has a row to be marked in, even if it was chosen before the list was kept. */
+/** The loaded timer always gets a row. One that an earlier version loaded is not in the list. */
 function withLoadedTimer(recent: Countdown[], loaded: Run): Countdown[] {
   if (loaded.mode !== 'custom' && loaded.mode !== 'phased') return recent;
   if (recent.some((timer) => isSameTimer(timer, loaded))) return recent;

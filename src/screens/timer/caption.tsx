@@ -2,7 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { joinCaption } from '@/core/caption';
+import { joinCaption, wrapBetweenParts } from '@/core/caption';
 import { projectedEnd } from '@/core/run';
 import type { Countdown } from '@/core/run-schema';
 import { useRenderEachMinute } from '@/hooks/use-render-each-minute';
@@ -90,7 +90,7 @@ function Lines({ text, spokenText, note, color, fontSize }: LinesProps): ReactNo
     <>
       {text !== '' && (
         <Text {...FITTED} aria-label={spokenText} style={[styles.line, { color, fontSize }]}>
-          {text}
+          {wrapBetweenParts(text)}
         </Text>
       )}
       {note !== '' && (

@@ -25,7 +25,6 @@ const HOME_SWIPE_ZONE = 32;
 
 interface Props {
   rect: Rect;
-  /** They are placed from the screen's corner, as the buttons are. */
   children: ReactNode;
 }
 
@@ -73,7 +72,7 @@ export function FaceGestures({ rect, children }: Props): ReactNode {
   return (
     <GestureDetector gesture={useCompetingGestures(swipe, hold, tap)}>
       <View collapsable={false} style={[styles.area, rect]}>
-        <View style={[styles.origin, { left: -rect.left, top: -rect.top }]}>{children}</View>
+        {children}
       </View>
     </GestureDetector>
   );
@@ -81,5 +80,4 @@ export function FaceGestures({ rect, children }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   area: { position: 'absolute' },
-  origin: { position: 'absolute', right: 0, bottom: 0, pointerEvents: 'box-none' },
 });

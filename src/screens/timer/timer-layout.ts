@@ -8,10 +8,13 @@ const MARGIN = 8;
 /** With its navigation bar hidden, Android reports no inset at the bottom. */
 const BOTTOM_MARGIN = 16;
 const PROGRESS_HEIGHT = 10;
+const MAX_PROGRESS_WIDTH = 480;
 const MENU_BUTTON = 44;
 const MENU_WIDTH = 3 * MENU_BUTTON;
-/** On a small phone, the caption gives up its centring for more room. */
-const MIN_CENTRED_CAPTION_WIDTH = 300;
+const RUN_BUTTON = 50;
+const MAX_RUN_BUTTONS_WIDTH = 340;
+const ROOMY_CAPTION_WIDTH = 300;
+const SIDEWAYS_UNDO_WIDTH = 140;
 
 export interface Rect {
   left: number;
@@ -41,46 +44,56 @@ export function timerLayout(screen: Screen): TimerLayout {
   return screen.isSideways ? sideways(safe, screen) : upright(safe, screen);
 }
 
+/** The same place, measured from the corner of the view that holds it. */
+export function within(parent: Rect, rect: Rect): Rect {
+  return { ...rect, left: rect.left - parent.left, top: rect.top - parent.top };
+}
+
 /** The menu and Undo are above the face. The caption, the bar and the buttons are under it. */
 function upright(safe: Rect, screen: Screen): TimerLayout {
   const menu = { ...safe, height: MENU_BUTTON };
-  const runButtons = bottomOf(safe, 52);
+  const runButtons = bottomOf(safe, RUN_BUTTON);
   const progress = above(runButtons, PROGRESS_HEIGHT);
-  const caption = above(progress, captionHeight(56, screen));
+  const caption = above(progress, captionHeight(58, screen));
   const top = menu.top + menu.height;
   return {
     menu,
     undo: centred(menu, safe.width - 4 * MENU_BUTTON),
     gestures: { left: 0, top, width: screen.width, height: runButtons.top - top },
     face: { ...safe, top, height: caption.top - top },
-    progress: centred(progress, Math.min(safe.width - 48, 480)),
+    progress: barIn(progress),
     caption,
-    runButtons: centred(runButtons, Math.min(safe.width, 340)),
+    runButtons: centred(runButtons, Math.min(safe.width, MAX_RUN_BUTTONS_WIDTH)),
   };
 }
 
 /** There is no height to spare, so one row holds the menu, the caption and the buttons. */
 function sideways(safe: Rect, screen: Screen): TimerLayout {
-  const row = bottomOf(safe, captionHeight(46, screen) + PROGRESS_HEIGHT);
-  const buttonsWidth = (screen.hasMainButton ? 5 : 4) * 50;
-  const buttonsLeft = row.left + row.width - buttonsWidth;
-  const between = {
-    ...row,
-    left: row.left + MENU_WIDTH,
-    width: row.width - MENU_WIDTH - buttonsWidth,
+  const buttonsWidth = (screen.hasMainButton ? 5 : 4) * RUN_BUTTON;
+  const underDigits = centred(safe, safe.width - 2 * buttonsWidth);
+  const betweenButtons = {
+    ...safe,
+    left: safe.left + MENU_WIDTH,
+    width: safe.width - MENU_WIDTH - buttonsWidth,
   };
-  const underDigits = centred(row, row.width - 2 * buttonsWidth);
-  const middle = underDigits.width >= MIN_CENTRED_CAPTION_WIDTH ? underDigits : between;
-  const progress = bottomOf(middle, PROGRESS_HEIGHT);
+  // On a small phone, the caption first gives up its centring, and then takes another line.
+  const column = underDigits.width >= ROOMY_CAPTION_WIDTH ? underDigits : betweenButtons;
+  const textHeight = captionHeight(column.width >= ROOMY_CAPTION_WIDTH ? 46 : 64, screen);
+  const progress = bottomOf(column, PROGRESS_HEIGHT);
+  const row = bottomOf(safe, textHeight + PROGRESS_HEIGHT);
   return {
     menu: { ...row, width: MENU_WIDTH },
-    undo: { left: buttonsLeft, top: safe.top, width: buttonsWidth, height: MENU_BUTTON },
+    undo: rightOf({ ...safe, height: MENU_BUTTON }, SIDEWAYS_UNDO_WIDTH),
     gestures: { left: 0, top: 0, width: screen.width, height: row.top },
     face: { ...safe, height: row.top - safe.top },
-    progress: centred(progress, progress.width - 32),
-    caption: above(progress, row.height - PROGRESS_HEIGHT),
-    runButtons: { ...row, left: buttonsLeft, width: buttonsWidth },
+    progress: barIn(progress),
+    caption: above(progress, textHeight),
+    runButtons: rightOf(row, buttonsWidth),
   };
+}
+
+function barIn(rect: Rect): Rect {
+  return centred(rect, Math.min(0.88 * rect.width, MAX_PROGRESS_WIDTH));
 }
 
 /** Larger text needs taller lines, and more of them. */
@@ -91,6 +104,10 @@ function captionHeight(usualHeight: number, { fontScale }: Screen): number {
 
 function bottomOf(rect: Rect, height: number): Rect {
   return { ...rect, top: rect.top + rect.height - height, height };
+}
+
+function rightOf(rect: Rect, width: number): Rect {
+  return { ...rect, left: rect.left + rect.width - width, width };
 }
 
 function above(rect: Rect, height: number): Rect {

@@ -20,7 +20,7 @@ import { LiveFace } from './live-face';
 import { MenuButtons } from './menu-buttons';
 import { RoutineProgress } from './routine-progress';
 import { RunButtons } from './run-buttons';
-import { timerLayout } from './timer-layout';
+import { timerLayout, within } from './timer-layout';
 import { UndoOffer } from './undo-offer';
 import { useDoubleTapGuard } from './use-double-tap-guard';
 
@@ -41,8 +41,8 @@ export function TimerScreen(): ReactNode {
   useReopenReceivedTimer();
   useOfferEditorDraft();
 
+  /** A second tap would take back another action, or land on the face. */
   function undoOnce(): void {
-    if (isGuarding) return;
     startGuarding();
     app.run.undo();
   }
@@ -52,9 +52,13 @@ export function TimerScreen(): ReactNode {
       <View testID="timer-screen" style={[styles.fill, isGuarding && styles.untouchable]}>
         <Drift>
           <FaceGestures rect={layout.gestures}>
-            <LiveFace rect={layout.face} />
-            <RoutineProgress rect={layout.progress} color={controls} background={background} />
-            <Caption rect={layout.caption} color={controls} />
+            <LiveFace rect={within(layout.gestures, layout.face)} />
+            <RoutineProgress
+              rect={within(layout.gestures, layout.progress)}
+              color={controls}
+              background={background}
+            />
+            <Caption rect={within(layout.gestures, layout.caption)} color={controls} />
           </FaceGestures>
           <MenuButtons rect={layout.menu} color={controls} />
           <RunButtons rect={layout.runButtons} color={controls} />

@@ -35,7 +35,6 @@ export function UndoOffer({ rect, color, background, onPress }: Props): ReactNod
           pressed && { opacity: PRESSED_OPACITY },
         ]}
       >
-        <undo.icon size={16} color={color} />
         <Text
           variant="caption"
           numberOfLines={2}
@@ -52,16 +51,15 @@ export function UndoOffer({ rect, color, background, onPress }: Props): ReactNod
 }
 
 const styles = StyleSheet.create({
-  place: { position: 'absolute', pointerEvents: 'box-none' },
+  place: { position: 'absolute' },
   button: {
     height: TOUCH_TARGET,
     maxWidth: '100%',
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 6,
+    minWidth: 112,
+    justifyContent: 'center',
     paddingHorizontal: SPACE.m,
     borderRadius: TOUCH_TARGET / 2,
     borderWidth: 1,
   },
-  label: { flexShrink: 1, fontWeight: '600' },
+  label: { fontWeight: '600', textAlign: 'center' },
 });

@@ -5,7 +5,6 @@ import Play from 'lucide-react-native/icons/play';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import SkipBack from 'lucide-react-native/icons/skip-back';
 import SkipForward from 'lucide-react-native/icons/skip-forward';
-import Undo2 from 'lucide-react-native/icons/undo-2';
 
 import { phaseCount } from '@/core/routine';
 import { canAddMinute, isLive } from '@/core/run';
@@ -18,16 +17,24 @@ import type { ButtonIcon } from '@/ui/icon-button';
 import { PlusMinuteIcon } from './plus-minute-icon';
 import { useToggleRun } from './use-toggle-run';
 
-interface RunControl {
+interface Action {
   label: string;
-  icon: ButtonIcon;
   perform: () => void;
 }
 
-/** `activate` is the system's name for a control's main action, which here is a tap on the face. */
-type RunControls = { activate: RunControl } & Partial<
-  Record<'reset' | 'back' | 'addMinute' | 'skip' | 'undo', RunControl>
->;
+interface ButtonAction extends Action {
+  icon: ButtonIcon;
+}
+
+interface RunControls {
+  /** What a tap on the face does. This is the system's name for a control's main action. */
+  activate: ButtonAction;
+  reset?: ButtonAction;
+  back?: ButtonAction;
+  addMinute?: ButtonAction;
+  skip?: ButtonAction;
+  undo?: Action;
+}
 
 /** What can be done to the run now: the buttons and the screen reader's actions alike. */
 export function useRunControls(): RunControls {
@@ -64,7 +71,7 @@ export function useRunControls(): RunControls {
   }
   if (undoable) {
     const labels = { reset: t`Undo reset`, back: t`Undo going back`, skip: t`Undo skip` };
-    controls.undo = { label: labels[undoable], icon: Undo2, perform: actions.undo };
+    controls.undo = { label: labels[undoable], perform: actions.undo };
   }
   return controls;
 }
