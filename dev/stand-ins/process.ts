@@ -1,11 +1,8 @@
-import type { TableName } from '@/services/storage';
 import type { Cancel } from '@/services/system';
 
 import { StagedFailure } from './staged-failure';
 
-/** A table that is set to fail can be neither read nor written, as if it were damaged. */
-export type FailingCall =
-  'load' | 'save' | `${TableName}Table` | 'schedule' | 'sound' | 'surfaces' | 'icon' | 'share';
+export type FailingCall = 'load' | 'save' | 'schedule' | 'sound' | 'surfaces' | 'icon' | 'share';
 
 /** One launch of the app. Once it is killed, it gets no events and none of its calls arrive. */
 export interface AppProcess {

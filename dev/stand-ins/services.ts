@@ -1,4 +1,5 @@
 import type { Services } from '@/services/services';
+import { DamagedTableError } from '@/services/storage';
 import type { Snapshot } from '@/surfaces/snapshot';
 
 import { createStandInNotifications } from './notifications';
@@ -115,5 +116,5 @@ export function createStandIns(phone: Phone): StandIns {
 }
 
 function logUnlessStaged(cause: unknown): void {
-  if (!(cause instanceof StagedFailure)) console.error(cause);
+  if (!(cause instanceof StagedFailure || cause instanceof DamagedTableError)) console.error(cause);
 }

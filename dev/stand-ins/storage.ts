@@ -1,4 +1,9 @@
-import type { Storage, StoredRows, TableName } from '@/services/storage';
+import {
+  DamagedTableError,
+  type Storage,
+  type StoredRows,
+  type TableName,
+} from '@/services/storage';
 
 import type { AppProcess } from './process';
 
@@ -7,6 +12,9 @@ export interface Disk {
   getItem(table: string): string | null;
   setItem(table: string, json: string): void;
 }
+
+/** Put this on the disk in place of a table to damage it. */
+export const DAMAGED = 'damaged';
 
 export function createMemoryDisk(): Disk {
   const tables = new Map<string, string>();
@@ -31,11 +39,13 @@ export function writeRows(disk: Disk, table: TableName, rows: Partial<StoredRows
 export function createStandInStorage(disk: Disk, { call }: AppProcess): Storage {
   return {
     async read(table) {
-      await call('load', `${table}Table`);
-      return readRows(disk, table);
+      await call('load');
+      if (disk.getItem(table) !== DAMAGED) return readRows(disk, table);
+      disk.setItem(table, '{}');
+      throw new DamagedTableError('The stand-in table was damaged');
     },
     async write(table, rows) {
-      await call('save', `${table}Table`);
+      await call('save');
       writeRows(disk, table, rows);
     },
   };

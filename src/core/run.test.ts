@@ -117,10 +117,10 @@ describe('going back', () => {
     expect(reading).toMatchObject({ status: 'running', label, time });
   });
 
-  test('restarts a phase that was lengthened past its own length', () => {
+  test.each(['09:25:30', '09:26:02'])('at %s restarts a phase that was lengthened', (now) => {
     const longer = addMinute(pomodoro, at('09:25:30'));
 
-    const reading = readingAt(goBack(longer, at('09:25:30')), at('09:25:30'));
+    const reading = readingAt(goBack(longer, at(now)), at(now));
 
     expect(reading).toMatchObject({ label: 'Break 1/4', time: '05:00' });
   });

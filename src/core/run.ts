@@ -1,6 +1,6 @@
 import { lengthMs, phaseAt, phaseCount, phaseEndMs, totalMs } from './routine';
 import type { Countdown, Run, StampedRun, Stopwatch } from './run-schema';
-import { phasesAhead, progressAt } from './schedule';
+import { progressAt } from './schedule';
 import { DAY_MS, type EpochMs, MINUTE_MS, SECOND_MS } from './time';
 
 const JUST_STARTED_MS = 3 * SECOND_MS;
@@ -39,13 +39,6 @@ export function currentPhaseIndex(run: Countdown, now: EpochMs): number {
   const progress = progressAt(run, now);
   if (progress.status === 'idle') return 0;
   return progress.status === 'finished' ? phaseCount(run.routine) - 1 : progress.phaseIndex;
-}
-
-/** Whether a phase has just begun to count from its full length, and was not merely resumed. */
-export function isAtPhaseStart(run: Run, now: EpochMs): boolean {
-  const [phase] = phasesAhead(run, now, 1);
-  if (!phase || phase.endsAt - phase.startsAt !== lengthMs(phase)) return false;
-  return now >= phase.startsAt && now < phase.startsAt + SECOND_MS;
 }
 
 export function elapsedMs({ progress }: Stopwatch, now: EpochMs): number {
@@ -138,9 +131,11 @@ export function skipPhase(run: Run, now: EpochMs): Run {
 export function goBack(run: Run, now: EpochMs): Run {
   if (run.mode === 'stopwatch' || !isLive(run, now)) return run;
   const index = currentPhaseIndex(run, now);
+  const progress = progressAt(run, now);
   const countedMs = lengthMs(phaseAt(run.routine, index)) - remainingMs(run, now);
-  // Added minutes can make the count negative. Back then restarts the phase without them.
-  const hasJustStarted = countedMs >= 0 && countedMs < JUST_STARTED_MS;
+  // Added minutes make a phase look younger than it is, so the time since it started counts too.
+  const runningMs = progress.status === 'running' ? now - progress.startedAt : 0;
+  const hasJustStarted = countedMs >= 0 && Math.max(countedMs, runningMs) < JUST_STARTED_MS;
   return restartPhase(run, hasJustStarted ? Math.max(0, index - 1) : index, now);
 }
 

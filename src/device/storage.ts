@@ -3,7 +3,9 @@ import type { DpcTabular } from 'tinybase/persisters';
 import { createExpoSqlitePersister } from 'tinybase/persisters/persister-expo-sqlite';
 import { createStore, type Store } from 'tinybase/store';
 
-import type { Storage } from '@/services/storage';
+import { DamagedTableError, type Storage, type TableName } from '@/services/storage';
+
+const SQLITE_CORRUPT = 'database disk image is malformed';
 
 /**
  * A persister's load replaces its whole store, and its save sends every row. So each call gives it
@@ -26,14 +28,24 @@ export function createStorage(): Storage {
 
     await persister[direction]();
     await persister.destroy();
-    if (failures.length > 0)
-      throw new Error(`SQLite could not ${direction}`, { cause: failures[0] });
+    if (failures.length > 0) throw failures[0];
+  }
+
+  /** A damaged table can't be written to either. It is kept under another name, for recovery. */
+  async function setAside(table: TableName): Promise<DamagedTableError> {
+    const newName = `${table}_damaged_${Date.now()}`;
+    await database?.getAllAsync(`ALTER TABLE ${table} RENAME TO ${newName}`, []);
+    return new DamagedTableError(`The table is kept as ${newName}`);
   }
 
   return {
     async read(table) {
       const store = createStore();
-      await persist('load', store, { load: { [table]: table } });
+      try {
+        await persist('load', store, { load: { [table]: table } });
+      } catch (error) {
+        throw String(error).includes(SQLITE_CORRUPT) ? await setAside(table) : error;
+      }
       const rows = Object.entries(store.getTable(table));
       return Object.fromEntries(rows.map(([id, { json }]) => [id, String(json)]));
     },

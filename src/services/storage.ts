@@ -5,6 +5,9 @@ export type TableName = 'state' | 'timers';
 /** The JSON text of each row, by its id. */
 export type StoredRows = Record<string, string>;
 
+/** A read rejects with this once it has set a damaged table aside. The table is then empty. */
+export class DamagedTableError extends Error {}
+
 /** Both calls reject when they fail. */
 export interface Storage {
   read(table: TableName): Promise<StoredRows>;

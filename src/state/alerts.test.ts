@@ -180,3 +180,15 @@ test('a refusal that leaves the permission askable, as on Android, is not asked 
 
   expect(ask).toHaveBeenCalledTimes(1);
 });
+
+test('alerts that a Pause failed to cancel are cancelled when the phone is locked', async () => {
+  const { app, phone } = await launchAndStart(POMODORO);
+  phone.failing.add('schedule');
+  app.run.toggle();
+  await pass(0);
+  phone.failing.clear();
+
+  await leaveFor(phone, 3_600_000);
+
+  expect(phone.alertsGiven).toEqual([]);
+});

@@ -14,7 +14,7 @@ import { getSettings, onSettingsChange } from './settings';
 import { getSnapshot } from './snapshot';
 import { storedValue } from './store';
 
-/** The first two resolve to whether they worked. */
+/** `reschedule` and `renew` resolve to true if they worked. */
 export interface Alerts {
   /** Removes every alert of an earlier run, pending or delivered, and schedules this run's. */
   reschedule(): Promise<boolean>;
@@ -28,11 +28,12 @@ export interface Alerts {
 const areAlertsMissing = storedValue('areAlertsMissing', false);
 
 /** Keeps the pending notifications those of the present run. */
-export function syncAlerts(context: Context): Alerts {
+export function startAlertUpdates(context: Context): Alerts {
   const { notifications, clock, log } = context.services;
   const enqueue = createQueue();
   const enqueuePrompt = createQueue();
-  let scheduled: Alert[] = [];
+  /** What the system was last given. It is unknown after a failure. */
+  let scheduled: Alert[] | undefined = [];
 
   async function scheduleWith(send: (alerts: Alert[]) => Promise<void>): Promise<void> {
     if (!isRunKnown(context)) return;
@@ -46,7 +47,7 @@ export function syncAlerts(context: Context): Alerts {
       scheduled = permitted;
       areAlertsMissing.set(context, wanted.length > 0 && permitted.length === 0);
     } catch (cause) {
-      scheduled = [];
+      scheduled = undefined;
       areAlertsMissing.set(context, true);
       throw cause;
     }
@@ -60,11 +61,14 @@ export function syncAlerts(context: Context): Alerts {
       await notifications.schedule(alerts);
     });
 
-  const scheduleAll = (): Promise<void> => scheduleWith((alerts) => notifications.schedule(alerts));
+  function scheduleAll(): Promise<void> {
+    // After a failure, the alerts of an earlier run may still be pending.
+    return scheduled ? scheduleWith((alerts) => notifications.schedule(alerts)) : replaceAll();
+  }
 
   function scheduleNew(): Promise<void> {
     const isNew = ({ id, body }: Alert): boolean =>
-      !scheduled.some((other) => other.id === id && other.body === body);
+      !scheduled?.some((other) => other.id === id && other.body === body);
     return scheduleWith(async (alerts) => {
       // The app has sounded the boundary, so an alert that is running late must not sound it again.
       await notifications.cancelAllExcept(alerts);
@@ -73,7 +77,7 @@ export function syncAlerts(context: Context): Alerts {
   }
 
   async function askAndSchedule(): Promise<void> {
-    if (await askForPermission(context)) await run(scheduleAll);
+    if (await askForPermission(context)) await attemptInTurn(scheduleAll);
   }
 
   async function wasHeard({ at, next }: Boundary, inFrontSince: EpochMs): Promise<boolean> {
@@ -86,18 +90,18 @@ export function syncAlerts(context: Context): Alerts {
     return !(await notifications.pendingIds()).includes(alertId(at));
   }
 
-  const run = (task: () => Promise<void>): Promise<boolean> =>
+  const attemptInTurn = (task: () => Promise<void>): Promise<boolean> =>
     attempt(context, 'alerts', () => enqueue(task));
 
-  onRunChange(context, (hasAdvanced) => run(hasAdvanced ? scheduleNew : replaceAll));
-  onSettingsChange(context, () => run(scheduleAll));
+  onRunChange(context, (hasAdvanced) => attemptInTurn(hasAdvanced ? scheduleNew : replaceAll));
+  onSettingsChange(context, () => attemptInTurn(scheduleAll));
   // Reschedule when the app is opened or left, because a permission or the clock may have changed.
-  onAppStateChange(context, (isInFront) => run(isInFront ? replaceAll : scheduleAll));
-  onStateStatusChange(context, () => run(replaceAll));
+  onAppStateChange(context, (isInFront) => attemptInTurn(isInFront ? replaceAll : scheduleAll));
+  onStateStatusChange(context, () => attemptInTurn(replaceAll));
 
   return {
-    reschedule: () => run(replaceAll),
-    renew: () => run(scheduleAll),
+    reschedule: () => attemptInTurn(replaceAll),
+    renew: () => attemptInTurn(scheduleAll),
     playIfUnheard(boundary, inFrontSince) {
       // This goes through the queue, to ask the system before the old alerts are removed.
       enqueue(async () => {

@@ -1,16 +1,15 @@
 import { setupI18n } from '@lingui/core';
 import { createStore } from 'tinybase/store';
 
-import type { EpochMs } from '@/core/time';
 import type { Services } from '@/services/services';
 
-import { type Alerts, syncAlerts } from './alerts';
+import { type Alerts, startAlertUpdates } from './alerts';
 import { isInFront, updateAppState } from './app-state';
 import type { Context } from './context';
 import { createDatabase, type Database } from './database';
-import { syncDisplay } from './display';
+import { startDisplayUpdates } from './display';
 import { reportError } from './errors';
-import { syncIcon } from './icon';
+import { startIconUpdates } from './icon';
 import { getStateStatus, isStateLoaded, onStateStatusChange } from './load';
 import { updateLocale } from './locale';
 import { createPurchaseActions, type PurchaseActions } from './purchase';
@@ -21,11 +20,11 @@ import {
   clearSeenFinish,
   createRunActions,
   onTimerEdited,
-  refreshIdleRun,
+  reloadIdleTimer,
   type RunActions,
 } from './run';
 import { onSettingsChange } from './settings';
-import { syncSurfaces } from './surfaces';
+import { startSurfaceUpdates } from './surfaces';
 import { createTicker } from './ticker';
 import { createTickerSounds } from './ticker-sounds';
 import { syncFirstLaunch, updateTrial, watchTrial } from './trial';
@@ -50,58 +49,65 @@ export async function launchApp(services: Services): Promise<App> {
 
   // A single failure at launch is not worth a banner, so the load gets a second try at once.
   if (!(await database.sync())) await database.sync();
-  const status = getStateStatus(context);
-  if (status !== 'loaded') reportError(context, status === 'unread' ? 'load' : status);
+  if (getStateStatus(context) === 'unread') reportError(context, 'load');
 
   const ringer = createRinger(context);
   const ticker = createTicker(context, createTickerSounds(context, ringer));
   const app: App = {
     ...context,
-    run: createRunActions(context, ticker.tick),
+    run: createRunActions(context, ticker),
     purchase: createPurchaseActions(context, database.sync),
     database,
-    alerts: syncAlerts(context),
+    alerts: startAlertUpdates(context),
     stopRinging: ringer.stop,
-    updateSurfaces: syncSurfaces(context),
-    updateDisplay: syncDisplay(context),
-    updateIcon: syncIcon(context),
+    updateSurfaces: startSurfaceUpdates(context),
+    updateDisplay: startDisplayUpdates(context),
+    updateIcon: startIconUpdates(context),
   };
   watchTrial(context);
   watchPurchase(context);
 
+  let inFrontSince = appState.launchedAt();
+
   /** Takes in all that may have changed while the app was closed or behind. */
-  function catchUp(inFrontSince: EpochMs): void {
+  function catchUp(): void {
     updateTrial(context);
     updateLocale(context);
     adoptOutsideRun(context);
-    refreshIdleRun(context);
+    reloadIdleTimer(context);
     updateAppState(context);
     reportUnreadableData(context);
     const missed = ticker.tickSilently(clock.now());
     if (missed) app.alerts.playIfUnheard(missed, inFrontSince);
   }
 
-  function start(): void {
-    clearSeenFinish(context);
-    catchUp(appState.launchedAt());
+  function handleLoad(): void {
+    catchUp();
     // This is best effort, and nothing that a person could put right.
     if (isStateLoaded(context)) syncFirstLaunch(context).catch(log.error);
   }
 
-  function refreshRun(): void {
+  function handleAppStateChange(): void {
+    if (appState.isInFront() === isInFront(context)) return;
+    // When the app is leaving, a boundary that is just due is still the app's to sound.
+    ticker.tick(clock.now());
+    inFrontSince = clock.now();
+    catchUp();
+  }
+
+  function showLatestRun(): void {
     adoptOutsideRun(context);
-    refreshIdleRun(context);
+    reloadIdleTimer(context);
     ticker.tick(clock.now());
   }
 
-  appState.onChange(() => {
-    if (appState.isInFront() !== isInFront(context)) catchUp(clock.now());
-  });
-  surfaces.onRunChanged(refreshRun);
-  onSettingsChange(context, refreshRun);
-  onTimerEdited(context, refreshRun);
-  // When the load only works later, the app starts again from the stored state.
-  onStateStatusChange(context, start);
-  start();
+  appState.onChange(handleAppStateChange);
+  surfaces.onRunChanged(showLatestRun);
+  onSettingsChange(context, showLatestRun);
+  onTimerEdited(context, showLatestRun);
+  onStateStatusChange(context, handleLoad);
+
+  clearSeenFinish(context);
+  handleLoad();
   return app;
 }

@@ -81,6 +81,15 @@ test('a timer saved before the others are loaded joins them', async () => {
   expect(getTimerNames(app).sort()).toEqual(['New', 'Old']);
 });
 
+test('a timer keeps a name that TinyBase would refuse as a cell of its own', async () => {
+  const { app, phone } = await launch();
+
+  saveTimer(app, { ...tabata(), name: '\uFFFDbung' });
+  await pass(0);
+
+  expect(storedTimers(phone)).toMatchObject([{ name: '\uFFFDbung' }]);
+});
+
 describe('on a full disk', () => {
   async function saveTimerAndDismissBanner() {
     const launched = await launch();
@@ -129,6 +138,18 @@ describe('on a full disk', () => {
     await pass(60_000);
 
     expect(storedTimers(phone)).toEqual([]);
+  });
+
+  test('loading the timers does not undo an edit that is still unsaved', async () => {
+    const { app, phone } = await launch();
+    saveTimer(app, tabata(), 'mine');
+    await pass(0);
+    phone.failing.add('save');
+    saveTimer(app, { ...tabata(), name: 'Edited' }, 'mine');
+
+    await app.database.loadTimers();
+
+    expect(getTimerNames(app)).toEqual(['Edited']);
   });
 
   test('the retries do not bring a dismissed banner back', async () => {

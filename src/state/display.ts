@@ -3,17 +3,16 @@ import { type EpochMs, MINUTE_MS } from '@/core/time';
 
 import { isInFront, onAppStateChange } from './app-state';
 import type { Context } from './context';
-import { attempt } from './errors';
-import { createQueue } from './queue';
+import { createQueuedAttempt } from './errors';
 import { isRinging, onRingingChange } from './ringer';
 import { getRun, onRunChange } from './run';
 import { getSettings, onSettingsChange } from './settings';
 import { createTimeout } from './timeout';
 
 /** Holds the screen awake while the face counts, and turns it as Settings asks. */
-export function syncDisplay(context: Context): () => Promise<boolean> {
+export function startDisplayUpdates(context: Context): () => Promise<boolean> {
   const { clock, display, power } = context.services;
-  const enqueue = createQueue();
+  const enqueue = createQueuedAttempt(context, 'display');
   const release = createTimeout(context);
   /** When the run last stopped by itself, to finish or to wait for a tap. */
   let stoppedAt = 0;
@@ -39,8 +38,7 @@ export function syncDisplay(context: Context): () => Promise<boolean> {
     await display.lockLandscape(landscape);
   }
 
-  const updateDisplay = (): Promise<boolean> =>
-    attempt(context, 'display', () => enqueue(applySettings));
+  const updateDisplay = (): Promise<boolean> => enqueue(applySettings);
 
   onRunChange(context, (hasAdvanced) => {
     stoppedAt = hasAdvanced ? clock.now() : 0;

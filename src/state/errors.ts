@@ -1,10 +1,12 @@
 import type { Context } from './context';
+import { createQueue } from './queue';
 import { sessionValue } from './store';
 
 /** Something that went wrong outside the app. A banner puts it into words. */
 export type AppError =
   | 'load'
   | 'newerFormat'
+  | 'unreadableState'
   | 'unreadableRun'
   | 'unreadablePurchase'
   | 'unreadableSettings'
@@ -33,7 +35,7 @@ export function dismissError(context: Context, error: AppError): void {
   errors.set(context, others);
 }
 
-/** Reports the error if the task fails, and dismisses it if it works. Resolves to which it was. */
+/** Reports the error if the task fails, and dismisses it if it works. Resolves to true if it worked. */
 export async function attempt(
   context: Context,
   error: AppError,
@@ -48,4 +50,13 @@ export async function attempt(
     reportError(context, error);
     return false;
   }
+}
+
+/** Like `attempt`, for tasks that must not overlap. */
+export function createQueuedAttempt(
+  context: Context,
+  error: AppError,
+): (task: () => Promise<void>) => Promise<boolean> {
+  const enqueue = createQueue();
+  return (task) => attempt(context, error, () => enqueue(task));
 }

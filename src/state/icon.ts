@@ -2,17 +2,16 @@ import { isLive } from '@/core/run';
 
 import { isInFront, onAppStateChange } from './app-state';
 import type { Context } from './context';
-import { attempt } from './errors';
+import { createQueuedAttempt } from './errors';
 import { isStateLoaded } from './load';
 import { getIsPro } from './pro';
-import { createQueue } from './queue';
 import { getRun, onRunChange } from './run';
 import { getSettings, onSettingsChange } from './settings';
 
 /** Keeps the app's icon the one in effect, and returns the function that updates it. */
-export function syncIcon(context: Context): () => Promise<boolean> {
+export function startIconUpdates(context: Context): () => Promise<boolean> {
   const { appIcon, clock } = context.services;
-  const enqueue = createQueue();
+  const enqueue = createQueuedAttempt(context, 'icon');
 
   async function applyIcon(): Promise<void> {
     if (!isStateLoaded(context) || !isInFront(context)) return;
@@ -21,7 +20,7 @@ export function syncIcon(context: Context): () => Promise<boolean> {
     await appIcon.set(getSettings(context).iconId);
   }
 
-  const updateIcon = (): Promise<boolean> => attempt(context, 'icon', () => enqueue(applyIcon));
+  const updateIcon = (): Promise<boolean> => enqueue(applyIcon);
 
   onRunChange(context, () => {
     if (!getIsPro(context)) void updateIcon();

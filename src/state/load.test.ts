@@ -1,11 +1,14 @@
 import { singleTimer } from '@/core/modes';
 
+import { launchApp } from './app';
 import { getErrors } from './errors';
 import { getTimerNames } from './saved-timers';
 import { changeSettings, getSettings } from './settings';
 import { getReading } from './ticker';
 import { createPhone, type Phone } from '../../dev/stand-ins/phone';
-import { readRows, writeRows } from '../../dev/stand-ins/storage';
+import { createStandIns } from '../../dev/stand-ins/services';
+import { StagedFailure } from '../../dev/stand-ins/staged-failure';
+import { DAMAGED, readRows, writeRows } from '../../dev/stand-ins/storage';
 import { launch, launchAndStart, leaveFor, pass } from '../../dev/testing/launch';
 import { POMODORO, tabata } from '../../dev/testing/timers';
 import { at, fakeTheClock } from '../../dev/testing/times';
@@ -79,6 +82,28 @@ describe('when the load fails with a Pomodoro running', () => {
     expect(getErrors(app)).toEqual([]);
   });
 
+  test('a retry that works leaves a finish on the screen', async () => {
+    const { app, phone } = await relaunch();
+    app.run.load(singleTimer(5));
+    app.run.toggle();
+    await pass(6000);
+
+    phone.failing.clear();
+    await pass(10_000);
+
+    expect(getReading(app).status).toBe('finished');
+  });
+
+  test('a retry that works puts the alerts and the surfaces right', async () => {
+    const { phone } = await relaunch();
+    Object.assign(phone, { pendingAlerts: [], shownSnapshot: undefined });
+
+    phone.failing.clear();
+    await pass(10_000);
+
+    expect(phone).toMatchObject({ pendingAlerts: { length: 8 }, shownSnapshot: { locale: 'en' } });
+  });
+
   test('a retry that works keeps a timer that was started meanwhile', async () => {
     const { app, phone } = await relaunch();
     app.run.load(singleTimer(300));
@@ -90,6 +115,17 @@ describe('when the load fails with a Pomodoro running', () => {
 
     expect([getSettings(app).iconId, getReading(app).time]).toEqual(['amber', '04:00']);
   });
+});
+
+test('one SQL error at launch goes unnoticed', async () => {
+  const { phone, kill } = await launchAndStart(POMODORO);
+  kill();
+  const { services } = createStandIns(phone);
+  jest.spyOn(services.storage, 'read').mockRejectedValueOnce(new StagedFailure());
+
+  const app = await launchApp(services);
+
+  expect([getReading(app).label, getErrors(app)]).toEqual(['Work 1/4', []]);
 });
 
 describe('data of a newer format', () => {
@@ -120,7 +156,8 @@ describe('unreadable data', () => {
       writeRows(phone.disk, 'state', { purchase: CUT_PURCHASE }),
     unreadableSettings: (phone: Phone) => writeRows(phone.disk, 'state', { settings: '{"sty' }),
     unreadableTimer: (phone: Phone) => writeRows(phone.disk, 'timers', { cut: '{"name":"Le' }),
-    unreadableTimers: (phone: Phone) => void phone.failing.add('timersTable'),
+    unreadableTimers: (phone: Phone) => phone.disk.setItem('timers', DAMAGED),
+    unreadableState: (phone: Phone) => phone.disk.setItem('state', DAMAGED),
   };
 
   /** Opens the app and My timers, and returns what the person was told. */

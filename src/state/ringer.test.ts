@@ -107,3 +107,13 @@ test('an alarm that rang with notifications off is not replayed', async () => {
 
   expect(phone.sounds).toEqual([]);
 });
+
+test('stopping the ringing cuts off the sound that is playing', async () => {
+  const { app } = await startRinging();
+  const stop = jest.spyOn(app.services.sound, 'stop');
+  await pass(60_000);
+
+  app.stopRinging();
+
+  expect(stop).toHaveBeenCalled();
+});

@@ -98,6 +98,16 @@ describe('Undo', () => {
     expect([afterOne, getReading(app).label]).toEqual(['Break 1/4', 'Work 1/4']);
   });
 
+  test('does not replace a timer that a shortcut has started since', async () => {
+    const { app } = await tenMinutesIntoPomodoro();
+    app.run.reset();
+    app.run.command({ type: 'start', timer: { mode: 'stopwatch' } });
+
+    app.run.undo();
+
+    expect(getRun(app).mode).toBe('stopwatch');
+  });
+
   test('is over after 8 seconds', async () => {
     const { app } = await tenMinutesIntoPomodoro();
     app.run.reset();

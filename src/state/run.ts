@@ -48,16 +48,19 @@ export function onRunChange(context: Context, listener: (hasAdvanced: boolean) =
   });
 }
 
-export function createRunActions(context: Context, tick: (now: EpochMs) => void): RunActions {
+export function createRunActions(
+  context: Context,
+  ticker: Record<'tick' | 'tickAfterAction', (now: EpochMs) => void>,
+): RunActions {
   const undoHistory = createUndoHistory(context);
 
   /** An action starts from the newest run, and never swallows a chime that is just due. */
   function perform<T>(action: (run: Run, now: EpochMs) => T): T {
     const now = context.services.clock.now();
     adoptOutsideRun(context);
-    tick(now);
+    ticker.tick(now);
     const result = context.store.transaction(() => action(getRun(context), now));
-    tick(now);
+    ticker.tickAfterAction(now);
     return result;
   }
 
@@ -84,7 +87,7 @@ export function createRunActions(context: Context, tick: (now: EpochMs) => void)
       }),
     load: (timer) =>
       perform((_run, now) => {
-        onTimerChosen(context, timer);
+        recordChoice(context, timer);
         changeRun(context, timer, now);
       }),
     command: (command) =>
@@ -92,7 +95,7 @@ export function createRunActions(context: Context, tick: (now: EpochMs) => void)
         const pomodoro = pomodoroFor(getSettings(context), context.i18n);
         const result = applyCommand(run, command, now, pomodoro);
         if (result.outcome !== 'done') return result;
-        if (command.type === 'start') onTimerChosen(context, result.run);
+        if (command.type === 'start') recordChoice(context, result.run);
         clearUndoHistory(context);
         changeRun(context, result.run, now);
         return result;
@@ -100,7 +103,7 @@ export function createRunActions(context: Context, tick: (now: EpochMs) => void)
   };
 }
 
-/** Stores how far the run has come, so that a boundary is dealt with once, and returns that. */
+/** Stores how far the run has come, so that a boundary is dealt with once. Returns that boundary. */
 export function advanceRun(context: Context, now: EpochMs): Boundary | undefined {
   const { run, changedAt } = stampedRun.get(context);
   const boundary = boundaryPassed(run, now);
@@ -114,19 +117,18 @@ export function adoptOutsideRun(context: Context): void {
     const outside = context.services.surfaces.readRun();
     const { run, changedAt } = stampedRun.get(context);
     if (!outside || outside.changedAt <= changedAt) return;
-    if (!isSameTimer(outside.run, run)) onTimerChosen(context, outside.run);
+    if (!isSameTimer(outside.run, run)) recordChoice(context, outside.run);
     clearUndoHistory(context);
-    stampedRun.set(context, { ...outside, run: upToDate(context, outside.run) });
+    stampedRun.set(context, { ...outside, run: withLatestTimer(context, outside.run) });
   } catch (cause) {
     context.services.log.error(cause);
     reportError(context, 'surfaces');
   }
 }
 
-/** An idle timer follows its edits, the language and Pomodoro's setting. */
-export function refreshIdleRun(context: Context): void {
+export function reloadIdleTimer(context: Context): void {
   const { run, changedAt } = stampedRun.get(context);
-  stampedRun.set(context, { run: upToDate(context, run), changedAt });
+  stampedRun.set(context, { run: withLatestTimer(context, run), changedAt });
 }
 
 /** Follows a saved timer that was edited. With no `edited` timer, it was deleted. */
@@ -141,7 +143,7 @@ export function clearSeenFinish(context: Context): void {
   const { run, changedAt } = stampedRun.get(context);
   const reading = readingAt(run, context.services.clock.now(), getSettings(context).endBehaviour);
   if (run.progress.status !== 'finished' || reading.changesAt !== undefined) return;
-  stampedRun.set(context, { run: upToDate(context, transitions.reset(run)), changedAt });
+  stampedRun.set(context, { run: withLatestTimer(context, transitions.reset(run)), changedAt });
 }
 
 /** Stores a change that the person made. */
@@ -149,16 +151,17 @@ function changeRun(context: Context, run: Run, now: EpochMs): void {
   const previous = stampedRun.get(context);
   const isUsed = run.progress.status !== 'idle' || previous.run.progress.status !== 'idle';
   if (isUsed) usedSinceLaunch.set(context, true);
-  stampedRun.set(context, transitions.stamp(upToDate(context, run), previous, now));
+  stampedRun.set(context, transitions.stamp(withLatestTimer(context, run), previous, now));
 }
 
-function onTimerChosen(context: Context, timer: Run): void {
+function recordChoice(context: Context, timer: Run): void {
   rememberTimer(context, transitions.reset(timer));
   forgetLinkToOtherTimer(context, timer);
   editedTimer.set(context, null);
 }
 
-function upToDate(context: Context, run: Run): Run {
+/** An idle timer follows its edits, the language and Pomodoro's setting. A live run doesn't. */
+function withLatestTimer(context: Context, run: Run): Run {
   if (run.progress.status !== 'idle') return run;
   if (run.mode === 'pomodoro') return pomodoroFor(getSettings(context), context.i18n);
   const edited = editedTimer.get(context);

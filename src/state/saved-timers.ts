@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { useRow, useSortedRowIds } from 'tinybase/ui-react';
+import { useCell, useSortedRowIds } from 'tinybase/ui-react';
 
 import { phasedTimer } from '@/core/modes';
 import { type SavedTimer, savedTimerSchema, type TimerDraft, unusedName } from '@/core/saved-timer';
@@ -18,15 +18,15 @@ export function useTimerIds(): string[] {
 }
 
 export function useTimer(id: string): SavedTimer | undefined {
-  return asTimer(useRow('timers', id));
+  return useCell('timers', id, 'value') as SavedTimer | undefined;
 }
 
 export function getTimer({ store }: Context, id: string): SavedTimer | undefined {
-  return asTimer(store.getRow('timers', id));
+  return store.getCell('timers', id, 'value') as SavedTimer | undefined;
 }
 
-export function getTimerNames({ store }: Context): string[] {
-  return store.getRowIds('timers').map((id) => String(store.getCell('timers', id, 'name')));
+export function getTimerNames(context: Context): string[] {
+  return context.store.getRowIds('timers').flatMap((id) => getTimer(context, id)?.name ?? []);
 }
 
 /** Replaces the timer of that id, or adds a new one. */
@@ -39,7 +39,7 @@ export function saveTimer(
   const createdAt = getTimer(context, id)?.createdAt ?? updatedAt;
   const timer = savedTimerSchema.parse({ ...draft, id, createdAt, updatedAt });
 
-  context.store.setRow('timers', id, timer);
+  context.store.setRow('timers', id, { value: timer, createdAt });
   updateRunSource(context, id, phasedTimer(timer));
   updateRecentTimer(context, id, phasedTimer(timer));
   return timer;
@@ -63,9 +63,4 @@ export function deleteTimer(context: Context, id: string): void {
   discardEditorDraft(context, id);
   updateRunSource(context, id);
   updateRecentTimer(context, id);
-}
-
-/** TinyBase gives an empty row for an unknown id. */
-function asTimer(row: object): SavedTimer | undefined {
-  return 'id' in row ? (row as SavedTimer) : undefined;
 }

@@ -56,3 +56,23 @@ test('nothing is spoken unless it is switched on', async () => {
 
   expect(phone.speech).toEqual([]);
 });
+
+test('a minute added in the gap does not lose the name', async () => {
+  const { app, phone } = await startSpeaking(tabata({ hasGaps: true }));
+  await pass(20_500);
+
+  app.run.addMinute();
+  await pass(2000);
+
+  expect(phone.speech).toEqual(['Work', 'Rest']);
+});
+
+test('a Reset just after the chime stops the name from being spoken', async () => {
+  const { app, phone } = await startSpeaking();
+  await pass(20_500);
+
+  app.run.reset();
+  await pass(2000);
+
+  expect(phone.speech).toEqual(['Work']);
+});

@@ -66,3 +66,12 @@ test('a timer started outside does not inherit the link of a run that is over', 
 
   expect(getSharedRun(app)).toBeNull();
 });
+
+test('a phase change does not show the whole run again, so Android builds no plan', async () => {
+  const { app } = await launchAndStart(POMODORO);
+  const show = jest.spyOn(app.services.surfaces, 'show');
+
+  await pass(1_510_000);
+
+  expect(show).not.toHaveBeenCalled();
+});

@@ -203,3 +203,23 @@ test('overtime chimes at zero and is silent from there on', async () => {
 
   expect(phone.sounds).toEqual(['chime']);
 });
+
+test('Back and Undo do not repeat a warning', async () => {
+  const { app, phone } = await launchAndStart(singleTimer(60, [50]));
+  await pass(20_000);
+
+  app.run.goBack();
+  app.run.undo();
+  await pass(2000);
+
+  expect(phone.sounds).toEqual(['warning']);
+});
+
+test('leaving between zero and a late wake-up does not swallow the chime', async () => {
+  const { phone } = await launchAndStart(singleTimer(60), createPhone({ wakeUpLatenessMs: 40 }));
+  await pass(60_010);
+
+  await leaveFor(phone, 5000);
+
+  expect(phone.sounds).toEqual(['chime']);
+});

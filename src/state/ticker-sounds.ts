@@ -1,14 +1,15 @@
+import type { Phase } from '@/core/routine';
 import { warningSound } from '@/core/sounds';
 import { SECOND_MS } from '@/core/time';
 
-import { onAppStateChange } from './app-state';
+import { isInFront } from './app-state';
 import type { Context } from './context';
 import { attempt } from './errors';
 import { getSoundChoice, playPhaseEnd, playSound } from './feedback';
 import { getLocale } from './locale';
 import type { Ringer } from './ringer';
 import { getSettings } from './settings';
-import type { TickerEvents } from './ticker';
+import { getReading, type TickerEvents } from './ticker';
 import { createTimeout } from './timeout';
 
 const BEEPING_SECONDS = 3;
@@ -21,18 +22,18 @@ export function createTickerSounds(context: Context, ringer: Ringer): TickerEven
   const delayedSpeech = createTimeout(context);
   let lastBoundaryAt = 0;
 
-  onAppStateChange(context, delayedSpeech.clear);
-
-  function speak(text: string): void {
-    void attempt(context, 'sound', () => sound.speak(text, getLocale(context)));
+  function speakName({ name, index }: Phase): void {
+    const { status, phase } = getReading(context);
+    if (!isInFront(context) || status !== 'running' || phase?.index !== index) return;
+    void attempt(context, 'sound', () => sound.speak(name, getLocale(context)));
   }
 
   return {
-    onPhaseStart({ name }) {
-      if (!getSettings(context).speakPhases || name === '') return;
+    onPhaseStart(phase) {
+      if (!getSettings(context).speakPhases || phase.name === '') return;
       const followsChime = clock.now() - lastBoundaryAt < SPEECH_DELAY_MS;
-      if (followsChime) delayedSpeech.set(SPEECH_DELAY_MS, () => speak(name));
-      else speak(name);
+      if (followsChime) delayedSpeech.set(SPEECH_DELAY_MS, () => speakName(phase));
+      else speakName(phase);
     },
     onPhaseEnd(boundary) {
       lastBoundaryAt = boundary.at;

@@ -1,9 +1,10 @@
 import type { Boundary } from '@/core/boundaries';
 import { defaultTimer } from '@/core/modes';
 import { type Reading, readingAt } from '@/core/reading';
-import { GAP_MS, type Phase } from '@/core/routine';
-import { isAtPhaseStart } from '@/core/run';
-import type { EpochMs } from '@/core/time';
+import { GAP_MS, lengthMs, type Phase } from '@/core/routine';
+import { phasesAhead, type ScheduledPhase } from '@/core/schedule';
+import { type EpochMs, SECOND_MS } from '@/core/time';
+import { warningsFor } from '@/core/warnings';
 
 import { isInFront } from './app-state';
 import type { Context } from './context';
@@ -25,6 +26,8 @@ interface Ticker {
   tick(now: EpochMs): void;
   /** Does the same without a report, and returns the latest boundary that was passed. */
   tickSilently(now: EpochMs): Boundary | undefined;
+  /** Like `tick`, and also reports a phase that an action has started at `now`. */
+  tickAfterAction(now: EpochMs): void;
 }
 
 const shownReading = sessionValue('reading', readingAt(defaultTimer(), 0));
@@ -35,12 +38,14 @@ export const useReading = shownReading.use;
 /** The ticker wakes when the shown second changes, and only while the app is in front. */
 export function createTicker(context: Context, events: TickerEvents): Ticker {
   const nextTick = createTimeout(context);
+  let lastTickAt = 0;
 
   function tickSilently(now: EpochMs): Boundary | undefined {
     const boundary = isInFront(context) ? advanceRun(context, now) : undefined;
     const reading = readingAt(getRun(context), now, getSettings(context).endBehaviour);
     shownReading.set(context, reading);
     scheduleNextTick(reading, now);
+    lastTickAt = now;
     return boundary;
   }
 
@@ -51,19 +56,39 @@ export function createTicker(context: Context, events: TickerEvents): Ticker {
   }
 
   function tick(now: EpochMs): void {
-    const before = shownReading.get(context);
+    const previousTickAt = lastTickAt;
     const boundary = tickSilently(now);
-    const { phase, seconds, warning } = shownReading.get(context);
-    if (!phase || !isInFront(context)) return;
-
-    const wasCountingPhase = before.status === 'running' && before.phase?.index === phase.index;
+    if (!isInFront(context)) return;
     if (boundary) events.onPhaseEnd(boundary);
-    else if (wasCountingPhase && seconds > 0 && seconds < before.seconds) {
-      if (warning === before.warning) events.onSecond(seconds);
-      else events.onWarning(phase);
+
+    const run = getRun(context);
+    const [phase] = phasesAhead(run, now, 1);
+    if (!phase || run.mode === 'stopwatch') return;
+    const hasJustCome = (at: EpochMs): boolean => at > previousTickAt && at <= now;
+    const hasJustShown = (seconds: number): boolean =>
+      hasJustCome(phase.endsAt - seconds * SECOND_MS);
+    const { seconds } = shownReading.get(context);
+
+    if (hasJustCome(phase.startsAt) && startsAtFullLength(phase)) events.onPhaseStart(phase);
+    if (boundary) return;
+    if (warningsFor(run.routine, phase).some(({ secondsLeft }) => hasJustShown(secondsLeft))) {
+      events.onWarning(phase);
+    } else if (hasJustShown(seconds)) {
+      events.onSecond(seconds);
     }
-    if (!wasCountingPhase && isAtPhaseStart(getRun(context), now)) events.onPhaseStart(phase);
   }
 
-  return { tick, tickSilently };
+  function tickAfterAction(now: EpochMs): void {
+    tick(now);
+    const [phase] = phasesAhead(getRun(context), now, 1);
+    const hasStartedPhase = phase?.startsAt === now && startsAtFullLength(phase);
+    if (hasStartedPhase && isInFront(context)) events.onPhaseStart(phase);
+  }
+
+  return { tick, tickSilently, tickAfterAction };
+}
+
+/** False for a phase that was resumed partway through. */
+function startsAtFullLength(phase: ScheduledPhase): boolean {
+  return phase.endsAt - phase.startsAt >= lengthMs(phase);
 }

@@ -1,3 +1,4 @@
+import { isSameTimer } from '@/core/modes';
 import type { Run } from '@/core/run-schema';
 import { SECOND_MS } from '@/core/time';
 
@@ -33,7 +34,9 @@ export function createUndoHistory(context: Context): UndoHistory {
     push(action, runBefore) {
       const earlier = steps.get(context);
       // A second tap on Skip or Back joins the first, so that one Undo takes both back.
-      const isRepeat = action !== 'reset' && action === earlier.at(-1)?.action;
+      const last = earlier.at(-1);
+      const isRepeat =
+        action !== 'reset' && action === last?.action && isSameTimer(last.runBefore, runBefore);
       if (!isRepeat) steps.set(context, [...earlier, { action, runBefore }]);
       expiry.set(UNDO_OFFER_MS, () => clearUndoHistory(context));
     },

@@ -8,6 +8,7 @@ const ERRORS: Partial<Record<string, AppError>> = {
   run: 'unreadableRun',
   purchase: 'unreadablePurchase',
   settings: 'unreadableSettings',
+  state: 'unreadableState',
   timer: 'unreadableTimer',
   timers: 'unreadableTimers',
 };

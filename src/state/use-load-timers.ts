@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 
-import { useTimersStatus } from './load';
+import { useTimersStatus } from './database';
 import { useApp } from './use-app';
 
 /** Loads the saved timers, unless they already are. */

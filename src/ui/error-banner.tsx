@@ -21,10 +21,11 @@ import { useAnnouncement } from './use-announcement';
 const MESSAGES: Record<AppError, MessageDescriptor> = {
   load: msg`Your saved data couldn’t be opened. It is untouched, and the app keeps trying. Until then, changes won’t be kept.`,
   newerFormat: msg`Your saved data is from a newer version. Update the app to use it. Until then, changes won’t be kept.`,
+  unreadableState: msg`Your settings and your last timer were damaged, and have been reset. If you bought Pro, restore it with your unlock code.`,
   unreadableRun: msg`The timer that you last used couldn’t be read. Please set it again.`,
   unreadablePurchase: msg`Your purchase couldn’t be read. Restore it in Settings with your unlock code.`,
   unreadableSettings: msg`Your settings couldn’t be read, so the defaults are in use.`,
-  unreadableTimers: msg`Your saved timers couldn’t be opened. They have been left as they are.`,
+  unreadableTimers: msg`Your saved timers were damaged and can’t be opened. You can save new ones.`,
   unreadableTimer: msg`A saved timer couldn’t be read. It has been left as it is.`,
   saveState: msg`Your last change couldn’t be saved. Check that the phone has free space.`,
   saveTimers: msg`Your timers couldn’t be saved. Check that the phone has free space.`,
