@@ -5,7 +5,7 @@ module.exports = ({ config }) => ({
     ...config.ios,
     appleTeamId: process.env.APPLE_TEAM_ID,
     // EAS sets the app's build number by itself, but the widget extension takes its own from here.
-    buildNumber: process.env.EAS_BUILD_IOS_BUILD_NUMBER ?? config.ios.buildNumber,
+    buildNumber: process.env.EAS_BUILD_IOS_BUILD_NUMBER ?? config.ios?.buildNumber,
   },
   extra: { ...config.extra, backendUrl: backendUrl() },
 });

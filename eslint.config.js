@@ -44,7 +44,7 @@ const zones = [
     from: '.',
     except: [target, ...allowed, 'node_modules'],
   })),
-  { target: 'src', from: 'dev' },
+  { target: ['src', 'scripts'], from: 'dev' },
 ];
 
 /** Keeps the phone out of these folders: they have only the packages named, and no clock. */

@@ -8,7 +8,6 @@ const needsBabel = [
   '@hookform',
   '@lingui',
   '@messageformat',
-  'nanostores',
   '@quidone',
   'content-disposition',
   'cookie',

@@ -1,8 +1,8 @@
 import { appState } from '@/device/app-state';
 import { browser } from '@/device/browser';
 import { clock } from '@/device/clock';
+import { createIosSound } from '@/device/ios-sound';
 import { createSharing } from '@/device/sharing';
-import { createSound } from '@/device/sound';
 import { type App, launchApp } from '@/state/app';
 
 import { devCommands } from './commands';
@@ -33,7 +33,7 @@ export async function launchDevApp(): Promise<App> {
       // In a browser, React Native's `Share` doesn't say whether the text was sent.
       share: (text) => navigator.share({ text }).then(() => true),
     },
-    sound: createSound(),
+    sound: createIosSound(),
   });
 
   Object.assign(globalThis, { dev: { ...devCommands(app, phone.seller), app, phone } });

@@ -1,4 +1,6 @@
-import type { Services } from '@/services/services';
+import { Platform } from 'react-native';
+
+import type { PlatformServices, Services } from '@/services/services';
 
 import { createAppIcon } from './app-icon';
 import { appState } from './app-state';
@@ -10,11 +12,14 @@ import { createEntitlementProvider } from './entitlement-provider';
 import { haptics } from './haptics';
 import { installRecord } from './install-record';
 import { language } from './language';
-import { createPlatformServices } from './platform-services';
 import { power } from './power';
 import { random } from './random';
 import { createSharing } from './sharing';
 import { createStorage } from './storage';
+
+const { createPlatformServices }: { createPlatformServices: () => PlatformServices } =
+  // eslint-disable-next-line @typescript-eslint/no-require-imports -- an import would put iOS's copy of every sound in the Android app
+  Platform.OS === 'ios' ? require('./ios-services') : require('./android-services');
 
 export function createDeviceServices(backendUrl: string): Services {
   return {

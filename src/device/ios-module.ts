@@ -24,7 +24,6 @@ export interface IosModule {
   stopRingingAlarm(): Promise<void>;
 }
 
-/** Android loads this file too and has no such module, so the module is looked up on use. */
 export function iosModule(): IosModule {
   return requireNativeModule<IosModule>('IosSurfaces');
 }

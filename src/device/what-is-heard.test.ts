@@ -5,8 +5,8 @@ import { changeSettings } from '@/state/settings';
 import { createAndroidNotifications } from './android-notifications';
 import { createAndroidSound } from './android-sound';
 import { createIosNotifications } from './ios-notifications';
+import { createIosSound } from './ios-sound';
 import { silenceNotificationsInFront } from './notifications';
-import { createSound } from './sound';
 import { createPhone, type Phone } from '../../dev/stand-ins/phone';
 import { createStandIns } from '../../dev/stand-ins/services';
 import { pass } from '../../dev/testing/launch';
@@ -72,7 +72,7 @@ function launchOn(platform: Case[0], phone: Phone) {
   );
   const device =
     platform === 'ios'
-      ? { sound: createSound(), notifications: createIosNotifications(phone.isInFront.get) }
+      ? { sound: createIosSound(), notifications: createIosNotifications(phone.isInFront.get) }
       : { sound: createAndroidSound(), notifications: createAndroidNotifications() };
   return launchApp({ ...services, ...device });
 }

@@ -26,3 +26,6 @@ export interface Services {
   storage: Storage;
   surfaces: SystemSurfaces;
 }
+
+/** The services that differ between iOS and Android. */
+export type PlatformServices = Pick<Services, 'notifications' | 'sound' | 'surfaces'>;

@@ -1,4 +1,4 @@
-import type { Services } from '@/services/services';
+import type { PlatformServices } from '@/services/services';
 
 import { createAndroidNotifications } from './android-notifications';
 import { createAndroidSound } from './android-sound';
@@ -6,8 +6,7 @@ import { createAndroidSurfaces } from './android-surfaces';
 import { appState } from './app-state';
 import { silenceNotificationsInFront } from './notifications';
 
-/** A file of its own keeps iOS's code, and a second copy of every sound, out of the Android app. */
-export function createPlatformServices(): Pick<Services, 'notifications' | 'sound' | 'surfaces'> {
+export function createPlatformServices(): PlatformServices {
   silenceNotificationsInFront(appState);
   return {
     notifications: createAndroidNotifications(),

@@ -1,7 +1,7 @@
 import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
 import { speak } from 'expo-speech';
 
-import { createSound } from './sound';
+import { createIosSound } from './ios-sound';
 
 let mockPlayer: { playing: boolean; volume: number };
 const mockIosModule = { stopRingingAlarm: jest.fn(async () => undefined) };
@@ -24,7 +24,7 @@ beforeEach(() => {
 });
 
 test('198 chimes use one player', async () => {
-  const sound = createSound();
+  const sound = createIosSound();
 
   for (let chime = 0; chime < 198; chime += 1) await sound.play('chime');
 
@@ -32,7 +32,7 @@ test('198 chimes use one player', async () => {
 });
 
 test('a sound ducks music, and plays with the silent switch on', async () => {
-  await createSound().play('chime');
+  await createIosSound().play('chime');
 
   expect(setAudioModeAsync).toHaveBeenCalledWith({
     interruptionMode: 'duckOthers',
@@ -42,7 +42,7 @@ test('a sound ducks music, and plays with the silent switch on', async () => {
 });
 
 test('a sound has its full volume after an interruption has halved the player’s', async () => {
-  const sound = createSound();
+  const sound = createIosSound();
   await sound.play('chime');
   mockPlayer.volume = 0.5;
 
@@ -52,7 +52,7 @@ test('a sound has its full volume after an interruption has halved the player’
 });
 
 test('a playing sound can be stopped', async () => {
-  const sound = createSound();
+  const sound = createIosSound();
   await sound.play('chime');
 
   await sound.stop();
@@ -61,13 +61,13 @@ test('a playing sound can be stopped', async () => {
 });
 
 test('stopping the sound also stops an alarm that rings in its place', async () => {
-  await createSound().stop();
+  await createIosSound().stop();
 
   expect(mockIosModule.stopRingingAlarm).toHaveBeenCalled();
 });
 
 test('a sound that is stopped before it has begun never plays', async () => {
-  const sound = createSound();
+  const sound = createIosSound();
 
   await Promise.all([sound.play('chime'), sound.stop()]);
 
@@ -77,7 +77,7 @@ test('a sound that is stopped before it has begun never plays', async () => {
 test('speech is in the app’s language, in the system’s own audio session', async () => {
   jest.mocked(speak).mockImplementation((_text, options) => options?.onDone?.());
 
-  await createSound().speak('Descanso', 'es-419');
+  await createIosSound().speak('Descanso', 'es-419');
 
   expect(speak).toHaveBeenCalledWith(
     'Descanso',
@@ -90,5 +90,5 @@ test('a failure to speak is passed on', async () => {
     .mocked(speak)
     .mockImplementation((_text, options) => options?.onError?.(new Error('No voice')));
 
-  await expect(createSound().speak('Rest', 'en')).rejects.toThrow('No voice');
+  await expect(createIosSound().speak('Rest', 'en')).rejects.toThrow('No voice');
 });

@@ -22,7 +22,7 @@ const FILES: Record<AudibleSound, number> = {
 };
 
 /** Sound and speech on iOS. */
-export function createSound(): Sound {
+export function createIosSound(): Sound {
   // One player serves for the life of the app. It is created for the first sound.
   let player: AudioPlayer | undefined;
   let latestSound: AudibleSound | undefined;
