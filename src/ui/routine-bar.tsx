@@ -24,15 +24,27 @@ interface StripesProps {
 
 export const Stripes = memo(function Stripes(props: StripesProps): ReactNode {
   const { stripes, defaultColor, style } = props;
-  const marginHorizontal = stripes.length > MANY_STRIPES ? 0.5 : 1;
+  const margin = stripes.length > MANY_STRIPES ? 0.5 : 1;
   return (
     <View aria-hidden style={[styles.row, style]}>
       {stripes.map(({ width, colorHex = defaultColor }, index) => (
-        // The space is inside each stripe's share, so that a position on the bar stays true.
-        <View key={index} style={{ flex: width }}>
-          <View style={[styles.stripe, { marginHorizontal, backgroundColor: colorHex }]} />
-        </View>
+        <StripeView key={index} width={width} color={colorHex} margin={margin} />
       ))}
+    </View>
+  );
+});
+
+interface StripeViewProps {
+  width: number;
+  color: string;
+  margin: number;
+}
+
+/** The margin is inside the stripe's share of the bar, so that a position on the bar stays true. */
+const StripeView = memo(function StripeView({ width, color, margin }: StripeViewProps): ReactNode {
+  return (
+    <View style={{ flex: width }}>
+      <View style={[styles.stripe, { marginHorizontal: margin, backgroundColor: color }]} />
     </View>
   );
 });

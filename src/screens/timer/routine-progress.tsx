@@ -1,5 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { HexColor } from '@/core/appearance';
@@ -40,19 +40,21 @@ export function RoutineProgress({ rect, color, background }: Props): ReactNode {
   );
 }
 
-interface TickingBarProps extends Omit<Props, 'background'> {
-  run: Countdown;
+interface BarProps extends Omit<Props, 'background'> {
   stripes: Stripe[];
   label: string;
 }
 
-/** This renders each second. The stripes are memoised, so only the marker and the clip move. */
-function TickingBar({ run, stripes, label, rect, color }: TickingBarProps): ReactNode {
+/** This renders each second, but the bar is only drawn again when its marker moves by a point. */
+function TickingBar({ run, ...bar }: BarProps & { run: Countdown }): ReactNode {
   const { clock } = useApp().services;
-  const hasStarted = useReading().status !== 'idle';
-  const position = barPosition(stripes, run, clock.now());
-  const doneWidth = Math.round(position * rect.width);
+  useReading();
+  const position = barPosition(bar.stripes, run, clock.now());
+  return <Bar {...bar} doneWidth={Math.round(position * bar.rect.width)} />;
+}
 
+const Bar = memo(function Bar(props: BarProps & { doneWidth: number }): ReactNode {
+  const { stripes, label, rect, color, doneWidth } = props;
   return (
     <View
       accessible
@@ -60,7 +62,7 @@ function TickingBar({ run, stripes, label, rect, color }: TickingBarProps): Reac
       aria-label={label}
       aria-valuemin={0}
       aria-valuemax={100}
-      aria-valuenow={Math.floor(position * 100)}
+      aria-valuenow={Math.round((100 * doneWidth) / rect.width)}
       style={[styles.bar, rect]}
     >
       <Stripes stripes={stripes} defaultColor={color} style={styles.ahead} />
@@ -69,10 +71,10 @@ function TickingBar({ run, stripes, label, rect, color }: TickingBarProps): Reac
           <Stripes stripes={stripes} defaultColor={color} style={styles.done} />
         </View>
       </View>
-      {hasStarted && <View style={[styles.marker, { left: doneWidth, backgroundColor: color }]} />}
+      <View style={[styles.marker, { left: doneWidth, backgroundColor: color }]} />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   bar: { position: 'absolute', justifyContent: 'center' },

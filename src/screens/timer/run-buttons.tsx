@@ -5,6 +5,7 @@ import { useIsRinging } from '@/state/ringer';
 import { useRun } from '@/state/run';
 import { useSettings } from '@/state/settings';
 import { IconButton } from '@/ui/icon-button';
+import { TOUCH_TARGET } from '@/ui/theme';
 import { useIsSideways } from '@/ui/use-is-sideways';
 
 import type { Rect } from './timer-layout';
@@ -48,7 +49,7 @@ export function RunButtons({ rect, color }: { rect: Rect; color: string }): Reac
               icon={buttons[name].icon}
               color={color}
               onPress={buttons[name].perform}
-              style={name === 'main' ? [styles.main, { borderColor: color }] : styles.button}
+              style={name === 'main' ? [styles.main, { borderColor: `${color}66` }] : styles.button}
             />
           )}
         </View>
@@ -61,5 +62,5 @@ const styles = StyleSheet.create({
   row: { position: 'absolute', flexDirection: 'row' },
   place: { flex: 1, justifyContent: 'center' },
   button: { flex: 1 },
-  main: { alignSelf: 'center', width: 46, height: 46, borderRadius: 23, borderWidth: 1 },
+  main: { alignSelf: 'center', borderRadius: TOUCH_TARGET / 2, borderWidth: 1 },
 });
