@@ -1,4 +1,4 @@
-import { router, useNavigation } from 'expo-router';
+import { useNavigation, useRouter } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
 
 import { getReceivedLink } from '@/state/received-link';
@@ -11,6 +11,8 @@ import { useApp } from '@/state/use-app';
 export function useReopenReceivedTimer(): void {
   const app = useApp();
   const navigation = useNavigation();
+  // The imported `router` throws until the first render has finished.
+  const router = useRouter();
 
   const reopen = useEffectEvent(() => {
     const link = getReceivedLink(app);

@@ -14,6 +14,7 @@ test.each([
   ['/settings/sound', 'Glocke'],
   ['/settings/text-color', 'Hex-Code'],
   ['/share', 'Starte einen Countdown, um ihn zu teilen.'],
+  ['/receive', 'Link ungültig'],
   ['/upgrade', 'Testphase: noch 14 Tage'],
   ['/restore', 'Freischaltcode'],
 ])('on a German phone, %s says "%s"', async (route, words) => {

@@ -10,7 +10,6 @@ import { storedValue } from './store';
 const sharedRun = storedValue('sharedRun', null);
 
 export const getSharedRun = sharedRun.get;
-export const useSharedRun = sharedRun.use;
 
 /** Whether the people who have the link see another time than the app shows. */
 export function useIsLinkOutOfDate(run: Run, now: EpochMs): boolean {

@@ -214,6 +214,7 @@ describe('without Pro', () => {
     await kill();
     phone.seller.entitlement = { purchased: true };
     await openApp(phone);
+    await press('Done');
 
     await press('Save');
 
