@@ -7,7 +7,7 @@ import { serveViewer, type Site } from '../../scripts/serve-viewer';
 export const T = 1_718_000_000_000;
 export const TEN_MINUTES = `v=1&p=,600,&t=${T}&st=running&r=600000`;
 export const INTERVALS = `v=1&p=Work,20,&p=Rest,10,&n=2&t=${T}&st=running&r=20000`;
-export const READY = 'v=2&nm=Tabata&p=Work,20,&p=Rest,10,&n=2&so=fr&g=0&st=ready';
+const READY = 'v=2&nm=Tabata&p=Work,20,&p=Rest,10,&n=2&so=fr&g=0&st=ready';
 
 interface Visit extends BrowserContextOptions {
   /** The page's clock, which stands still until a test moves it. */

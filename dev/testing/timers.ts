@@ -3,7 +3,7 @@ import { DEFAULT_ROUTINE_OPTIONS, type Routine } from '@/core/routine';
 import { LIMITS } from '@/core/routine-schema';
 import type { Countdown } from '@/core/run-schema';
 
-export const POMODORO_NAMES = {
+const POMODORO_NAMES = {
   pomodoro: 'Pomodoro',
   work: 'Work',
   shortBreak: 'Break',
