@@ -1,9 +1,11 @@
+import { screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import type { Routine } from '@/core/routine';
 import type { TimerDraft } from '@/core/saved-timer';
+import { TAP_GUARD_MS } from '@/ui/tap-guard';
 
-import { chooseMode, type OpenApp, openApp, perform, press } from './drive-app';
+import { chooseMode, type OpenApp, openApp, perform, press, wait } from './drive-app';
 import { tabata } from './timers';
 import { createPhone, type Phone } from '../stand-ins/phone';
 
@@ -13,7 +15,7 @@ export function intervals(name: string, change: Partial<Routine> = {}): TimerDra
 }
 
 /** A phone on which these were saved earlier, with the ids `timer-0`, `timer-1` and so on. */
-function phoneWith(timers: object[]): Phone {
+export function phoneWith(timers: object[]): Phone {
   const phone = createPhone();
   const createdAt = '2027-01-01T00:00:00.000Z';
   const rows = timers.map((timer, index) => {
@@ -34,10 +36,27 @@ export async function openMyTimers(timers: object[] = []): Promise<OpenApp> {
 export async function openEditor(timer?: TimerDraft): Promise<OpenApp> {
   const opened = await openApp(phoneWith(timer ? [timer] : []));
   await perform(() => router.navigate(timer ? '/editor?id=timer-0' : '/editor'));
+  await pause();
   return opened;
 }
 
 export async function pressTimerAction(timerName: string, action: string | RegExp): Promise<void> {
   await press(`Show actions for ${timerName}`);
-  await press(action);
+  await pressAndPause(action);
+}
+
+/** Waits as a person does between two separate taps, so that the second is not ignored. */
+export function pause(): Promise<void> {
+  return wait(TAP_GUARD_MS);
+}
+
+export async function pressAndPause(name: string | RegExp): Promise<void> {
+  await press(name);
+  await pause();
+}
+
+/** Presses the Delete that a swipe uncovers behind the row at that place, counted from 1. */
+export async function pressDeleteBehindRow(place: number): Promise<void> {
+  const button = screen.getAllByText('Delete', { includeHiddenElements: true })[place - 1]?.parent;
+  await perform(() => button?.props.onClick({ nativeEvent: {} }));
 }

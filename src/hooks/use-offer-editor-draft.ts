@@ -18,11 +18,11 @@ export function useOfferEditorDraft(): void {
 
   const offer = useEffectEvent(async () => {
     const { clock, dialogs } = app.services;
-    const latest = Object.entries(getEditorDrafts(app)).at(-1);
+    const [latest] = getEditorDrafts(app);
     if (!latest || !navigation.isFocused() || isLive(getRun(app), clock.now())) return;
 
-    const [id, draft] = latest;
-    const name = draft.name.trim() || t`New timer`;
+    const { id, timer } = latest;
+    const name = timer.name.trim() || t`New timer`;
     const discards = await dialogs.confirm({
       title: t`Keep editing “${name}”?`,
       message: t`The app was closed before you saved your changes.`,

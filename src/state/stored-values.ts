@@ -13,7 +13,7 @@ export const STORED_SCHEMAS = {
   unreadableData: z.array(z.object({ id: z.string(), text: z.string(), isReported: z.boolean() })),
   run: stampedRunSchema,
   editedTimer: z.nullable(z.object({ id: z.string(), timer: countdownSchema })),
-  editorDrafts: z.record(z.string(), unfinishedTimerSchema),
+  editorDrafts: z.array(z.object({ id: z.string(), timer: unfinishedTimerSchema })),
   settings: settingsSchema,
   trial: trialSchema,
   purchase: purchaseSchema,

@@ -6,7 +6,7 @@ import { ProBadge } from './pro-badge';
 import { Text } from './text';
 import { PRESSED_OPACITY, SPACE, TOUCH_TARGET, useTheme } from './theme';
 
-interface Props extends Pick<PressableProps, 'role' | 'aria-label' | 'aria-checked'> {
+interface Props extends Pick<PressableProps, 'role' | 'aria-label' | 'aria-checked' | 'disabled'> {
   label: string;
   onPress: () => void;
   icon?: LucideIcon;
@@ -18,19 +18,19 @@ interface Props extends Pick<PressableProps, 'role' | 'aria-label' | 'aria-check
 export function Chip({ label, icon: Icon, tone = 'accent', needsPro, ...rest }: Props): ReactNode {
   const theme = useTheme();
   const isChecked = rest['aria-checked'];
-  const ink = isChecked ? 'onAccent' : tone;
+  const textTone = isChecked ? 'onAccent' : tone;
   return (
     <Pressable
       role="button"
       style={({ pressed }) => [
         styles.chip,
         { backgroundColor: isChecked ? theme.accent : theme.fill },
-        pressed && { opacity: PRESSED_OPACITY },
+        (pressed || rest.disabled) && { opacity: PRESSED_OPACITY },
       ]}
       {...rest}
     >
-      {Icon && <Icon size={17} color={theme[ink]} />}
-      <Text tone={ink} style={styles.label}>
+      {Icon && <Icon size={17} color={theme[textTone]} />}
+      <Text tone={textTone} style={styles.label}>
         {label}
       </Text>
       {needsPro && <ProBadge />}

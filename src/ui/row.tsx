@@ -11,6 +11,8 @@ interface ContentProps {
   title: string;
   /** Under the title and not beside it, so that large text has the row's whole width. */
   detail?: string;
+  /** What is chosen. It stands at the row's end, or under the title if both don't fit. */
+  value?: string;
   icon?: LucideIcon;
   tone?: 'text' | 'accent' | 'danger';
   /** At the row's end. */
@@ -44,13 +46,19 @@ export function Row(props: RowProps): ReactNode {
 }
 
 /** A row's layout, for a row that is not itself a button. */
-export function RowContent({ title, detail, icon: Icon, tone, children }: ContentProps): ReactNode {
+export function RowContent(props: ContentProps): ReactNode {
+  const { title, detail, value, icon: Icon, tone, children } = props;
   const theme = useTheme();
   return (
     <View style={styles.row}>
       {Icon && <Icon size={22} color={tone === 'danger' ? theme.danger : theme.accent} />}
       <View style={styles.words}>
-        <Text tone={tone}>{title}</Text>
+        <View style={styles.heading}>
+          <Text tone={tone} style={styles.title}>
+            {title}
+          </Text>
+          {value !== undefined && <Text tone="secondary">{value}</Text>}
+        </View>
         {detail !== undefined && (
           <Text variant="caption" tone="secondary">
             {detail}
@@ -72,4 +80,6 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
   },
   words: { flex: 1, gap: 2 },
+  heading: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.m },
+  title: { flexGrow: 1, flexShrink: 1 },
 });

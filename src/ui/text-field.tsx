@@ -11,29 +11,27 @@ export interface TextFieldProps extends ComponentPropsWithRef<typeof TextInput> 
 }
 
 /** A box to type in, with its label above and its error below. */
-export function TextField(props: TextFieldProps): ReactNode {
+export function TextField({ style, ...input }: TextFieldProps): ReactNode {
+  const theme = useTheme();
+  const borderColor = input.error ? theme.danger : 'transparent';
   return (
     <View>
-      <FieldLabel>{props.label}</FieldLabel>
-      <TextBox {...props} />
-      {props.error ? <FieldError message={props.error} /> : null}
+      {/* A screen reader gets the label from the input itself. */}
+      <Text aria-hidden variant="caption" tone="secondary" style={styles.label}>
+        {input.label}
+      </Text>
+      <PlainInput
+        {...input}
+        style={[styles.box, { backgroundColor: theme.fill, borderColor }, style]}
+      />
+      {input.error ? <FieldError message={input.error} /> : null}
     </View>
   );
 }
 
-/** For the eye only: a screen reader gets the label from the field itself. */
-export function FieldLabel({ children }: { children: string }): ReactNode {
-  return (
-    <Text aria-hidden variant="caption" tone="secondary" style={styles.label}>
-      {children}
-    </Text>
-  );
-}
-
-/** The box alone, for a row that shows the label and the error in its own way. */
-export function TextBox({ label, error, style, ...input }: TextFieldProps): ReactNode {
+/** An input with no box, for a row that shows the label and the error in its own way. */
+export function PlainInput({ label, error, style, ...input }: TextFieldProps): ReactNode {
   const theme = useTheme();
-  const borderColor = error ? theme.danger : 'transparent';
   return (
     <TextInput
       aria-label={label}
@@ -43,7 +41,7 @@ export function TextBox({ label, error, style, ...input }: TextFieldProps): Reac
       cursorColor={theme.accent}
       // In landscape, Android would otherwise replace the screen with a bare text editor.
       disableFullscreenUI
-      style={[styles.box, { backgroundColor: theme.fill, color: theme.text, borderColor }, style]}
+      style={[styles.input, { color: theme.text }, style]}
       {...input}
     />
   );
@@ -51,12 +49,6 @@ export function TextBox({ label, error, style, ...input }: TextFieldProps): Reac
 
 const styles = StyleSheet.create({
   label: { marginBottom: SPACE.xs, fontWeight: '600' },
-  box: {
-    minHeight: TOUCH_TARGET,
-    paddingHorizontal: SPACE.m,
-    paddingVertical: SPACE.xs,
-    borderWidth: 1.5,
-    borderRadius: 10,
-    fontSize: 17,
-  },
+  input: { minHeight: TOUCH_TARGET, paddingHorizontal: 0, paddingVertical: SPACE.xs, fontSize: 17 },
+  box: { paddingHorizontal: SPACE.m, borderWidth: 1.5, borderRadius: 10 },
 });

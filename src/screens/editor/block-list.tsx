@@ -1,88 +1,135 @@
 import { useLingui } from '@lingui/react/macro';
-import Plus from 'lucide-react-native/icons/plus';
-import { createContext, type ReactNode, use } from 'react';
-import { useFieldArray } from 'react-hook-form';
+import Menu from 'lucide-react-native/icons/menu';
+import { createContext, type ReactNode, use, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Sortable, { type SortableGridProps } from 'react-native-sortables';
+import Sortable from 'react-native-sortables';
 
-import { LIMITS } from '@/core/routine-schema';
 import { playTapHaptic } from '@/state/feedback';
 import { useApp } from '@/state/use-app';
-import { Button } from '@/ui/button';
-import { FieldError } from '@/ui/field-error';
-import { Text } from '@/ui/text';
-import { SPACE } from '@/ui/theme';
+import { Section } from '@/ui/section';
+import { SwipeToDelete } from '@/ui/swipe-to-delete';
+import { TOUCH_TARGET, useTheme } from '@/ui/theme';
 
+import { AddSeveral } from './add-several';
+import { blockActions } from './block-actions';
+import { BlockRow } from './block-row';
+import { BlockSheet } from './block-sheet';
 import { PROBLEMS } from './problems';
-import { type Blocks, RepeatedBlock } from './repeated-block';
-import { nextBlock } from './starting-values';
+import { RowError } from './row-error';
+import { useSheet } from './sheet';
 import type { TimerForm } from './timer-form';
+import type { BlockScroll } from './use-block-scroll';
+import type { Blocks } from './use-blocks';
+
+interface Props extends Omit<BlockScroll, 'scrollPast'> {
+  form: TimerForm;
+  blocks: Blocks;
+}
+
+interface List extends Pick<Props, 'form' | 'blocks' | 'onRowLayout'> {
+  openOptions(id: string): void;
+}
 
 // The grid hands its rows their new places one render late, and a field that renders under its old
 // index brings a deleted block back. Through a context, the rows learn of a change at once.
-const ListContext = createContext<{ form: TimerForm; blocks: Blocks } | null>(null);
+const ListContext = createContext<List | null>(null);
 
-interface Props {
-  form: TimerForm;
-  /** Scrolls when a block is dragged to its edge. */
-  scrollRef: SortableGridProps<unknown>['scrollableRef'];
-}
-
-export function BlockList({ form, scrollRef }: Props): ReactNode {
+/** The blocks of a round. Each can be dragged by its handle, and swiped to delete it. */
+export function BlockList({
+  form,
+  blocks,
+  scrollRef,
+  onListLayout,
+  onRowLayout,
+}: Props): ReactNode {
   const { t, i18n } = useLingui();
   const app = useApp();
-  const blocks = useFieldArray({ control: form.control, name: 'routine.blocks' });
-  const isFull = blocks.fields.length >= LIMITS.blocks;
+  const sheet = useSheet();
+  const [openId, setOpenId] = useState('');
+  const index = blocks.ids.indexOf(openId);
+  const place = index + 1;
+  const count = blocks.ids.length;
 
-  function add(): void {
-    blocks.append(nextBlock(form.getValues('routine.blocks'), i18n), { shouldFocus: false });
+  function openOptions(id: string): void {
+    setOpenId(id);
+    sheet.open();
   }
 
   return (
-    <View style={styles.list}>
-      <ListContext value={{ form, blocks }}>
-        <Sortable.Grid
-          data={blocks.fields.map(({ id }) => id)}
-          renderItem={renderRow}
-          rowGap={SPACE.s}
-          customHandle
-          // With a delay, the sheet or the scroll view would take a quick drag for its own.
-          dragActivationDelay={0}
-          activeItemScale={1.02}
-          enableActiveItemSnap={false}
-          overDrag="vertical"
-          scrollableRef={scrollRef}
-          onDragStart={() => playTapHaptic(app)}
-          onDragEnd={({ fromIndex, toIndex }) => blocks.move(fromIndex, toIndex)}
+    <View testID="blocks" onLayout={onListLayout}>
+      <Section title={t`Blocks`} footer={blocks.isFull ? t(PROBLEMS.tooManyBlocks) : undefined}>
+        <ListContext value={{ form, blocks, onRowLayout, openOptions }}>
+          <Sortable.Grid
+            data={blocks.ids}
+            renderItem={renderRow}
+            customHandle
+            // With a delay, the sheet or the scroll view would take a quick drag for its own.
+            dragActivationDelay={0}
+            activeItemScale={1}
+            enableActiveItemSnap={false}
+            overDrag="none"
+            scrollableRef={scrollRef}
+            onDragStart={() => playTapHaptic(app)}
+            onDragEnd={({ fromIndex, toIndex }) => blocks.move(fromIndex, toIndex)}
+          />
+          <AddSeveral form={form} blocks={blocks} />
+          {count === 0 && <RowError message={t(PROBLEMS.noBlocks)} />}
+        </ListContext>
+      </Section>
+      {sheet.isOpen && (
+        <BlockSheet
+          form={form}
+          path={`routine.blocks.${index}`}
+          subtitle={t`Block ${place} of ${count}`}
+          actions={blockActions({ form, blocks, index, closeSheet: sheet.close }, i18n)}
+          onClose={sheet.close}
         />
-      </ListContext>
-      {blocks.fields.length === 0 && <FieldError message={t(PROBLEMS.noBlocks)} />}
-      <Button
-        variant="secondary"
-        icon={Plus}
-        label={t`Add block`}
-        disabled={isFull}
-        onPress={add}
-      />
-      {isFull && (
-        <Text variant="caption" tone="secondary">
-          {t(PROBLEMS.tooManyBlocks)}
-        </Text>
       )}
     </View>
   );
 }
 
 function renderRow({ item }: { item: string }): ReactNode {
-  return <Row id={item} />;
+  return <SortableRow id={item} />;
 }
 
-function Row({ id }: { id: string }): ReactNode {
+function SortableRow({ id }: { id: string }): ReactNode {
+  const { t, i18n } = useLingui();
+  const theme = useTheme();
   const list = use(ListContext);
-  const index = list?.blocks.fields.findIndex((field) => field.id === id) ?? -1;
-  return list && index >= 0 && <RepeatedBlock {...list} index={index} />;
+  if (!list?.blocks.ids.includes(id)) return null;
+
+  const { form, blocks, onRowLayout, openOptions } = list;
+  const index = blocks.ids.indexOf(id);
+  const place = index + 1;
+  return (
+    <View onLayout={(event) => onRowLayout(id, event)}>
+      <SwipeToDelete onDelete={() => blocks.remove(index)}>
+        <BlockRow
+          form={form}
+          path={`routine.blocks.${index}`}
+          title={t`Block ${place}`}
+          actions={blockActions({ form, blocks, index }, i18n)}
+          onOpenOptions={() => openOptions(id)}
+        >
+          <Sortable.Handle>
+            <View aria-hidden style={styles.handle}>
+              <Menu size={18} color={theme.secondary} />
+            </View>
+          </Sortable.Handle>
+        </BlockRow>
+      </SwipeToDelete>
+      <View style={[styles.hairline, { backgroundColor: theme.separator }]} />
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({
-  list: { gap: SPACE.s },
+  handle: {
+    width: TOUCH_TARGET,
+    height: TOUCH_TARGET,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  hairline: { height: StyleSheet.hairlineWidth, marginLeft: 54 },
 });

@@ -1,68 +1,111 @@
 import { useLingui } from '@lingui/react/macro';
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import ChevronUp from 'lucide-react-native/icons/chevron-up';
-import { type ReactNode, useState } from 'react';
-import { useWatch } from 'react-hook-form';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import type { ReactNode } from 'react';
+import { useController, useWatch } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
 
+import { LIMITS } from '@/core/routine-schema';
+import { type Action, screenReaderActions } from '@/ui/actions';
+import { Text } from '@/ui/text';
+import { PlainInput } from '@/ui/text-field';
 import { SPACE } from '@/ui/theme';
 
-import { ColorChoices, SoundChoices } from './block-choices';
-import { BlockFields } from './block-fields';
+import { OwnSound } from './block-sound';
+import { DurationInput } from './duration-input';
+import { durationProblem, nameProblem } from './problems';
+import { RowError } from './row-error';
 import { Swatch } from './swatch';
 import type { BlockPath, TimerForm } from './timer-form';
 
 interface Props {
   form: TimerForm;
   path: BlockPath;
-  /** "Block 2" or "Warm-up". */
+  /** What a screen reader calls the block, such as "Block 2" or "Warm-up". */
   title: string;
-  handle?: ReactNode;
-  /** Under the colours and sounds, when those are open. */
+  onOpenOptions: () => void;
+  actions?: Action[];
+  /** The drag handle, at the row's end. */
   children?: ReactNode;
 }
 
-/** A block's name and length, with its colour and sound a tap away. */
-export function BlockRow({ form, path, title, handle, children }: Props): ReactNode {
-  const { t } = useLingui();
-  const [isOpen, setIsOpen] = useState(false);
-  const [colorHex, soundId] = useWatch({
-    control: form.control,
-    name: [`${path}.colorHex`, `${path}.soundId`],
-  });
-
-  function toggle(): void {
-    Keyboard.dismiss();
-    setIsOpen(!isOpen);
-  }
-
-  function choose(key: 'colorHex' | 'soundId', value: string | undefined): void {
-    form.setValue(`${path}.${key}`, value, { shouldDirty: true });
-  }
+/** A block's name and length. The dot in its colour opens its other options. */
+export function BlockRow(props: Props): ReactNode {
+  const { form, path, title, onOpenOptions, actions = [], children } = props;
+  const { control } = form;
+  const { t, i18n } = useLingui();
+  const {
+    field: { ref: nameRef, ...name },
+    fieldState: nameState,
+  } = useController({ control, name: `${path}.name` });
+  const {
+    field: { ref: durationRef, ...duration },
+    fieldState: durationState,
+  } = useController({ control, name: `${path}.durationSec` });
+  const [colorHex, soundId] = useWatch({ control, name: [`${path}.colorHex`, `${path}.soundId`] });
+  const nameError = nameState.error && nameProblem(nameState.error, LIMITS.blockNameLength, i18n);
+  const durationError = durationState.error && durationProblem(durationState.error, i18n);
 
   return (
     <>
-      <BlockFields form={form} path={path} title={title} handle={handle}>
+      <View style={[styles.row, !children && styles.withoutHandle]}>
         <Swatch
           role="button"
           aria-label={t`${title}: options`}
-          aria-expanded={isOpen}
+          {...screenReaderActions(actions)}
           color={colorHex}
-          icon={isOpen ? ChevronUp : ChevronDown}
-          onPress={toggle}
+          icon={Ellipsis}
+          onPress={onOpenOptions}
         />
-      </BlockFields>
-      {isOpen && (
-        <View style={styles.options}>
-          <ColorChoices value={colorHex} onChange={(value) => choose('colorHex', value)} />
-          <SoundChoices value={soundId} onChange={(value) => choose('soundId', value)} />
-          {children}
+        <View style={styles.fields}>
+          <View style={styles.name}>
+            <PlainInput
+              ref={nameRef}
+              label={t`${title}: name`}
+              placeholder={t`Name`}
+              value={name.value}
+              onChangeText={name.onChange}
+              error={nameError}
+              enterKeyHint="done"
+              style={styles.nameInput}
+            />
+            {/* This gives the field its text's width, so a long name pushes the length down. */}
+            <Text aria-hidden numberOfLines={1} style={styles.nameSizer}>
+              {name.value}
+            </Text>
+            {soundId !== undefined && <OwnSound soundId={soundId} />}
+          </View>
+          <DurationInput
+            ref={durationRef}
+            title={title}
+            durationSec={duration.value ?? NaN}
+            onChange={duration.onChange}
+            error={durationError}
+          />
         </View>
-      )}
+        {children}
+      </View>
+      {nameError && <RowError message={nameError} />}
+      {durationError && <RowError message={durationError} />}
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  options: { gap: SPACE.l, paddingHorizontal: SPACE.l, paddingBottom: SPACE.l },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: SPACE.s,
+    paddingVertical: SPACE.xs,
+  },
+  withoutHandle: { paddingRight: SPACE.l },
+  fields: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', marginLeft: 2 },
+  name: { flexGrow: 1, minWidth: 60, maxWidth: '100%' },
+  nameInput: { position: 'absolute', left: 0, right: 0, width: '100%' },
+  nameSizer: {
+    opacity: 0,
+    paddingRight: SPACE.s,
+    paddingVertical: SPACE.m,
+    minHeight: 44,
+    pointerEvents: 'none',
+  },
 });

@@ -1,12 +1,11 @@
 import { useLingui } from '@lingui/react/macro';
 import { type ReactNode, useRef, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { readDuration, type TypedDuration } from '@/core/typed-numbers';
-import { FieldLabel, type TextFieldProps } from '@/ui/text-field';
-import { SPACE } from '@/ui/theme';
+import { Text } from '@/ui/text';
+import type { TextFieldProps } from '@/ui/text-field';
 
-import { NumberBox } from './number-box';
+import { NumberBox, NumberInput } from './number-box';
 
 /** Long enough for the focus to pass from one field to the other. */
 const TIDY_DELAY_MS = 100;
@@ -18,7 +17,7 @@ interface Props extends Pick<TextFieldProps, 'ref' | 'error'> {
   onChange: (durationSec: number) => void;
 }
 
-/** Minutes and seconds. They stay as typed until both are left: then 0 and 90 become 1 and 30. */
+/** Minutes and seconds. They stay as typed until both are left: then 00:90 becomes 01:30. */
 export function DurationInput({ ref, title, durationSec, onChange, error }: Props): ReactNode {
   const { t } = useLingui();
   const [typed, setTyped] = useState<TypedDuration>();
@@ -41,43 +40,35 @@ export function DurationInput({ ref, title, durationSec, onChange, error }: Prop
   }
 
   return (
-    <View style={styles.pair}>
-      <View style={styles.unit}>
-        <FieldLabel>{t({ message: 'min', comment: 'Short for minutes' })}</FieldLabel>
-        <NumberBox
-          ref={ref}
-          label={t`${title}: minutes`}
-          value={shown.minutes}
-          onChangeText={(minutes) => type({ minutes })}
-          onFocus={keepAsTyped}
-          onBlur={tidySoon}
-          error={error}
-        />
-      </View>
-      <View style={styles.unit}>
-        <FieldLabel>{t({ message: 'sec', comment: 'Short for seconds' })}</FieldLabel>
-        <NumberBox
-          label={t`${title}: seconds`}
-          value={shown.seconds}
-          onChangeText={(seconds) => type({ seconds })}
-          onFocus={keepAsTyped}
-          onBlur={tidySoon}
-          error={error}
-        />
-      </View>
-    </View>
+    <NumberBox hasError={error !== undefined}>
+      <NumberInput
+        ref={ref}
+        align="end"
+        label={t`${title}: minutes`}
+        value={shown.minutes}
+        onChangeText={(minutes) => type({ minutes })}
+        onFocus={keepAsTyped}
+        onBlur={tidySoon}
+        error={error}
+      />
+      <Text aria-hidden>:</Text>
+      <NumberInput
+        align="start"
+        label={t`${title}: seconds`}
+        value={shown.seconds}
+        onChangeText={(seconds) => type({ seconds })}
+        onFocus={keepAsTyped}
+        onBlur={tidySoon}
+        error={error}
+      />
+    </NumberBox>
   );
 }
 
 function tidyDuration(durationSec: number): TypedDuration {
   if (!Number.isSafeInteger(durationSec)) return { minutes: '', seconds: '' };
   return {
-    minutes: String(Math.floor(durationSec / 60)),
+    minutes: String(Math.floor(durationSec / 60)).padStart(2, '0'),
     seconds: String(durationSec % 60).padStart(2, '0'),
   };
 }
-
-const styles = StyleSheet.create({
-  pair: { flexDirection: 'row', gap: SPACE.xs },
-  unit: { alignItems: 'center' },
-});

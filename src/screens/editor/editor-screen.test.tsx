@@ -1,6 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
+import { DAY_MS } from '@/core/time';
+
 import {
   chooseMode,
   doubleTap,
@@ -8,6 +10,7 @@ import {
   openApp,
   perform,
   press,
+  setSwitch,
   tapFace,
   type,
   wait,
@@ -16,9 +19,12 @@ import {
   intervals,
   openEditor,
   openMyTimers,
+  pause,
+  pressAndPause,
   pressTimerAction,
 } from '../../../dev/testing/drive-my-timers';
 import { storedTimers } from '../../../dev/testing/launch';
+import { POMODORO } from '../../../dev/testing/timers';
 
 function problems() {
   return screen.queryAllByRole('alert').map((alert) => alert.children.join(''));
@@ -26,7 +32,7 @@ function problems() {
 
 test('three blocks for two rounds survive a kill, and run as six phases', async () => {
   const { phone, kill } = await openMyTimers();
-  await press('New timer');
+  await pressAndPause('New timer');
   await type('Timer name', 'Circuit');
   await press('Add block');
   await type('Block 3: name', 'Stretch');
@@ -56,21 +62,69 @@ test('three blocks for two rounds survive a kill, and run as six phases', async 
   expect(face()).toHaveAccessibleName(/finished/i);
 });
 
-test('20 s of work and 10 s of rest for 8 rounds takes three numbers and Save', async () => {
-  await openEditor();
+describe('from New timer to Save, with each field counted as a tap', () => {
+  async function countTaps(taps: (() => Promise<void>)[]) {
+    for (const tap of taps) {
+      await tap();
+      await pause();
+    }
+    return taps.length;
+  }
 
-  await type('Block 1: seconds', '20');
-  await type('Block 2: seconds', '10');
-  await type('Rounds', '8');
-  await press('Save');
+  test('three Tabatas take 10 taps', async () => {
+    await openMyTimers();
 
-  expect(screen.getByText('Work 00:20 · Rest 00:10 · 8 rounds')).toBeVisible();
+    const taps = await countTaps([
+      () => press('New timer'),
+      () => type('Timer name', 'Three Tabatas'),
+      () => type('Block 1: seconds', '20'),
+      () => type('Block 2: seconds', '10'),
+      () => type('Rounds', '8'),
+      () => setSwitch('No rest at the end', true),
+      () => type('Sets', '3'),
+      () => press(/^Between phases/),
+      () => press(/^No gap/),
+      () => press('Save'),
+    ]);
+
+    expect(taps).toBe(10);
+    expect(screen.getByRole('button', { name: /^Three Tabatas/ })).toHaveTextContent(/13:30/);
+  });
+
+  test('a circuit of 12 named exercises with rests takes 12 taps', async () => {
+    const { phone } = await openMyTimers();
+    const names = Array.from({ length: 12 }, (_, index) => `Exercise ${index + 1}`);
+
+    const taps = await countTaps([
+      () => press('New timer'),
+      () => type('Timer name', 'Circuit'),
+      () => press('Add several…'),
+      () => type('Each block: seconds', '40'),
+      () => type('Rest after each: seconds', '10'),
+      () => type('Names, one on each line', names.join('\n')),
+      () => press('Add'),
+      () => type('Rounds', '1'),
+      () => setSwitch('No rest at the end', true),
+      () => press(/^Between phases/),
+      () => press(/^No gap/),
+      () => press('Save'),
+    ]);
+
+    const blocks = names.flatMap((name) => [
+      { name, durationSec: 40 },
+      { name: 'Rest', durationSec: 10 },
+    ]);
+    expect(taps).toBe(12);
+    expect(storedTimers(phone)).toMatchObject([
+      { name: 'Circuit', routine: { blocks, rounds: 1, skipsLastBlock: true, hasGaps: false } },
+    ]);
+  });
 });
 
 test('a new timer gets a name that no other has', async () => {
   await openMyTimers([intervals('Timer 1')]);
 
-  await press('New timer');
+  await pressAndPause('New timer');
 
   expect(screen.getByLabelText('Timer name')).toHaveDisplayValue('Timer 2');
 });
@@ -92,6 +146,18 @@ describe('typing', () => {
     expect(screen.getByText('08:58')).toBeVisible();
   });
 
+  test('a keystroke re-renders only its own row', async () => {
+    await openEditor();
+    const fields = screen.getAllByLabelText(/name$|^Rounds$|^Sets$/);
+    // React gives an element new props whenever its parent renders.
+    const propsBefore = fields.map(({ props }) => props);
+
+    await type('Block 1: seconds', '20');
+
+    const rendered = fields.filter(({ props }, index) => props !== propsBefore[index]);
+    expect(rendered.map(({ props }) => props['aria-label'])).toEqual(['Block 1: name']);
+  });
+
   test('a key held down leaves the total open', async () => {
     await openEditor();
 
@@ -107,7 +173,7 @@ describe('typing', () => {
     await fireEvent(screen.getByLabelText('Block 1: seconds'), 'blur');
     await wait(100);
 
-    expect(screen.getByLabelText('Block 1: minutes')).toHaveDisplayValue('1');
+    expect(screen.getByLabelText('Block 1: minutes')).toHaveDisplayValue('01');
     expect(screen.getByLabelText('Block 1: seconds')).toHaveDisplayValue('30');
   });
 
@@ -247,5 +313,91 @@ describe('leaving', () => {
     await perform(() => router.navigate('/editor?id=gone'));
 
     expect(screen.getByText('No custom timers yet')).toBeVisible();
+  });
+});
+
+describe('when the app is killed', () => {
+  async function killWhileEditing() {
+    const opened = await openEditor(intervals('Sprints'));
+    await type('Block 1: seconds', '45');
+    await opened.kill();
+    opened.phone.confirms = false;
+    return opened.phone;
+  }
+
+  test('the next launch offers the draft, even one that could not be saved yet', async () => {
+    const { phone, kill } = await openEditor();
+    await type('Timer name', 'Yoga');
+    await type('Block 1: name', '');
+    await type('Rounds', '');
+    await press('Add block');
+    await kill();
+    phone.confirms = false;
+
+    await openApp(phone);
+
+    expect(phone.questions).toMatchObject([{ title: 'Keep editing “Yoga”?' }]);
+    expect(screen.getByLabelText('Block 1: name')).toHaveDisplayValue('');
+    expect(screen.getByLabelText('Block 3: seconds')).toHaveDisplayValue('30');
+  });
+
+  test('the draft of a saved timer replaces it, even if the trial has ended since', async () => {
+    const phone = await killWhileEditing();
+    jest.setSystemTime(Date.now() + 15 * DAY_MS);
+    await openApp(phone);
+    await pause();
+
+    await press('Save');
+
+    expect(storedTimers(phone).map(({ routine }) => routine.blocks[0]?.durationSec)).toEqual([45]);
+  });
+
+  test('a reopened draft is not closed without a question', async () => {
+    const { phone } = await openApp(await killWhileEditing());
+
+    await perform(router.back);
+
+    expect(phone.questions.at(-1)).toMatchObject({ title: 'Discard your changes?' });
+  });
+
+  test('a draft that is discarded at launch is gone', async () => {
+    const phone = await killWhileEditing();
+    phone.confirms = true;
+
+    await openApp(phone);
+    await chooseMode('My timers');
+
+    expect(screen.queryByText('Unsaved changes')).toBeNull();
+  });
+
+  test('a running timer is not interrupted, and the draft waits in My timers', async () => {
+    const { app, phone, kill } = await openEditor();
+    await type('Timer name', 'Yoga');
+    await perform(() => app.run.load(POMODORO));
+    await perform(() => app.run.toggle());
+    await kill();
+
+    await openApp(phone);
+    await chooseMode('My timers');
+    await press(/^Yoga ?Unsaved changes$/);
+
+    expect(phone.questions).toEqual([]);
+    expect(screen.getByLabelText('Timer name')).toHaveDisplayValue('Yoga');
+  });
+
+  test.each([
+    ['saved', () => press('Save')],
+    ['discarded', () => perform(router.back)],
+    ['typed back', () => type('Timer name', 'Timer 1')],
+  ])('a change that was %s is not offered', async (_way, finish) => {
+    const { phone, kill } = await openEditor();
+    await type('Timer name', 'Yoga');
+    await finish();
+    await kill();
+    phone.questions.length = 0;
+
+    await openApp(phone);
+
+    expect(phone.questions).toEqual([]);
   });
 });

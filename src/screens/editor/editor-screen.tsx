@@ -3,15 +3,17 @@ import { Redirect, Stack, useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 
 import { UPGRADE_FOR_EDITOR } from '@/hooks/use-editor-gate';
+import { getEditorDrafts } from '@/state/editor-draft';
 import { getIsPro } from '@/state/pro';
 import { getTimer, getTimerNames } from '@/state/saved-timers';
 import { useApp } from '@/state/use-app';
 import { useLoadTimers } from '@/state/use-load-timers';
+import { TapGuard } from '@/ui/tap-guard';
 
 import { Editor } from './editor';
 import { newTimer } from './starting-values';
 
-/** `/editor` for a new timer, and `/editor?id=…` for a saved one. */
+/** `/editor` makes a new timer. `/editor?id=…` opens that timer's draft, or else the timer. */
 export function EditorScreen(): ReactNode {
   return useLoadTimers() !== 'loading' && <LoadedEditorScreen />;
 }
@@ -21,20 +23,26 @@ function LoadedEditorScreen(): ReactNode {
   const app = useApp();
   const params = useLocalSearchParams<{ id?: string }>();
 
-  // Settled on opening, so that a trial that ends meanwhile takes nobody's work away.
-  const [{ isPro, isNew, id, draft }] = useState(() => ({
-    isPro: getIsPro(app),
-    isNew: params.id === undefined,
-    id: params.id ?? app.services.random.uuid(),
-    draft: params.id === undefined ? newTimer(getTimerNames(app), i18n) : getTimer(app, params.id),
-  }));
+  const [{ id, timer, isNew, isResumed, mayEdit }] = useState(() => {
+    const id = params.id ?? app.services.random.uuid();
+    const saved = getTimer(app, id);
+    const draft = getEditorDrafts(app).find((kept) => kept.id === id)?.timer;
+    return {
+      id,
+      timer: params.id === undefined ? newTimer(getTimerNames(app), i18n) : (draft ?? saved),
+      isNew: saved === undefined,
+      isResumed: draft !== undefined,
+      // Work that was begun with Pro can be finished, even if the trial ends meanwhile.
+      mayEdit: getIsPro(app) || draft !== undefined,
+    };
+  });
 
-  if (!isPro) return <Redirect href={UPGRADE_FOR_EDITOR} />;
-  if (!draft) return <Redirect href="/modes/timers" withAnchor />;
+  if (!mayEdit) return <Redirect href={UPGRADE_FOR_EDITOR} />;
+  if (!timer) return <Redirect href="/modes/timers" withAnchor />;
   return (
-    <>
+    <TapGuard startsOn>
       <Stack.Screen options={{ title: isNew ? t`New timer` : t`Edit timer` }} />
-      <Editor id={id} draft={draft} />
-    </>
+      <Editor id={id} timer={timer} isResumed={isResumed} />
+    </TapGuard>
   );
 }

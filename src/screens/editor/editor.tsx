@@ -2,12 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactNode, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { Platform, useWindowDimensions } from 'react-native';
-import {
-  KeyboardAwareScrollView,
-  type KeyboardAwareScrollViewRef,
-  KeyboardStickyView,
-} from 'react-native-keyboard-controller';
-import { useAnimatedRef } from 'react-native-reanimated';
+import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { type TimerDraft, timerDraftSchema } from '@/core/saved-timer';
@@ -15,46 +10,62 @@ import { usePageStyle } from '@/ui/page';
 import { SPACE } from '@/ui/theme';
 
 import { BlockList } from './block-list';
-import { RoutineOptions } from './routine-options';
-import { SaveBar } from './save-bar';
+import { PhaseOptions } from './phase-options';
+import { RoundsSection, SetsSection, WarmUpAndCoolDown } from './routine-sections';
+import { SaveButton } from './save-button';
 import { TimerNameField } from './timer-name-field';
+import { Toolbar } from './toolbar';
+import { useBlockScroll } from './use-block-scroll';
+import { useBlocks } from './use-blocks';
 
-/** For the header, a field and the keyboard. With less, the bar stays behind the keyboard. */
+/** The header, a field and the keyboard need this height. With less, the toolbar is not raised. */
 const MIN_ROOM_FOR_TYPING = 460;
 
-/** An iPad's sheet ends above the screen's edge, so a raised bar would float over the fields. */
+/** An iPad's sheet ends above the screen's edge, so a raised toolbar would float over the fields. */
 const IS_IPAD = Platform.OS === 'ios' && Platform.isPad;
 
-export function Editor({ id, draft }: { id: string; draft: TimerDraft }): ReactNode {
+interface Props {
+  id: string;
+  timer: TimerDraft;
+  /** The timer comes from a draft, so it has unsaved changes from the start. */
+  isResumed: boolean;
+}
+
+export function Editor({ id, timer, isResumed }: Props): ReactNode {
   const form = useForm<TimerDraft>({
-    defaultValues: draft,
+    defaultValues: timer,
     resolver: zodResolver(timerDraftSchema),
   });
-  const scrollRef = useAnimatedRef<KeyboardAwareScrollViewRef>();
+  const { scrollRef, scrollPast, ...measurers } = useBlockScroll();
+  const blocks = useBlocks(form, scrollPast);
   const homeBarHeight = useSafeAreaInsets().bottom;
-  const [barHeight, setBarHeight] = useState(0);
-  const room = useWindowDimensions().height - barHeight;
-  const raisesBar = !IS_IPAD && room >= MIN_ROOM_FOR_TYPING;
+  const [toolbarHeight, setToolbarHeight] = useState(0);
+  const room = useWindowDimensions().height - toolbarHeight;
+  const raisesToolbar = !IS_IPAD && room >= MIN_ROOM_FOR_TYPING;
 
   return (
     <>
+      <SaveButton form={form} id={id} isResumed={isResumed} />
       <KeyboardAwareScrollView
         ref={scrollRef}
-        bottomOffset={SPACE.xl + (raisesBar ? barHeight : 0)}
+        bottomOffset={SPACE.xl + (raisesToolbar ? toolbarHeight : 0)}
         keyboardDismissMode="interactive"
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={usePageStyle()}
       >
         <TimerNameField form={form} />
-        <BlockList form={form} scrollRef={scrollRef} />
-        <RoutineOptions form={form} />
+        <BlockList form={form} blocks={blocks} scrollRef={scrollRef} {...measurers} />
+        <RoundsSection form={form} />
+        <SetsSection form={form} />
+        <WarmUpAndCoolDown form={form} />
+        <PhaseOptions form={form} />
       </KeyboardAwareScrollView>
       <KeyboardStickyView
-        enabled={raisesBar}
+        enabled={raisesToolbar}
         offset={{ opened: homeBarHeight }}
-        onLayout={({ nativeEvent }) => setBarHeight(nativeEvent.layout.height)}
+        onLayout={({ nativeEvent }) => setToolbarHeight(nativeEvent.layout.height)}
       >
-        <SaveBar form={form} id={id} />
+        <Toolbar form={form} blocks={blocks} />
       </KeyboardStickyView>
     </>
   );

@@ -1,25 +1,69 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { TextBox, type TextFieldProps } from '@/ui/text-field';
-import { SPACE } from '@/ui/theme';
+import { PlainInput, type TextFieldProps } from '@/ui/text-field';
+import { TOUCH_TARGET, useTheme } from '@/ui/theme';
 import { useFontScale } from '@/ui/use-font-scale';
 
-const THREE_DIGITS_WIDTH = 36;
+const DIGIT_WIDTH = 10.5;
+const SHARE_OF_SPACE_BEFORE = { start: 0.15, center: 0.5, end: 0.9 };
 
-/** A tap selects the number, so the first digit typed replaces it. */
-export function NumberBox(props: TextFieldProps): ReactNode {
-  const width = THREE_DIGITS_WIDTH * useFontScale() + SPACE.l;
+interface Props extends TextFieldProps {
+  value: string;
+  align: keyof typeof SHARE_OF_SPACE_BEFORE;
+}
+
+/**
+ * A tap selects the number, so the first digit typed replaces it. It is aligned by padding, because
+ * on Android a field with `textAlign` keeps the list under it from scrolling.
+ */
+export function NumberInput({ align, ...input }: Props): ReactNode {
+  const digitWidth = DIGIT_WIDTH * useFontScale();
+  const width = Math.max(3.5 * digitWidth, TOUCH_TARGET);
+  const space = Math.max(width - input.value.length * digitWidth, 0);
+  const paddingLeft = space * SHARE_OF_SPACE_BEFORE[align];
   return (
-    <TextBox inputMode="numeric" selectTextOnFocus style={[styles.box, { width }]} {...props} />
+    <PlainInput
+      inputMode="numeric"
+      selectTextOnFocus
+      style={[styles.digits, { width, paddingLeft }]}
+      {...input}
+    />
+  );
+}
+
+/** The rounded box behind a row's numbers. It is drawn smaller than their touch targets. */
+export function NumberBox({
+  hasError,
+  children,
+}: {
+  hasError: boolean;
+  children: ReactNode;
+}): ReactNode {
+  const { fill, danger } = useTheme();
+  return (
+    <View style={styles.box}>
+      <View
+        style={[
+          styles.background,
+          { backgroundColor: fill, borderColor: hasError ? danger : fill },
+        ]}
+      />
+      {children}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  box: {
-    paddingHorizontal: 0,
-    textAlign: 'center',
-    fontWeight: '600',
-    fontVariant: ['tabular-nums'],
+  digits: { position: 'relative', fontVariant: ['tabular-nums'] },
+  box: { flexDirection: 'row', alignItems: 'center' },
+  background: {
+    position: 'absolute',
+    top: 5,
+    bottom: 5,
+    left: 0,
+    right: 0,
+    borderRadius: 9,
+    borderWidth: 1.5,
   },
 });

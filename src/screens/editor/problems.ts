@@ -29,7 +29,7 @@ export function nameProblem(error: FieldError, maxLength: number, i18n: I18n): s
   return i18n._(msg`Use at most ${maxLength} characters.`);
 }
 
-export function durationProblem({ message }: FieldError, i18n: I18n): string {
+export function durationProblem({ message }: { message?: string }, i18n: I18n): string {
   if (message === 'blockTooShort' || message === 'blockTooLong') return i18n._(PROBLEMS[message]);
   return i18n._(msg`Use whole numbers for minutes and seconds.`);
 }

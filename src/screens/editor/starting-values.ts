@@ -8,39 +8,46 @@ import { BLOCK_NAMES } from '@/words/block-names';
 
 // Everything new comes filled in, so that it can be saved without typing a word.
 
+const NEW_BLOCKS = {
+  warmUp: { durationSec: 60, colorHex: BLOCK_COLORS.yellow },
+  work: { durationSec: 30, colorHex: BLOCK_COLORS.red },
+  rest: { durationSec: 15, colorHex: BLOCK_COLORS.green },
+  recover: { durationSec: 60, colorHex: BLOCK_COLORS.purple },
+  coolDown: { durationSec: 60, colorHex: BLOCK_COLORS.blue },
+};
+
+export function newBlock(kind: keyof typeof NEW_BLOCKS, i18n: I18n): Block {
+  return { name: i18n._(BLOCK_NAMES[kind]), ...NEW_BLOCKS[kind] };
+}
+
 export function newTimer(takenNames: string[], i18n: I18n): TimerDraft {
   return {
-    name: unusedName(takenNames, i18n),
-    routine: { ...DEFAULT_ROUTINE_OPTIONS, blocks: [work(i18n), rest(i18n)], rounds: 5 },
+    name: newTimerName(takenNames, i18n),
+    routine: { ...DEFAULT_ROUTINE_OPTIONS, blocks: startingBlocks(i18n), rounds: 5 },
   };
 }
 
-/** Work and rest mostly take turns, so a new block is like the last but one. */
+/** Work and rest mostly take turns, so a new block is like the last but one, without its sound. */
 export function nextBlock(blocks: Block[], i18n: I18n): Block {
-  return blocks.at(-2) ?? (blocks.length === 0 ? work(i18n) : rest(i18n));
+  const model = blocks.at(-2) ?? newBlock(blocks.length === 0 ? 'work' : 'rest', i18n);
+  return { name: model.name, durationSec: model.durationSec, colorHex: model.colorHex };
 }
 
-export function newWarmUp(i18n: I18n): Block {
-  const name = i18n._(BLOCK_NAMES.warmUp);
-  return { name, durationSec: 60, colorHex: BLOCK_COLORS.yellow };
+/** Whether these are still the blocks that a new timer comes with. */
+export function areStartingBlocks(blocks: Block[], i18n: I18n): boolean {
+  const keys = ['name', 'durationSec', 'colorHex', 'soundId'] as const;
+  const starting = startingBlocks(i18n);
+  return (
+    blocks.length === starting.length &&
+    blocks.every((block, index) => keys.every((key) => block[key] === starting[index]?.[key]))
+  );
 }
 
-export function newCoolDown(i18n: I18n): Block {
-  const name = i18n._(BLOCK_NAMES.coolDown);
-  return { name, durationSec: 60, colorHex: BLOCK_COLORS.blue };
+function startingBlocks(i18n: I18n): Block[] {
+  return [newBlock('work', i18n), newBlock('rest', i18n)];
 }
 
-function work(i18n: I18n): Block {
-  const name = i18n._(BLOCK_NAMES.work);
-  return { name, durationSec: 30, colorHex: BLOCK_COLORS.red };
-}
-
-function rest(i18n: I18n): Block {
-  const name = i18n._(BLOCK_NAMES.rest);
-  return { name, durationSec: 15, colorHex: BLOCK_COLORS.green };
-}
-
-function unusedName(takenNames: string[], i18n: I18n): string {
+function newTimerName(takenNames: string[], i18n: I18n): string {
   const taken = new Set(takenNames);
   for (let number = 1; ; number += 1) {
     const name = i18n._(msg`Timer ${number}`);

@@ -4,10 +4,10 @@ import { Pressable, type PressableProps, StyleSheet, View } from 'react-native';
 
 import { PRESSED_OPACITY, TOUCH_TARGET } from '@/ui/theme';
 
-const SIZE = 32;
+const SIZE = 28;
 const NO_COLOR = '#A2A2AA';
-/** Every block colour is light enough for it. */
-const INK = '#111114';
+/** Every block colour is light enough for a dark icon. */
+const ICON_COLOR = '#111114';
 
 interface Props extends PressableProps {
   color?: string;
@@ -22,7 +22,7 @@ export function Swatch({ color = NO_COLOR, icon: Icon, ...rest }: Props): ReactN
       {...rest}
     >
       <View style={[styles.dot, { backgroundColor: color }]}>
-        {Icon && <Icon size={18} strokeWidth={2.5} color={INK} />}
+        {Icon && <Icon size={16} strokeWidth={2.5} color={ICON_COLOR} />}
       </View>
     </Pressable>
   );

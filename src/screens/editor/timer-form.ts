@@ -2,7 +2,9 @@ import type { UseFormReturn } from 'react-hook-form';
 
 import type { TimerDraft } from '@/core/saved-timer';
 
-/** Handed down as a prop. Each field watches its own value, so a keystroke redraws no other. */
+/** Each field watches only its own value, so a keystroke re-renders no other row. */
 export type TimerForm = UseFormReturn<TimerDraft>;
 
-export type BlockPath = `routine.blocks.${number}` | 'routine.warmUp' | 'routine.coolDown';
+export type OptionalPart = 'warmUp' | 'setRest' | 'coolDown';
+
+export type BlockPath = `routine.blocks.${number}` | `routine.${OptionalPart}`;

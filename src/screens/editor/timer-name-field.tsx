@@ -5,10 +5,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { LIMITS } from '@/core/routine-schema';
 import { Section } from '@/ui/section';
-import { TextField } from '@/ui/text-field';
+import { PlainInput } from '@/ui/text-field';
 import { SPACE } from '@/ui/theme';
 
 import { nameProblem } from './problems';
+import { RowError } from './row-error';
 import type { TimerForm } from './timer-form';
 
 export function TimerNameField({ form }: { form: TimerForm }): ReactNode {
@@ -17,24 +18,27 @@ export function TimerNameField({ form }: { form: TimerForm }): ReactNode {
     field: { ref, value, onChange },
     fieldState: { error },
   } = useController({ control: form.control, name: 'name' });
+  const problem = error && nameProblem(error, LIMITS.timerNameLength, i18n);
 
   return (
-    <Section>
-      <View style={styles.row}>
-        <TextField
+    <Section title={t`Name`}>
+      <View>
+        <PlainInput
           ref={ref}
           label={t`Timer name`}
           value={value}
           onChangeText={onChange}
-          error={error && nameProblem(error, LIMITS.timerNameLength, i18n)}
+          error={problem}
           enterKeyHint="done"
-          selectTextOnFocus
+          clearButtonMode="while-editing"
+          style={styles.name}
         />
+        {problem && <RowError message={problem} />}
       </View>
     </Section>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { paddingHorizontal: SPACE.l, paddingVertical: SPACE.m },
+  name: { minHeight: 52, paddingHorizontal: SPACE.l },
 });

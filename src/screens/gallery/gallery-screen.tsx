@@ -2,6 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { useLoadTimers } from '@/state/use-load-timers';
 import { Page } from '@/ui/page';
 import { Section } from '@/ui/section';
 import { Text } from '@/ui/text';
@@ -12,6 +13,8 @@ import { TemplateRow } from './template-row';
 
 export function GalleryScreen(): ReactNode {
   const { t } = useLingui();
+  // "Use" needs the names of the saved timers, to number a second copy.
+  useLoadTimers();
   return (
     <Page title={t`Gallery`}>
       <Text variant="caption" tone="secondary" style={styles.hint}>

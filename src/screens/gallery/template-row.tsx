@@ -6,7 +6,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import { phasedTimer } from '@/core/modes';
 import { useChooseTimer } from '@/hooks/use-choose-timer';
 import { useEditorGate } from '@/hooks/use-editor-gate';
-import { saveTimer } from '@/state/saved-timers';
+import { addTimer } from '@/state/saved-timers';
 import { useApp } from '@/state/use-app';
 import { Chip } from '@/ui/chip';
 import { PRESSED_OPACITY, SPACE } from '@/ui/theme';
@@ -21,7 +21,7 @@ const MIN_SUMMARY_WIDTH = 170;
 export function TemplateRow({ template }: { template: Template }): ReactNode {
   const { t, i18n } = useLingui();
   const app = useApp();
-  // Settled beforehand, so that a double tap makes one copy.
+  // The id is chosen beforehand, so that a double tap makes one copy.
   const [copyId] = useState(() => app.services.random.uuid());
   const { needsPro, gated } = useEditorGate();
   const chooseTimer = useChooseTimer();
@@ -30,7 +30,7 @@ export function TemplateRow({ template }: { template: Template }): ReactNode {
   const { name } = timer;
 
   function saveCopy(): void {
-    saveTimer(app, timer, copyId);
+    addTimer(app, timer, copyId);
     router.dismissTo('/modes/timers');
   }
 

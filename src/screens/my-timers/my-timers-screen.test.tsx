@@ -16,7 +16,14 @@ import {
   type,
   wait,
 } from '../../../dev/testing/drive-app';
-import { intervals, openMyTimers, pressTimerAction } from '../../../dev/testing/drive-my-timers';
+import {
+  intervals,
+  openMyTimers,
+  phoneWith,
+  pressAndPause,
+  pressDeleteBehindRow,
+  pressTimerAction,
+} from '../../../dev/testing/drive-my-timers';
 import { storedTimers } from '../../../dev/testing/launch';
 
 const SPRINTS = intervals('Sprints');
@@ -46,7 +53,7 @@ test('a screen reader duplicates a timer by a named action', async () => {
 
   await chooseScreenReaderAction(screen.getByRole('button', { name: /^Sprints/ }), 'Duplicate');
 
-  expect(storedTimers(phone)).toMatchObject([SPRINTS, intervals('Sprints copy')]);
+  expect(storedTimers(phone)).toMatchObject([SPRINTS, intervals('Sprints (2)')]);
 });
 
 test('a timer is deleted after a question that names it', async () => {
@@ -56,6 +63,39 @@ test('a timer is deleted after a question that names it', async () => {
 
   expect(phone.questions).toMatchObject([{ title: 'Delete “Sprints”?' }]);
   expect(screen.getByText('No custom timers yet')).toBeVisible();
+});
+
+test('a swiped timer is deleted only after the same question', async () => {
+  const { phone } = await openMyTimers([SPRINTS]);
+
+  await pressDeleteBehindRow(1);
+
+  expect(phone.questions).toMatchObject([{ title: 'Delete “Sprints”?' }]);
+  expect(storedTimers(phone)).toEqual([]);
+});
+
+test('a second tap on Duplicate does not load the timer that slides under it', async () => {
+  await openMyTimers([SPRINTS]);
+  await press('Show actions for Sprints');
+
+  await press('Duplicate');
+  await press(/^Sprints \(2\)/);
+
+  expect(screen.getByRole('button', { name: 'New timer' })).toBeVisible();
+});
+
+test('timers that fail to load say so, and can be loaded again', async () => {
+  const phone = phoneWith([SPRINTS]);
+  phone.failing.add('timersTable');
+  await openApp(phone);
+  await chooseMode('My timers');
+  expect(screen.getByText('Your timers couldn’t be loaded')).toBeVisible();
+  expect(screen.queryByText('No custom timers yet')).toBeNull();
+
+  phone.failing.clear();
+  await press('Load again');
+
+  expect(screen.getByText('Sprints')).toBeVisible();
 });
 
 test('Cancel keeps a timer from being deleted', async () => {
@@ -83,7 +123,7 @@ test('an unreadable timer neither hides the others nor is overwritten', async ()
 
   await pressTimerAction('Sprints', 'Duplicate');
 
-  expect(phone.disk.getItem('timers')).toContain('Sprints copy');
+  expect(phone.disk.getItem('timers')).toContain('Sprints (2)');
   expect(phone.disk.getItem('timers')).toContain('Garbled');
 });
 
@@ -157,6 +197,15 @@ describe('the gallery', () => {
     expect(storedTimers(phone)).toMatchObject([{ fromTemplateId: 'tabata' }]);
   });
 
+  test('a second copy of a gallery timer is numbered', async () => {
+    await openApp(phoneWith([intervals('Plank ladder')]));
+    await chooseMode('Gallery');
+
+    await press('Use Plank ladder');
+
+    expect(screen.getByText('Plank ladder (2)')).toBeVisible();
+  });
+
   test('two quick taps on Use make one copy', async () => {
     const { phone } = await openApp();
     await chooseMode('Gallery');
@@ -224,7 +273,7 @@ describe('without Pro', () => {
 
   test('an editor that was already open still saves', async () => {
     const { phone } = await openMyTimers();
-    await press('New timer');
+    await pressAndPause('New timer');
     await outliveTrial(phone);
 
     await press('Save');

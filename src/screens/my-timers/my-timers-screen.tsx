@@ -10,11 +10,13 @@ import { useLoadTimers } from '@/state/use-load-timers';
 import { BottomBar } from '@/ui/bottom-bar';
 import { Button } from '@/ui/button';
 import { usePageStyle } from '@/ui/page';
-import { ProBadge } from '@/ui/pro-badge';
+import { TapGuard } from '@/ui/tap-guard';
 import { SPACE } from '@/ui/theme';
 
+import { Drafts } from './drafts';
 import { NoTimers } from './no-timers';
 import { TimerRow } from './timer-row';
+import { TimersNotLoaded } from './timers-not-loaded';
 
 export function MyTimersScreen(): ReactNode {
   const { t } = useLingui();
@@ -28,29 +30,33 @@ export function MyTimersScreen(): ReactNode {
   useEffect(() => list.current?.scrollToOffset({ offset: 0 }), [newestId]);
 
   return (
-    <>
+    <TapGuard>
       <Stack.Screen options={{ title: t`My timers` }} />
       <FlatList
         ref={list}
         data={timerIds}
         keyExtractor={String}
         renderItem={renderRow}
-        ListEmptyComponent={status === 'loading' ? null : NoTimers}
+        ListHeaderComponent={
+          <View style={styles.header}>
+            {status === 'failed' && <TimersNotLoaded />}
+            <Drafts />
+          </View>
+        }
+        ListEmptyComponent={status === 'loaded' ? NoTimers : null}
         windowSize={3}
         contentContainerStyle={[usePageStyle(), styles.list]}
       />
       <BottomBar>
-        <View>
-          <Button
-            variant={needsPro ? 'secondary' : 'primary'}
-            icon={Plus}
-            label={t`New timer`}
-            onPress={gated(() => router.navigate('/editor'))}
-          />
-          <View style={styles.badge}>{needsPro && <ProBadge />}</View>
-        </View>
+        <Button
+          variant={needsPro ? 'secondary' : 'primary'}
+          icon={Plus}
+          label={t`New timer`}
+          needsPro={needsPro}
+          onPress={gated(() => router.navigate('/editor'))}
+        />
       </BottomBar>
-    </>
+    </TapGuard>
   );
 }
 
@@ -65,5 +71,5 @@ function SavedTimerRow({ id }: { id: string }): ReactNode {
 
 const styles = StyleSheet.create({
   list: { flexGrow: 1, gap: SPACE.s },
-  badge: { position: 'absolute', top: -SPACE.s, right: SPACE.m, pointerEvents: 'none' },
+  header: { gap: SPACE.s },
 });

@@ -7,13 +7,15 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import { phasedTimer } from '@/core/modes';
 import type { SavedTimer } from '@/core/saved-timer';
 import { useChooseTimer } from '@/hooks/use-choose-timer';
-import { ActionChips, screenReaderActions } from '@/ui/actions';
+import { ActionBar, screenReaderActions } from '@/ui/actions';
 import { IconButton } from '@/ui/icon-button';
+import { Section } from '@/ui/section';
+import { SwipeToDelete } from '@/ui/swipe-to-delete';
+import { useTapGuard } from '@/ui/tap-guard';
 import { PRESSED_OPACITY, SPACE } from '@/ui/theme';
 import { TimerSummary } from '@/ui/timer-summary';
 
-import { SwipeToDelete } from './swipe-to-delete';
-import { routineOutline } from './timer-words';
+import { routineOutline } from './routine-outline';
 import { useTimerActions } from './use-timer-actions';
 
 /** A tap loads the timer. Its actions are behind a button, and Delete behind a swipe too. */
@@ -21,33 +23,38 @@ export function TimerRow({ timer }: { timer: SavedTimer }): ReactNode {
   const { t, i18n } = useLingui();
   const chooseTimer = useChooseTimer();
   const { actions, askToDelete } = useTimerActions(timer);
+  const tapGuard = useTapGuard();
   const [isOpen, setIsOpen] = useState(false);
   const { name } = timer;
 
+  function toggleActions(): void {
+    // A list that is scrolled to its end moves when it gets shorter.
+    if (isOpen) tapGuard.start();
+    setIsOpen(!isOpen);
+  }
+
   return (
-    <SwipeToDelete onDelete={askToDelete}>
-      <View style={styles.row}>
-        <Pressable
-          role="button"
-          {...screenReaderActions(actions)}
-          onPress={() => chooseTimer(phasedTimer(timer))}
-          style={({ pressed }) => [styles.summary, pressed && { opacity: PRESSED_OPACITY }]}
-        >
-          <TimerSummary timer={timer} detail={routineOutline(timer.routine, i18n)} />
-        </Pressable>
-        <IconButton
-          label={isOpen ? t`Hide actions for ${name}` : t`Show actions for ${name}`}
-          icon={isOpen ? ChevronUp : Ellipsis}
-          onPress={() => setIsOpen(!isOpen)}
-          style={styles.more}
-        />
-      </View>
-      {isOpen && (
-        <View style={styles.actions}>
-          <ActionChips actions={actions} />
+    <Section>
+      <SwipeToDelete onDelete={askToDelete}>
+        <View style={styles.row}>
+          <Pressable
+            role="button"
+            {...screenReaderActions(actions)}
+            onPress={() => chooseTimer(phasedTimer(timer))}
+            style={({ pressed }) => [styles.summary, pressed && { opacity: PRESSED_OPACITY }]}
+          >
+            <TimerSummary timer={timer} detail={routineOutline(timer.routine, i18n)} />
+          </Pressable>
+          <IconButton
+            label={isOpen ? t`Hide actions for ${name}` : t`Show actions for ${name}`}
+            icon={isOpen ? ChevronUp : Ellipsis}
+            onPress={toggleActions}
+            style={styles.more}
+          />
         </View>
-      )}
-    </SwipeToDelete>
+      </SwipeToDelete>
+      {isOpen && <ActionBar actions={actions} />}
+    </Section>
   );
 }
 
@@ -55,5 +62,4 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
   summary: { flex: 1, padding: SPACE.l, paddingRight: 0 },
   more: { paddingHorizontal: SPACE.l },
-  actions: { paddingHorizontal: SPACE.l, paddingBottom: SPACE.l },
 });

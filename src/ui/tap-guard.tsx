@@ -1,0 +1,63 @@
+import { createContext, type ReactNode, use, useEffect, useMemo, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+/** Both platforms count two taps within about 300 ms as a double tap. */
+export const TAP_GUARD_MS = 400;
+
+interface Guard {
+  /** Call this when a tap moves or uncovers other controls. */
+  start(): void;
+  isOn(): boolean;
+}
+
+const GuardContext = createContext<Guard | null>(null);
+
+interface Props {
+  /** For a screen that opens under the finger. */
+  startsOn?: boolean;
+  children: ReactNode;
+}
+
+/** Ignores touches for a moment on request, so that a double tap can't hit two different things. */
+export function TapGuard({ startsOn = false, children }: Props): ReactNode {
+  const [isOn, setIsOn] = useState(startsOn);
+  const timeout = useRef<ReturnType<typeof setTimeout>>(undefined);
+
+  const guard = useMemo<Guard>(
+    () => ({
+      start() {
+        setIsOn(true);
+        clearTimeout(timeout.current);
+        timeout.current = setTimeout(() => {
+          timeout.current = undefined;
+          setIsOn(false);
+        }, TAP_GUARD_MS);
+      },
+      isOn: () => timeout.current !== undefined,
+    }),
+    [],
+  );
+
+  useEffect(() => {
+    if (startsOn) guard.start();
+  }, [startsOn, guard]);
+
+  return (
+    <GuardContext value={guard}>
+      <View collapsable={false} style={[styles.fill, isOn && styles.untouchable]}>
+        {children}
+      </View>
+    </GuardContext>
+  );
+}
+
+export function useTapGuard(): Guard {
+  const guard = use(GuardContext);
+  if (!guard) throw new Error('useTapGuard needs a TapGuard above it');
+  return guard;
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  untouchable: { pointerEvents: 'none' },
+});
