@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 
 import type { Routine } from '@/core/routine';
 import type { TimerDraft } from '@/core/saved-timer';
-import { TAP_GUARD_MS } from '@/ui/tap-guard';
+import { DOUBLE_TAP_MS } from '@/ui/double-tap';
 
 import { chooseMode, type OpenApp, openApp, perform, press, wait } from './drive-app';
 import { tabata } from './timers';
@@ -47,7 +47,7 @@ export async function pressTimerAction(timerName: string, action: string | RegEx
 
 /** Waits as a person does between two separate taps, so that the second is not ignored. */
 export function pause(): Promise<void> {
-  return wait(TAP_GUARD_MS);
+  return wait(DOUBLE_TAP_MS);
 }
 
 export async function pressAndPause(name: string | RegExp): Promise<void> {

@@ -1,4 +1,4 @@
-/** What stands in a block's two time fields. */
+/** What is typed in a block's two time fields. */
 export interface TypedDuration {
   minutes: string;
   seconds: string;

@@ -6,7 +6,7 @@ export const UPGRADE_FOR_EDITOR = '/upgrade?feature=editor';
 
 interface EditorGate {
   needsPro: boolean;
-  /** The action itself with Pro, and the way to the Upgrade sheet without. */
+  /** Returns the action, or without Pro one that opens the Upgrade sheet instead. */
   gated(action: () => void): () => void;
 }
 

@@ -1,8 +1,7 @@
 import { createContext, type ReactNode, use, useEffect, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-/** Both platforms count two taps within about 300 ms as a double tap. */
-export const TAP_GUARD_MS = 400;
+import { DOUBLE_TAP_MS } from './double-tap';
 
 interface Guard {
   /** Call this when a tap moves or uncovers other controls. */
@@ -31,7 +30,7 @@ export function TapGuard({ startsOn = false, children }: Props): ReactNode {
         timeout.current = setTimeout(() => {
           timeout.current = undefined;
           setIsOn(false);
-        }, TAP_GUARD_MS);
+        }, DOUBLE_TAP_MS);
       },
       isOn: () => timeout.current !== undefined,
     }),

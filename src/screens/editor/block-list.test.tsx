@@ -76,7 +76,7 @@ test('the copy of the last of 12 blocks scrolls into view', async () => {
   const layOut = (element: ReturnType<typeof screen.getByText>, layout: object) =>
     fireEvent(element, 'layout', { nativeEvent: { layout } });
   await layOut(screen.getByTestId('blocks'), { y: 100 });
-  for (const row of screen.getAllByLabelText(/: options$/)) await layOut(row, { height: 150 });
+  for (const row of screen.getAllByTestId('block')) await layOut(row, { height: 150 });
 
   await chooseAction(12, 'Duplicate');
 

@@ -103,7 +103,7 @@ function SortableRow({ id }: { id: string }): ReactNode {
   const index = blocks.ids.indexOf(id);
   const place = index + 1;
   return (
-    <View onLayout={(event) => onRowLayout(id, event)}>
+    <View testID="block" onLayout={(event) => onRowLayout(id, event)}>
       <SwipeToDelete onDelete={() => blocks.remove(index)}>
         <BlockRow
           form={form}

@@ -38,14 +38,16 @@ export function ColorPicker({ value, onChange }: Props): ReactNode {
     <Section title={t`Colour`} footer={colorByPhase ? undefined : hint}>
       <View role="radiogroup" aria-label={t`Colour`} style={styles.swatches}>
         {COLORS.map(({ hex, name }) => (
-          <View key={hex} style={[styles.cell, { width: isNarrow ? '25%' : '14.28%' }]}><Swatch
-            role="radio"
-            aria-label={t(name)}
-            aria-checked={hex === value}
-            color={hex}
-            icon={hex === value ? Check : undefined}
-            onPress={() => onChange(hex)}
-          /></View>
+          <View key={hex} style={[styles.cell, { width: isNarrow ? '25%' : '14.28%' }]}>
+            <Swatch
+              role="radio"
+              aria-label={t(name)}
+              aria-checked={hex === value}
+              color={hex}
+              icon={hex === value ? Check : undefined}
+              onPress={() => onChange(hex)}
+            />
+          </View>
         ))}
       </View>
     </Section>

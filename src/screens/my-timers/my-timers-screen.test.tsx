@@ -248,6 +248,14 @@ describe('without Pro', () => {
     expect(face()).toHaveAccessibleName('Work 1 of 8, 20 seconds left, running');
   });
 
+  test('a saved timer can still be shared', async () => {
+    await openWithoutPro();
+
+    await chooseScreenReaderAction(screen.getByRole('button', { name: /^Sprints/ }), 'Share');
+
+    expect(screen.getByRole('button', { name: 'Share link' })).toBeVisible();
+  });
+
   test('a saved timer can still be deleted', async () => {
     await openWithoutPro();
 
