@@ -55,6 +55,11 @@ export async function pressAndPause(name: string | RegExp): Promise<void> {
   await pause();
 }
 
+/** The second tap of a double tap. Jest lays nothing out, so this looks for a cover itself. */
+export async function pressUnlessCovered(name: string | RegExp): Promise<void> {
+  if (!screen.queryByTestId('tap-guard')) await press(name);
+}
+
 /** Presses the Delete that a swipe uncovers behind the row at that place, counted from 1. */
 export async function pressDeleteBehindRow(place: number): Promise<void> {
   const button = screen.getAllByText('Delete', { includeHiddenElements: true })[place - 1]?.parent;

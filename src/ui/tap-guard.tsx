@@ -17,7 +17,7 @@ interface Props {
   children: ReactNode;
 }
 
-/** Ignores touches for a moment on request, so that a double tap can't hit two different things. */
+/** Covers a screen for a moment on request, so that a double tap can't hit two different things. */
 export function TapGuard({ startsOn = false, children }: Props): ReactNode {
   const [isOn, setIsOn] = useState(startsOn);
   const timeout = useRef<ReturnType<typeof setTimeout>>(undefined);
@@ -43,9 +43,8 @@ export function TapGuard({ startsOn = false, children }: Props): ReactNode {
 
   return (
     <GuardContext value={guard}>
-      <View collapsable={false} style={[styles.fill, isOn && styles.untouchable]}>
-        {children}
-      </View>
+      {children}
+      {isOn && <View testID="tap-guard" collapsable={false} style={StyleSheet.absoluteFill} />}
     </GuardContext>
   );
 }
@@ -55,8 +54,3 @@ export function useTapGuard(): Guard {
   if (!guard) throw new Error('useTapGuard needs a TapGuard above it');
   return guard;
 }
-
-const styles = StyleSheet.create({
-  fill: { flex: 1 },
-  untouchable: { pointerEvents: 'none' },
-});

@@ -19,6 +19,7 @@ import {
   pause,
   pressAndPause,
   pressDeleteBehindRow,
+  pressUnlessCovered,
 } from '../../../dev/testing/drive-my-timers';
 
 const WORK = { name: 'Work', durationSec: 20 };
@@ -114,7 +115,7 @@ test('a second tap on Delete does not reach the row that takes its place', async
   await edit();
 
   await pressDeleteBehindRow(1);
-  await press('Block 1: options');
+  await pressUnlessCovered('Block 1: options');
 
   expect(screen.queryByText('Done')).toBeNull();
 });

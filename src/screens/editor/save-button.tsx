@@ -31,7 +31,7 @@ export function SaveButton({ form, id, isResumed }: Props): ReactNode {
   });
 
   function onPress(): void {
-    // A sheet's Done lies just over Save, and the header is outside the guarded view.
+    // A sheet's Done lies just over Save, and the guard does not cover the header.
     if (!tapGuard.isOn()) void save();
   }
 

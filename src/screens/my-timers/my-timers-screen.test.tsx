@@ -23,6 +23,7 @@ import {
   pressAndPause,
   pressDeleteBehindRow,
   pressTimerAction,
+  pressUnlessCovered,
 } from '../../../dev/testing/drive-my-timers';
 import { storedTimers } from '../../../dev/testing/launch';
 
@@ -79,7 +80,7 @@ test('a second tap on Duplicate does not load the timer that slides under it', a
   await press('Show actions for Sprints');
 
   await press('Duplicate');
-  await press(/^Sprints \(2\)/);
+  await pressUnlessCovered(/^Sprints \(2\)/);
 
   expect(screen.getByRole('button', { name: 'New timer' })).toBeVisible();
 });
