@@ -1,5 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
-import { router } from 'expo-router';
+import { useRouter } from 'expo-router';
 import { useRef } from 'react';
 
 import { isLive } from '@/core/run';
@@ -14,6 +14,7 @@ import { timerName } from '@/words/timer-names';
  */
 export function useChooseTimer(): (timer: Run) => Promise<boolean> {
   const app = useApp();
+  const router = useRouter();
   const { services, run } = app;
   const { t, i18n } = useLingui();
   // A second tap can come before the question is up, or while the sheet is closing.

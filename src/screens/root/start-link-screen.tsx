@@ -1,5 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams, useRouter } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
 
 import { requestedTimer, timerRequestSchema } from '@/core/command';
@@ -15,6 +15,8 @@ import { pomodoroFor } from '@/words/timer-names';
 export function StartLinkScreen(): null {
   const app = useApp();
   const { i18n } = useLingui();
+  // On a cold launch, the imported `router` throws until the first render has finished.
+  const router = useRouter();
   const { mode, durationSec } = useLocalSearchParams();
   const chooseTimer = useChooseTimer();
 
@@ -28,7 +30,7 @@ export function StartLinkScreen(): null {
   useEffect(() => {
     router.back();
     void startRequested({ mode, durationSec });
-  }, [mode, durationSec]);
+  }, [router, mode, durationSec]);
 
   return null;
 }

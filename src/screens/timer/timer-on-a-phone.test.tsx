@@ -4,7 +4,6 @@ import { changeSettings } from '@/state/settings';
 
 import { createPhone } from '../../../dev/stand-ins/phone';
 import {
-  face,
   openApp,
   perform,
   press,
@@ -63,14 +62,14 @@ describe('the phone', () => {
   });
 });
 
-test('the face makes room for an error banner', async () => {
+test('the buttons make room for an error banner', async () => {
   await startPomodoro(createPhone({ failing: new Set(['save']) }));
 
   await fireEvent(screen.getByTestId('banner-room'), 'layout', {
     nativeEvent: { layout: { height: 100 } },
   });
 
-  expect(face()).toHaveStyle({ top: 144 });
+  expect(screen.getByRole('button', { name: 'Share' }).parent).toHaveStyle({ top: 100 });
 });
 
 test.each(['Share', 'Modes'])('an error is shown on the %s sheet too', async (sheet) => {
