@@ -48,7 +48,7 @@ export function TimerScreen(): ReactNode {
   }
 
   return (
-    <FaceBackdrop appearance={settings} style={styles.screen}>
+    <FaceBackdrop appearance={settings} style={styles.fill}>
       <View testID="timer-screen" style={[styles.fill, isGuarding && styles.untouchable]}>
         <Drift>
           <FaceGestures rect={layout.gestures}>
@@ -82,8 +82,6 @@ export function TimerScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  // The glow and the drift reach past the screen's edges.
-  screen: { flex: 1, overflow: 'hidden' },
   fill: { flex: 1 },
   untouchable: { pointerEvents: 'none' },
   banner: { position: 'absolute', left: 0, right: 0 },
