@@ -1,6 +1,6 @@
 import * as z from 'zod/mini';
 
-import { purchaseSchema } from '@/core/purchase';
+import { purchaseSchema } from '@/core/purchase-schema';
 import { countdownSchema, runSchema, stampedRunSchema } from '@/core/run-schema';
 import { unfinishedTimerSchema } from '@/core/saved-timer';
 import { settingsSchema } from '@/core/settings';

@@ -2,6 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import { type ReactNode, useState } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+import Animated from 'react-native-reanimated';
 
 import { Text } from './text';
 import { PRESSED_OPACITY, SPACE, useTheme } from './theme';
@@ -25,22 +26,25 @@ export function SwipeToDelete({ onDelete, children }: Props): ReactNode {
       onSwipeableWillOpen={() => setIsOpen(true)}
       onSwipeableWillClose={() => setIsOpen(false)}
       childrenContainerStyle={{ backgroundColor: theme.card }}
-      renderRightActions={(_progress, _translation, swipeable) => (
-        <Pressable
-          aria-hidden
-          accessible={false}
-          onPress={async () => {
-            await onDelete();
-            swipeable.close();
-          }}
-          style={({ pressed }) => [
-            styles.action,
-            { backgroundColor: theme.danger },
-            pressed && { opacity: PRESSED_OPACITY },
-          ]}
-        >
-          <Text tone="onAccent">{t`Delete`}</Text>
-        </Pressable>
+      renderRightActions={(progress, _translation, swipeable) => (
+        // It fades in with the swipe, or a red fringe would show at a card's round corners.
+        <Animated.View style={{ opacity: progress }}>
+          <Pressable
+            aria-hidden
+            accessible={false}
+            onPress={async () => {
+              await onDelete();
+              swipeable.close();
+            }}
+            style={({ pressed }) => [
+              styles.action,
+              { backgroundColor: theme.danger },
+              pressed && { opacity: PRESSED_OPACITY },
+            ]}
+          >
+            <Text tone="onAccent">{t`Delete`}</Text>
+          </Pressable>
+        </Animated.View>
       )}
     >
       {children}
@@ -49,5 +53,5 @@ export function SwipeToDelete({ onDelete, children }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  action: { justifyContent: 'center', paddingHorizontal: SPACE.l },
+  action: { flex: 1, justifyContent: 'center', paddingHorizontal: SPACE.l },
 });

@@ -86,9 +86,8 @@ test('a second tap on Duplicate does not load the timer that slides under it', a
 });
 
 test('timers that fail to load say so, and can be loaded again', async () => {
-  const phone = phoneWith([SPRINTS]);
-  phone.failing.add('timersTable');
-  await openApp(phone);
+  const { phone } = await openApp(phoneWith([SPRINTS]));
+  phone.failing.add('load');
   await chooseMode('My timers');
   expect(screen.getByText('Your timers couldn’t be loaded')).toBeVisible();
   expect(screen.queryByText('No custom timers yet')).toBeNull();
