@@ -2,10 +2,14 @@ import jsQR from 'jsqr';
 import type { Browser, Page } from 'playwright-core';
 import { PNG } from 'pngjs';
 
+import type { SavedTimer } from '@/core/saved-timer';
+
 import { at } from '../dev/testing/times';
 import { launchChromium } from '../scripts/chromium';
 import { servePreview } from '../scripts/preview';
 import { serveViewer, type Site } from '../scripts/serve-viewer';
+
+const SMALLEST_PHONE = { width: 320, height: 568 };
 
 let preview: Site;
 let viewer: Site;
@@ -20,10 +24,27 @@ afterAll(async () => {
   await Promise.all([preview.close(), viewer.close()]);
 });
 
+function press(app: Page, name: string) {
+  return app.getByRole('button', { name }).click();
+}
+
+async function savedTimers(app: Page) {
+  const timers = await app.evaluate<Record<string, SavedTimer>>('dev.app.store.getTable("timers")');
+  return Object.values(timers).map(({ name, routine }) => ({ name, routine }));
+}
+
 async function scanQrCode(app: Page) {
   const picture = await app.getByRole('img', { name: 'QR code of the link' }).screenshot();
   const { data, width, height } = PNG.sync.read(picture);
   return new URL(String(jsQR(new Uint8ClampedArray(data), width, height)?.data));
+}
+
+async function startTenMinutesAndOpenShare(app: Page) {
+  await app.goto(preview.origin);
+  await press(app, 'Modes');
+  await press(app, '10 minutes');
+  await app.getByTestId('timer').click();
+  await press(app, 'Share');
 }
 
 /** Starts ten minutes at 09:00:00, and opens the Share sheet's QR code in a second tab. */
@@ -31,11 +52,7 @@ async function shareTenMinutes() {
   const room = await browser.newContext({ viewport: { width: 393, height: 852 } });
   await room.clock.setFixedTime(at('09:00:00'));
   const app = await room.newPage();
-  await app.goto(preview.origin);
-  await app.getByRole('button', { name: 'Modes' }).click();
-  await app.getByRole('button', { name: '10 minutes' }).click();
-  await app.getByTestId('timer').click();
-  await app.getByRole('button', { name: 'Share' }).click();
+  await startTenMinutesAndOpenShare(app);
   const link = await scanQrCode(app);
 
   const page = await room.newPage();
@@ -56,4 +73,38 @@ test.each([
   const appFace = app.locator('[data-testid=timer]:not([aria-label^="10 minutes"])');
   expect(await viewerTime.innerText()).toBe(inViewer);
   expect(await appFace.getAttribute('aria-label')).toBe(inApp);
+});
+
+test('a saved timer reaches another phone through its QR code and the viewer', async () => {
+  const coach = await browser.newPage({ viewport: SMALLEST_PHONE, deviceScaleFactor: 2 });
+  await coach.goto(preview.origin);
+  await press(coach, 'Modes');
+  await press(coach, 'Gallery');
+  await press(coach, 'Use Seven-minute workout');
+  await press(coach, 'Show actions for Seven-minute workout');
+  await press(coach, 'Share');
+  const link = await scanQrCode(coach);
+
+  const client = await browser.newPage({ viewport: SMALLEST_PHONE });
+  await client.goto(`${viewer.origin}/${link.hash}`);
+  const appLink = await client.getByRole('link', { name: 'Open in app' }).getAttribute('href');
+  // A browser has no app to hand this link to, so the preview is opened at the link's route.
+  await client.goto(String(appLink).replace('dotmatrixtimer:/', preview.origin));
+  await press(client, 'Save');
+
+  expect(await savedTimers(client)).toEqual(await savedTimers(coach));
+});
+
+test('the error of a failed share lies clear of the button', async () => {
+  const app = await browser.newPage({ viewport: SMALLEST_PHONE });
+  await startTenMinutesAndOpenShare(app);
+  await app.evaluate('void (navigator.share = () => Promise.reject(new Error("No sheet")))');
+
+  await press(app, 'Share link');
+
+  const errorBottom = await app
+    .getByRole('alert')
+    .evaluate((error) => error.getBoundingClientRect().bottom);
+  const button = await app.getByRole('button', { name: 'Share link' }).boundingBox();
+  expect(button?.y).toBeGreaterThan(errorBottom);
 });

@@ -231,3 +231,12 @@ describe('without Pro', () => {
     expect(heading('Legs')).toBeNull();
   });
 });
+
+test.each([
+  ['dotmatrixtimer://start?mode=pomodoro', 'Work 1 of 4, 25 minutes left, running'],
+  ['dotmatrixtimer://nowhere', '25 minutes left, ready'],
+])('a launch by another link, %s, leads to the face', async (url, name) => {
+  await launchByLink(url);
+
+  expect(face()).toHaveAccessibleName(name);
+});
