@@ -33,7 +33,8 @@ export async function launchDevApp(): Promise<App> {
       // In a browser, React Native's `Share` doesn't say whether the text was sent.
       share: (text) => navigator.share({ text }).then(() => true),
     },
-    sound: createIosSound(),
+    // Stopping a sound calls the native iOS module, which a browser doesn't have.
+    sound: { ...createIosSound(), stop: services.sound.stop },
   });
 
   Object.assign(globalThis, { dev: { ...devCommands(app, phone.seller), app, phone } });
