@@ -24,30 +24,23 @@ interface StripesProps {
 
 export const Stripes = memo(function Stripes(props: StripesProps): ReactNode {
   const { stripes, defaultColor, style } = props;
-  const margin = stripes.length > MANY_STRIPES ? 0.5 : 1;
+  const marginHorizontal = stripes.length > MANY_STRIPES ? 0.5 : 1;
   return (
     <View aria-hidden style={[styles.row, style]}>
       {stripes.map(({ width, colorHex = defaultColor }, index) => (
-        <StripeView key={index} width={width} color={colorHex} margin={margin} />
+        // The space is inside each stripe's share, so that a position on the bar stays true.
+        <View key={index} style={{ flex: width }}>
+          <View style={[styles.stripe, { marginHorizontal, backgroundColor: colorHex }]} />
+        </View>
       ))}
     </View>
   );
-});
+}, haveSameValues);
 
-interface StripeViewProps {
-  width: number;
-  color: string;
-  margin: number;
+/** The store gives a new copy of a routine at each read, so its stripes are compared by value. */
+function haveSameValues(before: StripesProps, after: StripesProps): boolean {
+  return JSON.stringify(before) === JSON.stringify(after);
 }
-
-/** The margin is inside the stripe's share of the bar, so that a position on the bar stays true. */
-const StripeView = memo(function StripeView({ width, color, margin }: StripeViewProps): ReactNode {
-  return (
-    <View style={{ flex: width }}>
-      <View style={[styles.stripe, { marginHorizontal: margin, backgroundColor: color }]} />
-    </View>
-  );
-});
 
 const styles = StyleSheet.create({
   bar: { height: 10 },

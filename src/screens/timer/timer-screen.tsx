@@ -37,9 +37,6 @@ export function TimerScreen(): ReactNode {
     isSideways: useIsSideways(),
     hasMainButton: settings.showButton,
   });
-  useOfferUnlockCode();
-  useReopenReceivedTimer();
-  useOfferEditorDraft();
 
   /** A second tap would take back another action, or land on the face. */
   function undoOnce(): void {
@@ -77,8 +74,17 @@ export function TimerScreen(): ReactNode {
       >
         <ErrorBanner />
       </View>
+      <PendingOffers />
     </FaceBackdrop>
   );
+}
+
+/** Draws nothing. It stands apart, so that what it watches doesn't render the whole screen again. */
+function PendingOffers(): null {
+  useOfferUnlockCode();
+  useReopenReceivedTimer();
+  useOfferEditorDraft();
+  return null;
 }
 
 const styles = StyleSheet.create({
