@@ -6,7 +6,7 @@ import { parseUnlockCode, type PurchaseToken } from '@/core/unlock-code';
 
 import { Refusal } from './refusal';
 
-/** Takes the code as it was typed, so that no other client has to repeat the forgiving. */
+/** Takes the code as it was typed, so that no client has to clean it up first. */
 export function requireToken(request: FastifyRequest): PurchaseToken {
   const { token } = parseUnlockCode(bearerOf(request));
   if (token === undefined) throw unauthorized('The bearer must be an unlock code');

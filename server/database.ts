@@ -7,7 +7,7 @@ import { migrate } from './migrate';
 import { storeUnavailable } from './refusal';
 
 /** How long a call waits for a connection, and then for its answer. */
-const PATIENCE_MS = 2000;
+const TIMEOUT_MS = 2000;
 const RETRY_MS = 1000;
 
 export interface Database {
@@ -22,16 +22,16 @@ export const NO_DATABASE: Database = {
 };
 
 /**
- * Returns at once, whether or not PostgreSQL is there. It is migrated when it first answers, and
- * again after a failure, since what comes back may be an older backup or an empty database.
+ * Returns at once, whether or not PostgreSQL is up. The database is migrated when it first answers,
+ * and again after each failure, because it may come back empty or as an older backup.
  */
 export function openDatabase(url: string, migrationsDir: string, log: FastifyBaseLogger): Database {
-  const connection = { connectionString: url, connectionTimeoutMillis: PATIENCE_MS };
+  const connection = { connectionString: url, connectionTimeoutMillis: TIMEOUT_MS };
   // The first time-out frees the caller, and the second frees PostgreSQL of the abandoned query.
   const pool = new Pool({
     ...connection,
-    query_timeout: PATIENCE_MS,
-    statement_timeout: PATIENCE_MS,
+    query_timeout: TIMEOUT_MS,
+    statement_timeout: TIMEOUT_MS,
   });
   let isReady = false;
   let attempt: Promise<void> | undefined;
@@ -43,7 +43,7 @@ export function openDatabase(url: string, migrationsDir: string, log: FastifyBas
     log.info('The database is ready');
   }
 
-  // Only the reason is logged: the pool hangs its whole client on an error.
+  // Only the reason is logged, because the pool attaches its whole client to the error.
   function noteFailure(error: NodeJS.ErrnoException): void {
     isReady = false;
     const reason = error.message || error.code;
@@ -85,5 +85,5 @@ export function openDatabase(url: string, migrationsDir: string, log: FastifyBas
 
 /** A migration may take far longer than anyone should wait for it. */
 function waitBriefly(attempt: Promise<void> | undefined): Promise<void> {
-  return Promise.race([attempt, sleep(PATIENCE_MS, undefined, { ref: false })]);
+  return Promise.race([attempt, sleep(TIMEOUT_MS, undefined, { ref: false })]);
 }

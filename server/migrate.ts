@@ -4,7 +4,7 @@ import { Client, type ClientConfig } from 'pg';
 
 const STATEMENT_TIMEOUT_MS = 60_000;
 
-/** Without this, a server that is cut off in its turn keeps the others waiting for hours. */
+/** Without this, a server that is cut off while it holds the lock blocks the others for hours. */
 const END_SESSION_WHEN_SILENT = `SET idle_session_timeout = '10s';
   SET idle_in_transaction_session_timeout = '10s'`;
 
@@ -15,7 +15,8 @@ export async function migrate(
   log: FastifyBaseLogger,
 ): Promise<void> {
   const client = new Client({ ...connection, query_timeout: STATEMENT_TIMEOUT_MS });
-  // A lost connection fails the run below. It is an event too, which unheard ends the process.
+  // A lost connection fails the run below. It also emits an event, which ends the process unless
+  // something listens to it.
   client.on('error', (error) => log.debug(error.message));
   await client.connect();
   try {

@@ -28,7 +28,7 @@ export async function findOrOpenOrder(database: Database, token: PurchaseToken):
   return order;
 }
 
-/** A refund is final, in whichever order the seller's calls come. False for an unknown order. */
+/** A refund is final, even if the payment is reported after it. Returns whether the order exists. */
 export async function settleOrder(
   database: Database,
   id: string,

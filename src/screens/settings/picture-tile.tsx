@@ -57,6 +57,6 @@ export function PictureTile({ name, choice, width, onLayout, children }: Props):
 const styles = StyleSheet.create({
   tile: { alignItems: 'center', gap: SPACE.xs },
   ring: { ...RING, borderRadius: 14 },
-  badge: { position: 'absolute', top: -5, right: -3 },
+  badge: { position: 'absolute', top: -7, right: -1 },
   name: { paddingHorizontal: 2, fontWeight: '500', textAlign: 'center' },
 });

@@ -5,24 +5,24 @@ import { StyleSheet, View } from 'react-native';
 
 import { isPaymentExpected } from '@/core/purchase';
 import type { Product } from '@/core/store-api';
-import { useProStatus } from '@/hooks/use-pro-status';
 import type { App } from '@/state/app';
 import { type BuyOutcome, refreshPurchase, usePurchase } from '@/state/purchase';
 import { useApp } from '@/state/use-app';
 import { Button } from '@/ui/button';
-import { Text } from '@/ui/text';
 import { SPACE } from '@/ui/theme';
 
 import { formatPrice } from './format-price';
-import { StatusMessage, StoreUnavailable, WaitingForStore } from './store-status';
+import { PurchaseStatus } from './purchase-status';
+import { WaitingForStore } from './store-status';
+import { useFirstTapOnly } from './use-first-tap-only';
 import { useStoreRequest } from './use-store-request';
 
 /** The trial's days or the awaited payment, with Buy and Restore. */
 export function BuyPanel(): ReactNode {
   const app = useApp();
+  const { clock, language } = app.services;
   const { t } = useLingui();
-  const proStatus = useProStatus();
-  const isAwaitingPayment = isPaymentExpected(usePurchase(), app.services.clock.now());
+  const isAwaitingPayment = isPaymentExpected(usePurchase(), clock.now());
   const { send: sendCheck, ...check } = useStoreRequest<Product>();
   const order = useStoreRequest<BuyOutcome>();
 
@@ -32,35 +32,42 @@ export function BuyPanel(): ReactNode {
   );
   useEffect(checkStore, [checkStore]);
 
-  function checkAgain(): void {
+  const firstTapOnly = useFirstTapOnly();
+  const buy = firstTapOnly(() => order.send(app.purchase.buy));
+  const openRestore = firstTapOnly(() => router.navigate('/restore'));
+  const cancel = firstTapOnly(() => {
+    check.cancel();
+    order.cancel();
+  });
+  const checkAgain = firstTapOnly(() => {
     // This clears the error of an earlier Buy.
     order.cancel();
     checkStore();
+  });
+
+  function describeError(): string | undefined {
+    if (check.status === 'failed' || order.status === 'failed')
+      return t`Store unavailable, try later`;
+    if (order.answer !== 'tokenNotSaved') return undefined;
+    return t`This phone can’t save a purchase right now. Free some space, or restart the app.`;
   }
 
-  const buy = (): void => order.send(app.purchase.buy);
-  const [languageTag] = app.services.language.preferredTags();
-  const price = check.answer && formatPrice(check.answer.price, languageTag);
-  const waiting = [check, order].find(({ status }) => status === 'waiting');
+  const price = check.answer && formatPrice(check.answer.price, language.preferredTags()[0]);
+  const isWaiting = check.status === 'waiting' || order.status === 'waiting';
 
   return (
     <View style={styles.panel}>
-      {isAwaitingPayment ? (
-        <AwaitedPayment isBusy={waiting !== undefined} onOpenCheckout={buy} />
-      ) : (
-        <Text variant="caption" tone="secondary" style={styles.centred}>
-          {proStatus}
-        </Text>
-      )}
-      {(check.status === 'failed' || order.status === 'failed') && <StoreUnavailable />}
-      {order.answer === 'tokenNotSaved' && (
-        <StatusMessage
-          tone="danger"
-          message={t`This phone can’t save a purchase right now. Free some space, or restart the app.`}
+      <PurchaseStatus isAwaitingPayment={isAwaitingPayment} error={describeError()} />
+      {isAwaitingPayment && (
+        <Button
+          variant="secondary"
+          label={t`Not paid yet? Pay now`}
+          disabled={isWaiting}
+          onPress={buy}
         />
       )}
-      {waiting ? (
-        <WaitingForStore onCancel={waiting.cancel} />
+      {isWaiting ? (
+        <WaitingForStore onCancel={cancel} />
       ) : (
         <View>
           {price && !isAwaitingPayment ? (
@@ -71,11 +78,7 @@ export function BuyPanel(): ReactNode {
               onPress={checkAgain}
             />
           )}
-          <Button
-            variant="plain"
-            label={t`Restore purchase`}
-            onPress={() => router.navigate('/restore')}
-          />
+          <Button variant="plain" label={t`Restore purchase`} onPress={openRestore} />
         </View>
       )}
     </View>
@@ -88,36 +91,6 @@ async function refreshAndFetchProduct(app: App, signal: AbortSignal): Promise<Pr
   return app.services.entitlements.fetchProduct(signal);
 }
 
-interface AwaitedPaymentProps {
-  isBusy: boolean;
-  onOpenCheckout: () => void;
-}
-
-function AwaitedPayment({ isBusy, onOpenCheckout }: AwaitedPaymentProps): ReactNode {
-  const { t } = useLingui();
-  return (
-    <>
-      <View style={styles.awaited}>
-        <Text role="heading" variant="headline" style={styles.centred}>
-          {t`Waiting for your payment`}
-        </Text>
-        <StatusMessage
-          tone="secondary"
-          message={t`Already paid? Pro unlocks here as soon as the seller confirms it.`}
-        />
-      </View>
-      <Button
-        variant="secondary"
-        label={t`Not paid yet? Pay now`}
-        disabled={isBusy}
-        onPress={onOpenCheckout}
-      />
-    </>
-  );
-}
-
 const styles = StyleSheet.create({
   panel: { gap: SPACE.s },
-  awaited: { gap: SPACE.xs, marginBottom: SPACE.xs },
-  centred: { textAlign: 'center' },
 });

@@ -15,7 +15,7 @@ import { Section } from '@/ui/section';
 import { TextField } from '@/ui/text-field';
 import { SPACE } from '@/ui/theme';
 
-import { StatusMessage, StoreUnavailable, WaitingForStore } from './store-status';
+import { StatusMessage, WaitingForStore } from './store-status';
 import { useStoreRequest } from './use-store-request';
 
 /** Keeps the field's error above the keyboard too. */
@@ -87,7 +87,9 @@ export function RestoreScreen(): ReactNode {
           />
         </View>
       </Section>
-      {request.status === 'failed' && <StoreUnavailable />}
+      {request.status === 'failed' && (
+        <StatusMessage tone="danger" message={t`Store unavailable, try later`} />
+      )}
       {request.answer === 'alreadyUnlocked' && (
         <StatusMessage
           tone="secondary"

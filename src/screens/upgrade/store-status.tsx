@@ -21,11 +21,6 @@ export function WaitingForStore({ onCancel }: { onCancel: () => void }): ReactNo
   );
 }
 
-export function StoreUnavailable(): ReactNode {
-  const { t } = useLingui();
-  return <StatusMessage tone="danger" message={t`Store unavailable, try later`} />;
-}
-
 interface StatusMessageProps {
   message: string;
   tone: 'secondary' | 'danger';

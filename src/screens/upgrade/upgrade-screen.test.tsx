@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { DAY_MS, HOUR_MS } from '@/core/time';
@@ -63,6 +63,16 @@ test('buying from the locked tile of the stored scheme brings its colours back',
   await buyAndPay(phone);
 
   expect(getSettings(app)).toMatchObject(stored);
+});
+
+test('a double tap on Buy opens one checkout, though another button takes its place', async () => {
+  const { phone } = await openAt('/upgrade');
+  await press(/^Buy Pro/);
+
+  await fireEvent.press(screen.getByRole('button', { name: 'Not paid yet? Pay now' }));
+  await wait(0);
+
+  expect(phone.opened).toEqual(['https://checkout.example/']);
 });
 
 describe('after a checkout', () => {
