@@ -19,8 +19,10 @@ export function devCommands(app: App, seller: Seller): Record<string, () => void
     app.store.setCell('state', id, 'value', value);
   }
 
-  function beginTrialDaysAgo(days: number): void {
-    overwrite('trial', beginTrial(now() - days * DAY_MS));
+  async function beginTrialDaysAgo(days: number): Promise<void> {
+    const firstLaunchAt = now() - days * DAY_MS;
+    await app.services.installRecord.writeFirstLaunch(firstLaunchAt);
+    overwrite('trial', beginTrial(firstLaunchAt));
     updateTrial(app);
   }
 

@@ -301,6 +301,38 @@ describe('a code that is restored before the seller confirms the own one', () =>
   });
 });
 
+describe('while the stored state has failed to load', () => {
+  async function launchUnloaded() {
+    const { phone, kill } = await launchAndPay();
+    kill();
+    phone.failing.add('load');
+    phone.seller.paidTokens.add(OTHER_TOKEN);
+    return launchBuyer(phone);
+  }
+
+  test('Restore refuses, since the load would undo it', async () => {
+    const { restore } = await launchUnloaded();
+
+    expect(await restore(OTHER_TOKEN)).toBe('tokenNotSaved');
+  });
+
+  test('Restore loads the state first, if it now can', async () => {
+    const { phone, restore } = await launchUnloaded();
+    phone.failing.clear();
+
+    expect(await restore(OTHER_TOKEN)).toBe('alreadyUnlocked');
+  });
+
+  test('Buy loads the state first, and orders nothing for someone who has paid', async () => {
+    const { app, phone, buy } = await launchUnloaded();
+    const order = jest.spyOn(app.services.entitlements, 'purchase');
+    phone.failing.clear();
+
+    expect(await buy()).toBe('unlocked');
+    expect(order).not.toHaveBeenCalled();
+  });
+});
+
 describe('a purchase row that was cut short', () => {
   function phoneWithRow(purchase = `{"token":"${OTHER_TOKEN}","purch`) {
     const phone = createPhone();

@@ -14,7 +14,8 @@ import { storedValue } from './store';
 import { getUnreadableText } from './unreadable-data';
 
 export type BuyOutcome = 'unlocked' | 'checkoutOpened' | 'tokenNotSaved' | 'cancelled';
-export type RestoreOutcome = 'unlocked' | 'alreadyUnlocked' | 'notPaid' | 'refunded';
+export type RestoreOutcome =
+  'unlocked' | 'alreadyUnlocked' | 'notPaid' | 'refunded' | 'tokenNotSaved';
 
 /** Buying and restoring reject when the store gives no answer, and Pro then stays as it was. */
 export interface PurchaseActions {
@@ -36,6 +37,8 @@ export function createPurchaseActions(
   const { entitlements, browser, clock, random } = context.services;
 
   async function buy(signal: AbortSignal): Promise<BuyOutcome> {
+    // This also loads the state if that has failed so far. A later load would replace the order.
+    if (!(await saveState())) return 'tokenNotSaved';
     const newToken = createToken(random.bytes);
     const ordered = placeOrder(purchase.get(context), newToken);
     if (ordered.status !== 'awaitingPayment') return 'unlocked';
@@ -65,6 +68,7 @@ export function createPurchaseActions(
   }
 
   async function restore(token: PurchaseToken, signal: AbortSignal): Promise<RestoreOutcome> {
+    if (!(await saveState())) return 'tokenNotSaved';
     const ownToken = paidToken(purchase.get(context));
     // The typed code may be the replacement for one whose refund this phone has not heard of.
     if (ownToken !== undefined) await refreshPurchase(context, signal);

@@ -1,19 +1,21 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 
+import type { FastifyInstance, LightMyRequestResponse } from 'fastify';
+
 import { paidToken } from '@/core/purchase';
+import type { PurchaseAnswer } from '@/core/store-api';
 import { DAY_MS } from '@/core/time';
 import type { PurchaseToken } from '@/core/unlock-code';
-import { createEntitlementProvider } from '@/device/entitlement-provider';
 import { type App, launchApp } from '@/state/app';
 import { getIsPro } from '@/state/pro';
 import { getPurchase } from '@/state/purchase';
 
-import { orderIdOf } from './store-calls';
+import { getEntitlement, orderIdOf, postPurchase } from './store-calls';
 import { createPhone } from '../../stand-ins/phone';
 import { createStandIns } from '../../stand-ins/services';
 import { StagedFailure } from '../../stand-ins/staged-failure';
 
-/** On a slow network a request reaches the server, but its answer waits for the next change. */
+/** On a slow network a request reaches the server, but its answer waits until the network changes. */
 type Network = 'online' | 'offline' | 'slow';
 
 /** Each action resolves once the app has done all that the network lets it do. */
@@ -22,21 +24,21 @@ export interface BuyerPhone {
   restore(token: PurchaseToken): Promise<void>;
   killAndLaunch(): Promise<void>;
   setNetwork(network: Network): Promise<void>;
+  isOnline(): boolean;
   hasPro(): boolean;
   /** The orders whose checkout it has opened, or whose code it has restored. */
   orderIds(): string[];
 }
 
 /**
- * The app on a stand-in phone whose trial is over, with the real client for a real server.
+ * The app on a stand-in phone whose trial is over, talking to a real server.
  * `orderIdByToken` is shared by all phones of a test, and holds each code's latest order.
  */
 export async function launchBuyerPhone(
-  serverUrl: string,
+  server: FastifyInstance,
   orderIdByToken: Map<PurchaseToken, string>,
 ): Promise<BuyerPhone> {
   const phone = createPhone({ firstLaunchAt: Date.now() - 15 * DAY_MS });
-  const client = createEntitlementProvider(serverUrl);
   const restoredOrderIds: string[] = [];
   const requestsUnderWay = new Set<Promise<unknown>>();
   let heldAnswers: (() => void)[] = [];
@@ -44,9 +46,9 @@ export async function launchBuyerPhone(
   let running = await launch();
   await settle();
 
-  async function send<T>(call: () => Promise<T>): Promise<T> {
+  async function send<T>(call: () => Promise<LightMyRequestResponse>): Promise<T> {
     if (network === 'offline') throw new StagedFailure('The phone is offline');
-    const request = call();
+    const request = call().then((response) => response.json<T>());
     requestsUnderWay.add(request);
     const answer = await request.finally(() => requestsUnderWay.delete(request));
     if (network === 'slow') await new Promise<void>((deliver) => heldAnswers.push(deliver));
@@ -60,14 +62,14 @@ export async function launchBuyerPhone(
       // With no timed retries, the same steps always make the same requests.
       clock: { now: Date.now, wakeAfter: () => () => undefined },
       entitlements: {
-        ...client,
-        async purchase(token, signal) {
-          const answer = await send(() => client.purchase(token, signal));
+        ...services.entitlements,
+        async purchase(token) {
+          const answer = await send<PurchaseAnswer>(() => postPurchase(server, token));
           if (!answer.purchased) orderIdByToken.set(token, orderIdOf(answer.checkoutUrl));
           return answer;
         },
-        restore: (token, signal) => send(() => client.restore(token, signal)),
-        readEntitlement: (token, signal) => send(() => client.readEntitlement(token, signal)),
+        restore: (token) => send(() => getEntitlement(server, token)),
+        readEntitlement: (token) => send(() => getEntitlement(server, token)),
       },
     });
     return { app, kill };
@@ -108,6 +110,7 @@ export async function launchBuyerPhone(
         await settle();
       }
     },
+    isOnline: () => network === 'online',
     hasPro: () => getIsPro(running.app),
     orderIds: () => [...phone.opened.map(orderIdOf), ...restoredOrderIds],
   };

@@ -92,5 +92,6 @@ async function refreshAndFetchProduct(app: App, signal: AbortSignal): Promise<Pr
 }
 
 const styles = StyleSheet.create({
-  panel: { gap: SPACE.s },
+  // The panel grows upwards, also beside the page, so its last two buttons never move.
+  panel: { marginTop: 'auto', gap: SPACE.s },
 });

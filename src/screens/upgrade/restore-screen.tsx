@@ -26,9 +26,10 @@ const TYPING_ERRORS = {
   wrongCharacter: msg`An unlock code has only digits and the letters A to Z, without U.`,
 };
 
-const STORE_ERRORS: Partial<Record<RestoreOutcome, MessageDescriptor>> = {
+const RESTORE_ERRORS: Partial<Record<RestoreOutcome, MessageDescriptor>> = {
   notPaid: msg`No purchase has this code. Check it for typing mistakes.`,
   refunded: msg`The purchase with this code was refunded.`,
+  tokenNotSaved: msg`This phone can’t save a purchase right now. Free some space, or restart the app.`,
 };
 
 export function RestoreScreen(): ReactNode {
@@ -38,7 +39,7 @@ export function RestoreScreen(): ReactNode {
   const request = useStoreRequest<RestoreOutcome>();
   const [typed, setTyped] = useState('');
   const [typingError, setTypingError] = useState<MessageDescriptor>();
-  const error = typingError ?? (request.answer && STORE_ERRORS[request.answer]);
+  const error = typingError ?? (request.answer && RESTORE_ERRORS[request.answer]);
   const unlockedMessage = t`Pro is unlocked`;
 
   useEffect(() => {
