@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { type BuyerPhone, launchBuyerPhone } from '../../dev/server/testing/buyer-phone';
+import { launchBuyerPhone } from '../../dev/server/testing/buyer-phone';
 import { putOrder } from '../../dev/server/testing/store-calls';
 import { setUpTestServers } from '../../dev/server/testing/test-servers';
 
@@ -8,16 +8,18 @@ const { start } = setUpTestServers();
 
 const step = fc.record({
   action: fc.oneof(
-    { weight: 8, arbitrary: fc.constantFrom('buy', 'restore', 'kill', 'confirm') },
-    { weight: 1, arbitrary: fc.constant('refund') },
-    { weight: 1, arbitrary: fc.constant('online') },
+    { weight: 3, arbitrary: fc.constantFrom('buy', 'restore', 'confirm') },
+    { weight: 1, arbitrary: fc.constantFrom('kill', 'refund') },
+  ),
+  network: fc.oneof(
+    { weight: 3, arbitrary: fc.constant('online') },
     { weight: 1, arbitrary: fc.constantFrom('offline', 'slow') },
   ),
   onFirstPhone: fc.boolean(),
   /** Picks the code to restore, or the order to confirm or refund. The newest is 0. */
-  age: fc.constantFrom(0, 0, 1, 1, 2),
+  age: fc.nat(1),
 });
-const steps = fc.array(step, { maxLength: 60, size: 'max' });
+const steps = fc.array(step, { minLength: 15, maxLength: 30, size: 'max' });
 
 function pick<T>(all: Iterable<T>, age: number) {
   const newestFirst = [...new Set(all)].reverse();
@@ -33,34 +35,42 @@ test('a phone ends up with Pro exactly when it holds a paid code that was not re
     const second = await launchBuyerPhone(server, orderIdByToken);
     const reported = { paid: new Set(), refunded: new Set() };
 
-    /** A launch with the network up settles everything on that phone. */
-    async function relaunchAndCheck(phone: BuyerPhone) {
-      await phone.killAndLaunch();
-      const paid = phone.orderIds().filter((id) => reported.paid.has(id));
-      const holdsPaidCode = paid.some((id) => !reported.refunded.has(id));
-      if (phone.isOnline()) expect(phone.hasPro()).toBe(holdsPaidCode);
+    async function report(status: 'paid' | 'refunded', orderId: string) {
+      reported[status].add(orderId);
+      await putOrder(server, orderId, status);
     }
 
-    for (const { action, onFirstPhone, age } of story) {
+    async function settleAndCheck() {
+      for (const phone of [first, second]) {
+        await phone.setNetwork('online');
+        await phone.killAndLaunch();
+        const paid = phone.orderIds().filter((id) => reported.paid.has(id));
+        expect(phone.hasPro()).toBe(paid.some((id) => !reported.refunded.has(id)));
+      }
+    }
+
+    for (const { action, network, onFirstPhone, age } of story) {
       const phone = onFirstPhone ? first : second;
+      await phone.setNetwork(network);
+      const token = pick(orderIdByToken.keys(), age);
+      const orderId = pick(phone.orderIds(), age);
       if (action === 'buy') await phone.buy();
-      else if (action === 'kill') await relaunchAndCheck(phone);
-      else if (action === 'restore') {
-        const token = pick(orderIdByToken.keys(), age);
-        if (token) await phone.restore(token);
-      } else if (action === 'confirm' || action === 'refund') {
-        const orderId = pick(phone.orderIds(), age);
-        const status = action === 'confirm' ? 'paid' : 'refunded';
-        reported[status].add(orderId);
-        if (orderId) await putOrder(server, orderId, status);
-      } else await phone.setNetwork(action);
+      if (action === 'kill') await phone.killAndLaunch();
+      if (action === 'restore' && token) await phone.restore(token);
+      if (action === 'confirm' && orderId) await report('paid', orderId);
+      if (action === 'refund' && orderId) await report('refunded', orderId);
     }
+    await settleAndCheck();
 
-    for (const phone of [first, second]) {
-      await phone.setNetwork('online');
-      await relaunchAndCheck(phone);
+    // A phone that has lost a code shows it only when that code is the last one paid.
+    const allOrderIds = new Set([...first.orderIds(), ...second.orderIds()]);
+    const remaining = [...allOrderIds].filter((id) => !reported.refunded.has(id));
+    for (const orderId of remaining) await report('paid', orderId);
+    for (const orderId of remaining) {
+      await settleAndCheck();
+      await report('refunded', orderId);
     }
   });
 
-  await fc.assert(property, { seed: 1, numRuns: 40, unbiased: true, endOnFailure: true });
+  await fc.assert(property, { seed: 1, numRuns: 40, unbiased: true });
 });

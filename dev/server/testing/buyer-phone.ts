@@ -15,7 +15,7 @@ import { createPhone } from '../../stand-ins/phone';
 import { createStandIns } from '../../stand-ins/services';
 import { StagedFailure } from '../../stand-ins/staged-failure';
 
-/** On a slow network a request reaches the server, but its answer waits until the network changes. */
+/** On a slow network a request reaches the server, but its answer waits for the next `setNetwork`. */
 type Network = 'online' | 'offline' | 'slow';
 
 /** Each action resolves once the app has done all that the network lets it do. */
@@ -24,7 +24,6 @@ export interface BuyerPhone {
   restore(token: PurchaseToken): Promise<void>;
   killAndLaunch(): Promise<void>;
   setNetwork(network: Network): Promise<void>;
-  isOnline(): boolean;
   hasPro(): boolean;
   /** The orders whose checkout it has opened, or whose code it has restored. */
   orderIds(): string[];
@@ -110,7 +109,6 @@ export async function launchBuyerPhone(
         await settle();
       }
     },
-    isOnline: () => network === 'online',
     hasPro: () => getIsPro(running.app),
     orderIds: () => [...phone.opened.map(orderIdOf), ...restoredOrderIds],
   };

@@ -35,10 +35,7 @@ export function BuyPanel(): ReactNode {
   const firstTapOnly = useFirstTapOnly();
   const buy = firstTapOnly(() => order.send(app.purchase.buy));
   const openRestore = firstTapOnly(() => router.navigate('/restore'));
-  const cancel = firstTapOnly(() => {
-    check.cancel();
-    order.cancel();
-  });
+  const cancel = firstTapOnly(() => (check.status === 'waiting' ? check : order).cancel());
   const checkAgain = firstTapOnly(() => {
     // This clears the error of an earlier Buy.
     order.cancel();

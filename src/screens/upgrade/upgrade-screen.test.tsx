@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
-import { DAY_MS, HOUR_MS } from '@/core/time';
+import { DAY_MS, HOUR_MS, SECOND_MS } from '@/core/time';
 import { getIsPro } from '@/state/pro';
 import { changeSettings, getChosenSettings, getSettings } from '@/state/settings';
 
@@ -119,6 +119,7 @@ describe('after a checkout', () => {
   test('someone who has not paid can open the checkout again', async () => {
     const { phone } = await openAt('/upgrade');
     await press(/^Buy Pro/);
+    await wait(SECOND_MS);
 
     await press('Not paid yet? Pay now');
 
@@ -196,6 +197,7 @@ describe('a store in trouble', () => {
   test('can be cancelled while the price is slow, and tried again', async () => {
     const { phone } = await openAt('/upgrade', phoneAfterTrial({ connection: 'hanging' }));
     await press('Cancel');
+    await wait(SECOND_MS);
     phone.seller.connection = 'up';
 
     await press('Try again');
@@ -220,6 +222,7 @@ describe('a store in trouble', () => {
     const { phone } = await openAt('/upgrade');
     phone.seller.connection = 'hanging';
     await press(/^Buy Pro/);
+    await wait(SECOND_MS);
 
     await press('Cancel');
 
