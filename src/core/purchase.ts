@@ -3,8 +3,6 @@ import type { EntitlementAnswer } from './store-api';
 import { DAY_MS, type EpochMs, HOUR_MS } from './time';
 import type { PurchaseToken } from './unlock-code';
 
-export { purchaseSchema } from './purchase-schema';
-
 export const NO_PURCHASE: Purchase = { status: 'none' };
 
 /** The code that unlocks Pro on this phone. */
