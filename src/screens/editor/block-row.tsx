@@ -58,6 +58,10 @@ export function BlockRow(props: Props): ReactNode {
         />
         <View style={styles.fields}>
           <View style={styles.name}>
+            {/* This unseen copy gives the field its width, so a long name pushes the length down. */}
+            <Text aria-hidden numberOfLines={1} style={styles.nameSizer}>
+              {name.value}
+            </Text>
             <PlainInput
               ref={nameRef}
               label={t`${title}: name`}
@@ -68,10 +72,6 @@ export function BlockRow(props: Props): ReactNode {
               enterKeyHint="done"
               style={styles.nameInput}
             />
-            {/* This gives the field its text's width, so a long name pushes the length down. */}
-            <Text aria-hidden numberOfLines={1} style={styles.nameSizer}>
-              {name.value}
-            </Text>
             {soundId !== undefined && <OwnSound soundId={soundId} />}
           </View>
           <DurationInput
@@ -100,12 +100,11 @@ const styles = StyleSheet.create({
   withoutHandle: { paddingRight: SPACE.l },
   fields: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', marginLeft: 2 },
   name: { flexGrow: 1, minWidth: 60, maxWidth: '100%' },
-  nameInput: { position: 'absolute', left: 0, right: 0, width: '100%' },
+  nameInput: { position: 'absolute', top: 0, width: '100%' },
   nameSizer: {
     opacity: 0,
     paddingRight: SPACE.s,
     paddingVertical: SPACE.m,
     minHeight: 44,
-    pointerEvents: 'none',
   },
 });
