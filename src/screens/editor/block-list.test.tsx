@@ -117,7 +117,7 @@ test('a second tap on Delete does not reach the row that takes its place', async
   await pressDeleteBehindRow(1);
   await pressUnlessCovered('Block 1: options');
 
-  expect(screen.queryByText('Done')).toBeNull();
+  expect(screen.queryByRole('button', { name: 'Done' })).toBeNull();
 });
 
 test('a second tap on a sheet’s Done does not reach Save', async () => {
