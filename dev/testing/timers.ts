@@ -1,6 +1,6 @@
+import { LIMITS } from '@/core/limits';
 import { phasedTimer, pomodoro, singleTimer } from '@/core/modes';
 import { DEFAULT_ROUTINE_OPTIONS, type Routine } from '@/core/routine';
-import { LIMITS } from '@/core/routine-schema';
 import type { Countdown } from '@/core/run-schema';
 
 const POMODORO_NAMES = {

@@ -9,12 +9,12 @@ import {
   SCHEME_IDS,
   STYLE_IDS,
 } from './appearance';
+import { LIMITS } from './limits';
 import { readLink } from './link-reader';
 import { linkFragment } from './link-writer';
 import { phasedTimer, singleTimer } from './modes';
 import { readingAt } from './reading';
 import type { Block } from './routine';
-import { LIMITS } from './routine-schema';
 import { pause, resume, start } from './run';
 import type { Run } from './run-schema';
 import { BLOCK_SOUND_IDS } from './sounds';

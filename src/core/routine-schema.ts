@@ -11,8 +11,6 @@ import {
 } from './limits';
 import { type Block, DEFAULT_ROUTINE_OPTIONS, type Routine } from './routine';
 
-export { LIMITS };
-
 /** The message of each schema issue that a person can cause. The editor puts them into words. */
 export type RoutineProblem =
   | 'nameMissing'

@@ -1,13 +1,7 @@
 import * as z from 'zod/mini';
 
-import {
-  blockSchema,
-  isNamed,
-  LIMITS,
-  nameSchema,
-  routineOf,
-  storedRoutineOf,
-} from './routine-schema';
+import { LIMITS } from './limits';
+import { blockSchema, isNamed, nameSchema, routineOf, storedRoutineOf } from './routine-schema';
 
 const namedBlockSchema = z.extend(blockSchema, { name: blockSchema.shape.name.check(isNamed) });
 

@@ -3,7 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
 import { BLOCK_COLORS } from '@/core/block-colors';
-import { LIMITS } from '@/core/routine-schema';
+import { LIMITS } from '@/core/limits';
 import { formatTime } from '@/core/time';
 import { durationInWords } from '@/words/durations';
 

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
-import { LIMITS } from '@/core/routine-schema';
+import { LIMITS } from '@/core/limits';
 import { type Action, screenReaderActions } from '@/ui/actions';
 import { Text } from '@/ui/text';
 import { PlainInput } from '@/ui/text-field';

@@ -2,8 +2,8 @@ import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { LIMITS } from '@/core/limits';
 import { blocksTotalSec, DEFAULT_ROUTINE_OPTIONS, type Routine } from '@/core/routine';
-import { LIMITS } from '@/core/routine-schema';
 import { RoutineBar } from '@/ui/routine-bar';
 import { RoutineTotal } from '@/ui/routine-total';
 import { Text } from '@/ui/text';

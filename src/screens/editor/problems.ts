@@ -2,7 +2,8 @@ import type { I18n, MessageDescriptor } from '@lingui/core';
 import { msg } from '@lingui/core/macro';
 import { type FieldError, useWatch } from 'react-hook-form';
 
-import { LIMITS, type RoutineProblem, routineSchema } from '@/core/routine-schema';
+import { LIMITS } from '@/core/limits';
+import { type RoutineProblem, routineSchema } from '@/core/routine-schema';
 
 import type { TimerForm } from './timer-form';
 

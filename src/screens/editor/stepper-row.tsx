@@ -4,7 +4,7 @@ import { type ReactNode, useState } from 'react';
 import { useController } from 'react-hook-form';
 import { AccessibilityInfo } from 'react-native';
 
-import { LIMITS } from '@/core/routine-schema';
+import { LIMITS } from '@/core/limits';
 import { readWholeNumber } from '@/core/typed-numbers';
 import { IconButton } from '@/ui/icon-button';
 

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
-import { LIMITS } from '@/core/routine-schema';
+import { LIMITS } from '@/core/limits';
 import { Section } from '@/ui/section';
 import { PlainInput } from '@/ui/text-field';
 import { SPACE } from '@/ui/theme';

@@ -1,8 +1,9 @@
 import type { I18n } from '@lingui/core';
 import { msg } from '@lingui/core/macro';
 
+import { LIMITS } from '@/core/limits';
 import type { Block } from '@/core/routine';
-import { blockSchema, LIMITS } from '@/core/routine-schema';
+import { blockSchema } from '@/core/routine-schema';
 
 import { durationProblem, PROBLEMS } from './problems';
 import { newBlock } from './starting-values';

@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { useFieldArray } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 
+import { LIMITS } from '@/core/limits';
 import type { Block } from '@/core/routine';
-import { LIMITS } from '@/core/routine-schema';
 import { useTapGuard } from '@/ui/tap-guard';
 
 import type { TimerForm } from './timer-form';
