@@ -9,12 +9,12 @@ import type { App } from '@/state/app';
 import { type BuyOutcome, refreshPurchase, usePurchase } from '@/state/purchase';
 import { useApp } from '@/state/use-app';
 import { Button } from '@/ui/button';
+import { useTapGuard } from '@/ui/tap-guard';
 import { SPACE } from '@/ui/theme';
 
 import { formatPrice } from './format-price';
 import { PurchaseStatus } from './purchase-status';
 import { WaitingForStore } from './store-status';
-import { useFirstTapOnly } from './use-first-tap-only';
 import { useStoreRequest } from './use-store-request';
 
 /** The trial's days or the awaited payment, with Buy and Restore. */
@@ -22,6 +22,7 @@ export function BuyPanel(): ReactNode {
   const app = useApp();
   const { clock, language } = app.services;
   const { t } = useLingui();
+  const tapGuard = useTapGuard();
   const isAwaitingPayment = isPaymentExpected(usePurchase(), clock.now());
   const { send: sendCheck, ...check } = useStoreRequest<Product>();
   const order = useStoreRequest<BuyOutcome>();
@@ -32,15 +33,22 @@ export function BuyPanel(): ReactNode {
   );
   useEffect(checkStore, [checkStore]);
 
-  const firstTapOnly = useFirstTapOnly();
-  const buy = firstTapOnly(() => order.send(app.purchase.buy));
-  const openRestore = firstTapOnly(() => router.navigate('/restore'));
-  const cancel = firstTapOnly(() => (check.status === 'waiting' ? check : order).cancel());
-  const checkAgain = firstTapOnly(() => {
+  function buy(): void {
+    order.send(app.purchase.buy);
+  }
+
+  function cancel(): void {
+    if (check.status === 'waiting') check.cancel();
+    else order.cancel();
+    // Restore takes the place of Cancel.
+    tapGuard.start();
+  }
+
+  function checkAgain(): void {
     // This clears the error of an earlier Buy.
     order.cancel();
     checkStore();
-  });
+  }
 
   function describeError(): string | undefined {
     if (check.status === 'failed' || order.status === 'failed')
@@ -75,7 +83,11 @@ export function BuyPanel(): ReactNode {
               onPress={checkAgain}
             />
           )}
-          <Button variant="plain" label={t`Restore purchase`} onPress={openRestore} />
+          <Button
+            variant="plain"
+            label={t`Restore purchase`}
+            onPress={() => router.navigate('/restore')}
+          />
         </View>
       )}
     </View>
