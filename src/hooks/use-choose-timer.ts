@@ -6,6 +6,7 @@ import { isLive } from '@/core/run';
 import type { Run } from '@/core/run-schema';
 import { getRun } from '@/state/run';
 import { useApp } from '@/state/use-app';
+import { DOUBLE_TAP_MS } from '@/ui/double-tap';
 import { timerName } from '@/words/timer-names';
 
 /**
@@ -18,7 +19,7 @@ export function useChooseTimer(): (timer: Run) => Promise<boolean> {
   const { services, run } = app;
   const { t, i18n } = useLingui();
   // A second tap can come before the question is up, or while the sheet is closing.
-  const hasChosen = useRef(false);
+  const isChoosing = useRef(false);
 
   function mayReplaceWith(timer: Run): Promise<boolean> {
     const current = timerName(getRun(app), i18n);
@@ -32,15 +33,17 @@ export function useChooseTimer(): (timer: Run) => Promise<boolean> {
   }
 
   return async (timer) => {
-    if (hasChosen.current) return false;
-    hasChosen.current = true;
+    if (isChoosing.current) return false;
+    isChoosing.current = true;
     const mustAsk = isLive(getRun(app), services.clock.now());
     if (mustAsk && !(await mayReplaceWith(timer))) {
-      hasChosen.current = false;
+      isChoosing.current = false;
       return false;
     }
     run.load(timer);
     router.dismissTo('/');
+    // The sheet stays open when there is an editor beneath it and the person keeps editing.
+    services.clock.wakeAfter(DOUBLE_TAP_MS, () => (isChoosing.current = false));
     return true;
   };
 }
