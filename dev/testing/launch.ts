@@ -1,5 +1,6 @@
 import type { Run } from '@/core/run-schema';
 import type { SavedTimer } from '@/core/saved-timer';
+import type { Services } from '@/services/services';
 import { type App, launchApp } from '@/state/app';
 
 import { createPhone, type Phone } from '../stand-ins/phone';
@@ -15,9 +16,12 @@ export interface LaunchedApp {
   kill(): void;
 }
 
-export async function launch(phone = createPhone()): Promise<LaunchedApp> {
+export async function launch(
+  phone = createPhone(),
+  realServices: Partial<Services> = {},
+): Promise<LaunchedApp> {
   const { services, kill } = createStandIns(phone);
-  const app = await launchApp(services);
+  const app = await launchApp({ ...services, ...realServices });
   await pass(0);
   return { app, phone, kill };
 }

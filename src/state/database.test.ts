@@ -50,7 +50,7 @@ test('a finish that came while the app was closed is shown once', async () => {
 test('the store is marked with its format', async () => {
   const { phone } = await launch();
 
-  expect(readRows(phone.disk, 'state').formatVersion).toBe('1');
+  expect(readRows(phone.disk, 'state').formatVersion).toBe('2');
 });
 
 test('saving one timer of several writes only its row', async () => {

@@ -1,4 +1,5 @@
 import { DAY_MS } from '@/core/time';
+import { createStorage } from '@/device/storage';
 
 import { getPurchase } from './purchase';
 import { getTimer } from './saved-timers';
@@ -6,9 +7,11 @@ import { getSettings } from './settings';
 import { getReading } from './ticker';
 import { getTrial, getTrialDaysLeft } from './trial';
 import { createPhone } from '../../dev/stand-ins/phone';
-import { writeRows } from '../../dev/stand-ins/storage';
-import { launch, leaveFor } from '../../dev/testing/launch';
+import { replaceSqliteFile } from '../../dev/testing/expo-sqlite';
+import { launch, leaveFor, pass } from '../../dev/testing/launch';
 import { at, fakeTheClock } from '../../dev/testing/times';
+
+jest.mock('expo-sqlite', () => jest.requireActual('../../dev/testing/expo-sqlite'));
 
 // Rows as format 1 writes them. Every later release must open these, so never edit them.
 const STATE = {
@@ -44,47 +47,60 @@ const TRIALS = {
 
 beforeEach(fakeTheClock);
 
-async function launchOnFormat1() {
-  const phone = createPhone();
-  const rows = Object.entries(STATE).map(([id, json]) => [id, { json }]);
-  phone.disk.setItem('state', JSON.stringify(Object.fromEntries(rows)));
-  phone.disk.setItem('timers', JSON.stringify({ legs: { json: TIMER } }));
-  return (await launch(phone)).app;
+/** Launches the app on a real SQLite database with these rows, in tables as format 1 made them. */
+async function launchOnFormat1(change: Partial<typeof STATE> = {}, phone = createPhone()) {
+  const file = await replaceSqliteFile();
+  const tables = { state: { ...STATE, ...change }, timers: { legs: TIMER } };
+  for (const [table, rows] of Object.entries(tables)) {
+    file.run(`CREATE TABLE "${table}" ("_id" PRIMARY KEY, "json")`);
+    for (const row of Object.entries(rows)) file.run(`INSERT INTO "${table}" VALUES (?, ?)`, row);
+  }
+  return launch(phone, { storage: createStorage() });
 }
 
 test('the run goes on', async () => {
-  const app = await launchOnFormat1();
+  const { app } = await launchOnFormat1();
 
   expect(getReading(app)).toMatchObject({ status: 'running', time: '08:00' });
 });
 
 test('every setting is kept', async () => {
-  const app = await launchOnFormat1();
+  const { app } = await launchOnFormat1();
 
   expect(getSettings(app)).toMatchObject(JSON.parse(STATE.settings));
 });
 
 test('a buyer has Pro and their code', async () => {
-  const app = await launchOnFormat1();
+  const { app } = await launchOnFormat1();
 
   expect(getPurchase(app)).toMatchObject({ status: 'paid', token: '7K3M9QXA2B4CHJ5NPR6T' });
 });
 
 test('a saved timer is whole', async () => {
-  const app = await launchOnFormat1();
+  const { app } = await launchOnFormat1();
 
   await app.database.loadTimers();
 
   expect(getTimer(app, 'legs')).toMatchObject(JSON.parse(TIMER));
 });
 
+test('what is written back opens the same at the next launch', async () => {
+  const first = await launchOnFormat1();
+  first.app.purchase.markCodeSeen();
+  first.app.run.toggle();
+  await pass(0);
+  first.kill();
+
+  const { app } = await launch(first.phone, { storage: createStorage() });
+
+  expect([getReading(app), getPurchase(app)]).toMatchObject([
+    { status: 'paused', time: '08:00' },
+    { status: 'paid', token: '7K3M9QXA2B4CHJ5NPR6T' },
+  ]);
+});
+
 describe('a purchase', () => {
   const token = '7K3M9QXA2B4CHJ5NPR6T';
-
-  function launchWith(purchase: string, phone = createPhone()) {
-    writeRows(phone.disk, 'state', { ...STATE, purchase });
-    return launch(phone);
-  }
 
   test.each([
     ['untouched', { status: 'none' }],
@@ -97,7 +113,7 @@ describe('a purchase', () => {
     ['paidWithCheckout', { status: 'paid', token, isCodeUnseen: false }],
     ['refunded', { status: 'refunded' }],
   ] as const)('that is %s opens as %j', async (name, expected) => {
-    const { app } = await launchWith(PURCHASES[name]);
+    const { app } = await launchOnFormat1({ purchase: PURCHASES[name] });
 
     expect(getPurchase(app)).toMatchObject(expected);
   });
@@ -105,7 +121,7 @@ describe('a purchase', () => {
   test('that was made with a refunded code still gets its payment', async () => {
     const phone = createPhone();
     phone.seller.entitlement = { purchased: false, refunded: true };
-    const { app } = await launchWith(PURCHASES.inCheckoutAfterRefund, phone);
+    const { app } = await launchOnFormat1({ purchase: PURCHASES.inCheckoutAfterRefund }, phone);
 
     phone.seller.paidTokens.add(token);
     await leaveFor(phone, DAY_MS);
@@ -117,8 +133,7 @@ describe('a purchase', () => {
 describe('a trial', () => {
   function launchWith(trial: string) {
     const phone = createPhone({ firstLaunchAt: JSON.parse(trial).firstLaunchAt });
-    writeRows(phone.disk, 'state', { ...STATE, trial });
-    return launch(phone);
+    return launchOnFormat1({ trial }, phone);
   }
 
   test('that is under way is kept whole', async () => {

@@ -129,22 +129,22 @@ test('one SQL error at launch goes unnoticed', async () => {
 });
 
 describe('data of a newer format', () => {
-  function launchOnFormat2() {
+  function launchOnNewerFormat() {
     const phone = createPhone();
-    writeRows(phone.disk, 'state', { formatVersion: '2' });
+    writeRows(phone.disk, 'state', { formatVersion: '3' });
     return launchAndStart(POMODORO, phone);
   }
 
   test('has the person told', async () => {
-    const { app } = await launchOnFormat2();
+    const { app } = await launchOnNewerFormat();
 
     expect(getErrors(app)).toEqual(['newerFormat']);
   });
 
   test('is not saved over', async () => {
-    const { phone } = await launchOnFormat2();
+    const { phone } = await launchOnNewerFormat();
 
-    expect(readRows(phone.disk, 'state')).toEqual({ formatVersion: '2' });
+    expect(readRows(phone.disk, 'state')).toEqual({ formatVersion: '3' });
   });
 });
 

@@ -13,7 +13,7 @@ import { keepUnreadableData } from './unreadable-data';
 
 // Loading is the only time that a value is written by a module other than its owner.
 
-const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 2;
 
 const formatVersion = storedValue('formatVersion', FORMAT_VERSION);
 const stateStatus = sessionValue<'unread' | 'newerFormat' | 'loaded'>('stateStatus', 'unread');
