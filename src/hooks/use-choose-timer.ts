@@ -6,8 +6,9 @@ import { isLive } from '@/core/run';
 import type { Run } from '@/core/run-schema';
 import { getRun } from '@/state/run';
 import { useApp } from '@/state/use-app';
-import { DOUBLE_TAP_MS } from '@/ui/double-tap';
 import { timerName } from '@/words/timer-names';
+
+const SHEET_CLOSING_MS = 400;
 
 /**
  * Loads an idle timer and returns to the face, asking first if that would end a live run.
@@ -43,7 +44,7 @@ export function useChooseTimer(): (timer: Run) => Promise<boolean> {
     run.load(timer);
     router.dismissTo('/');
     // The sheet stays open when there is an editor beneath it and the person keeps editing.
-    services.clock.wakeAfter(DOUBLE_TAP_MS, () => (isChoosing.current = false));
+    services.clock.wakeAfter(SHEET_CLOSING_MS, () => (isChoosing.current = false));
     return true;
   };
 }
