@@ -5,6 +5,9 @@ import type { Page } from 'playwright-core';
 import type { Locale } from '@/core/locale';
 import { appMessages } from '@/locales/messages';
 
+/** The app ignores a tap that comes so soon after another that it may be a double tap. */
+const PAUSE_AFTER_PRESS_MS = 500;
+
 /** Walks through every screen from a fresh install, and has each one photographed. */
 export async function tour(
   page: Page,
@@ -17,6 +20,7 @@ export async function tour(
   async function press(english: string, values?: Record<string, string>): Promise<void> {
     const name = i18n._(generateMessageId(english), values);
     await page.getByRole('button', { name }).first().click();
+    await page.waitForTimeout(PAUSE_AFTER_PRESS_MS);
   }
   const tapFace = (): Promise<void> => page.getByTestId('timer').click();
 
