@@ -44,12 +44,12 @@ export async function viewerRoutes(app: FastifyInstance, { dir }: { dir: string 
   app.setNotFoundHandler((request, reply) => {
     const isPage = request.method === 'GET' && !/^\/(api|assets)\//.test(request.url);
     if (!isPage) throw new Refusal(404, 'There is no such address');
-    // With a validator, the browser's next request would get a 404 without a body.
+    // With an ETag or a date to ask by, the browser's next request would get a 404 without a body.
     return reply.code(404).sendFile('index.html', { etag: false, lastModified: false });
   });
 }
 
-/** An address with a broken `%` escape reaches no route, so it is sent on to one that does. */
+/** An address with a broken `%` escape never reaches the handler above, so it is redirected there. */
 export function redirectBadUrl(_error: Error, _request: FastifyRequest, reply: FastifyReply): void {
   reply.redirect('/invalid-link');
 }

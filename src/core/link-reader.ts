@@ -27,20 +27,20 @@ export function readLink(fragment: string): SharedTimer | undefined {
   if (fragment.length > MAX_FRAGMENT_LENGTH) return undefined;
   const fields = [...new URLSearchParams(fragment)];
   const [lastKey, lastValue] = fields.pop() ?? ['', ''];
-  return withoutPunctuation(lastKey, lastValue)
+  return possibleValues(lastKey, lastValue)
     .map((value) => readKeys(new URLSearchParams([...fields, [lastKey, value]])))
     .find((timer) => timer !== undefined);
 }
 
 /**
- * A link that is copied out of a sentence has punctuation or white space stuck to its last value.
- * This gives what the value may have been. Every value ends in a letter or a digit, except a name,
- * which is free text, and a block without a colour, which ends in a comma.
+ * What a link's last value may have been before a chat stuck punctuation or white space to it.
+ * A value ends in a letter or a digit, with two exceptions: a name is free text, so it is kept
+ * whole, and a block without a colour ends in a comma.
  */
-function withoutPunctuation(key: string, value: string): string[] {
+function possibleValues(key: string, value: string): string[] {
   if (key === 'nm') return [value];
-  const [bare = ''] = /^.*[a-z\d]/is.exec(value) ?? [];
-  return value.startsWith(`${bare},`) ? [bare, `${bare},`] : [bare];
+  const [stripped = ''] = /^.*[a-z\d]/is.exec(value) ?? [];
+  return value.startsWith(`${stripped},`) ? [stripped, `${stripped},`] : [stripped];
 }
 
 function readKeys(keys: URLSearchParams): SharedTimer | undefined {
@@ -63,7 +63,7 @@ function readKeys(keys: URLSearchParams): SharedTimer | undefined {
   return progress && { run: { mode: 'phased', name, routine, progress }, appearance };
 }
 
-/** To version 1 the keys of version 2 are unknown, so that every viewer reads its links alike. */
+/** A version 1 link ignores the keys of version 2, so it reads the same in old and new viewers. */
 function version1Routine(keys: URLSearchParams): Routine {
   return {
     ...DEFAULT_ROUTINE_OPTIONS,

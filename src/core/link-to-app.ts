@@ -1,7 +1,7 @@
 import { readLink, type SharedTimer } from './link-reader';
 
 // Expo Router decodes a deep link's parameter several times over, which would turn an escaped `&`
-// into a separator. So the escapes are written with `_` in place of `%`, and decoding leaves them be.
+// into a separator. So the escapes are written with `_` in place of `%`, which decoding ignores.
 
 /** The link that opens a share link's fragment in the app. */
 export function appLink(fragment: string): string {

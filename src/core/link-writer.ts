@@ -70,8 +70,8 @@ function positionFields(run: Countdown, now: EpochMs): Field[] | undefined {
   if (progress.status === 'finished') return undefined;
   if (progress.status === 'idle') return [['st', 'ready']];
 
-  // A running phase is told from its start and not from `now`, so that its QR code holds still.
-  // Added minutes can put that start further from the end than the 24 hours that `r` allows.
+  // While a phase runs, `t` is its start and not `now`, so that the QR code holds still. If added
+  // minutes have made the phase longer than the 24 hours that `r` allows, `t` is 24 hours before its end.
   const isPaused = progress.status === 'paused';
   const at = isPaused ? now : Math.max(progress.startedAt, progress.endsAt - DAY_MS);
   const leftMs = isPaused ? progress.pausedRemainingMs : progress.endsAt - at;

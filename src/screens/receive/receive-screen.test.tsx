@@ -16,6 +16,7 @@ import {
   press,
   startPomodoro,
   type,
+  wait,
 } from '../../../dev/testing/drive-app';
 import { intervals, openEditor } from '../../../dev/testing/drive-my-timers';
 import { storedTimers } from '../../../dev/testing/launch';
@@ -138,6 +139,20 @@ describe('Run', () => {
     await press('Run timer');
 
     expect(getRun(app).mode).toBe('pomodoro');
+  });
+
+  test('works again after the person has chosen to keep editing another timer', async () => {
+    const { phone } = await openEditor(intervals('Tabata'));
+    await type('Timer name', 'Half done');
+    await followLink(LEGS);
+    phone.confirms = false;
+    await press('Run timer');
+    await wait(1000);
+
+    phone.confirms = true;
+    await press('Run timer');
+
+    expect(face()).toHaveAccessibleName('Squats 1 of 8, 20 seconds left, ready');
   });
 });
 

@@ -3,6 +3,7 @@ import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { joinCaption } from '@/core/caption';
 import type { TimerDraft } from '@/core/saved-timer';
 import { formatTime } from '@/core/time';
 import { RoutineBar } from '@/ui/routine-bar';
@@ -17,11 +18,11 @@ import { TotalFace } from './total-face';
 export function TimerDetails({ timer: { name, routine } }: { timer: TimerDraft }): ReactNode {
   const { t } = useLingui();
   const { warmUp, blocks, rounds, sets, setRest, coolDown } = routine;
-  const repeats = joined([
+  const repeats = joinCaption([
     rounds > 1 && t`${plural(rounds, { one: '# round', other: '# rounds' })}`,
     sets > 1 && t`${plural(sets, { one: '# set', other: '# sets' })}`,
   ]);
-  const options = joined([
+  const options = joinCaption([
     routine.skipsLastBlock && t`No rest at the end`,
     routine.waitsForTap && t`Waits for a tap after each block`,
     ...routine.warningsSec.map(formatTime).map((time) => t`Warning at ${time} left`),
@@ -41,7 +42,7 @@ export function TimerDetails({ timer: { name, routine } }: { timer: TimerDraft }
           <BlockLine block={warmUp} />
         </Section>
       )}
-      <Section title={repeats} footer={options}>
+      <Section title={repeats || undefined} footer={options || undefined}>
         {blocks.map((block, index) => (
           <BlockLine key={index} block={block} />
         ))}
@@ -58,10 +59,6 @@ export function TimerDetails({ timer: { name, routine } }: { timer: TimerDraft }
       )}
     </>
   );
-}
-
-function joined(parts: (string | false)[]): string | undefined {
-  return parts.filter(Boolean).join(' · ') || undefined;
 }
 
 const styles = StyleSheet.create({

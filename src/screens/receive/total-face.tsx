@@ -12,14 +12,14 @@ import { durationInWords } from '@/words/durations';
 
 const MAX_HEIGHT = 150;
 /** On a short screen, this leaves room for the first blocks. */
-const MAX_SHARE_OF_HEIGHT = 0.2;
+const MAX_HEIGHT_FRACTION = 0.2;
 
 /** How long a routine takes, on a face in the person's own style. */
 export function TotalFace({ routine }: { routine: Routine }): ReactNode {
   const { t, i18n } = useLingui();
   const settings = useSettings();
   const [width, setWidth] = useState(0);
-  const height = Math.min(MAX_HEIGHT, MAX_SHARE_OF_HEIGHT * useWindowDimensions().height);
+  const height = Math.min(MAX_HEIGHT, MAX_HEIGHT_FRACTION * useWindowDimensions().height);
   const totalSec = Math.floor(totalMs(routine) / SECOND_MS);
   const duration = durationInWords(totalSec, i18n);
   const reading = readingAt(singleTimer(totalSec), 0);

@@ -5,7 +5,7 @@ import Share from 'lucide-react-native/icons/share';
 import { type ReactNode, useEffect, useEffectEvent, useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { attempt } from '@/state/errors';
+import { attempt, dismissError } from '@/state/errors';
 import { useApp } from '@/state/use-app';
 import { Button } from '@/ui/button';
 import { PageWithActions } from '@/ui/page-with-actions';
@@ -39,6 +39,9 @@ export function LinkPage({ title, fragment, note, onShared }: Props): ReactNode 
   useEffect(() => {
     if (code) onCodeShown();
   }, [code]);
+
+  // "That didn't work" would make no sense on the screen beneath.
+  useEffect(() => () => dismissError(app, 'open'), [app]);
 
   async function send(): Promise<void> {
     if (await sharing.share(link)) onShared?.();

@@ -5,20 +5,20 @@ import { Path, Svg } from 'react-native-svg';
 
 import { RADIUS, SPACE } from '@/ui/theme';
 
-import { type QrCode, sharpWidth } from './qr-code';
+import { type QrCode, wholePixelWidth } from './qr-code';
 
 /** On the narrowest phones, the card takes half of the page's margins too. */
 const MIN_WIDTH = 304;
 const MAX_WIDTH = 420;
 /** On a phone that lies on its side, this leaves room for the header. */
-const MAX_SHARE_OF_HEIGHT = 0.72;
+const MAX_HEIGHT_FRACTION = 0.72;
 
 export function QrCodeCard({ code }: { code: QrCode }): ReactNode {
   const { t } = useLingui();
   const { width, height, scale } = useWindowDimensions();
   const pageWidth = Math.max(width - 2 * SPACE.l, MIN_WIDTH);
-  const cardWidth = Math.min(pageWidth, MAX_WIDTH, Math.floor(MAX_SHARE_OF_HEIGHT * height));
-  const codeWidth = sharpWidth(code, cardWidth, scale);
+  const cardWidth = Math.min(pageWidth, MAX_WIDTH, Math.floor(MAX_HEIGHT_FRACTION * height));
+  const codeWidth = wholePixelWidth(code, cardWidth, scale);
   return (
     <View
       accessible

@@ -9,7 +9,7 @@ import { totalMs } from '@/core/routine';
 import { start } from '@/core/run';
 import type { Countdown } from '@/core/run-schema';
 
-import { qrCode, sharpWidth } from './qr-code';
+import { qrCode, wholePixelWidth } from './qr-code';
 import { i18nFor } from '../../../dev/testing/i18n';
 import { at } from '../../../dev/testing/times';
 import { GALLERY } from '../gallery/gallery';
@@ -49,14 +49,15 @@ function drawAndScan(link: string) {
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 ${code.size} ${code.size}"><path d="${code.path}"/></svg>`;
   const { pixels, width, height } = new Resvg(svg, {
     background: 'white',
-    fitTo: { mode: 'width', value: 2 * sharpWidth(code, 304, 2) },
+    fitTo: { mode: 'width', value: 2 * wholePixelWidth(code, 304, 2) },
     font: { loadSystemFonts: false },
   }).render();
   return jsQR(new Uint8ClampedArray(pixels), width, height)?.data;
 }
 
-test.each(LOCALES)('in %s the gallery’s longest link scans from the smallest phone', (locale) => {
-  const longest = galleryLinks(locale).reduce((a, b) => (b.length > a.length ? b : a));
+// A shorter link has larger modules, so the longest one stands for them all.
+test('the gallery’s longest link, of all languages, scans from the smallest phone', () => {
+  const longest = LOCALES.flatMap(galleryLinks).reduce((a, b) => (b.length > a.length ? b : a));
 
   expect(drawAndScan(longest)).toBe(longest);
 });

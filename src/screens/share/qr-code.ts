@@ -2,7 +2,7 @@ import { encode } from 'uqr';
 
 /** What fits version 25, of 117 × 117 modules. A finer code is hard to scan from a small phone. */
 const MAX_LINK_LENGTH = 1273;
-/** A longer link would take version 23, which jsQR and the scanners built on it can't read. */
+/** A longer link skips to version 24, because jsQR and the scanners built on it can't read 23. */
 const LONGEST_LINK_OF_VERSION_22 = 1003;
 /** The white margin that the QR standard asks for, in modules. */
 const QUIET_ZONE = 4;
@@ -26,7 +26,11 @@ export function qrCode(link: string): QrCode | undefined {
 }
 
 /** The largest width that fits, in points, at which each module is a whole number of pixels. */
-export function sharpWidth({ size }: QrCode, maxWidth: number, pixelsPerPoint: number): number {
+export function wholePixelWidth(
+  { size }: QrCode,
+  maxWidth: number,
+  pixelsPerPoint: number,
+): number {
   const pixelsPerModule = Math.floor((maxWidth * pixelsPerPoint) / size);
   return (size * pixelsPerModule) / pixelsPerPoint;
 }

@@ -92,6 +92,15 @@ test('a share that fails says so', async () => {
   expect(screen.getByRole('alert')).toHaveTextContent('That didn’t work. Please try again.');
 });
 
+test('the error of a failed share closes with the sheet', async () => {
+  await startAndOpenShare(TEN_MINUTES, createPhone({ failing: new Set(['share']) }));
+  await press('Share link');
+
+  await perform(router.back);
+
+  expect(screen.queryByRole('alert')).toBeNull();
+});
+
 describe('a saved timer', () => {
   test('is shared as a ready link, without Pro and before My timers has been opened', async () => {
     const { app, phone, kill } = await openApp(phoneWithoutPro());
