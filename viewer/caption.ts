@@ -7,7 +7,7 @@ import { progressAt } from '@/core/schedule';
 import type { EpochMs } from '@/core/time';
 import { memoize } from '@/faces/memoize';
 
-import type { TimerView } from './timer';
+import type { TimerView } from './view';
 
 const timeOfDay = memoize((at: EpochMs) =>
   new Date(at).toLocaleTimeString(undefined, { timeStyle: 'short' }),

@@ -14,11 +14,11 @@ export interface Clock {
   correct: () => void;
 }
 
-export function createClock(onChange: () => void): Clock {
+export function createClock(onUpdate: () => void): Clock {
   let correctionMs = load<number>('clock-correction') ?? 0;
   let errorMs: number | undefined;
   let knownPageStart = pageStart();
-  let latestRetry: number | undefined;
+  let latestRetry: ReturnType<typeof setTimeout> | undefined;
 
   function setCorrection(ms: number): void {
     correctionMs = ms;
@@ -29,20 +29,22 @@ export function createClock(onChange: () => void): Clock {
   async function check(): Promise<void> {
     // The retry is set first, so that it also follows a request that hangs.
     clearTimeout(latestRetry);
-    const retry = window.setTimeout(check, RETRY_MS);
+    const retry = setTimeout(check, RETRY_MS);
     latestRetry = retry;
 
     const sentAt = Date.now();
     const answer = await fetch('/healthz', { method: 'HEAD', cache: 'no-store' }).catch(
       console.warn,
     );
-    if (!answer?.ok || retry !== latestRetry) return;
+    const isLatestCheck = retry === latestRetry;
+    if (!answer?.ok || !isLatestCheck) return;
     clearTimeout(retry);
 
     const date = answer.headers.get('Date');
     errorMs = clockOffsetMs(date, sentAt + correctionMs, Date.now() + correctionMs);
+    // Someone who has corrected the timer once is not asked again.
     if (errorMs && correctionMs) setCorrection(clockOffsetMs(date, sentAt, Date.now()) ?? 0);
-    onChange();
+    onUpdate();
   }
 
   /** A jump means that the clock was set or that the device slept. Only the server knows which. */
@@ -51,6 +53,7 @@ export function createClock(onChange: () => void): Clock {
     if (Math.abs(jumpMs) < TOLERANCE_MS) return;
     knownPageStart += jumpMs;
     errorMs = undefined;
+    // A jump by just the amount of the correction means that someone has set the clock right.
     const wasSetRight = Math.abs(jumpMs - correctionMs) < TOLERANCE_MS;
     if (wasSetRight) setCorrection(0);
     void check();
@@ -69,7 +72,7 @@ export function createClock(onChange: () => void): Clock {
     errorMs: () => errorMs,
     correct() {
       setCorrection(errorMs ?? correctionMs);
-      onChange();
+      onUpdate();
       void check();
     },
   };

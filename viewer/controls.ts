@@ -5,7 +5,8 @@ import { reset, type RunStatus, statusAt, toggle } from '@/core/run';
 
 import { byId } from './elements';
 import { onChange } from './on-change';
-import type { PagePart, Timer } from './timer';
+import type { Timer } from './timer';
+import type { PagePart } from './view';
 
 /** The taps, buttons and keys that run the timer of a ready link. */
 export function createControls(timer: Timer): PagePart {
@@ -20,6 +21,11 @@ export function createControls(timer: Timer): PagePart {
     return status === 'paused' || status === 'finished';
   }
 
+  /** The second tap of a double tap would pause what the first has started, or start what it cleared. */
+  function onTap({ detail: tapCount }: MouseEvent): void {
+    if (tapCount < 2) timer.apply(toggle);
+  }
+
   function onKeyDown(event: KeyboardEvent): void {
     if (event.repeat || event.ctrlKey || event.metaKey || event.altKey) return;
     // Space presses a button that has the focus.
@@ -30,8 +36,8 @@ export function createControls(timer: Timer): PagePart {
 
   resetButton.title = t`Reset`;
   openInApp.textContent = t`Open in app`;
-  byId('face').addEventListener('click', () => timer.apply(toggle));
-  toggleButton.addEventListener('click', () => timer.apply(toggle));
+  byId('face').addEventListener('click', onTap);
+  toggleButton.addEventListener('click', onTap);
   resetButton.addEventListener('click', () => timer.apply(reset));
   document.addEventListener('keydown', onKeyDown);
 

@@ -6,7 +6,7 @@ import type { Size } from '@/faces/scene';
 import { byId } from './elements';
 import { onChange } from './on-change';
 import { createStage } from './stage';
-import type { PagePart, TimerView } from './timer';
+import type { PagePart, TimerView } from './view';
 
 /** Keeps the sharer's face and colours filling the window. */
 export function createFace(): PagePart {

@@ -11,8 +11,9 @@ import { messages as zhHans } from './locales/zh-Hans/viewer';
 
 const MESSAGES: Record<Locale, Messages> = { en, es, 'es-419': es419, de, fr, 'zh-Hans': zhHans };
 
-export function activateBrowserLanguage(): void {
-  const locale = chooseLocale(navigator.languages);
+/** Activates the first of these languages that the viewer has, and returns it. */
+export function activateLanguage(languageTags: readonly string[]): Locale {
+  const locale = chooseLocale(languageTags);
   i18n.loadAndActivate({ locale, messages: MESSAGES[locale] });
-  document.documentElement.lang = locale;
+  return locale;
 }

@@ -4,14 +4,15 @@ import { createControls } from './controls';
 import { createFace } from './face';
 import { fadeButtonsAtRest } from './fading-buttons';
 import { offerFullScreen } from './full-screen';
-import { activateBrowserLanguage } from './language';
+import { activateLanguage } from './language';
 import { createPageText } from './page-text';
 import { createProgressBar } from './progress-bar';
 import { createSounds } from './sounds';
-import { createTimer, type PagePart } from './timer';
+import { createTimer } from './timer';
+import type { PagePart } from './view';
 import { createWakeLock } from './wake-lock';
 
-activateBrowserLanguage();
+document.documentElement.lang = activateLanguage(navigator.languages);
 
 const clock = createClock(() => timer.update());
 const timer = createTimer(clock, (view) => parts.forEach((show) => show(view)));

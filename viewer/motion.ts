@@ -57,9 +57,9 @@ async function flip(layer: HTMLElement, box: Box, old: Shape[], next: Shape[]): 
     return half.animate({ transform, filter: ['none', 'brightness(0.4)', 'none'] }, FALL).finished;
   }
 
-  const covered = addHalf(old, BOTTOM_HALF);
+  const oldBottom = addHalf(old, BOTTOM_HALF);
   const front = addHalf(old, TOP_HALF);
   const back = addHalf(next, BOTTOM_HALF);
   await Promise.all([swing(front, [0, -180]), swing(back, [180, 0])]);
-  for (const half of [covered, front, back]) half.remove();
+  for (const half of [oldBottom, front, back]) half.remove();
 }

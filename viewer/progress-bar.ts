@@ -6,33 +6,40 @@ import { readableOn } from '@/faces/hex-color';
 
 import { byId } from './elements';
 import { onChange } from './on-change';
-import type { PagePart } from './timer';
+import type { PagePart, TimerView } from './view';
 
 /** What WCAG asks of a graphic. */
 const STRIPE_CONTRAST = 3;
 
 /** A routine's phases in their colours, with the position in them. A plain timer has no bar. */
 export function createProgressBar(): PagePart {
-  let shownRoutine: Routine | undefined;
+  const systemDark = matchMedia('(prefers-color-scheme: dark)');
+  let view: TimerView | undefined;
   let stripes: Stripe[] = [];
 
+  function draw(): void {
+    if (view) drawStripes(stripes, view.appearance, systemDark.matches);
+  }
+
+  const showRoutine = onChange((routine: Routine | undefined) => {
+    stripes = routine && phaseCount(routine) > 1 ? barStripes(routine) : [];
+    byId('bar').hidden = stripes.length === 0;
+    draw();
+  });
   const showPosition = onChange((position: string) => {
     byId('bar').style.setProperty('--position', position);
   });
 
-  return (view) => {
-    if (view?.run.routine !== shownRoutine) {
-      shownRoutine = view?.run.routine;
-      stripes = shownRoutine && phaseCount(shownRoutine) > 1 ? barStripes(shownRoutine) : [];
-      byId('bar').hidden = stripes.length === 0;
-      if (view) drawStripes(stripes, view.appearance);
-    }
+  systemDark.addEventListener('change', draw);
+
+  return (next) => {
+    view = next;
+    showRoutine(view?.run.routine);
     if (view && stripes.length > 0) showPosition(percent(barPosition(stripes, view.run, view.now)));
   };
 }
 
-function drawStripes(stripes: Stripe[], appearance: Appearance): void {
-  const isSystemDark = matchMedia('(prefers-color-scheme: dark)').matches;
+function drawStripes(stripes: Stripe[], appearance: Appearance, isSystemDark: boolean): void {
   const { background } = faceColors(appearance, { isSystemDark });
   const elements = stripes.map(({ width, colorHex }) => {
     const element = document.createElement('div');

@@ -20,5 +20,6 @@ export function appendText(container: HTMLElement, line: SystemText): void {
 
   const words = paragraph.appendChild(document.createElement('bdi'));
   words.textContent = text;
+  // The scene only estimates a text's width, so one that turns out wider is shrunk to fit.
   words.style.transform = `scale(${Math.min(1, box.width / words.offsetWidth)})`;
 }

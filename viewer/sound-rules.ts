@@ -9,7 +9,7 @@ import {
 } from '@/core/sounds';
 
 import type { Sound } from './sound-files';
-import type { TimerView } from './timer';
+import type { TimerView } from './view';
 
 /** A page that slept for longer than this does not replay what it missed. */
 const MAX_LATENESS_MS = 3000;

@@ -5,7 +5,7 @@ import { onChange } from './on-change';
 import { type Sound, SOUND_URLS } from './sound-files';
 import { soundDue, soundsOf } from './sound-rules';
 import { load, save } from './tab-storage';
-import type { PagePart, TimerView } from './timer';
+import type { PagePart, TimerView } from './view';
 
 /** Plays the sounds of warnings and of the ends of phases, while the Chime button is on. */
 export function createSounds(): PagePart {
@@ -21,8 +21,8 @@ export function createSounds(): PagePart {
     return choice ?? view?.canControl ?? false;
   }
 
-  function choose(isChosen: boolean): void {
-    choice = isChosen;
+  function switchChime(isSwitchedOn: boolean): void {
+    choice = isSwitchedOn;
     save('chime', choice);
     players.forEach((player) => player.pause());
     players.clear();
@@ -47,7 +47,7 @@ export function createSounds(): PagePart {
     player.play().catch((error: unknown) => {
       console.warn(error);
       // A sound that failed to load switches the chime off, so that nobody relies on it.
-      if (player.error) choose(false);
+      if (player.error) switchChime(false);
     });
   }
 
@@ -59,12 +59,15 @@ export function createSounds(): PagePart {
 
   button.title = t`Chime`;
   button.addEventListener('click', () => {
-    choose(!isOn());
+    switchChime(!isOn());
     loadSounds();
     if (isOn()) play('chime');
   });
   document.body.addEventListener('click', loadSounds);
-  document.body.addEventListener('keydown', loadSounds);
+  // Space starts a timer without a click. Keys such as Alt and Escape don't count as a tap.
+  document.body.addEventListener('keydown', ({ key }) => {
+    if (key === ' ') loadSounds();
+  });
 
   return (next) => {
     const sound = view && next && isOn() ? soundDue(view, next) : 'none';

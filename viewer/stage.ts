@@ -14,6 +14,7 @@ export function createStage(container: HTMLElement): (scene: Scene) => void {
   let shownContents = '';
 
   return ({ sprites, texts }) => {
+    // The container is filled anew only when sprites come or go, or a text changes.
     const contents = JSON.stringify([sprites.map(({ id }) => id), texts]);
     if (contents !== shownContents) {
       shownContents = contents;

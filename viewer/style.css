@@ -58,8 +58,10 @@ header {
   margin-bottom: 1vmin;
 }
 
+/* The line is high enough for scripts such as Telugu, whose letters reach far below it. */
 #name {
   font-size: 1.15rem;
+  line-height: 1.8;
   overflow-wrap: anywhere;
 }
 
@@ -218,7 +220,8 @@ button svg {
 
 /* The buttons don't fade under the keyboard's focus, or while the timer waits for one of them. */
 #buttons:focus-within,
-.is-stopped #buttons {
+#open-in-app:focus-visible,
+.is-stopped :is(#buttons, #open-in-app) {
   opacity: 1 !important;
 }
 

@@ -1,4 +1,4 @@
-import type { PagePart } from './timer';
+import type { PagePart } from './view';
 
 /** Keeps the screen on while the digits are moving and the page can be seen. */
 export function createWakeLock(): PagePart {
