@@ -7,10 +7,10 @@ import {
 } from '@/core/appearance';
 import { faceGlyphs } from '@/faces/face-scene';
 import { CHECKMARK, GLYPH_HEIGHT } from '@/faces/glyphs';
+import { smallDotMatrix } from '@/faces/styles/small-dot-matrix';
 import { type FontChoice, type FontLayer, fontName, smallFontName } from '@/surfaces/ios/font-name';
 
 import type { Font } from './font';
-import { smallDotGlyphs } from './small-dots';
 
 export const FONTS_DIR = 'targets/widget/fonts';
 
@@ -33,7 +33,7 @@ const FULL_SIZE_FONTS = CHOICES.flatMap((choice): Font[] => {
 
 const SMALL_FONTS = DOT_SHAPES.map((dotShape): Font => ({
   name: smallFontName({ ...DEFAULT_APPEARANCE, styleId: 'dotMatrix', dotShape }),
-  glyphs: smallDotGlyphs(dotShape),
+  glyphs: smallDotMatrix(dotShape).glyphs,
   layer: 'lit',
 }));
 

@@ -23,3 +23,7 @@ export function traceBitmap(bitmap: Bitmap = [], pen: Pen, across: number, down 
   );
   return strokes.join('');
 }
+
+export function columnCount(bitmap: Bitmap): number {
+  return bitmap[0]?.length ?? 0;
+}

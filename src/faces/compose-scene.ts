@@ -20,7 +20,7 @@ export interface SceneOptions extends Size {
   isCompact?: boolean;
 }
 
-/** `faceScene` for a style that is handed in, so that a page can load only the one it shows. */
+/** Lays a face out in a style, and paints it from back to front. */
 export function composeScene(
   style: FaceStyle,
   appearance: Appearance,

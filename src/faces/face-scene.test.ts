@@ -198,6 +198,17 @@ test.each([
   expect(charactersOf(sceneOf({ status: 'finished', seconds: 0, endBehaviour }))).toBe(characters);
 });
 
+test.each([
+  [12, PORTRAIT],
+  [7, { width: 64, height: 36 }],
+])('a Dot Matrix digit has %d rows of dots in %j', (rows, size) => {
+  const path = digitsOf(sceneOf(size))[0]?.shapes[0]?.path;
+
+  const dotTops = path?.match(/,[\d.]+/g);
+
+  expect(new Set(dotTops).size).toBe(rows);
+});
+
 test('three digits of hours are all shown', () => {
   expect(charactersOf(sceneOf({ seconds: 445_507 }))).toBe('1 2 3 4 5 0 7');
 });
@@ -229,6 +240,13 @@ describe('beside the sign of a pause, a label', () => {
     const paused = stripOf(sceneOf({ ...LANDSCAPE, label: 'Work 2/4', status: 'paused' }));
 
     expect(boundsOf(paused.slice(1)).x).toBeCloseTo(boundsOf(running).x);
+  });
+
+  test('is nearly as tall as the sign', () => {
+    const paused = stripOf(sceneOf({ ...LANDSCAPE, label: 'Work', status: 'paused' }));
+    const sign = boundsOf(paused.slice(0, 1));
+
+    expect(boundsOf(paused.slice(1)).height).toBeGreaterThan(0.8 * sign.height);
   });
 
   test('moves clear of the sign if it is long', () => {

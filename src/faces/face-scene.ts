@@ -11,6 +11,10 @@ import { pocketLcd } from './styles/pocket-lcd';
 import { sevenSegment } from './styles/seven-segment';
 import { sixteenSegment } from './styles/sixteen-segment';
 import { smallAndBig } from './styles/small-and-big';
+import { smallDotMatrix } from './styles/small-dot-matrix';
+
+/** In a face that is shorter and narrower than this, digits of 8 × 12 dots blur into grey. */
+const MIN_SIZE_FOR_BOLD_DOTS = 100;
 
 const FIXED_STYLES = {
   sevenSeg: sevenSegment,
@@ -29,7 +33,11 @@ export function faceScene(
   content: FaceContent,
   options: SceneOptions,
 ): Scene {
-  return composeScene(faceStyle(appearance), appearance, content, options);
+  const { styleId, dotShape } = appearance;
+  const isTiny = Math.max(options.width, options.height) < MIN_SIZE_FOR_BOLD_DOTS;
+  const style =
+    isTiny && styleId === 'dotMatrix' ? smallDotMatrix(dotShape) : faceStyle(appearance);
+  return composeScene(style, appearance, content, options);
 }
 
 /** The bare shapes of a face, for fonts and bitmaps. */

@@ -5,8 +5,8 @@ import { type Character, GLYPH_HEIGHT, SIGN_HEIGHT } from './glyphs';
 import { centredCell } from './layout';
 import type { Box, PlacedPath } from './scene';
 
-/** A sign is a quarter as tall as the digits, at which its strokes can be told apart from 6 m. */
-export const SIGN_SIZE = GLYPH_HEIGHT / 4;
+/** A sign is a little taller than a label, so that its strokes can be told apart from 6 m. */
+export const SIGN_SIZE = GLYPH_HEIGHT / 5;
 export const SIGN_STROKE = SIGN_SIZE / 3;
 /** How much smaller a sign is shown than a pen draws it. */
 export const SIGN_SCALE = SIGN_SIZE / SIGN_HEIGHT;

@@ -7,6 +7,9 @@ import type { FaceContent, PlacedPath, Shape, Sprite, SystemText } from './scene
 import { allSignsIn, SIGN_SIZE, SIGN_STROKE, signIn, SIGNS } from './signs';
 import { tapeFor, tapeIn } from './tape';
 
+/** A digit's cell has an empty margin up to this wide, which may lie outside the face. */
+const SIDE_MARGIN = 12;
+
 /** Draws the label, the status's sign, and the tape of a warning or of overtime. */
 export function drawStrip(
   style: FaceStyle,
@@ -61,7 +64,7 @@ function divideStrip(
   const { status, label } = content;
   const sign = SIGNS[status];
   const tape = tapeFor(content);
-  const room = grow(strip, -SIGN_STROKE, 0);
+  const room = grow(strip, -SIDE_MARGIN, 0);
 
   const isSignAlone = !label && !tape && stripUse === 'label';
   const signBox = isSignAlone ? room : { ...room, width: SIGN_SIZE };
