@@ -3,7 +3,6 @@ import path from 'node:path';
 import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
 import { requireContext } from 'expo-router/internal/testing';
 import type { ComponentType, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { Root } from '@/root';
@@ -61,6 +60,11 @@ export async function perform(action: () => unknown): Promise<void> {
 
 export async function press(name: string | RegExp): Promise<void> {
   await waitOutDoubleTap();
+  await pressAtOnce(name);
+}
+
+/** A press that follows the last one at once. */
+export async function pressAtOnce(name: string | RegExp): Promise<void> {
   await fireEvent.press(screen.getByRole('button', { name }));
   await wait(0);
 }
@@ -79,6 +83,7 @@ export async function setSwitch(name: string, isOn: boolean): Promise<void> {
 
 /** Two taps, with no redraw between them. */
 export async function doubleTap(name: string): Promise<void> {
+  await waitOutDoubleTap();
   const { onClick } = screen.getByRole('button', { name }).props;
   await perform(() => {
     onClick({ nativeEvent: {} });
@@ -105,20 +110,19 @@ export function face(): ReturnType<typeof screen.getByTestId> {
   return screen.getByTestId('timer');
 }
 
-/** Gesture Handler's test helpers know nothing of `pointerEvents`, so this looks for them. */
-function isTimerIgnoringTouches(): boolean {
-  const style = screen.queryByTestId('timer-screen')?.props.style;
-  return StyleSheet.flatten(style)?.pointerEvents === 'none';
+/** Whether the tap guard's cover is up. Jest lays nothing out, so the cover stops no press here. */
+export function isScreenCovered(): boolean {
+  return screen.queryAllByTestId('screen-cover').length > 0;
 }
 
 /** A person's next tap comes later than the second tap of a double tap would. */
 async function waitOutDoubleTap(): Promise<void> {
-  if (isTimerIgnoringTouches()) await wait(DOUBLE_TAP_MS);
+  if (isScreenCovered()) await wait(DOUBLE_TAP_MS);
 }
 
 /** A tap that follows the last one at once. */
 export async function tapFaceAtOnce(): Promise<void> {
-  if (!isTimerIgnoringTouches()) await perform(() => fireGestureHandler(getByGestureTestId('tap')));
+  await perform(() => fireGestureHandler(getByGestureTestId('tap')));
 }
 
 export async function tapFace(): Promise<void> {

@@ -3,24 +3,18 @@ import { router } from 'expo-router';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 
-import { sessionValue } from '@/state/store';
-import { useApp } from '@/state/use-app';
-
-import { DOUBLE_TAP_MS } from './double-tap';
 import { IconButton } from './icon-button';
-
-/** Every sheet has its Close in the same place, so a double tap would close the one beneath too. */
-const isSheetClosing = sessionValue('isSheetClosing', false);
+import { useTapGuard } from './tap-guard';
 
 /** For the header of a sheet's first screen. */
 export function CloseButton(): ReactNode {
-  const app = useApp();
   const { t } = useLingui();
+  const tapGuard = useTapGuard();
 
   function close(): void {
-    if (isSheetClosing.get(app)) return;
-    isSheetClosing.set(app, true);
-    app.services.clock.wakeAfter(DOUBLE_TAP_MS, () => isSheetClosing.set(app, false));
+    if (tapGuard.isOn()) return;
+    // A second tap can come before the screen has changed, and would close the sheet beneath.
+    tapGuard.start();
     router.back();
   }
 

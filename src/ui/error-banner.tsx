@@ -4,7 +4,7 @@ import { useLingui } from '@lingui/react/macro';
 import { useIsFocused } from 'expo-router';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import X from 'lucide-react-native/icons/x';
-import { type ReactNode, useEffect, useState } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -12,8 +12,8 @@ import type { App } from '@/state/app';
 import { type AppError, dismissError, useErrors } from '@/state/errors';
 import { useApp } from '@/state/use-app';
 
-import { DOUBLE_TAP_MS } from './double-tap';
 import { IconButton } from './icon-button';
+import { useTapGuard } from './tap-guard';
 import { Text } from './text';
 import { RADIUS, SPACE, useTheme } from './theme';
 import { useAnnouncement } from './use-announcement';
@@ -54,25 +54,13 @@ function retriesOf(app: App): Partial<Record<AppError, () => void>> {
  * of its own at the top of a screen, so it covers nothing.
  */
 export function ErrorBanner(): ReactNode {
-  const { clock } = useApp().services;
-  const [firstError] = useErrors();
-  const error = useIsFocused() ? firstError : undefined;
+  const [error] = useErrors();
+  const isFocused = useIsFocused();
   const { left, right } = useSafeAreaInsets();
-  const [height, setHeight] = useState(0);
+  if (!error || !isFocused) return null;
 
-  // The room is kept for a moment longer, so that no button slides under a second tap on Dismiss.
-  useEffect(() => {
-    if (error || height === 0) return undefined;
-    return clock.wakeAfter(DOUBLE_TAP_MS, () => setHeight(0));
-  }, [error, height, clock]);
-
-  if (!error) return <View style={{ height }} />;
   return (
-    <View
-      key="banner"
-      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
-      style={[styles.room, { marginLeft: left, marginRight: right }]}
-    >
+    <View style={[styles.room, { marginLeft: left, marginRight: right }]}>
       <Banner error={error} />
     </View>
   );
@@ -82,10 +70,22 @@ function Banner({ error }: { error: AppError }): ReactNode {
   const app = useApp();
   const { t } = useLingui();
   const theme = useTheme();
+  const tapGuard = useTapGuard();
   const message = t(MESSAGES[error]);
   const retry = retriesOf(app)[error];
 
   useAnnouncement(message);
+
+  // When the banner goes, the screen's own buttons move up into its place.
+  function tryAgain(): void {
+    tapGuard.start();
+    retry?.();
+  }
+
+  function dismiss(): void {
+    tapGuard.start();
+    dismissError(app, error);
+  }
 
   const colors = { backgroundColor: theme.card, borderColor: theme.danger };
   return (
@@ -93,8 +93,8 @@ function Banner({ error }: { error: AppError }): ReactNode {
       <Text role="alert" variant="caption" maxFontSizeMultiplier={1.4} style={styles.words}>
         {message}
       </Text>
-      {retry && <IconButton label={t`Try again`} icon={RefreshCw} onPress={retry} />}
-      <IconButton label={t`Dismiss`} icon={X} onPress={() => dismissError(app, error)} />
+      {retry && <IconButton label={t`Try again`} icon={RefreshCw} onPress={tryAgain} />}
+      <IconButton label={t`Dismiss`} icon={X} onPress={dismiss} />
     </View>
   );
 }

@@ -1,7 +1,8 @@
 import { useLingui } from '@lingui/react/macro';
 import { Stack } from 'expo-router';
 import { type ReactNode, useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 import { MAX_CUSTOM_MINUTES, singleTimer } from '@/core/modes';
 import { SECOND_MS } from '@/core/time';
@@ -53,9 +54,13 @@ export function DurationScreen(): ReactNode {
         <EndTime durationSec={durationSec} />
       </View>
       <View style={[styles.group, styles.fill]}>
-        <ScrollView alwaysBounceVertical={false}>
+        <KeyboardAwareScrollView
+          alwaysBounceVertical={false}
+          bottomOffset={SPACE.xl}
+          keyboardShouldPersistTaps="handled"
+        >
           <WarningsPicker value={warningsSec} onChange={setWarningsSec} phaseSec={durationSec} />
-        </ScrollView>
+        </KeyboardAwareScrollView>
         <Button label={t`Set ${duration}`} onPress={set} />
       </View>
     </View>

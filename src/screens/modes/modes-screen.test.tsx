@@ -12,6 +12,7 @@ import {
   doubleTap,
   face,
   holdFace,
+  isScreenCovered,
   openApp,
   perform,
   press,
@@ -181,6 +182,14 @@ test('a double tap on a tile doesn’t reach the face behind it', async () => {
   await tapFaceAtOnce();
 
   expect(face()).toHaveAccessibleName('5 minutes left, ready');
+});
+
+test('a double tap on a row doesn’t reach the screen that it opens', async () => {
+  await openApp();
+
+  await chooseMode('My timers');
+
+  expect(isScreenCovered()).toBe(true);
 });
 
 test('a double tap on a tile asks only once about a live run', async () => {

@@ -5,8 +5,9 @@ import { Platform } from 'react-native';
 import { CloseButton } from '@/ui/close-button';
 import { useIsSystemDark, useTheme } from '@/ui/theme';
 
+import { screenLayout } from './screen-layout';
 import { HEADER_OPTIONS } from './sheet-layout';
-import { withErrorBanner } from './with-error-banner';
+import { useGuardScreenChanges } from './use-guard-screen-changes';
 
 /** For a route that only acts on its link and leaves. */
 const INVISIBLE = {
@@ -20,6 +21,7 @@ export function RootLayout(): ReactNode {
   const isDark = useIsSystemDark();
   const base = isDark ? DarkTheme : DefaultTheme;
   const colors = { ...base.colors, primary: accent, background: ground, card: ground, text };
+  useGuardScreenChanges();
 
   return (
     <ThemeProvider value={{ ...base, colors }}>
@@ -31,7 +33,7 @@ export function RootLayout(): ReactNode {
           // iOS picks a readable style by itself.
           statusBarStyle: Platform.select({ android: isDark ? 'light' : 'dark' } as const),
         }}
-        screenLayout={withErrorBanner}
+        screenLayout={screenLayout}
       >
         <Stack.Screen
           name="index"

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 
 import { CloseButton } from '@/ui/close-button';
 
-import { withErrorBanner } from './with-error-banner';
+import { screenLayout } from './screen-layout';
 
 export const HEADER_OPTIONS = {
   headerShadowVisible: false,
@@ -14,7 +14,7 @@ export const HEADER_OPTIONS = {
 /** A sheet with screens of its own inside it. */
 export function SheetLayout(): ReactNode {
   return (
-    <Stack screenOptions={HEADER_OPTIONS} screenLayout={withErrorBanner}>
+    <Stack screenOptions={HEADER_OPTIONS} screenLayout={screenLayout}>
       <Stack.Screen name="index" options={{ headerLeft: () => <CloseButton /> }} />
     </Stack>
   );

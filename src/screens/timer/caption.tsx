@@ -3,12 +3,13 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { joinCaption, wrapBetweenParts } from '@/core/caption';
-import { projectedEnd } from '@/core/run';
+import { isLive, projectedEnd } from '@/core/run';
 import type { Countdown } from '@/core/run-schema';
 import { useRenderEachMinute } from '@/hooks/use-render-each-minute';
 import { useRun } from '@/state/run';
 import { useIsLinkOutOfDate } from '@/state/shared-link';
 import { useReading } from '@/state/ticker';
+import { useUndoableAction } from '@/state/undo';
 import { useApp } from '@/state/use-app';
 import { Text } from '@/ui/text';
 import { useIsSideways } from '@/ui/use-is-sideways';
@@ -35,7 +36,9 @@ export function Caption({ rect, color }: { rect: Rect; color: string }): ReactNo
   const alertHint = useAlertHint(run);
   const gestureHint = useGestureHint(run);
   const linkHint = useIsLinkOutOfDate(run, now) && t`Link out of date`;
-  const fontSize = useIsSideways() ? 13 : 15;
+  const isSideways = useIsSideways();
+  const isReplacedByUndo = useUndoableAction() !== undefined && isSideways;
+  const fontSize = isSideways ? 13 : 15;
   useRenderEachMinute(status === 'running' ? undefined : projectedEnd(run, now));
 
   function renderLines(): ReactNode {
@@ -53,14 +56,14 @@ export function Caption({ rect, color }: { rect: Rect; color: string }): ReactNo
         />
       );
     }
-    const name = status === 'idle' && run.name;
+    const name = !isLive(run, now) && run.name;
     const end = describeEnd(run, now, i18n, language);
     return <Lines text={joinCaption([tapHint, name, set, end])} {...shared} />;
   }
 
   return (
     <View testID="caption" style={[styles.caption, rect]}>
-      {renderLines()}
+      {!isReplacedByUndo && renderLines()}
       {alertHint !== '' && <Announcement message={alertHint} />}
     </View>
   );

@@ -14,6 +14,7 @@ import { markGestureUsed } from '@/state/gesture-hints';
 import { useIsRinging } from '@/state/ringer';
 import { useSettings } from '@/state/settings';
 import { useApp } from '@/state/use-app';
+import { useIsIgnoringTaps } from '@/ui/tap-guard';
 
 import type { Rect } from './timer-layout';
 import { useToggleRun } from './use-toggle-run';
@@ -35,6 +36,7 @@ interface Props {
 export function FaceGestures({ rect, children }: Props): ReactNode {
   const app = useApp();
   const isRinging = useIsRinging();
+  const isIgnoringTaps = useIsIgnoringTaps();
   const toggle = useToggleRun();
   const { showButton } = useSettings();
   const homeSwipeTop = useWindowDimensions().height - useSafeAreaInsets().bottom - HOME_SWIPE_ZONE;
@@ -42,7 +44,7 @@ export function FaceGestures({ rect, children }: Props): ReactNode {
   const tap = useTapGesture({
     testID: 'tap',
     runOnJS: true,
-    enabled: !showButton || isRinging,
+    enabled: !isIgnoringTaps && (!showButton || isRinging),
     maxDistance: MAX_TAP_TRAVEL,
     onActivate: toggle,
   });

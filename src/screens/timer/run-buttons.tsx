@@ -30,7 +30,7 @@ export function RunButtons({ rect, color }: { rect: Rect; color: string }): Reac
   const { usual, withMainButton } = useIsSideways() ? SIDEWAYS_PLACES : UPRIGHT_PLACES;
 
   const buttons = {
-    // If the main button cleared a finish, a second tap on it would start the timer again.
+    // On a finished timer, the main button would be a second Reset.
     main: status === 'finished' && !isRinging ? undefined : activate,
     reset: status === 'running' ? undefined : reset,
     back,

@@ -22,7 +22,11 @@ describe.each([
   });
 
   test('the caption has a place of its own', () => {
-    expect([face, menu, runButtons, undo].filter((part) => overlap(part, caption))).toEqual([]);
+    expect([face, menu, runButtons].filter((part) => overlap(part, caption))).toEqual([]);
+  });
+
+  test('Undo covers neither the face nor the buttons that it undoes', () => {
+    expect([gestures, runButtons].filter((part) => overlap(part, undo))).toEqual([]);
   });
 
   test('each of five buttons is large enough for a thumb', () => {

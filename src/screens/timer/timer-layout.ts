@@ -14,7 +14,6 @@ const MENU_WIDTH = 3 * MENU_BUTTON;
 const RUN_BUTTON = 50;
 const MAX_RUN_BUTTONS_WIDTH = 340;
 const ROOMY_CAPTION_WIDTH = 300;
-const SIDEWAYS_UNDO_WIDTH = 140;
 
 export interface Rect {
   left: number;
@@ -67,7 +66,7 @@ function upright(safe: Rect, screen: Screen): TimerLayout {
   };
 }
 
-/** There is no height to spare, so one row holds the menu, the caption and the buttons. */
+/** There is no height to spare, so one row holds the menu, the caption or Undo, and the buttons. */
 function sideways(safe: Rect, screen: Screen): TimerLayout {
   const buttonsWidth = (screen.hasMainButton ? 5 : 4) * RUN_BUTTON;
   const underDigits = centred(safe, safe.width - 2 * buttonsWidth);
@@ -80,14 +79,15 @@ function sideways(safe: Rect, screen: Screen): TimerLayout {
   const column = underDigits.width >= ROOMY_CAPTION_WIDTH ? underDigits : betweenButtons;
   const textHeight = captionHeight(column.width >= ROOMY_CAPTION_WIDTH ? 46 : 64, screen);
   const progress = bottomOf(column, PROGRESS_HEIGHT);
+  const caption = above(progress, textHeight);
   const row = bottomOf(safe, textHeight + PROGRESS_HEIGHT);
   return {
     menu: { ...row, width: MENU_WIDTH },
-    undo: rightOf({ ...safe, height: MENU_BUTTON }, SIDEWAYS_UNDO_WIDTH),
+    undo: caption,
     gestures: { left: 0, top: 0, width: screen.width, height: row.top },
     face: { ...safe, height: row.top - safe.top },
     progress: barIn(progress),
-    caption: above(progress, textHeight),
+    caption,
     runButtons: rightOf(row, buttonsWidth),
   };
 }

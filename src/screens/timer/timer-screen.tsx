@@ -7,7 +7,6 @@ import { useOfferEditorDraft } from '@/hooks/use-offer-editor-draft';
 import { useOfferUnlockCode } from '@/hooks/use-offer-unlock-code';
 import { useReopenReceivedTimer } from '@/hooks/use-reopen-received-timer';
 import { useSettings } from '@/state/settings';
-import { useApp } from '@/state/use-app';
 import { ErrorBanner } from '@/ui/error-banner';
 import { FaceBackdrop } from '@/ui/face/face-backdrop';
 import { useIsSystemDark } from '@/ui/theme';
@@ -22,14 +21,11 @@ import { RoutineProgress } from './routine-progress';
 import { RunButtons } from './run-buttons';
 import { timerLayout, within } from './timer-layout';
 import { UndoOffer } from './undo-offer';
-import { useDoubleTapGuard } from './use-double-tap-guard';
 
 export function TimerScreen(): ReactNode {
-  const app = useApp();
   const settings = useSettings();
   const insets = useSafeAreaInsets();
   const [bannerHeight, setBannerHeight] = useState(0);
-  const { isGuarding, startGuarding } = useDoubleTapGuard();
   const { controls, background } = faceColors(settings, { isSystemDark: useIsSystemDark() });
   const layout = timerLayout({
     ...useWindowDimensions(),
@@ -38,35 +34,18 @@ export function TimerScreen(): ReactNode {
     hasMainButton: settings.showButton,
   });
 
-  /** A second tap would take back another action, or land on the face. */
-  function undoOnce(): void {
-    startGuarding();
-    app.run.undo();
-  }
-
   return (
     <FaceBackdrop appearance={settings} style={styles.fill}>
-      <View testID="timer-screen" style={[styles.fill, isGuarding && styles.untouchable]}>
-        <Drift>
-          <FaceGestures rect={layout.gestures}>
-            <LiveFace rect={within(layout.gestures, layout.face)} />
-            <RoutineProgress
-              rect={within(layout.gestures, layout.progress)}
-              color={controls}
-              background={background}
-            />
-            <Caption rect={within(layout.gestures, layout.caption)} color={controls} />
-          </FaceGestures>
-          <MenuButtons rect={layout.menu} color={controls} />
-          <RunButtons rect={layout.runButtons} color={controls} />
-          <UndoOffer
-            rect={layout.undo}
-            color={controls}
-            background={background}
-            onPress={undoOnce}
-          />
-        </Drift>
-      </View>
+      <Drift>
+        <Caption rect={layout.caption} color={controls} />
+        <RoutineProgress rect={layout.progress} color={controls} background={background} />
+        <FaceGestures rect={layout.gestures}>
+          <LiveFace rect={within(layout.gestures, layout.face)} />
+        </FaceGestures>
+        <MenuButtons rect={layout.menu} color={controls} />
+        <RunButtons rect={layout.runButtons} color={controls} />
+        <UndoOffer rect={layout.undo} color={controls} />
+      </Drift>
       <View
         testID="banner-room"
         onLayout={({ nativeEvent }) => setBannerHeight(nativeEvent.layout.height)}
@@ -79,7 +58,7 @@ export function TimerScreen(): ReactNode {
   );
 }
 
-/** Draws nothing. It stands apart, so that what it watches doesn't render the whole screen again. */
+/** Draws nothing. These hooks are kept here, so that they don't render the whole screen again. */
 function PendingOffers(): null {
   useOfferUnlockCode();
   useReopenReceivedTimer();
@@ -89,6 +68,5 @@ function PendingOffers(): null {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  untouchable: { pointerEvents: 'none' },
   banner: { position: 'absolute', left: 0, right: 0 },
 });

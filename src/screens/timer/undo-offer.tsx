@@ -3,35 +3,26 @@ import { Pressable, StyleSheet, View } from 'react-native';
 
 import { Text } from '@/ui/text';
 import { PRESSED_OPACITY, SPACE, TOUCH_TARGET } from '@/ui/theme';
-import { useIsSideways } from '@/ui/use-is-sideways';
 
 import { Announcement } from './announcement';
 import type { Rect } from './timer-layout';
 import { useRunControls } from './use-run-controls';
 
-interface Props {
-  rect: Rect;
-  color: string;
-  background: string;
-  onPress: () => void;
-}
-
-/** Says in words what it would take back. It is far from the buttons that it undoes. */
-export function UndoOffer({ rect, color, background, onPress }: Props): ReactNode {
+/** A button that says in words what it would take back. */
+export function UndoOffer({ rect, color }: { rect: Rect; color: string }): ReactNode {
   const { undo } = useRunControls();
-  const alignItems = useIsSideways() ? 'flex-end' : 'center';
   if (!undo) return null;
 
   return (
-    <View style={[styles.place, rect, { alignItems }]}>
+    <View style={[styles.place, rect]}>
       <Pressable
         role="button"
         accessibilityShowsLargeContentViewer
         accessibilityLargeContentTitle={undo.label}
-        onPress={onPress}
+        onPress={undo.perform}
         style={({ pressed }) => [
           styles.button,
-          { backgroundColor: background, borderColor: `${color}66` },
+          { borderColor: `${color}66` },
           pressed && { opacity: PRESSED_OPACITY },
         ]}
       >
@@ -51,7 +42,7 @@ export function UndoOffer({ rect, color, background, onPress }: Props): ReactNod
 }
 
 const styles = StyleSheet.create({
-  place: { position: 'absolute' },
+  place: { position: 'absolute', alignItems: 'center', justifyContent: 'center' },
   button: {
     height: TOUCH_TARGET,
     maxWidth: '100%',

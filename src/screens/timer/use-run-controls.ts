@@ -13,6 +13,7 @@ import { useRun } from '@/state/run';
 import { useUndoableAction } from '@/state/undo';
 import { useApp } from '@/state/use-app';
 import type { ButtonIcon } from '@/ui/icon-button';
+import { useTapGuard } from '@/ui/tap-guard';
 
 import { PlusMinuteIcon } from './plus-minute-icon';
 import { useToggleRun } from './use-toggle-run';
@@ -42,10 +43,17 @@ export function useRunControls(): RunControls {
   const { t } = useLingui();
   const run = useRun();
   const toggle = useToggleRun();
+  const tapGuard = useTapGuard();
   const isRinging = useIsRinging();
   const undoable = useUndoableAction();
   const { status } = run.progress;
   const now = services.clock.now();
+
+  /** The offer can stay for an earlier action, which a second tap would take back too. */
+  function undoOnce(): void {
+    tapGuard.start();
+    actions.undo();
+  }
 
   const mainButtons = {
     idle: { label: t`Start`, icon: Play },
@@ -71,7 +79,7 @@ export function useRunControls(): RunControls {
   }
   if (undoable) {
     const labels = { reset: t`Undo reset`, back: t`Undo going back`, skip: t`Undo skip` };
-    controls.undo = { label: labels[undoable], perform: actions.undo };
+    controls.undo = { label: labels[undoable], perform: undoOnce };
   }
   return controls;
 }
