@@ -3,9 +3,8 @@ import { router } from 'expo-router';
 
 import type { Routine } from '@/core/routine';
 import type { TimerDraft } from '@/core/saved-timer';
-import { DOUBLE_TAP_MS } from '@/ui/double-tap';
 
-import { chooseMode, type OpenApp, openApp, perform, press, wait } from './drive-app';
+import { type OpenApp, openApp, perform, press } from './drive-app';
 import { tabata } from './timers';
 import { createPhone, type Phone } from '../stand-ins/phone';
 
@@ -26,9 +25,13 @@ export function phoneWith(timers: object[]): Phone {
   return phone;
 }
 
+export function goToMyTimers(): Promise<void> {
+  return perform(() => router.navigate('/modes/timers'));
+}
+
 export async function openMyTimers(timers: object[] = []): Promise<OpenApp> {
   const opened = await openApp(phoneWith(timers));
-  await chooseMode('My timers');
+  await goToMyTimers();
   return opened;
 }
 
@@ -36,28 +39,12 @@ export async function openMyTimers(timers: object[] = []): Promise<OpenApp> {
 export async function openEditor(timer?: TimerDraft): Promise<OpenApp> {
   const opened = await openApp(phoneWith(timer ? [timer] : []));
   await perform(() => router.navigate(timer ? '/editor?id=timer-0' : '/editor'));
-  await pause();
   return opened;
 }
 
 export async function pressTimerAction(timerName: string, action: string | RegExp): Promise<void> {
   await press(`Show actions for ${timerName}`);
-  await pressAndPause(action);
-}
-
-/** Waits as a person does between two separate taps, so that the second is not ignored. */
-export function pause(): Promise<void> {
-  return wait(DOUBLE_TAP_MS);
-}
-
-export async function pressAndPause(name: string | RegExp): Promise<void> {
-  await press(name);
-  await pause();
-}
-
-/** The second tap of a double tap. Jest lays nothing out, so this looks for a cover itself. */
-export async function pressUnlessCovered(name: string | RegExp): Promise<void> {
-  if (!screen.queryByTestId('tap-guard')) await press(name);
+  await press(action);
 }
 
 /** Presses the Delete that a swipe uncovers behind the row at that place, counted from 1. */

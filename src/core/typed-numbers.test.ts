@@ -1,4 +1,4 @@
-import { readDuration, readWholeNumber } from './typed-numbers';
+import { readDuration, readWholeNumber, typeInField } from './typed-numbers';
 
 test.each([
   ['08', 8],
@@ -33,4 +33,10 @@ test.each([
 
 test.each(['1.30', '1:3o', '1:2:3:4'])('%j is not guessed at', (minutes) => {
   expect(readDuration({ minutes, seconds: '0' })).toBeNaN();
+});
+
+test('seconds that are typed beside a pasted 1:30 count', () => {
+  const pasted = { minutes: '1:30', seconds: '20' };
+
+  expect(typeInField(pasted, 'seconds', '45')).toEqual({ minutes: '01', seconds: '45' });
 });

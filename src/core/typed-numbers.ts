@@ -1,4 +1,4 @@
-/** What is typed in a block's two time fields. */
+/** What is typed in the two fields of a duration. */
 export interface TypedDuration {
   minutes: string;
   seconds: string;
@@ -23,4 +23,24 @@ export function readDuration({ minutes, seconds }: TypedDuration): number {
   const parts = wholeTime?.split(COLON) ?? [minutes, seconds];
   if (parts.length > 3) return NaN;
   return parts.reduce((total, part) => total * 60 + readWholeNumber(part.trim() || '0'), 0);
+}
+
+/** Two digits in each field. For NaN, both are empty. */
+export function writeDuration(durationSec: number): TypedDuration {
+  if (!Number.isSafeInteger(durationSec)) return { minutes: '', seconds: '' };
+  return {
+    minutes: String(Math.floor(durationSec / 60)).padStart(2, '0'),
+    seconds: String(durationSec % 60).padStart(2, '0'),
+  };
+}
+
+/** A whole time in the other field would overrule this one, so it is first split over the two. */
+export function typeInField(
+  typed: TypedDuration,
+  field: keyof TypedDuration,
+  text: string,
+): TypedDuration {
+  const otherText = field === 'minutes' ? typed.seconds : typed.minutes;
+  const before = COLON.test(otherText) ? writeDuration(readDuration(typed)) : typed;
+  return { ...before, [field]: text };
 }

@@ -1,110 +1,80 @@
 import { useLingui } from '@lingui/react/macro';
 import { type ReactNode, useState } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { BLOCK_COLORS } from '@/core/block-colors';
-import { LIMITS } from '@/core/limits';
 import { formatTime } from '@/core/time';
-import { durationInWords } from '@/words/durations';
 
+import { DurationInput } from './duration-input';
+import { FieldRow } from './field-row';
 import { Section } from './section';
-import { Text } from './text';
-import { PRESSED_OPACITY, SPACE, TOUCH_TARGET, useTheme } from './theme';
-import { useFontScale } from './use-font-scale';
+import { SPACE } from './theme';
+import { fieldsFor, toggleWarning, warningsIn } from './warning-fields';
+import { WarningTile } from './warning-tile';
 
 const USUAL_TIMES_SEC = [5, 10, 30, 60, 120, 180, 300, 600, 900, 1800];
 const WARNING_COLORS = [BLOCK_COLORS.orange, BLOCK_COLORS.red];
-const TEXT_ON_WARNING = '#111114';
-const COLUMNS = 5;
 
 interface Props {
   /** Each warning is a time left, in seconds. */
   value: number[];
   onChange: (warningsSec: number[]) => void;
-  /** The length of the longest phase. Only shorter times can be chosen. */
+  /** The length of the longest phase. A warning must be shorter. */
   phaseSec: number;
 }
 
-/** A section in which up to two times are ticked. A third replaces the one that was ticked first. */
+/** A section in which up to two warnings are ticked among the usual times, or typed. */
 export function WarningsPicker({ value, onChange, phaseSec }: Props): ReactNode {
   const { t } = useLingui();
-  // A timer from a link may have other times. They keep their place after they are unticked.
-  const [times] = useState(() =>
-    [...new Set([...USUAL_TIMES_SEC, ...value])].sort((a, b) => a - b),
-  );
-  const inRunningOrder = [...value].sort((a, b) => b - a);
+  const warningsSec = warningsIn(value);
+  const [fields, setFields] = useState(fieldsFor(warningsSec));
 
-  function toggle(seconds: number): void {
-    if (value.includes(seconds)) onChange(value.filter((other) => other !== seconds));
-    else onChange([...value, seconds].slice(-LIMITS.warnings));
+  function change(next: number[]): void {
+    setFields(next);
+    onChange(warningsIn(next));
+  }
+
+  function problemWith(seconds: number): string | undefined {
+    if (!Number.isSafeInteger(seconds)) return t`Use whole numbers for minutes and seconds.`;
+    const time = formatTime(phaseSec);
+    return seconds > 0 && seconds >= phaseSec ? t`Enter less than ${time}.` : undefined;
   }
 
   return (
     <Section
       title={t`Warnings`}
-      footer={t`Choose up to two. With that much time left, the digits turn amber, and then red.`}
+      footer={t`With that much time left, the digits turn amber, and then red. 00:00 means no warning.`}
     >
       <View style={styles.grid}>
-        {times.map((seconds) => (
-          <TimeTile
+        {USUAL_TIMES_SEC.map((seconds) => (
+          <WarningTile
             key={seconds}
             seconds={seconds}
-            checkedColor={WARNING_COLORS[inRunningOrder.indexOf(seconds)]}
+            checkedColor={WARNING_COLORS[warningsSec.indexOf(seconds)]}
             fitsPhase={seconds < phaseSec}
-            onPress={() => toggle(seconds)}
+            onPress={() => change(toggleWarning(fields, seconds))}
           />
         ))}
       </View>
+      {fields.map((seconds, index) => {
+        const place = index + 1;
+        const title = t`Warning ${place}`;
+        const problem = problemWith(seconds);
+        return (
+          <FieldRow key={place} title={title} error={problem}>
+            <DurationInput
+              title={title}
+              durationSec={seconds}
+              onChange={(typed) => change(fields.map((old, at) => (at === index ? typed : old)))}
+              error={problem}
+            />
+          </FieldRow>
+        );
+      })}
     </Section>
-  );
-}
-
-interface TimeTileProps {
-  seconds: number;
-  /** Only a ticked tile has one. */
-  checkedColor: string | undefined;
-  fitsPhase: boolean;
-  onPress: () => void;
-}
-
-function TimeTile({ seconds, checkedColor, fitsPhase, onPress }: TimeTileProps): ReactNode {
-  const { t, i18n } = useLingui();
-  const theme = useTheme();
-  const columns = Math.floor(COLUMNS / Math.max(useFontScale(), 1));
-  const isChecked = checkedColor !== undefined;
-  const duration = durationInWords(seconds, i18n);
-
-  return (
-    <Pressable
-      role="checkbox"
-      aria-label={t`Warn ${duration} before the end`}
-      aria-checked={isChecked}
-      disabled={!fitsPhase && !isChecked}
-      onPress={onPress}
-      style={({ pressed }) => [
-        styles.cell,
-        { width: `${Math.floor(100 / columns)}%` },
-        pressed && { opacity: PRESSED_OPACITY },
-        !fitsPhase && styles.unused,
-      ]}
-    >
-      <View style={[styles.tile, { backgroundColor: checkedColor ?? theme.fill }]}>
-        <Text style={[styles.time, isChecked && styles.checkedTime]}>{formatTime(seconds)}</Text>
-      </View>
-    </Pressable>
   );
 }
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', padding: SPACE.s },
-  cell: { padding: 3 },
-  unused: { opacity: 0.35 },
-  tile: {
-    minHeight: TOUCH_TARGET,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: 10,
-  },
-  time: { fontSize: 15, fontVariant: ['tabular-nums'] },
-  checkedTime: { color: TEXT_ON_WARNING, fontWeight: '700' },
 });

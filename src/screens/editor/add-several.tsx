@@ -3,15 +3,15 @@ import ListPlus from 'lucide-react-native/icons/list-plus';
 import { type ReactNode, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
+import { DurationInput } from '@/ui/duration-input';
+import { FieldRow } from '@/ui/field-row';
 import { Row } from '@/ui/row';
+import { RowError } from '@/ui/row-error';
 import { Section } from '@/ui/section';
 import { PlainInput } from '@/ui/text-field';
 import { SPACE } from '@/ui/theme';
 import { BLOCK_NAMES } from '@/words/block-names';
 
-import { DurationInput } from './duration-input';
-import { FieldRow } from './field-row';
-import { RowError } from './row-error';
 import { Sheet, useSheet } from './sheet';
 import { areStartingBlocks, newBlock } from './starting-values';
 import type { TimerForm } from './timer-form';

@@ -6,6 +6,7 @@ import Sortable from 'react-native-sortables';
 
 import { playTapHaptic } from '@/state/feedback';
 import { useApp } from '@/state/use-app';
+import { RowError } from '@/ui/row-error';
 import { Section } from '@/ui/section';
 import { SwipeToDelete } from '@/ui/swipe-to-delete';
 import { TOUCH_TARGET, useTheme } from '@/ui/theme';
@@ -15,18 +16,18 @@ import { blockActions } from './block-actions';
 import { BlockRow } from './block-row';
 import { BlockSheet } from './block-sheet';
 import { PROBLEMS } from './problems';
-import { RowError } from './row-error';
 import { useSheet } from './sheet';
 import type { TimerForm } from './timer-form';
 import type { BlockScroll } from './use-block-scroll';
 import type { Blocks } from './use-blocks';
 
-interface Props extends Omit<BlockScroll, 'scrollPast'> {
+interface Props {
   form: TimerForm;
   blocks: Blocks;
+  scroll: BlockScroll;
 }
 
-interface List extends Pick<Props, 'form' | 'blocks' | 'onRowLayout'> {
+interface List extends Props {
   openOptions(id: string): void;
 }
 
@@ -35,13 +36,7 @@ interface List extends Pick<Props, 'form' | 'blocks' | 'onRowLayout'> {
 const ListContext = createContext<List | null>(null);
 
 /** The blocks of a round. Each can be dragged by its handle, and swiped to delete it. */
-export function BlockList({
-  form,
-  blocks,
-  scrollRef,
-  onListLayout,
-  onRowLayout,
-}: Props): ReactNode {
+export function BlockList({ form, blocks, scroll }: Props): ReactNode {
   const { t, i18n } = useLingui();
   const app = useApp();
   const sheet = useSheet();
@@ -56,9 +51,9 @@ export function BlockList({
   }
 
   return (
-    <View testID="blocks" onLayout={onListLayout}>
-      <Section title={t`Blocks`} footer={blocks.isFull ? t(PROBLEMS.tooManyBlocks) : undefined}>
-        <ListContext value={{ form, blocks, onRowLayout, openOptions }}>
+    <View testID="blocks" onLayout={scroll.onListLayout}>
+      <Section title={t`Blocks`}>
+        <ListContext value={{ form, blocks, scroll, openOptions }}>
           <Sortable.Grid
             data={blocks.ids}
             renderItem={renderRow}
@@ -68,7 +63,7 @@ export function BlockList({
             activeItemScale={1}
             enableActiveItemSnap={false}
             overDrag="none"
-            scrollableRef={scrollRef}
+            scrollableRef={scroll.scrollRef}
             onDragStart={() => playTapHaptic(app)}
             onDragEnd={({ fromIndex, toIndex }) => blocks.move(fromIndex, toIndex)}
           />
@@ -99,11 +94,11 @@ function SortableRow({ id }: { id: string }): ReactNode {
   const list = use(ListContext);
   if (!list?.blocks.ids.includes(id)) return null;
 
-  const { form, blocks, onRowLayout, openOptions } = list;
+  const { form, blocks, scroll, openOptions } = list;
   const index = blocks.ids.indexOf(id);
   const place = index + 1;
   return (
-    <View testID="block" onLayout={(event) => onRowLayout(id, event)}>
+    <View testID="block" onLayout={(event) => scroll.onRowLayout(id, event)}>
       <SwipeToDelete onDelete={() => blocks.remove(index)}>
         <BlockRow
           form={form}

@@ -6,14 +6,14 @@ import { StyleSheet, View } from 'react-native';
 
 import { LIMITS } from '@/core/limits';
 import { type Action, screenReaderActions } from '@/ui/actions';
+import { DurationInput } from '@/ui/duration-input';
+import { RowError } from '@/ui/row-error';
 import { Text } from '@/ui/text';
 import { PlainInput } from '@/ui/text-field';
 import { SPACE } from '@/ui/theme';
 
 import { OwnSound } from './block-sound';
-import { DurationInput } from './duration-input';
 import { durationProblem, nameProblem } from './problems';
-import { RowError } from './row-error';
 import { Swatch } from './swatch';
 import type { BlockPath, TimerForm } from './timer-form';
 
@@ -58,7 +58,7 @@ export function BlockRow(props: Props): ReactNode {
         />
         <View style={styles.fields}>
           <View style={styles.name}>
-            {/* This unseen copy gives the field its width, so a long name pushes the length down. */}
+            {/* This invisible copy sizes the field, so a long name wraps the duration to a new line. */}
             <Text aria-hidden numberOfLines={1} style={styles.nameSizer}>
               {name.value}
             </Text>

@@ -8,10 +8,9 @@ import { getIsPro } from '@/state/pro';
 import { getTimer, getTimerNames } from '@/state/saved-timers';
 import { useApp } from '@/state/use-app';
 import { useLoadTimers } from '@/state/use-load-timers';
-import { TapGuard } from '@/ui/tap-guard';
 
 import { Editor } from './editor';
-import { newTimer } from './starting-values';
+import { newTimer, newTimerName } from './starting-values';
 
 /** `/editor` makes a new timer. `/editor?id=…` opens that timer's draft, or else the timer. */
 export function EditorScreen(): ReactNode {
@@ -23,26 +22,27 @@ function LoadedEditorScreen(): ReactNode {
   const app = useApp();
   const params = useLocalSearchParams<{ id?: string }>();
 
-  const [{ id, timer, isNew, isResumed, mayEdit }] = useState(() => {
-    const id = params.id ?? app.services.random.uuid();
-    const saved = getTimer(app, id);
-    const draft = getEditorDrafts(app).find((kept) => kept.id === id)?.timer;
-    return {
-      id,
-      timer: params.id === undefined ? newTimer(getTimerNames(app), i18n) : (draft ?? saved),
-      isNew: saved === undefined,
-      isResumed: draft !== undefined,
-      // Work that was begun with Pro can be finished, even if the trial ends meanwhile.
-      mayEdit: getIsPro(app) || draft !== undefined,
-    };
-  });
+  // These are read once, so work that was begun with Pro can be finished after the trial has ended.
+  const [id] = useState(() => params.id ?? app.services.random.uuid());
+  const [{ saved, draft, isPro, newName }] = useState(() => ({
+    saved: getTimer(app, id),
+    draft: getEditorDrafts(app).find((kept) => kept.id === id)?.timer,
+    isPro: getIsPro(app),
+    newName: newTimerName(getTimerNames(app), i18n),
+  }));
+  const timer = params.id === undefined ? newTimer(i18n) : (draft ?? saved);
 
-  if (!mayEdit) return <Redirect href={UPGRADE_FOR_EDITOR} />;
+  if (!isPro && !draft) return <Redirect href={UPGRADE_FOR_EDITOR} />;
   if (!timer) return <Redirect href="/modes/timers" withAnchor />;
   return (
-    <TapGuard startsOn>
-      <Stack.Screen options={{ title: isNew ? t`New timer` : t`Edit timer` }} />
-      <Editor id={id} timer={timer} isResumed={isResumed} />
-    </TapGuard>
+    <>
+      <Stack.Screen options={{ title: saved ? t`Edit timer` : t`New timer` }} />
+      <Editor
+        id={id}
+        timer={timer}
+        defaultName={saved?.name ?? newName}
+        isResumed={draft !== undefined}
+      />
+    </>
   );
 }

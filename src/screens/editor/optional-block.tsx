@@ -8,23 +8,21 @@ import { useTapGuard } from '@/ui/tap-guard';
 import { BlockRow } from './block-row';
 import { BlockSheet } from './block-sheet';
 import { useSheet } from './sheet';
-import type { BlockPath, OptionalPart, TimerForm } from './timer-form';
+import type { OptionalPart, TimerForm } from './timer-form';
 
-interface OptionalBlock {
+interface Props {
   form: TimerForm;
-  path: BlockPath;
-  isOn: boolean;
-  setIsOn(isOn: boolean): void;
+  part: OptionalPart;
+  title: string;
+  /** What the block is when it is switched on for the first time. */
+  initial: Block;
 }
 
-/** A block that a routine may go without. Switched off and on again, it comes back as it was. */
-export function useOptionalBlock(
-  form: TimerForm,
-  part: OptionalPart,
-  initial: Block,
-): OptionalBlock {
+/** A switch, with its block under it while it is on. Off and on again, the block is as it was. */
+export function OptionalBlock({ form, part, title, initial }: Props): ReactNode {
   const path = `routine.${part}` as const;
   const tapGuard = useTapGuard();
+  const sheet = useSheet();
   const [remembered, setRemembered] = useState(initial);
   const isOn = useWatch({
     control: form.control,
@@ -40,19 +38,6 @@ export function useOptionalBlock(
     if (!turnsOn) tapGuard.start();
   }
 
-  return { form, path, isOn, setIsOn };
-}
-
-/** The block's switch, with the block under it while it is on. */
-export function OptionalBlockRows({
-  block,
-  title,
-}: {
-  block: OptionalBlock;
-  title: string;
-}): ReactNode {
-  const { form, path, isOn, setIsOn } = block;
-  const sheet = useSheet();
   return (
     <>
       <SwitchRow title={title} value={isOn} onChange={setIsOn} />

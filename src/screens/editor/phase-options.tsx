@@ -85,15 +85,15 @@ function WarningsRow({ form: { control } }: { form: TimerForm }): ReactNode {
   const { field } = useController({ control, name: 'routine.warningsSec' });
   const phaseSec = useWatch({ control, name: 'routine', compute: longestPhaseSec });
   const times = [...field.value].sort((a, b) => b - a).map(formatTime);
-  const tooEarly = field.value.find((seconds) => seconds >= phaseSec);
-  const time = formatTime(tooEarly ?? 0);
+  const unreachable = field.value.find((seconds) => seconds >= phaseSec);
+  const time = formatTime(unreachable ?? 0);
 
   return (
     <>
       <Row
         title={t`Warnings`}
         value={times.join(' · ') || t({ message: 'None', context: 'warnings' })}
-        detail={tooEarly ? t`No phase is longer than ${time}.` : undefined}
+        detail={unreachable ? t`No phase is longer than ${time}.` : undefined}
         opensScreen
         onPress={sheet.open}
       />

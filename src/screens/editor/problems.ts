@@ -1,11 +1,8 @@
 import type { I18n, MessageDescriptor } from '@lingui/core';
 import { msg } from '@lingui/core/macro';
-import { type FieldError, useWatch } from 'react-hook-form';
 
 import { LIMITS } from '@/core/limits';
-import { type RoutineProblem, routineSchema } from '@/core/routine-schema';
-
-import type { TimerForm } from './timer-form';
+import type { RoutineProblem } from '@/core/routine-schema';
 
 const { minBlockSec, blocks: maxBlocks, rounds: maxRounds, sets: maxSets } = LIMITS;
 const maxBlockMinutes = LIMITS.maxBlockSec / 60;
@@ -25,24 +22,17 @@ export const PROBLEMS = {
   totalTooLong: msg`A timer lasts at most ${maxHours} hours. Use fewer rounds or shorter blocks.`,
 } satisfies Record<Exclude<RoutineProblem, 'nameTooLong'>, MessageDescriptor>;
 
-export function nameProblem(error: FieldError, maxLength: number, i18n: I18n): string {
-  if (error.message === 'nameMissing') return i18n._(PROBLEMS.nameMissing);
+/** A schema's issue or a form's error. Its message is a `RoutineProblem`, or else zod's own. */
+interface Issue {
+  message?: string;
+}
+
+export function nameProblem({ message }: Issue, maxLength: number, i18n: I18n): string {
+  if (message === 'nameMissing') return i18n._(PROBLEMS.nameMissing);
   return i18n._(msg`Use at most ${maxLength} characters.`);
 }
 
-export function durationProblem({ message }: { message?: string }, i18n: I18n): string {
+export function durationProblem({ message }: Issue, i18n: I18n): string {
   if (message === 'blockTooShort' || message === 'blockTooLong') return i18n._(PROBLEMS[message]);
   return i18n._(msg`Use whole numbers for minutes and seconds.`);
-}
-
-/** Follows a problem that comes from several fields at once, which no one field would clear. */
-export function useHasProblem({ control }: TimerForm, problem: RoutineProblem): boolean {
-  return useWatch({
-    control,
-    name: 'routine',
-    compute(routine) {
-      const issues = routineSchema.safeParse(routine).error?.issues ?? [];
-      return issues.some(({ message }) => message === problem);
-    },
-  });
 }

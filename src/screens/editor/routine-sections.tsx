@@ -3,13 +3,15 @@ import type { ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 
+import { keepsABlock } from '@/core/limits';
+import { RowError } from '@/ui/row-error';
 import { Section } from '@/ui/section';
 import { SwitchRow } from '@/ui/switch-row';
+import { useTapGuard } from '@/ui/tap-guard';
 
-import { OptionalBlockRows, useOptionalBlock } from './optional-block';
-import { PROBLEMS, useHasProblem } from './problems';
+import { OptionalBlock } from './optional-block';
+import { PROBLEMS } from './problems';
 import { leftOutNote } from './routine-notes';
-import { RowError } from './row-error';
 import { newBlock } from './starting-values';
 import { StepperRow } from './stepper-row';
 import type { TimerForm } from './timer-form';
@@ -23,7 +25,7 @@ export function RoundsSection({ form }: { form: TimerForm }): ReactNode {
     name: 'routine',
     compute: (routine) => leftOutNote(routine, i18n),
   });
-  const hasNothingToLeaveOut = useHasProblem(form, 'nothingToLeaveOut');
+  const hasNothingToLeaveOut = !useWatch({ control, name: 'routine', compute: keepsABlock });
 
   return (
     <Section footer={note}>
@@ -48,12 +50,11 @@ export function RoundsSection({ form }: { form: TimerForm }): ReactNode {
 export function SetsSection({ form }: { form: TimerForm }): ReactNode {
   const { t, i18n } = useLingui();
   const sets = useWatch({ control: form.control, name: 'routine.sets' });
-  const rest = useOptionalBlock(form, 'setRest', newBlock('recover', i18n));
+  const tapGuard = useTapGuard();
 
-  /** The rest comes with the second set and goes with it. */
-  function onSetsChange(count: number, previous: number): void {
-    if (count === 1) rest.setIsOn(false);
-    else if (previous === 1) rest.setIsOn(true);
+  function onSetsChange(count: number): void {
+    // The rest's rows go, and a page that is scrolled to its end moves when it gets shorter.
+    if (count === 1) tapGuard.start();
   }
 
   return (
@@ -69,19 +70,34 @@ export function SetsSection({ form }: { form: TimerForm }): ReactNode {
         }}
         onChange={onSetsChange}
       />
-      {sets !== 1 && <OptionalBlockRows block={rest} title={t`Rest between sets`} />}
+      {sets !== 1 && (
+        <OptionalBlock
+          form={form}
+          part="setRest"
+          initial={newBlock('recover', i18n)}
+          title={t`Rest between sets`}
+        />
+      )}
     </Section>
   );
 }
 
 export function WarmUpAndCoolDown({ form }: { form: TimerForm }): ReactNode {
   const { t, i18n } = useLingui();
-  const warmUp = useOptionalBlock(form, 'warmUp', newBlock('warmUp', i18n));
-  const coolDown = useOptionalBlock(form, 'coolDown', newBlock('coolDown', i18n));
   return (
     <Section>
-      <OptionalBlockRows block={warmUp} title={t`Warm-up`} />
-      <OptionalBlockRows block={coolDown} title={t`Cool-down`} />
+      <OptionalBlock
+        form={form}
+        part="warmUp"
+        initial={newBlock('warmUp', i18n)}
+        title={t`Warm-up`}
+      />
+      <OptionalBlock
+        form={form}
+        part="coolDown"
+        initial={newBlock('coolDown', i18n)}
+        title={t`Cool-down`}
+      />
     </Section>
   );
 }

@@ -14,18 +14,19 @@ import { useUnsavedChanges } from './use-unsaved-changes';
 interface Props {
   form: TimerForm;
   id: string;
+  defaultName: string;
   isResumed: boolean;
 }
 
-/** Puts Save into the header, and looks after the changes until it is pressed. */
-export function SaveButton({ form, id, isResumed }: Props): ReactNode {
+/** Puts Save into the header, and keeps the changes from being lost until it is pressed. */
+export function SaveButton({ form, id, defaultName, isResumed }: Props): ReactNode {
   const { t } = useLingui();
   const app = useApp();
   const tapGuard = useTapGuard();
   const finishEditing = useUnsavedChanges(form, id, isResumed);
 
   const save = form.handleSubmit((timer) => {
-    saveTimer(app, timer, id);
+    saveTimer(app, { ...timer, name: timer.name || defaultName }, id);
     finishEditing();
     router.dismissTo('/modes/timers', { withAnchor: true });
   });

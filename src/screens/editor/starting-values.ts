@@ -20,9 +20,9 @@ export function newBlock(kind: keyof typeof NEW_BLOCKS, i18n: I18n): Block {
   return { name: i18n._(BLOCK_NAMES[kind]), ...NEW_BLOCKS[kind] };
 }
 
-export function newTimer(takenNames: string[], i18n: I18n): TimerDraft {
+export function newTimer(i18n: I18n): TimerDraft {
   return {
-    name: newTimerName(takenNames, i18n),
+    name: '',
     routine: { ...DEFAULT_ROUTINE_OPTIONS, blocks: startingBlocks(i18n), rounds: 5 },
   };
 }
@@ -47,7 +47,8 @@ function startingBlocks(i18n: I18n): Block[] {
   return [newBlock('work', i18n), newBlock('rest', i18n)];
 }
 
-function newTimerName(takenNames: string[], i18n: I18n): string {
+/** "Timer 1", or the first number after it that is free. */
+export function newTimerName(takenNames: string[], i18n: I18n): string {
   const taken = new Set(takenNames);
   for (let number = 1; ; number += 1) {
     const name = i18n._(msg`Timer ${number}`);

@@ -6,17 +6,17 @@ import { AccessibilityInfo } from 'react-native';
 
 import { LIMITS } from '@/core/limits';
 import { readWholeNumber } from '@/core/typed-numbers';
+import { FieldRow } from '@/ui/field-row';
 import { IconButton } from '@/ui/icon-button';
+import { NumberBox, NumberInput } from '@/ui/number-box';
 
-import { FieldRow } from './field-row';
-import { NumberBox, NumberInput } from './number-box';
 import type { TimerForm } from './timer-form';
 
 interface Props {
   form: TimerForm;
   name: 'rounds' | 'sets';
   words: { title: string; fewer: string; more: string; outOfRange: string };
-  onChange?: (count: number, previous: number) => void;
+  onChange?: (count: number) => void;
 }
 
 /** A count, to type or to step through. */
@@ -32,7 +32,7 @@ export function StepperRow({ form, name, words, onChange }: Props): ReactNode {
     const count = readWholeNumber(text);
     setTyped(text);
     field.onChange(count);
-    onChange?.(count, field.value);
+    onChange?.(count);
   }
 
   function stepBy(step: number): void {

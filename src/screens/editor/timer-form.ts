@@ -1,6 +1,14 @@
-import type { UseFormReturn } from 'react-hook-form';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useLingui } from '@lingui/react/macro';
+import { useForm, type UseFormReturn } from 'react-hook-form';
+import * as z from 'zod/mini';
 
-import type { TimerDraft } from '@/core/saved-timer';
+import { LIMITS } from '@/core/limits';
+import type { Routine } from '@/core/routine';
+import { nameSchema } from '@/core/routine-schema';
+import { type TimerDraft, timerDraftSchema } from '@/core/saved-timer';
+
+import { newBlock } from './starting-values';
 
 /** Each field watches only its own value, so a keystroke re-renders no other row. */
 export type TimerForm = UseFormReturn<TimerDraft>;
@@ -8,3 +16,24 @@ export type TimerForm = UseFormReturn<TimerDraft>;
 export type OptionalPart = 'warmUp' | 'setRest' | 'coolDown';
 
 export type BlockPath = `routine.blocks.${number}` | `routine.${OptionalPart}`;
+
+/** The name may be left empty, because Save then uses the one that its field suggests. */
+export const timerFormSchema = z.extend(timerDraftSchema, {
+  name: nameSchema(LIMITS.timerNameLength),
+  routine: z.pipe(z.transform(withoutUnusedRest), timerDraftSchema.shape.routine),
+});
+
+/** With one set, the form keeps a hidden rest ready for a second set. That rest is not saved. */
+export function useTimerForm(timer: TimerDraft): TimerForm {
+  const { i18n } = useLingui();
+  const { routine } = timer;
+  const setRest = routine.sets === 1 ? newBlock('recover', i18n) : routine.setRest;
+  return useForm<TimerDraft>({
+    defaultValues: { ...timer, routine: { ...routine, setRest } },
+    resolver: zodResolver(timerFormSchema),
+  });
+}
+
+export function withoutUnusedRest(routine: Routine): Routine {
+  return routine.sets === 1 ? { ...routine, setRest: undefined } : routine;
+}

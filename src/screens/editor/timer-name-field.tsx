@@ -4,15 +4,20 @@ import { useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
 import { LIMITS } from '@/core/limits';
+import { RowError } from '@/ui/row-error';
 import { Section } from '@/ui/section';
 import { PlainInput } from '@/ui/text-field';
 import { SPACE } from '@/ui/theme';
 
 import { nameProblem } from './problems';
-import { RowError } from './row-error';
 import type { TimerForm } from './timer-form';
 
-export function TimerNameField({ form }: { form: TimerForm }): ReactNode {
+interface Props {
+  form: TimerForm;
+  defaultName: string;
+}
+
+export function TimerNameField({ form, defaultName }: Props): ReactNode {
   const { t, i18n } = useLingui();
   const {
     field: { ref, value, onChange },
@@ -26,6 +31,7 @@ export function TimerNameField({ form }: { form: TimerForm }): ReactNode {
         <PlainInput
           ref={ref}
           label={t`Timer name`}
+          placeholder={defaultName}
           value={value}
           onChangeText={onChange}
           error={problem}

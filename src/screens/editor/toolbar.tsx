@@ -5,7 +5,8 @@ import type { ReactNode } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
-import { timerDraftSchema } from '@/core/saved-timer';
+import { LIMITS } from '@/core/limits';
+import { blocksTotalSec } from '@/core/routine';
 import { BottomBar } from '@/ui/bottom-bar';
 import { Chip } from '@/ui/chip';
 import { FieldError } from '@/ui/field-error';
@@ -14,9 +15,9 @@ import { SPACE } from '@/ui/theme';
 import { useAnnouncement } from '@/ui/use-announcement';
 
 import { LiveTotal } from './live-total';
-import { PROBLEMS, useHasProblem } from './problems';
+import { PROBLEMS } from './problems';
 import { nextBlock } from './starting-values';
-import type { TimerForm } from './timer-form';
+import { type TimerForm, timerFormSchema } from './timer-form';
 import type { Blocks } from './use-blocks';
 
 /** The total and "Add block" stay in one place. Messages and Undo appear above them. */
@@ -24,8 +25,8 @@ export function Toolbar({ form, blocks }: { form: TimerForm; blocks: Blocks }): 
   const { t, i18n } = useLingui();
   const [name, routine] = useWatch({ control: form.control, name: ['name', 'routine'] });
   const { isSubmitted } = useFormState({ control: form.control });
-  const isTooLong = useHasProblem(form, 'totalTooLong');
-  const isRefused = isSubmitted && !timerDraftSchema.safeParse({ name, routine }).success;
+  const isTooLong = blocksTotalSec(routine) > LIMITS.totalSec;
+  const isRefused = isSubmitted && !timerFormSchema.safeParse({ name, routine }).success;
 
   function addBlock(): void {
     const earlier = form.getValues('routine.blocks');
@@ -39,6 +40,11 @@ export function Toolbar({ form, blocks }: { form: TimerForm; blocks: Blocks }): 
       {isTooLong && <FieldError message={t(PROBLEMS.totalTooLong)} />}
       {isRefused && !isTooLong && (
         <FieldError message={t`Not saved yet. Check the marked fields.`} />
+      )}
+      {blocks.isFull && (
+        <Text variant="caption" tone="secondary">
+          {t(PROBLEMS.tooManyBlocks)}
+        </Text>
       )}
       {blocks.lastDeleted && (
         <UndoOffer name={blocks.lastDeleted.name} onUndo={blocks.undoDelete} />

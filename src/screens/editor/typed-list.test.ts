@@ -13,9 +13,14 @@ test.each([
   '  Squats \r\n\r\nPlank\r\n',
   '- Squats\n- Plank\n- ',
   '\t•\tSquats\u2028•Plank',
+  '- [ ] Squats\n☐ Plank',
   '9. Squats\n10) Plank',
 ])('%j gives two names', (names) => {
   expect(namesFrom(names)).toEqual(['Squats', 'Plank']);
+});
+
+test('the tab in a spreadsheet’s row becomes a space', () => {
+  expect(namesFrom('Dips\t12')).toEqual(['Dips 12']);
 });
 
 test('a number that belongs to a name stays', () => {

@@ -21,13 +21,14 @@ export type ListProblems = Partial<Record<keyof TypedList, string>>;
 const LINE_BREAK = /[\n\r\u2028\u2029]/;
 /** The bullet or number that a line has when it is pasted from a note, such as "- " or "3. ". */
 const LIST_MARKER = /^\s*(?:[•◦·]|[-–*](?=\s|$)|\d+[.)、](?!\d))/;
+const CHECKBOX = /^\s*(?:\[[ xX]\]|[☐☑✓])/;
 
 export function blocksFromList(list: TypedList, i18n: I18n): Block[] {
   const rests =
     list.restSec === 0 ? [] : [{ ...newBlock('rest', i18n), durationSec: list.restSec }];
   return list.names
     .split(LINE_BREAK)
-    .map((line) => line.replace(LIST_MARKER, '').trim())
+    .map(nameOnLine)
     .filter((name) => name !== '')
     .flatMap((name) => [
       { ...newBlock('work', i18n), name, durationSec: list.durationSec },
@@ -42,6 +43,10 @@ export function listProblems(list: TypedList, blockCount: number, i18n: I18n): L
     durationSec: lengthProblem(list.durationSec, i18n),
     restSec: list.restSec === 0 ? undefined : lengthProblem(list.restSec, i18n),
   };
+}
+
+function nameOnLine(line: string): string {
+  return line.replace(LIST_MARKER, '').replace(CHECKBOX, '').replace(/\t+/g, ' ').trim();
 }
 
 function namesProblem(blocks: Block[], blockCount: number, i18n: I18n): string | undefined {

@@ -1,8 +1,9 @@
 import { useLingui } from '@lingui/react/macro';
 import { router, Stack } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
-import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
+import { type ReactNode, useEffect, useRef } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { useEditorGate } from '@/hooks/use-editor-gate';
 import { useTimer, useTimerIds } from '@/state/saved-timers';
@@ -10,7 +11,6 @@ import { useLoadTimers } from '@/state/use-load-timers';
 import { BottomBar } from '@/ui/bottom-bar';
 import { Button } from '@/ui/button';
 import { usePageStyle } from '@/ui/page';
-import { TapGuard } from '@/ui/tap-guard';
 import { SPACE } from '@/ui/theme';
 
 import { Drafts } from './drafts';
@@ -25,18 +25,25 @@ export function MyTimersScreen(): ReactNode {
   const [newestId] = timerIds;
   const { needsPro, gated } = useEditorGate();
   const list = useRef<FlatList<string>>(null);
+  const animated = !useReducedMotion();
+
+  function scrollToMiddle(index: number): void {
+    list.current?.scrollToIndex({ index, viewPosition: 0.5, animated });
+  }
 
   // A new timer or a copy goes to the top, which may be out of view.
-  useEffect(() => list.current?.scrollToOffset({ offset: 0 }), [newestId]);
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated }), [newestId, animated]);
 
   return (
-    <TapGuard>
+    <>
       <Stack.Screen options={{ title: t`My timers` }} />
       <FlatList
         ref={list}
         data={timerIds}
         keyExtractor={String}
-        renderItem={renderRow}
+        renderItem={({ item, index }) => (
+          <SavedTimerRow id={item} scrollIntoView={() => scrollToMiddle(index)} />
+        )}
         ListHeaderComponent={
           <View style={styles.header}>
             {status === 'failed' && <TimersNotLoaded />}
@@ -56,17 +63,19 @@ export function MyTimersScreen(): ReactNode {
           onPress={gated(() => router.navigate('/editor'))}
         />
       </BottomBar>
-    </TapGuard>
+    </>
   );
 }
 
-function renderRow({ item }: { item: string }): ReactElement {
-  return <SavedTimerRow id={item} />;
-}
-
-function SavedTimerRow({ id }: { id: string }): ReactNode {
+function SavedTimerRow({
+  id,
+  scrollIntoView,
+}: {
+  id: string;
+  scrollIntoView: () => void;
+}): ReactNode {
   const timer = useTimer(id);
-  return timer && <TimerRow timer={timer} />;
+  return timer && <TimerRow timer={timer} scrollIntoView={scrollIntoView} />;
 }
 
 const styles = StyleSheet.create({

@@ -18,8 +18,14 @@ import { TimerSummary } from '@/ui/timer-summary';
 import { routineOutline } from './routine-outline';
 import { useTimerActions } from './use-timer-actions';
 
+interface Props {
+  timer: SavedTimer;
+  /** Called when the actions appear, since they may lie below the screen's edge. */
+  scrollIntoView: () => void;
+}
+
 /** A tap loads the timer. Its actions are behind a button, and Delete behind a swipe too. */
-export function TimerRow({ timer }: { timer: SavedTimer }): ReactNode {
+export function TimerRow({ timer, scrollIntoView }: Props): ReactNode {
   const { t, i18n } = useLingui();
   const chooseTimer = useChooseTimer();
   const { actions, askToDelete } = useTimerActions(timer);
@@ -28,8 +34,8 @@ export function TimerRow({ timer }: { timer: SavedTimer }): ReactNode {
   const { name } = timer;
 
   function toggleActions(): void {
-    // A list that is scrolled to its end moves when it gets shorter.
-    if (isOpen) tapGuard.start();
+    // The list may scroll, which puts another row under the finger.
+    tapGuard.start();
     setIsOpen(!isOpen);
   }
 
@@ -53,7 +59,11 @@ export function TimerRow({ timer }: { timer: SavedTimer }): ReactNode {
           />
         </View>
       </SwipeToDelete>
-      {isOpen && <ActionBar actions={actions} />}
+      {isOpen && (
+        <View onLayout={scrollIntoView}>
+          <ActionBar actions={actions} />
+        </View>
+      )}
     </Section>
   );
 }

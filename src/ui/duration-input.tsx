@@ -1,11 +1,11 @@
 import { useLingui } from '@lingui/react/macro';
 import { type ReactNode, useRef, useState } from 'react';
 
-import { readDuration, type TypedDuration } from '@/core/typed-numbers';
-import { Text } from '@/ui/text';
-import type { TextFieldProps } from '@/ui/text-field';
+import { readDuration, type TypedDuration, typeInField, writeDuration } from '@/core/typed-numbers';
 
 import { NumberBox, NumberInput } from './number-box';
+import { Text } from './text';
+import type { TextFieldProps } from './text-field';
 
 /** Long enough for the focus to pass from one field to the other. */
 const TIDY_DELAY_MS = 100;
@@ -22,10 +22,12 @@ export function DurationInput({ ref, title, durationSec, onChange, error }: Prop
   const { t } = useLingui();
   const [typed, setTyped] = useState<TypedDuration>();
   const tidyTimeout = useRef<ReturnType<typeof setTimeout>>(undefined);
-  const shown = typed ?? tidyDuration(durationSec);
+  // A duration that is set from outside replaces what was typed.
+  const isAsTyped = typed && Object.is(readDuration(typed), durationSec);
+  const shown = isAsTyped ? typed : writeDuration(durationSec);
 
-  function type(change: Partial<TypedDuration>): void {
-    const next = { ...shown, ...change };
+  function type(field: keyof TypedDuration, text: string): void {
+    const next = typeInField(shown, field, text);
     setTyped(next);
     onChange(readDuration(next));
   }
@@ -46,7 +48,7 @@ export function DurationInput({ ref, title, durationSec, onChange, error }: Prop
         align="end"
         label={t`${title}: minutes`}
         value={shown.minutes}
-        onChangeText={(minutes) => type({ minutes })}
+        onChangeText={(text) => type('minutes', text)}
         onFocus={keepAsTyped}
         onBlur={tidySoon}
         error={error}
@@ -56,19 +58,11 @@ export function DurationInput({ ref, title, durationSec, onChange, error }: Prop
         align="start"
         label={t`${title}: seconds`}
         value={shown.seconds}
-        onChangeText={(seconds) => type({ seconds })}
+        onChangeText={(text) => type('seconds', text)}
         onFocus={keepAsTyped}
         onBlur={tidySoon}
         error={error}
       />
     </NumberBox>
   );
-}
-
-function tidyDuration(durationSec: number): TypedDuration {
-  if (!Number.isSafeInteger(durationSec)) return { minutes: '', seconds: '' };
-  return {
-    minutes: String(Math.floor(durationSec / 60)).padStart(2, '0'),
-    seconds: String(durationSec % 60).padStart(2, '0'),
-  };
 }

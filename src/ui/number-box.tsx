@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { PlainInput, type TextFieldProps } from '@/ui/text-field';
-import { TOUCH_TARGET, useTheme } from '@/ui/theme';
-import { useFontScale } from '@/ui/use-font-scale';
+import { PlainInput, type TextFieldProps } from './text-field';
+import { TOUCH_TARGET, useTheme } from './theme';
+import { useFontScale } from './use-font-scale';
 
 const DIGIT_WIDTH = 10.5;
+/** How much of the unused width lies to the left of the digits. */
 const SHARE_OF_SPACE_BEFORE = { start: 0.15, center: 0.5, end: 0.9 };
 
 interface Props extends TextFieldProps {
@@ -25,6 +26,8 @@ export function NumberInput({ align, ...input }: Props): ReactNode {
   return (
     <PlainInput
       inputMode="numeric"
+      // An iPhone's number pad has no key that closes it, so this adds one.
+      enterKeyHint="done"
       selectTextOnFocus
       style={[styles.digits, { width, paddingLeft }]}
       {...input}

@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Text } from '@/ui/text';
-import { SPACE } from '@/ui/theme';
-
 import { RowError } from './row-error';
+import { Text } from './text';
+import { SPACE } from './theme';
 
 interface Props {
   /** A screen reader gets this from the field itself. */

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { FieldError } from '@/ui/field-error';
-import { SPACE } from '@/ui/theme';
+import { FieldError } from './field-error';
+import { SPACE } from './theme';
 
 /** What is wrong with the row above it. */
 export function RowError({ message }: { message: string }): ReactNode {
