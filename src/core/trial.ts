@@ -14,8 +14,11 @@ export const begunTrialSchema = z.object({
   trialEndsAt: z.number(),
   /** This never moves back, so setting the clock back does not reopen the trial. */
   latestSeenAt: z.number(),
-  /** When the clock first showed a time long before the first launch. */
-  clockCorrectedAt: z.optional(z.number()),
+  /**
+   * Set while the clock shows a time long before the first launch. The clock is wrong now or was
+   * wrong then. Either way, adding this to it lets the trial count on from where it was.
+   */
+  clockOffsetMs: z.optional(z.number()),
 });
 
 /** The trial is `null` until it has begun. */
@@ -28,40 +31,42 @@ export function beginTrial(firstLaunchAt: EpochMs): Trial {
   return { firstLaunchAt, trialEndsAt, latestSeenAt: firstLaunchAt };
 }
 
-/** Begins the trial or moves it on. A plainly wrong clock does neither. */
+/** Begins the trial or moves it on. A date from before the app existed does neither. */
 export function advanceTrial(trial: Trial | null, now: EpochMs): Trial | null {
   if (now < EARLIEST_REAL_TIME) return trial;
   // Version 1.0 began the trial on any date. One that began on a wrong date begins again.
   if (!trial || trial.firstLaunchAt < EARLIEST_REAL_TIME) return beginTrial(now);
-  if (now < trial.firstLaunchAt - MAX_JUMP_MS) return advanceOnCorrectedClock(trial, now);
-  return withLatestTime(trial, now);
+
+  const isClockFarBehind = now < trial.firstLaunchAt - MAX_JUMP_MS;
+  if (!isClockFarBehind) return withLatestTime({ ...trial, clockOffsetMs: undefined }, now);
+  const clockOffsetMs = trial.clockOffsetMs ?? trial.latestSeenAt - now;
+  return withLatestTime({ ...trial, clockOffsetMs }, now + clockOffsetMs);
 }
 
 /** After a reinstall, the trial counts from the first launch of the earlier install. */
 export function withEarlierInstall(trial: Trial, firstLaunchAt: EpochMs): Trial {
-  if (firstLaunchAt < EARLIEST_REAL_TIME || firstLaunchAt >= trial.firstLaunchAt) return trial;
+  if (firstLaunchAt < EARLIEST_REAL_TIME || firstLaunchAt === trial.firstLaunchAt) return trial;
   return withLatestTime(beginTrial(firstLaunchAt), trial.latestSeenAt);
+}
+
+/** The time that the phone's clock will show when the trial ends. */
+export function trialEndOnClock({ trialEndsAt, clockOffsetMs = 0 }: Trial): EpochMs {
+  return trialEndsAt - clockOffsetMs;
 }
 
 /**
  * A started day counts, so the last one reads "1 day left". A clock that is far ahead leaves no
- * days, but only while it lasts, because its time is never stored.
+ * days, but they come back when it is corrected, because its time is never stored.
  */
 export function trialDaysLeft(trial: Trial | null, now: EpochMs): number {
   const current = advanceTrial(trial, now);
   if (!current) return TRIAL_DAYS;
-  const leftMs = current.trialEndsAt - Math.max(current.latestSeenAt, now);
+  const unusedMs = current.trialEndsAt - current.latestSeenAt;
+  const leftMs = Math.min(unusedMs, trialEndOnClock(current) - now);
   return Math.max(0, Math.ceil(leftMs / DAY_MS));
 }
 
 function withLatestTime(trial: Trial, time: EpochMs): Trial {
   const jumpMs = time - trial.latestSeenAt;
   return jumpMs > 0 && jumpMs <= MAX_JUMP_MS ? { ...trial, latestSeenAt: time } : trial;
-}
-
-/** The clock was far ahead at the first launch, so the days count from when it was corrected. */
-function advanceOnCorrectedClock(trial: Trial, now: EpochMs): Trial {
-  const { clockCorrectedAt = now } = trial;
-  const usedMs = now - clockCorrectedAt;
-  return withLatestTime({ ...trial, clockCorrectedAt }, trial.firstLaunchAt + usedMs);
 }

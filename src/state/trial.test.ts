@@ -146,15 +146,42 @@ describe('a wrong clock', () => {
     ]);
   });
 
-  test('is not recorded as the first launch, and the corrected one is', async () => {
+  test('that was a year ahead at the first launch leaves no days after a long absence', async () => {
+    expect(await daysLeftAt(day(365), day(0), day(100))).toEqual([14, 14, 0]);
+  });
+
+  test('that is far behind on two occasions costs no days', async () => {
+    expect(await daysLeftAt(day(0), day(-365), day(1), day(-330), day(3))).toEqual([
+      14, 14, 13, 13, 11,
+    ]);
+  });
+
+  test.each([30, 365])('that is %i days behind at a reinstall costs no days', async (days) => {
+    jest.setSystemTime(day(-days));
+    const { app, phone } = await launch(createPhone({ firstLaunchAt: day(0) }));
+
+    jest.setSystemTime(day(3));
+    await leaveFor(phone, 0);
+
+    expect(getTrialDaysLeft(app)).toBe(11);
+  });
+
+  test('that shows 2020 is not recorded as the first launch', async () => {
+    jest.setSystemTime(IN_2020);
+
+    const { phone } = await launch();
+
+    expect(phone.firstLaunchAt).toBeUndefined();
+  });
+
+  test('is recorded as the first launch once it is corrected', async () => {
     jest.setSystemTime(IN_2020);
     const { phone } = await launch();
-    const recordedIn2020 = phone.firstLaunchAt;
 
     jest.setSystemTime(INSTALLED_AT);
     await leaveFor(phone, 0);
 
-    expect([recordedIn2020, phone.firstLaunchAt]).toEqual([undefined, INSTALLED_AT]);
+    expect(phone.firstLaunchAt).toBe(INSTALLED_AT);
   });
 });
 

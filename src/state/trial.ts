@@ -1,5 +1,11 @@
 import { DAY_MS } from '@/core/time';
-import { advanceTrial, TRIAL_DAYS, trialDaysLeft, withEarlierInstall } from '@/core/trial';
+import {
+  advanceTrial,
+  TRIAL_DAYS,
+  trialDaysLeft,
+  trialEndOnClock,
+  withEarlierInstall,
+} from '@/core/trial';
 
 import { isInFront, onAppStateChange } from './app-state';
 import type { Context } from './context';
@@ -47,8 +53,9 @@ export function watchTrial(context: Context): void {
     timeout.clear();
     const current = trial.get(context);
     if (!current || !isInFront(context) || daysLeft.get(context) === 0) return;
-    const leftMs = current.trialEndsAt - clock.now();
-    timeout.set(leftMs % DAY_MS || DAY_MS, () => {
+    const leftMs = trialEndOnClock(current) - clock.now();
+    const untilNextDayMs = leftMs % DAY_MS || DAY_MS;
+    timeout.set(untilNextDayMs, () => {
       updateTrial(context);
       wakeAtNextDay();
     });
@@ -56,7 +63,7 @@ export function watchTrial(context: Context): void {
 
   trial.onChange(context, wakeAtNextDay);
   onAppStateChange(context, wakeAtNextDay);
-  // When a wrong clock is corrected, the trial begins later than the launch, and is recorded then.
+  // With a wrong date at launch, the trial begins only once the clock is corrected.
   trial.onChange(context, (current, previous) => {
     const hasJustBegun = current?.firstLaunchAt !== previous?.firstLaunchAt;
     if (hasJustBegun) syncFirstLaunch(context).catch(log.error);

@@ -1,4 +1,5 @@
 import { STOPWATCH } from '@/core/modes';
+import { DAY_MS } from '@/core/time';
 
 import { proSettingsEndAt } from './snapshot';
 import { snapshotOf } from '../../dev/testing/snapshots';
@@ -9,6 +10,15 @@ const WITH_CRT = snapshotOf(STOPWATCH, { styleId: 'crt' });
 
 test('a Pro setting ends with the trial', () => {
   expect(proSettingsEndAt(WITH_CRT, at('09:00:00'))).toBe(TRIAL_END);
+});
+
+test('on a clock that is a year behind, it ends a year earlier', () => {
+  const clockOffsetMs = 365 * DAY_MS;
+  const snapshot = { ...WITH_CRT, trial: { ...WITH_CRT.trial, clockOffsetMs } };
+
+  expect(proSettingsEndAt(snapshot, at('09:00:00') - clockOffsetMs)).toBe(
+    TRIAL_END - clockOffsetMs,
+  );
 });
 
 test.each([

@@ -5,7 +5,7 @@ import { hasPro, needsPro, settingsInEffect } from '@/core/pro';
 import { stampedRunSchema } from '@/core/run-schema';
 import { type Settings, settingsSchema } from '@/core/settings';
 import type { EpochMs } from '@/core/time';
-import { begunTrialSchema, trialDaysLeft } from '@/core/trial';
+import { begunTrialSchema, trialDaysLeft, trialEndOnClock } from '@/core/trial';
 
 /** All that the system surfaces need to know, now and at any later time with the app closed. */
 export const snapshotSchema = z.extend(stampedRunSchema, {
@@ -26,9 +26,9 @@ export function settingsAt(snapshot: Snapshot, at: EpochMs): Settings {
   return settingsInEffect(snapshot.chosenSettings, isProAt(snapshot, at));
 }
 
-/** The coming instant at which the end of the trial takes a chosen setting away, if it does. */
+/** When the trial ends, if that is still to come and will take a chosen setting away. */
 export function proSettingsEndAt(snapshot: Snapshot, now: EpochMs): EpochMs | undefined {
-  const { trialEndsAt } = snapshot.trial;
+  const trialEndsAt = trialEndOnClock(snapshot.trial);
   const losesPro = isProAt(snapshot, now) && !isProAt(snapshot, trialEndsAt);
   return losesPro && needsPro(snapshot.chosenSettings) ? trialEndsAt : undefined;
 }
