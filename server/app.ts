@@ -1,13 +1,12 @@
 import { fastify, type FastifyInstance, type FastifyServerOptions, LogController } from 'fastify';
 
 import { NO_DATABASE, openDatabase } from './database';
+import { LIMITS, type Limits } from './limits';
 import { buyerRoutes } from './routes/buyer';
 import { sellerRoutes } from './routes/seller';
 import { redirectBadUrl, viewerRoutes } from './routes/viewer';
 import type { Settings } from './settings';
 
-const BODY_LIMIT_BYTES = 4096;
-const REQUEST_TIMEOUT_MS = 10_000;
 const TIMEOUT_CHECK_INTERVAL_MS = 500;
 
 interface AppOptions {
@@ -15,8 +14,7 @@ interface AppOptions {
   viewerDir: string;
   migrationsDir: string;
   logger: FastifyServerOptions['logger'];
-  /** How long a client may take to send its whole request. */
-  requestTimeoutMs?: number;
+  limits?: Limits;
 }
 
 /** Builds the whole server, without listening on a port. */
@@ -25,7 +23,7 @@ export function buildApp({
   viewerDir,
   migrationsDir,
   logger,
-  requestTimeoutMs = REQUEST_TIMEOUT_MS,
+  limits = LIMITS,
 }: AppOptions): FastifyInstance {
   const app = fastify({
     logger,
@@ -33,18 +31,20 @@ export function buildApp({
     logController: new LogController({ disableRequestLogging: true }),
     trustProxy: settings.trustedProxies,
     frameworkErrors: redirectBadUrl,
-    bodyLimit: BODY_LIMIT_BYTES,
-    requestTimeout: requestTimeoutMs,
-    // By default Node allows the headers 60 s, which it then allows the body too, and it looks for
-    // late requests only every 30 s.
+    bodyLimit: limits.bodyBytes,
+    requestTimeout: limits.requestTimeoutMs,
+    // Node gives the body the longer of the two time-outs, so both must be set. By default it also
+    // looks for late requests only every 30 s.
     http: {
-      headersTimeout: requestTimeoutMs,
+      headersTimeout: limits.requestTimeoutMs,
       connectionsCheckingInterval: TIMEOUT_CHECK_INTERVAL_MS,
     },
   });
 
   const { databaseUrl, offer, sellerSecret } = settings;
-  const database = databaseUrl ? openDatabase(databaseUrl, migrationsDir, app.log) : NO_DATABASE;
+  const database = databaseUrl
+    ? openDatabase(databaseUrl, migrationsDir, limits, app.log)
+    : NO_DATABASE;
   app.addHook('onClose', () => database.close());
 
   // Only the viewer's files may be cached, and they say so themselves.
@@ -60,7 +60,7 @@ export function buildApp({
 
   app.get('/healthz', () => 'ok');
   app.register(viewerRoutes, { dir: viewerDir });
-  app.register(buyerRoutes, { database, offer });
+  app.register(buyerRoutes, { database, offer, limits });
   app.register(sellerRoutes, { database, secret: sellerSecret });
 
   return app;

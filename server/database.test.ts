@@ -16,8 +16,8 @@ beforeEach(async () => {
   relay = await startDatabaseRelay(database().url);
 });
 
-function startBehindRelay() {
-  return start({ DATABASE_URL: relay.url });
+function startBehindRelay(limits = {}) {
+  return start({ DATABASE_URL: relay.url }, { databaseRetryMs: 50, ...limits });
 }
 
 async function untilReady() {
@@ -46,8 +46,9 @@ describe.each(['down', 'hung'] as const)('a database that is %s', (state) => {
 
   test('from the start gives 503', async () => {
     relay.become(state);
+    const app = startBehindRelay({ databaseTimeoutMs: 50 });
 
-    expect((await getEntitlement(startBehindRelay())).json()).toEqual({
+    expect((await getEntitlement(app)).json()).toEqual({
       statusCode: 503,
       error: 'Service Unavailable',
       message: 'Store unavailable, try later',
@@ -55,7 +56,9 @@ describe.each(['down', 'hung'] as const)('a database that is %s', (state) => {
   });
 
   test('for a while gives 503 to every call that needs it, until it is back', async () => {
-    const app = startBehindRelay();
+    // This is still long enough for the calls that must succeed on a busy machine.
+    const app = startBehindRelay({ databaseTimeoutMs: 900 });
+    await untilReady();
     const id = await buy(app);
     async function statuses() {
       const calls = [getEntitlement(app), postPurchase(app), putOrder(app, id, 'paid')];

@@ -17,11 +17,21 @@ export async function serve(app: FastifyInstance, { port, host }: Settings): Pro
     process.exit(0);
   }
 
-  // A signal can arrive twice, from the terminal and from npm. The second must change nothing.
-  void new Promise((resolve) => process.on('SIGTERM', resolve).on('SIGINT', resolve)).then(stop);
+  void firstStopSignal().then(stop);
   await app.listen({
     port,
     host,
     listenTextResolver: (address) => `Listening on port ${address.split(':').at(-1)}`,
+  });
+}
+
+/**
+ * A signal can arrive twice, from the terminal and from npm. The listeners stay, because Node would
+ * otherwise exit at once on the second.
+ */
+function firstStopSignal(): Promise<NodeJS.Signals> {
+  return new Promise((resolve) => {
+    process.on('SIGTERM', resolve);
+    process.on('SIGINT', resolve);
   });
 }

@@ -14,7 +14,7 @@ export interface Settings {
   trustedProxies: string[];
   databaseUrl?: string;
   sellerSecret?: string;
-  /** There only when all of the seller's settings are. */
+  /** Absent unless all of the seller's settings are set. */
   offer?: Offer;
   /** The variables that selling needs and that are not set. */
   unset: string[];

@@ -6,36 +6,38 @@ import { MINUTE_MS } from '@/core/time';
 
 import { requireToken } from '../bearer';
 import type { Database } from '../database';
+import type { Limits } from '../limits';
 import { findOrOpenOrder, readEntitlement } from '../orders';
 import { storeUnavailable } from '../refusal';
 import type { Offer } from '../settings';
 
-interface Store {
+interface Options {
   database: Database;
   offer?: Offer;
+  limits: Limits;
 }
 
-/** By token, since a whole hall or mobile network can share one address. */
-const TOKEN_LIMIT = { max: 300, timeWindow: MINUTE_MS, keyGenerator: requireToken };
-
-/** Tokens cost nothing to make up, so the one call that stores a row counts by address too. */
-const ADDRESS_LIMIT = { max: 1000, timeWindow: MINUTE_MS };
-
-export async function buyerRoutes(app: FastifyInstance, store: Store): Promise<void> {
-  await app.register(rateLimit, TOKEN_LIMIT);
-
-  app.get('/api/product', { config: { rateLimit: false } }, (): Product => {
-    if (!store.offer) throw storeUnavailable();
-    return { id: 'pro', price: store.offer.price };
+export async function buyerRoutes(app: FastifyInstance, options: Options): Promise<void> {
+  const { database, offer, limits } = options;
+  await app.register(rateLimit, {
+    max: limits.callsPerToken,
+    timeWindow: MINUTE_MS,
+    keyGenerator: requireToken,
   });
 
-  app.get('/api/entitlement', (request) => readEntitlement(store.database, requireToken(request)));
+  app.get('/api/product', { config: { rateLimit: false } }, (): Product => {
+    if (!offer) throw storeUnavailable();
+    return { id: 'pro', price: offer.price };
+  });
 
-  await app.register(purchaseRoute, store);
+  app.get('/api/entitlement', (request) => readEntitlement(database, requireToken(request)));
+
+  await app.register(purchaseRoute, options);
 }
 
-async function purchaseRoute(app: FastifyInstance, { database, offer }: Store): Promise<void> {
-  await app.register(rateLimit, ADDRESS_LIMIT);
+async function purchaseRoute(app: FastifyInstance, options: Options): Promise<void> {
+  const { database, offer, limits } = options;
+  await app.register(rateLimit, { max: limits.purchasesPerAddress, timeWindow: MINUTE_MS });
 
   // The call has no body, and HTTP clients differ in what they send and declare for none.
   app.removeAllContentTypeParsers();

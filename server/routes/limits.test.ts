@@ -15,6 +15,7 @@ import { setUpTestServers } from '../../dev/server/testing/test-servers';
 const { start } = setUpTestServers();
 
 const PROXY = '10.0.0.2';
+const LOW_LIMITS = { callsPerToken: 3, purchasesPerAddress: 6 };
 
 /** Makes the call that many times, and counts each status. */
 async function repeat(times: number, call: (index: number) => Promise<LightMyRequestResponse>) {
@@ -31,27 +32,31 @@ function purchaseVia(app: FastifyInstance, peer: string, visitor: string, token:
   return app.inject({ method: 'POST', url: '/api/purchase', remoteAddress: peer, headers });
 }
 
-test.each(['/', '/healthz', '/api/product'])(
-  'a hall behind one address all get %s',
-  async (url) => {
-    const app = start();
+test.each(['/', '/healthz', '/api/product'])('%s has no rate limit', async (url) => {
+  const app = start({}, LOW_LIMITS);
 
-    expect(await repeat(1100, () => app.inject(url))).toEqual({ 200: 1100 });
-  },
-);
-
-test('a hall behind one address all get their entitlement', async () => {
-  const app = start();
-
-  const statuses = await repeat(1100, (index) => getEntitlement(app, tokenNumber(index)));
-
-  expect(statuses).toEqual({ 200: 1100 });
+  expect(await repeat(10, () => app.inject(url))).toEqual({ 200: 10 });
 });
 
-test('past 300 calls in a minute, a token is told when to try again', async () => {
-  const app = start();
+test('the entitlement has no limit by address', async () => {
+  const app = start({}, LOW_LIMITS);
 
-  expect(await repeat(300, () => getEntitlement(app))).toEqual({ 200: 300 });
+  const statuses = await repeat(10, (index) => getEntitlement(app, tokenNumber(index)));
+
+  expect(statuses).toEqual({ 200: 10 });
+});
+
+test('a token is allowed 300 calls in a minute', async () => {
+  const { headers } = await getEntitlement(start());
+
+  expect(headers).toMatchObject({ 'x-ratelimit-limit': '300', 'x-ratelimit-reset': '60' });
+});
+
+test('past its limit, a token is told when to try again', async () => {
+  const app = start({}, LOW_LIMITS);
+
+  await repeat(LOW_LIMITS.callsPerToken, () => getEntitlement(app));
+
   expect(await getEntitlement(app)).toMatchObject({
     statusCode: 429,
     headers: { 'retry-after': expect.stringMatching(/^\d+$/) },
@@ -59,23 +64,30 @@ test('past 300 calls in a minute, a token is told when to try again', async () =
 });
 
 test("one runaway phone does not use up its neighbours' purchases", async () => {
-  const app = start();
+  const app = start({}, LOW_LIMITS);
 
-  await repeat(1100, () => postPurchase(app));
+  await repeat(10, () => postPurchase(app));
 
   expect((await postPurchase(app, tokenNumber(2))).statusCode).toBe(200);
 });
 
-test('made-up tokens stop their own address, and nobody else behind the proxy', async () => {
-  const app = start();
+describe('an address that makes up a token for each purchase', () => {
+  function purchaseTenTimes(app: FastifyInstance) {
+    return repeat(10, (index) => purchaseVia(app, PROXY, '203.0.113.1', tokenNumber(index)));
+  }
 
-  const flood = await repeat(1001, (index) =>
-    purchaseVia(app, PROXY, '203.0.113.1', tokenNumber(index)),
-  );
-  const other = await purchaseVia(app, PROXY, '203.0.113.2', tokenNumber(0));
+  test('is stopped at its limit', async () => {
+    expect(await purchaseTenTimes(start({}, LOW_LIMITS))).toEqual({ 200: 6, 429: 4 });
+  });
 
-  expect(flood).toEqual({ 200: 1000, 429: 1 });
-  expect(other.statusCode).toBe(200);
+  test('stops nobody else behind the proxy', async () => {
+    const app = start({}, LOW_LIMITS);
+    await purchaseTenTimes(app);
+
+    const other = await purchaseVia(app, PROXY, '203.0.113.2', tokenNumber(0));
+
+    expect(other.statusCode).toBe(200);
+  });
 });
 
 test('only a trusted proxy is believed about the address', async () => {

@@ -8,6 +8,7 @@ import type { FastifyInstance } from 'fastify';
 import { createScratchDatabase, type ScratchDatabase } from './scratch-database';
 import { SELLER_SETTINGS } from './store-calls';
 import { buildApp } from '../../../server/app';
+import { LIMITS, type Limits } from '../../../server/limits';
 import { readSettings } from '../../../server/settings';
 
 const VIEWER_FILES = {
@@ -19,7 +20,7 @@ interface TestServers {
   /** The real app, with a seller and the database unless `environment` says otherwise. */
   start(
     environment?: Record<string, string | undefined>,
-    options?: { requestTimeoutMs: number },
+    limits?: Partial<Limits>,
   ): FastifyInstance;
   database(): ScratchDatabase;
   /** The messages that this test's servers have logged. */
@@ -51,13 +52,13 @@ export function setUpTestServers(): TestServers {
   });
 
   return {
-    start(environment, options) {
+    start(environment, limits) {
       const app = buildApp({
         settings: readSettings({ DATABASE_URL: database.url, ...SELLER_SETTINGS, ...environment }),
         viewerDir,
         migrationsDir: join(__dirname, '../../../server/migrations'),
         logger: { stream: { write: (line) => logged.push(JSON.parse(line).msg) } },
-        ...options,
+        limits: { ...LIMITS, ...limits },
       });
       apps.push(app);
       return app;
