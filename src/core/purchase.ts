@@ -30,7 +30,7 @@ export function isPaymentExpected(purchase: Purchase, now: EpochMs): boolean {
   return msSinceCheckout(purchase, now) < 7 * DAY_MS;
 }
 
-/** Buy goes on with the order that is open. Without one, as after a refund, it takes the new code. */
+/** Keeps the open order if there is one. Otherwise, as after a refund, it uses the new code. */
 export function placeOrder(purchase: Purchase, newToken: PurchaseToken): Purchase {
   if (purchase.status === 'paid') return purchase;
   return { status: 'awaitingPayment', order: orderOf(purchase) ?? { token: newToken } };
@@ -65,6 +65,10 @@ export function applyAnswer(
   if (order?.token !== token) return purchase;
   if (answer.purchased) return confirmOrder(purchase, order, now);
   return answer.refunded && !order.hasEarlierRefund ? refundOrder(purchase) : purchase;
+}
+
+export function markCodeSeen(purchase: Purchase): Purchase {
+  return purchase.status === 'paid' ? { ...purchase, isCodeUnseen: false } : purchase;
 }
 
 function confirmOrder(purchase: Purchase, order: Order, now: EpochMs): Purchase {

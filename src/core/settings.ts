@@ -52,8 +52,8 @@ export function hasChoice(settings: Settings, choice: Partial<Settings>): boolea
 }
 
 /**
- * A palette overrides a custom text colour, and both override the scheme. So that a choice shows,
- * this adds to it the clearing of whatever would override it.
+ * A palette overrides a custom text colour, and both override the scheme. This extends a choice so
+ * that it also clears whatever would hide it.
  */
 export function withOverridesCleared(choice: Partial<Settings>): Partial<Settings> {
   if (choice.schemeId) {

@@ -1,5 +1,5 @@
 import { checkoutOpenedAt, isPaymentExpected, isPaymentImminent } from '@/core/purchase';
-import { DAY_MS, MINUTE_MS, SECOND_MS } from '@/core/time';
+import { DAY_MS, type EpochMs, MINUTE_MS, SECOND_MS } from '@/core/time';
 
 import { isInFront, onAppStateChange } from './app-state';
 import type { Context } from './context';
@@ -24,19 +24,20 @@ export function watchPurchase(context: Context): void {
   const { clock, log } = context.services;
   const retry = createTimeout(context);
   let request = new AbortController();
-  let hasCheckedSinceLaunch = false;
+  let lastAnsweredAt: EpochMs | undefined;
 
   function isCheckDue(): boolean {
     const purchase = getPurchase(context);
     if (isPaymentExpected(purchase, clock.now())) return true;
     if (purchase.status !== 'paid') return false;
-    return !hasCheckedSinceLaunch || Math.abs(clock.now() - purchase.lastVerifiedAt) >= DAY_MS;
+    return lastAnsweredAt === undefined || Math.abs(clock.now() - lastAnsweredAt) >= DAY_MS;
   }
 
-  /** Sellers confirm late, so just after a checkout the check is repeated, ever more rarely. */
+  /** Sellers confirm late, so for an hour after a checkout the check repeats at growing intervals. */
   async function check(retryMs: number, signal: AbortSignal): Promise<void> {
     try {
       await refreshPurchase(context, signal);
+      lastAnsweredAt = clock.now();
     } catch (cause) {
       // The app works offline, so this is nothing to tell the person about.
       if (!signal.aborted) log.error(cause);
@@ -51,7 +52,6 @@ export function watchPurchase(context: Context): void {
     if (!isInFront(context)) return;
     recoverUnreadablePurchase(context);
     if (!isCheckDue()) return;
-    hasCheckedSinceLaunch = true;
     request = new AbortController();
     void check(FIRST_RETRY_MS, request.signal);
   }

@@ -67,15 +67,15 @@ describe('buying', () => {
     const { phone, buy } = await launchBuyer();
     phone.failing.add('save');
 
-    expect(await buy()).toBe('tokenNotSaved');
+    expect(await buy()).toBe('cannotSave');
     expect(phone.opened).toEqual([]);
   });
 
-  test('no checkout opens in an app that runs from memory, though its banner was dismissed', async () => {
+  test('no checkout opens while the state can’t be loaded, even with the banner dismissed', async () => {
     const { app, phone, buy } = await launchBuyer(createPhone({ failing: new Set(['load']) }));
     dismissError(app, 'load');
 
-    expect(await buy()).toBe('tokenNotSaved');
+    expect(await buy()).toBe('cannotSave');
     expect(phone.opened).toEqual([]);
   });
 
@@ -236,6 +236,30 @@ describe('a bought Pro', () => {
 
     expect(phone.seller.requests).toBe(0);
   });
+
+  test('is checked on return when the check at launch got no answer', async () => {
+    const { phone, kill, token } = await launchAndPay();
+    kill();
+    phone.seller.refundedTokens.add(token());
+    phone.seller.connection = 'down';
+    const { isPurchased } = await launchBuyer(phone);
+    phone.seller.connection = 'up';
+
+    await leaveFor(phone, MINUTE_MS);
+
+    expect(isPurchased()).toBe(false);
+  });
+
+  test('is checked only daily when the store has forgotten the token', async () => {
+    const { phone } = await launchAndPay();
+    phone.seller.paidTokens.clear();
+    phone.seller.requests = 0;
+
+    await leaveFor(phone, DAY_MS);
+    await leaveFor(phone, MINUTE_MS);
+
+    expect(phone.seller.requests).toBe(1);
+  });
 });
 
 describe('restoring', () => {
@@ -270,7 +294,7 @@ describe('restoring', () => {
   });
 });
 
-describe('a code that is restored before the seller confirms the own one', () => {
+describe('a code that is restored while this phone’s order is unconfirmed', () => {
   async function payForBoth() {
     const buyer = await launchBuyer();
     await buyer.buy();
@@ -281,7 +305,7 @@ describe('a code that is restored before the seller confirms the own one', () =>
     return { ...buyer, ownToken };
   }
 
-  test('leaves the own payment when it is refunded, even a month later', async () => {
+  test('gives way to this phone’s payment when it is refunded, even a month later', async () => {
     const { app, phone, ownToken } = await payForBoth();
     phone.seller.refundedTokens.add(OTHER_TOKEN);
 
@@ -290,7 +314,7 @@ describe('a code that is restored before the seller confirms the own one', () =>
     expect(getPurchase(app)).toMatchObject({ status: 'paid', token: ownToken });
   });
 
-  test('still unlocks Pro when the own payment is refunded', async () => {
+  test('still unlocks Pro when this phone’s payment is refunded', async () => {
     const { app, phone, ownToken } = await payForBoth();
     await leaveFor(phone, MINUTE_MS);
     phone.seller.refundedTokens.add(ownToken);
@@ -313,7 +337,7 @@ describe('while the stored state has failed to load', () => {
   test('Restore refuses, since the load would undo it', async () => {
     const { restore } = await launchUnloaded();
 
-    expect(await restore(OTHER_TOKEN)).toBe('tokenNotSaved');
+    expect(await restore(OTHER_TOKEN)).toBe('cannotSave');
   });
 
   test('Restore loads the state first, if it now can', async () => {

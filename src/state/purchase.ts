@@ -1,6 +1,7 @@
 import {
   applyAnswer,
   heldTokens,
+  markCodeSeen,
   NO_PURCHASE,
   openCheckout,
   paidToken,
@@ -13,9 +14,8 @@ import type { Context } from './context';
 import { storedValue } from './store';
 import { getUnreadableText } from './unreadable-data';
 
-export type BuyOutcome = 'unlocked' | 'checkoutOpened' | 'tokenNotSaved' | 'cancelled';
-export type RestoreOutcome =
-  'unlocked' | 'alreadyUnlocked' | 'notPaid' | 'refunded' | 'tokenNotSaved';
+export type BuyOutcome = 'unlocked' | 'checkoutOpened' | 'cannotSave' | 'cancelled';
+export type RestoreOutcome = 'unlocked' | 'alreadyUnlocked' | 'notPaid' | 'refunded' | 'cannotSave';
 
 /** Buying and restoring reject when the store gives no answer, and Pro then stays as it was. */
 export interface PurchaseActions {
@@ -30,61 +30,65 @@ export const getPurchase = purchase.get;
 export const usePurchase = purchase.use;
 export const onPurchaseChange = purchase.onChange;
 
+/**
+ * `syncState` loads the stored state if that has failed so far, and saves it. Buying and restoring
+ * begin with it, because a later load would write over what they did.
+ */
 export function createPurchaseActions(
   context: Context,
-  saveState: () => Promise<boolean>,
+  syncState: () => Promise<boolean>,
 ): PurchaseActions {
   const { entitlements, browser, clock, random } = context.services;
 
   async function buy(signal: AbortSignal): Promise<BuyOutcome> {
-    // This also loads the state if that has failed so far. A later load would replace the order.
-    if (!(await saveState())) return 'tokenNotSaved';
+    if (!(await syncState())) return 'cannotSave';
     const newToken = createToken(random.bytes);
     const ordered = placeOrder(purchase.get(context), newToken);
     if (ordered.status !== 'awaitingPayment') return 'unlocked';
-    const { token } = ordered.order;
     purchase.set(context, ordered);
-    // The token is the only proof of payment, and the app may be killed behind the checkout.
-    if (!(await saveState())) return 'tokenNotSaved';
+    // The token is the only proof of payment, and the app may be killed during the checkout.
+    if (!(await syncState())) return 'cannotSave';
 
+    const { token } = ordered.order;
     const answer = await entitlements.purchase(token, signal);
     if (answer.purchased) {
       purchase.set(context, applyAnswer(purchase.get(context), token, answer, clock.now()));
       return 'unlocked';
     }
-    // The store also opens an order for a code that it has refunded, and doesn't say so.
+
+    // The store offers a checkout even for a refunded code, so a code from an earlier Buy is checked.
     if (token !== newToken) await refreshPurchase(context, signal);
     if (signal.aborted) return 'cancelled';
+    const wasRefunded = !heldTokens(purchase.get(context)).includes(token);
+    return wasRefunded ? buy(signal) : goToCheckout(answer.checkoutUrl);
+  }
 
+  async function goToCheckout(url: string): Promise<BuyOutcome> {
     purchase.set(context, openCheckout(purchase.get(context), clock.now()));
-    await saveState();
-    const latest = purchase.get(context);
-    if (latest.status === 'paid') return 'unlocked';
-    const wasRefunded = !heldTokens(latest).includes(token);
-    if (wasRefunded) return buy(signal);
-
-    await browser.open(answer.checkoutUrl);
+    await syncState();
+    // A check may have found the payment since Buy was tapped.
+    if (purchase.get(context).status === 'paid') return 'unlocked';
+    await browser.open(url);
     return 'checkoutOpened';
   }
 
   async function restore(token: PurchaseToken, signal: AbortSignal): Promise<RestoreOutcome> {
-    if (!(await saveState())) return 'tokenNotSaved';
-    const ownToken = paidToken(purchase.get(context));
-    // The typed code may be the replacement for one whose refund this phone has not heard of.
-    if (ownToken !== undefined) await refreshPurchase(context, signal);
+    if (!(await syncState())) return 'cannotSave';
+    const previousToken = paidToken(purchase.get(context));
+    // The phone's code may have been refunded since its last check. The typed one then replaces it.
+    if (previousToken !== undefined) await refreshPurchase(context, signal);
 
     const answer = await entitlements.restore(token, signal);
     if (!answer.purchased) return answer.refunded ? 'refunded' : 'notPaid';
     purchase.set(context, restoreCode(purchase.get(context), token, clock.now()));
-    return paidToken(purchase.get(context)) === ownToken ? 'alreadyUnlocked' : 'unlocked';
+    return paidToken(purchase.get(context)) === previousToken ? 'alreadyUnlocked' : 'unlocked';
   }
 
-  function markCodeSeen(): void {
-    const current = purchase.get(context);
-    if (current.status === 'paid') purchase.set(context, { ...current, isCodeUnseen: false });
-  }
-
-  return { buy, restore, markCodeSeen };
+  return {
+    buy,
+    restore,
+    markCodeSeen: () => purchase.set(context, markCodeSeen(purchase.get(context))),
+  };
 }
 
 /**

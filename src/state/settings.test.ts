@@ -2,7 +2,8 @@ import type { Settings } from '@/core/settings';
 import { DAY_MS } from '@/core/time';
 
 import { applyBoughtChoice, changeSettings, chooseSetting, getSettings } from './settings';
-import { launch, leaveFor } from '../../dev/testing/launch';
+import { launch, launchAndStart, leaveFor, pass } from '../../dev/testing/launch';
+import { POMODORO } from '../../dev/testing/timers';
 import { fakeTheClock } from '../../dev/testing/times';
 
 const COLORS = { customText: '#FF0000', customBackground: '#112233', palette: 'neon' } as const;
@@ -20,6 +21,39 @@ async function endTrialWith(settings: Partial<Settings>) {
 function colorsOf({ schemeId, customText, customBackground, palette }: Settings) {
   return { schemeId, customText, customBackground, palette };
 }
+
+test('a choice survives a restart', async () => {
+  const { app, phone, kill } = await launch();
+  chooseSetting(app, { styleId: 'crt' });
+  await pass(0);
+  kill();
+
+  const relaunched = await launch(phone);
+
+  expect(getSettings(relaunched.app).styleId).toBe('crt');
+});
+
+test.each([
+  [{ iconId: 'terminal' }, { iconId: 'terminal' }],
+  [{ landscape: true }, { isLandscape: true }],
+  [{ keepAwake: 'off' }, { isKeptAwake: false }],
+] as const)('%j reaches the phone at once, while a timer runs', async (choice, expected) => {
+  const { app, phone } = await launchAndStart(POMODORO);
+
+  chooseSetting(app, choice);
+  await pass(0);
+
+  expect(phone).toMatchObject(expected);
+});
+
+test('with Pro, choosing even the ticked scheme clears the colours that would hide it', async () => {
+  const { app } = await launch();
+  changeSettings(app, COLORS);
+
+  chooseSetting(app, { schemeId: 'dark' });
+
+  expect(colorsOf(getSettings(app))).toEqual({ schemeId: 'dark', palette: 'none' });
+});
 
 test('tapping the ticked free choices leaves the Pro ones for a purchase', async () => {
   const stored = { styleId: 'flip', soundId: 'fanfare', schemeId: 'amber', ...COLORS } as const;

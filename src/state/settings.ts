@@ -33,12 +33,15 @@ export function changeSettings(context: Context, change: Partial<Settings>): voi
 
 /** Stores what the person picked in Settings, so that it shows now and after a purchase. */
 export function chooseSetting(context: Context, choice: Partial<Settings>): void {
-  // Without Pro, the ticked choice may only stand in for a Pro one, which must stay stored.
+  // Without Pro, the ticked option may be the fallback for a stored Pro choice, which must be kept.
   if (!getIsPro(context) && hasChoice(getSettings(context), choice)) return;
   changeSettings(context, withOverridesCleared(choice));
 }
 
-/** Applies the choice that Pro was bought for. If it was stored already, its colours come back too. */
+/**
+ * Applies the choice that Pro was bought for. A choice that is already stored is left alone, because
+ * choosing a scheme again would clear the custom colours that were stored with it.
+ */
 export function applyBoughtChoice(context: Context, choice: Partial<Settings>): void {
   if (!hasChoice(chosenSettings.get(context), choice)) chooseSetting(context, choice);
 }

@@ -31,14 +31,7 @@ export function UnlockCode({ token }: { token: PurchaseToken }): ReactNode {
       title={t`Your unlock code`}
       footer={t`Keep it somewhere safe. It unlocks Pro on a new phone and in the desktop edition.`}
     >
-      <Text
-        selectable
-        numberOfLines={1}
-        adjustsFontSizeToFit
-        variant="headline"
-        aria-label={spelledOut(code)}
-        style={styles.code}
-      >
+      <Text selectable variant="headline" aria-label={spelledOut(code)} style={styles.code}>
         {code}
       </Text>
       <Row

@@ -15,11 +15,11 @@ interface Props {
   onPick: (color: HexColor) => void;
 }
 
-/** Memoised, because the picker builds its gestures anew at each render, also under a finger. */
+/** Memoised, because the picker rebuilds its gestures at each render, even during a drag. */
 export const ColorPanel = memo(function ColorPanel({ color, onDrag, onPick }: Props): ReactNode {
   const { t } = useLingui();
   const height = Math.min(Math.round(useWindowDimensions().height / 4), MAX_PANEL_HEIGHT);
-  useSheetHeldStill();
+  useDisableSheetDrag();
 
   return (
     <ColorPicker
@@ -44,7 +44,7 @@ export const ColorPanel = memo(function ColorPanel({ color, onDrag, onPick }: Pr
 });
 
 /** On iOS a drag down the panel could otherwise pull the whole sheet down with it. */
-function useSheetHeldStill(): void {
+function useDisableSheetDrag(): void {
   const navigation = useNavigation();
   useEffect(() => {
     const sheet = navigation.getParent();

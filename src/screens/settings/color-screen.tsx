@@ -49,7 +49,8 @@ function ColorScreen({ setting }: { setting: ColorSetting }): ReactNode {
     [choose, setting],
   );
 
-  // The panel reports no end for a touch that the system takes away from it.
+  // The panel doesn't report a drag that the system cancels, so a colour is also stored once the
+  // finger rests on it.
   useEffect(
     () => (dragged ? clock.wakeAfter(FINGER_AT_REST_MS, () => pick(dragged)) : undefined),
     [dragged, clock, pick],

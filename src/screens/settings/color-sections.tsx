@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { PALETTE_IDS, SCHEME_IDS, type SchemeId } from '@/core/appearance';
 import { withOverridesCleared } from '@/core/settings';
+import { useSettings } from '@/state/settings';
 import { FaceCard } from '@/ui/face-card';
 import { Section } from '@/ui/section';
 import { PALETTE_NAMES, SCHEME_NAMES } from '@/words/appearance-names';
@@ -11,11 +12,10 @@ import { PALETTE_NAMES, SCHEME_NAMES } from '@/words/appearance-names';
 import { CustomColorRow } from './custom-color-row';
 import { PicturePicker, THUMBNAIL } from './picture-picker';
 import { SettingSwitch } from './setting-switch';
-import { useSettingControls } from './use-setting-controls';
 
 export function ColorSections(): ReactNode {
   const { t } = useLingui();
-  const { settings } = useSettingControls();
+  const settings = useSettings();
 
   return (
     <>
@@ -51,7 +51,7 @@ export function ColorSections(): ReactNode {
 }
 
 function SchemePicture({ schemeId }: { schemeId: SchemeId }): ReactNode {
-  const { settings } = useSettingControls();
+  const settings = useSettings();
   return (
     <FaceCard appearance={{ ...settings, ...withOverridesCleared({ schemeId }) }} {...THUMBNAIL} />
   );

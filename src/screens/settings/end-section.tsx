@@ -4,12 +4,12 @@ import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 
 import { END_BEHAVIOURS, type EndBehaviour } from '@/core/appearance';
+import { useSettings } from '@/state/settings';
 import { FaceCard } from '@/ui/face-card';
 import { SAMPLE_READINGS } from '@/ui/sample-readings';
 import { Section } from '@/ui/section';
 
 import { PicturePicker, THUMBNAIL } from './picture-picker';
-import { useSettingControls } from './use-setting-controls';
 
 const NAMES: Record<EndBehaviour, MessageDescriptor> = {
   freeze: msg`Freeze`,
@@ -25,7 +25,7 @@ const EXPLANATIONS: Record<EndBehaviour, MessageDescriptor> = {
 
 export function EndSection(): ReactNode {
   const { t } = useLingui();
-  const { settings } = useSettingControls();
+  const settings = useSettings();
 
   return (
     <Section title={t`At the end`} footer={t(EXPLANATIONS[settings.endBehaviour])}>

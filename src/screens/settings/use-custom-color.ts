@@ -2,9 +2,8 @@ import { useLingui } from '@lingui/react/macro';
 
 import type { HexColor } from '@/core/appearance';
 import { faceColors } from '@/faces/colors';
+import { useSettings } from '@/state/settings';
 import { useIsSystemDark } from '@/ui/theme';
-
-import { useSettingControls } from './use-setting-controls';
 
 export type ColorSetting = 'customText' | 'customBackground';
 
@@ -18,7 +17,7 @@ interface CustomColor {
 
 export function useCustomColor(setting: ColorSetting): CustomColor {
   const { t } = useLingui();
-  const { settings } = useSettingControls();
+  const settings = useSettings();
   const isSystemDark = useIsSystemDark();
   const { digitColors, background } = faceColors(
     { ...settings, palette: 'none' },

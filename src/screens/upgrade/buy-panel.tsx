@@ -1,6 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
-import { type ReactNode, useCallback, useEffect } from 'react';
+import { type ReactNode, useCallback, useLayoutEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { isPaymentExpected } from '@/core/purchase';
@@ -31,29 +31,31 @@ export function BuyPanel(): ReactNode {
     () => sendCheck((signal) => refreshAndFetchProduct(app, signal)),
     [sendCheck, app],
   );
-  useEffect(checkStore, [checkStore]);
+  // An ordinary effect would let the first frame show Try again.
+  useLayoutEffect(checkStore, [checkStore]);
 
+  // Each of these puts another button under the finger, so each starts the tap guard.
   function buy(): void {
+    tapGuard.start();
     order.send(app.purchase.buy);
   }
 
   function cancel(): void {
-    if (check.status === 'waiting') check.cancel();
-    else order.cancel();
-    // Restore takes the place of Cancel.
     tapGuard.start();
+    if (check.status === 'waiting') check.reset();
+    else order.reset();
   }
 
   function checkAgain(): void {
-    // This clears the error of an earlier Buy.
-    order.cancel();
+    tapGuard.start();
+    order.reset();
     checkStore();
   }
 
   function describeError(): string | undefined {
-    if (check.status === 'failed' || order.status === 'failed')
-      return t`Store unavailable, try later`;
-    if (order.answer !== 'tokenNotSaved') return undefined;
+    const hasFailed = check.status === 'failed' || order.status === 'failed';
+    if (hasFailed) return t`Store unavailable, try later`;
+    if (order.answer !== 'cannotSave') return undefined;
     return t`This phone can’t save a purchase right now. Free some space, or restart the app.`;
   }
 
@@ -101,6 +103,6 @@ async function refreshAndFetchProduct(app: App, signal: AbortSignal): Promise<Pr
 }
 
 const styles = StyleSheet.create({
-  // The panel grows upwards, also beside the page, so its last two buttons never move.
+  // The panel sits at the bottom and grows upwards, so its last two buttons never move.
   panel: { marginTop: 'auto', gap: SPACE.s },
 });

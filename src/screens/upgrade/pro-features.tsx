@@ -43,7 +43,7 @@ const COLORS: Partial<Appearance>[] = [
 
 const PRO_ICON_IDS = ICON_IDS.filter((iconId) => needsPro({ iconId }));
 
-/** What Pro holds, each part with the real thing beneath its name. */
+/** Lists what Pro adds, with samples of each feature. */
 export function ProFeatures(): ReactNode {
   const app = useApp();
   const { t, i18n } = useLingui();

@@ -29,7 +29,7 @@ const TYPING_ERRORS = {
 const RESTORE_ERRORS: Partial<Record<RestoreOutcome, MessageDescriptor>> = {
   notPaid: msg`No purchase has this code. Check it for typing mistakes.`,
   refunded: msg`The purchase with this code was refunded.`,
-  tokenNotSaved: msg`This phone can’t save a purchase right now. Free some space, or restart the app.`,
+  cannotSave: msg`This phone can’t save a purchase right now. Free some space, or restart the app.`,
 };
 
 export function RestoreScreen(): ReactNode {
@@ -48,10 +48,10 @@ export function RestoreScreen(): ReactNode {
     router.back();
   }, [request.answer, unlockedMessage]);
 
-  function type(text: string): void {
+  function changeText(text: string): void {
     setTyped(text);
     setTypingError(undefined);
-    request.cancel();
+    request.reset();
   }
 
   function restore(): void {
@@ -76,7 +76,7 @@ export function RestoreScreen(): ReactNode {
             placeholder="XXXX-XXXX-XXXX-XXXX-XXXX"
             value={typed}
             error={error && t(error)}
-            onChangeText={type}
+            onChangeText={changeText}
             onSubmitEditing={restore}
             autoCapitalize="characters"
             autoComplete="off"
@@ -98,7 +98,7 @@ export function RestoreScreen(): ReactNode {
         />
       )}
       {request.status === 'waiting' ? (
-        <WaitingForStore onCancel={request.cancel} />
+        <WaitingForStore onCancel={request.reset} />
       ) : (
         <Button label={t`Restore`} onPress={restore} />
       )}

@@ -21,7 +21,7 @@ import { pomodoroNames } from '@/words/timer-names';
 import { Hero, HeroFace } from './hero';
 
 const CUSTOM_LOOK: Partial<Appearance> = { customText: '#FFE45C', customBackground: '#1D3FD1' };
-const SHOWPIECE: Partial<Appearance> = {
+const DEFAULT_LOOK: Partial<Appearance> = {
   ...DEFAULT_APPEARANCE,
   styleId: 'flip',
   schemeId: 'sunset',
@@ -63,7 +63,7 @@ export function UpgradePreview({ reason }: { reason: UpgradeReason }): ReactNode
 function lookOf({ feature, choice }: UpgradeReason): Partial<Appearance> {
   if (feature === 'editor') return { colorByPhase: true };
   if (feature === 'colors') return CUSTOM_LOOK;
-  return choice ?? SHOWPIECE;
+  return choice ?? DEFAULT_LOOK;
 }
 
 function nameOf({ feature, choice = {} }: UpgradeReason): MessageDescriptor | undefined {

@@ -4,10 +4,20 @@ import { router } from 'expo-router';
 import { DAY_MS, HOUR_MS } from '@/core/time';
 import { getIsPro } from '@/state/pro';
 import { changeSettings, getChosenSettings, getSettings } from '@/state/settings';
+import { DOUBLE_TAP_MS } from '@/ui/double-tap';
 
 import { createPhone, type Phone } from '../../../dev/stand-ins/phone';
 import { createSeller, type Seller } from '../../../dev/stand-ins/seller';
-import { openApp, perform, pick, press, tapFace, type, wait } from '../../../dev/testing/drive-app';
+import {
+  doubleTap,
+  openApp,
+  perform,
+  pick,
+  press,
+  tapFace,
+  type,
+  wait,
+} from '../../../dev/testing/drive-app';
 
 const CODE = /^(\w{4}-){4}\w{4}$/;
 
@@ -55,10 +65,9 @@ describe('a Pro choice without Pro', () => {
 });
 
 test('buying from the locked tile of the stored scheme brings its colours back', async () => {
-  const { app, phone } = await openAt('/settings');
+  const { app, phone } = await openAt('/upgrade?schemeId=amber');
   const stored = { schemeId: 'amber', customBackground: '#112233', palette: 'neon' } as const;
   await perform(() => changeSettings(app, stored));
-  await pick('Amber, needs Pro', 'schemeId');
 
   await buyAndPay(phone);
 
@@ -149,7 +158,7 @@ describe('the unlock code', () => {
     expect(phone.opened).toEqual(['https://checkout.example/', expect.stringMatching(CODE)]);
   });
 
-  test('is offered once at the next launch when the app was killed in the checkout', async () => {
+  test('is offered at the next launch when the app was killed in the checkout', async () => {
     const { phone, kill } = await openAt('/upgrade');
     await press(/^Buy Pro/);
     await kill();
@@ -158,7 +167,15 @@ describe('the unlock code', () => {
     await openApp(phone);
 
     expect(screen.getByText(CODE)).toBeVisible();
+  });
+
+  test('is offered only once', async () => {
+    const { phone } = await openAt('/upgrade');
+    await buyAndPay(phone);
+    await wait(DOUBLE_TAP_MS);
+
     await press('Done');
+
     expect(screen.queryByText(CODE)).toBeNull();
   });
 
@@ -193,14 +210,6 @@ describe('a store in trouble', () => {
     expect(screen.getByRole('button', { name: 'Buy Pro for $4.99' })).toBeVisible();
   });
 
-  test('covers the sheet for a moment after Cancel, so a second tap misses Restore', async () => {
-    await openAt('/upgrade', phoneAfterTrial({ connection: 'hanging' }));
-
-    await press('Cancel');
-
-    expect(screen.getByTestId('tap-guard')).toBeOnTheScreen();
-  });
-
   test('opens no checkout once the sheet has been closed', async () => {
     const { app, phone } = await openAt('/upgrade');
     const answer = { purchased: false, checkoutUrl: 'https://checkout.example/' };
@@ -223,6 +232,37 @@ describe('a store in trouble', () => {
 
     expect(screen.getByRole('button', { name: /^Buy Pro/ })).toBeVisible();
     expect(screen.queryByText('Store unavailable, try later')).toBeNull();
+  });
+});
+
+describe('the second tap of a double tap', () => {
+  test('cannot reach Buy as the sheet opens', async () => {
+    await openAt('/upgrade');
+
+    expect(screen.getByTestId('tap-guard')).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['Cancel', 'hanging'],
+    ['Try again', 'down'],
+  ] as const)('cannot reach the button that replaces %s', async (button, connection) => {
+    await openAt('/upgrade', phoneAfterTrial({ connection }));
+    await wait(DOUBLE_TAP_MS);
+
+    await press(button);
+
+    expect(screen.getByTestId('tap-guard')).toBeOnTheScreen();
+  });
+
+  test('on Done leaves the sheet beneath open', async () => {
+    const { phone } = await openAt('/settings/sound');
+    await press(/^Fanfare/);
+    await buyAndPay(phone);
+    await wait(DOUBLE_TAP_MS);
+
+    await doubleTap('Done');
+
+    expect(screen.getByRole('button', { name: 'Fanfare' })).toBeVisible();
   });
 });
 

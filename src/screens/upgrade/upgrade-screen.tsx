@@ -22,7 +22,7 @@ export function UpgradeScreen(): ReactNode {
 
   if (purchase.status === 'paid') return <Unlocked token={purchase.token} />;
   return (
-    <TapGuard>
+    <TapGuard startsOn>
       <PageWithActions title={t`Pro`} actions={<BuyPanel />}>
         <UpgradePreview reason={reason} />
         <ProFeatures />

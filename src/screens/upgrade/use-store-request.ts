@@ -8,7 +8,8 @@ type Progress<Answer> =
 
 type StoreRequest<Answer> = Progress<Answer> & {
   send(call: (signal: AbortSignal) => Promise<Answer>): void;
-  cancel(): void;
+  /** Cancels the call if it is under way, and forgets its answer or failure. */
+  reset(): void;
 };
 
 /** One call to the store at a time. A newer one cancels it, and so does leaving the screen. */
@@ -40,10 +41,10 @@ export function useStoreRequest<Answer>(): StoreRequest<Answer> {
     [log],
   );
 
-  function cancel(): void {
+  function reset(): void {
     latest.current?.abort();
     setProgress({ status: 'idle' });
   }
 
-  return { ...progress, send, cancel };
+  return { ...progress, send, reset };
 }
