@@ -1,4 +1,3 @@
-import { type Boundary, boundaryPassed } from '@/core/boundaries';
 import { applyCommand, type Command, type CommandResult } from '@/core/command';
 import { defaultTimer, isSameTimer } from '@/core/modes';
 import { readingAt } from '@/core/reading';
@@ -103,12 +102,10 @@ export function createRunActions(
   };
 }
 
-/** Stores how far the run has come, so that a boundary is dealt with once. Returns that boundary. */
-export function advanceRun(context: Context, now: EpochMs): Boundary | undefined {
+/** Stores how far the run has come, so that the boundary that it has passed is dealt with once. */
+export function advanceRun(context: Context, now: EpochMs): void {
   const { run, changedAt } = stampedRun.get(context);
-  const boundary = boundaryPassed(run, now);
-  if (boundary) stampedRun.set(context, { run: transitions.advance(run, now), changedAt });
-  return boundary;
+  stampedRun.set(context, { run: transitions.advance(run, now), changedAt });
 }
 
 /** Takes over the surfaces' run when a voice action or a control has changed it since. */

@@ -1,7 +1,8 @@
-import type { Boundary } from '@/core/boundaries';
+import { type Boundary, boundaryPassed } from '@/core/boundaries';
 import { defaultTimer } from '@/core/modes';
 import { type Reading, readingAt } from '@/core/reading';
 import { GAP_MS, lengthMs, type Phase } from '@/core/routine';
+import type { Run } from '@/core/run-schema';
 import { phasesAhead, type ScheduledPhase } from '@/core/schedule';
 import { type EpochMs, SECOND_MS } from '@/core/time';
 import { warningsFor } from '@/core/warnings';
@@ -40,9 +41,11 @@ export function createTicker(context: Context, events: TickerEvents): Ticker {
   const nextTick = createTimeout(context);
   let lastTickAt = 0;
 
-  function tickSilently(now: EpochMs): Boundary | undefined {
-    const boundary = isInFront(context) ? advanceRun(context, now) : undefined;
-    const reading = readingAt(getRun(context), now, getSettings(context).endBehaviour);
+  /** The store parses the run at each read, so a tick reads it once and passes it here. */
+  function catchUp(run: Run, now: EpochMs): Boundary | undefined {
+    const boundary = isInFront(context) ? boundaryPassed(run, now) : undefined;
+    if (boundary) advanceRun(context, now);
+    const reading = readingAt(run, now, getSettings(context).endBehaviour);
     shownReading.set(context, reading);
     scheduleNextTick(reading, now);
     lastTickAt = now;
@@ -57,11 +60,11 @@ export function createTicker(context: Context, events: TickerEvents): Ticker {
 
   function tick(now: EpochMs): void {
     const previousTickAt = lastTickAt;
-    const boundary = tickSilently(now);
+    const run = getRun(context);
+    const boundary = catchUp(run, now);
     if (!isInFront(context)) return;
     if (boundary) events.onPhaseEnd(boundary);
 
-    const run = getRun(context);
     const [phase] = phasesAhead(run, now, 1);
     if (!phase || run.mode === 'stopwatch') return;
     const hasJustCome = (at: EpochMs): boolean => at > previousTickAt && at <= now;
@@ -85,7 +88,7 @@ export function createTicker(context: Context, events: TickerEvents): Ticker {
     if (hasStartedPhase && isInFront(context)) events.onPhaseStart(phase);
   }
 
-  return { tick, tickSilently, tickAfterAction };
+  return { tick, tickSilently: (now) => catchUp(getRun(context), now), tickAfterAction };
 }
 
 /** False for a phase that was resumed partway through. */

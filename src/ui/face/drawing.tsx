@@ -1,6 +1,14 @@
 import { type ReactElement, useId } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
-import { Defs, LinearGradient, Path, RadialGradient, Stop, Svg } from 'react-native-svg';
+import {
+  Defs,
+  LinearGradient,
+  Path,
+  type PathProps,
+  RadialGradient,
+  Stop,
+  Svg,
+} from 'react-native-svg';
 
 import type { Box, Fade, Shape } from '@/faces/scene';
 
@@ -23,32 +31,34 @@ export function Drawing({ shapes, box, style, testID }: Props): ReactElement {
       style={style}
       testID={testID}
     >
-      {shapes.map((shape, index) => (
-        <ShapePath key={index} {...shape} />
-      ))}
+      {shapes.map((shape, index) =>
+        shape.fade ? (
+          <FadedPath key={index} shape={shape} fade={shape.fade} />
+        ) : (
+          <Path key={index} {...pathProps(shape, shape.color)} />
+        ),
+      )}
     </Svg>
   );
 }
 
-function ShapePath({ path, color, opacity, fade, strokeWidth, x, y, scale }: Shape): ReactElement {
-  const fadeId = useId();
-  const paint = fade ? `url(#${fadeId})` : color;
-  // Plain `opacity` would cost an offscreen layer for each path.
-  const brush = strokeWidth
-    ? { fill: 'none', stroke: paint, strokeOpacity: opacity, strokeWidth }
-    : { fill: paint, fillOpacity: opacity };
+function FadedPath({ shape, fade }: { shape: Shape; fade: Fade }): ReactElement {
+  const id = useId();
   return (
     <>
-      {fade && <Defs>{gradient(fadeId, color, fade)}</Defs>}
-      <Path
-        d={path}
-        // A matrix, since a string would go through a parser at each render.
-        transform={[scale, 0, 0, scale, x, y]}
-        strokeLinejoin="round"
-        {...brush}
-      />
+      <Defs>{gradient(id, shape.color, fade)}</Defs>
+      <Path {...pathProps(shape, `url(#${id})`)} />
     </>
   );
+}
+
+function pathProps({ path, opacity, strokeWidth, x, y, scale }: Shape, paint: string): PathProps {
+  // Plain `opacity` would cost an offscreen layer for each path.
+  const brush: PathProps = strokeWidth
+    ? { fill: 'none', stroke: paint, strokeOpacity: opacity, strokeWidth, strokeLinejoin: 'round' }
+    : { fill: paint, fillOpacity: opacity };
+  // The transform is a matrix, since a string would go through a parser at each render.
+  return { d: path, transform: [scale, 0, 0, scale, x, y], ...brush };
 }
 
 function gradient(id: string, color: string, fade: Fade): ReactElement {
