@@ -14,7 +14,7 @@ interface Group {
   scale: number;
 }
 
-/** One row or a stack, whichever gives larger digits. The run's status and label move nothing. */
+/** One row or a stack, whichever gives larger digits. Status and label never move the digits. */
 export function layOut(style: FaceStyle, time: string, size: Size, stripUse: StripUse): Layout {
   const parts = time.split(':');
   const scales = style.groupScales?.(parts);

@@ -50,7 +50,7 @@ function retriesOf(app: App): Partial<Record<AppError, () => void>> {
 }
 
 /**
- * Tells of a failed save, schedule or the like, until it is put right or dismissed. It takes room
+ * Shows an error, such as a failed save, until it is resolved or dismissed. The banner takes room
  * of its own at the top of a screen, so it covers nothing.
  */
 export function ErrorBanner(): ReactNode {

@@ -14,6 +14,7 @@ const DIAGONAL = 'M23.8,15.8 L30.2,15.8 48.3,47.5 54.4,67.8 43.8,61.3 23.8,27.4Z
 const UPRIGHT = 'M56,8 L62.3,14.3 62.3,47 56,68 49.7,47 49.7,14.3Z';
 const MIDDLE = 'M16.2,70 L23.2,63 43.6,63 55.2,70 43.6,77 23.2,77Z';
 
+// The segments are named by their places in the cell:
 //  a b
 // hijkc
 //  p l

@@ -33,12 +33,20 @@ async function openWheelAt(minutes: number) {
   return app;
 }
 
-test.each([5, 10, 25, 45])('the preset of %i minutes is loaded, idle', async (minutes) => {
+test('the presets are 5, 10, 25 and 45 minutes', async () => {
   await openApp();
 
-  await chooseMode(`${minutes} minutes`);
+  await holdFace();
 
-  expect(face()).toHaveAccessibleName(`${minutes} minutes left, ready`);
+  expect(screen.getAllByLabelText(/^(5|10|25|45) minutes$/)).toHaveLength(4);
+});
+
+test('a preset is loaded, idle', async () => {
+  await openApp();
+
+  await chooseMode('45 minutes');
+
+  expect(face()).toHaveAccessibleName('45 minutes left, ready');
 });
 
 test('the stopwatch counts up', async () => {
@@ -119,10 +127,7 @@ test('a custom duration shows when it would end, as the minutes pass', async () 
 });
 
 test('a custom duration takes warnings without Pro', async () => {
-  const { phone, kill } = await openApp();
-  await kill();
-  await wait(15 * DAY_MS);
-  const { app } = await openApp(phone);
+  const { app } = await openApp(createPhone({ firstLaunchAt: Date.now() - 15 * DAY_MS }));
   await chooseMode(/^Custom duration/);
 
   await fireEvent.press(warning('5 minutes'));

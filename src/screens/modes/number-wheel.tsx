@@ -19,7 +19,7 @@ interface Props {
   /** The name and the value that a screen reader says. */
   label: string;
   valueText: string;
-  /** It stands still beside the turning numbers. */
+  /** "min" or "sec", which stays still beside the turning numbers. */
   unit: string;
   items: WheelItem[];
   value: number;

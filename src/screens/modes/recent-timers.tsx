@@ -39,7 +39,7 @@ export function RecentTimers({ loaded, onChoose }: Props): ReactNode {
   );
 }
 
-/** The loaded timer always gets a row. One that an earlier version loaded is not in the list. */
+/** The loaded timer always gets a row. After an update of the app, the list may not have it. */
 function withLoadedTimer(recent: Countdown[], loaded: Run): Countdown[] {
   if (loaded.mode !== 'custom' && loaded.mode !== 'phased') return recent;
   if (recent.some((timer) => isSameTimer(timer, loaded))) return recent;

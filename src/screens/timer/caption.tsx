@@ -8,7 +8,6 @@ import type { Countdown } from '@/core/run-schema';
 import { useRenderEachMinute } from '@/hooks/use-render-each-minute';
 import { useRun } from '@/state/run';
 import { useIsLinkOutOfDate } from '@/state/shared-link';
-import { useReading } from '@/state/ticker';
 import { useUndoableAction } from '@/state/undo';
 import { useApp } from '@/state/use-app';
 import { Text } from '@/ui/text';
@@ -24,8 +23,9 @@ import {
 } from './caption-words';
 import { MAX_CAPTION_SCALE, type Rect } from './timer-layout';
 import { useAlertHint, useGestureHint, useTapHint } from './use-caption-hints';
+import { useNow } from './use-now';
 
-/** The quiet words under the face: where the timer stands, and under that one note at most. */
+/** The quiet words under the face: a line about the timer, and at most one hint below it. */
 export function Caption({ rect, color }: { rect: Rect; color: string }): ReactNode {
   const { clock, language } = useApp().services;
   const { t, i18n } = useLingui();
@@ -78,11 +78,10 @@ interface LinesProps {
   fontSize: number;
 }
 
-/** This renders each second, so it is handed everything but the time. */
+/** Only this part of the caption renders each second. */
 function LinesWithTimeLeft({ run, text, ...rest }: LinesProps & { run: Countdown }): ReactNode {
-  const { services, i18n } = useApp();
-  useReading();
-  const { shown, spoken } = describeTotalLeft(run, services.clock.now(), i18n);
+  const { i18n } = useLingui();
+  const { shown, spoken } = describeTotalLeft(run, useNow(), i18n);
   return (
     <Lines text={joinCaption([text, shown])} spokenText={joinCaption([text, spoken])} {...rest} />
   );

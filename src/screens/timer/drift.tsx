@@ -7,8 +7,8 @@ import { useReading } from '@/state/ticker';
 const DRIFT_RADIUS = 4;
 
 /**
- * Against burn-in, moves its children by at most a point each minute. It rides on the timer's
- * ticks, so it needs no wake-up of its own, and a timer that stands still doesn't move.
+ * Moves its children by at most a point each minute, to prevent burn-in. It moves only at the
+ * timer's own ticks, so it needs no wake-up of its own.
  */
 export function Drift({ children }: { children: ReactNode }): ReactNode {
   const { changesAt } = useReading();

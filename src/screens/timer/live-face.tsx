@@ -47,7 +47,7 @@ interface TickingFaceProps extends ViewProps {
   face: Omit<FaceProps, 'reading'>;
 }
 
-/** This renders each second, so it is handed everything but the reading. */
+/** Only this part renders each second. Its parent works out whatever doesn't depend on the time. */
 function TickingFace({ face, ...control }: TickingFaceProps): ReactNode {
   const { i18n } = useLingui();
   const reading = useReading();

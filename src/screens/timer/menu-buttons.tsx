@@ -12,7 +12,7 @@ import { useIsSideways } from '@/ui/use-is-sideways';
 
 import type { Rect } from './timer-layout';
 
-/** Share is all that a running timer shows, so it has the corner either way up. */
+/** A running timer shows only Share, so Share is in the corner, upright and sideways. */
 export function MenuButtons({ rect, color }: { rect: Rect; color: string }): ReactNode {
   const { t } = useLingui();
   const { mode, progress } = useRun();

@@ -8,11 +8,10 @@ import { barPosition, barStripes, type Stripe } from '@/core/routine-bar';
 import type { Countdown } from '@/core/run-schema';
 import { readableOn } from '@/faces/hex-color';
 import { useRun } from '@/state/run';
-import { useReading } from '@/state/ticker';
-import { useApp } from '@/state/use-app';
 import { Stripes } from '@/ui/routine-bar';
 
 import type { Rect } from './timer-layout';
+import { useNow } from './use-now';
 
 const STRIPE_HEIGHT = 4;
 const MARKER_WIDTH = 2;
@@ -47,9 +46,7 @@ interface BarProps extends Omit<Props, 'background'> {
 
 /** This renders each second, but the bar is only drawn again when its marker moves by a point. */
 function TickingBar({ run, ...bar }: BarProps & { run: Countdown }): ReactNode {
-  const { clock } = useApp().services;
-  useReading();
-  const position = barPosition(bar.stripes, run, clock.now());
+  const position = barPosition(bar.stripes, run, useNow());
   return <Bar {...bar} doneWidth={Math.round(position * bar.rect.width)} />;
 }
 

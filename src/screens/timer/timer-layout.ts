@@ -96,7 +96,7 @@ function barIn(rect: Rect): Rect {
   return centred(rect, Math.min(0.88 * rect.width, MAX_PROGRESS_WIDTH));
 }
 
-/** Larger text needs taller lines, and more of them. */
+/** The scale counts twice, because larger text needs taller lines and also more of them. */
 function captionHeight(usualHeight: number, { fontScale }: Screen): number {
   const scale = Math.min(Math.max(fontScale, 1), MAX_CAPTION_SCALE);
   return Math.round(usualHeight * scale * scale);

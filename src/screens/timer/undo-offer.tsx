@@ -6,11 +6,11 @@ import { PRESSED_OPACITY, SPACE, TOUCH_TARGET } from '@/ui/theme';
 
 import { Announcement } from './announcement';
 import type { Rect } from './timer-layout';
-import { useRunControls } from './use-run-controls';
+import { useUndo } from './use-run-controls';
 
 /** A button that says in words what it would take back. */
 export function UndoOffer({ rect, color }: { rect: Rect; color: string }): ReactNode {
-  const { undo } = useRunControls();
+  const undo = useUndo();
   if (!undo) return null;
 
   return (
@@ -20,21 +20,19 @@ export function UndoOffer({ rect, color }: { rect: Rect; color: string }): React
         accessibilityShowsLargeContentViewer
         accessibilityLargeContentTitle={undo.label}
         onPress={undo.perform}
-        style={({ pressed }) => [
-          styles.button,
-          { borderColor: `${color}66` },
-          pressed && { opacity: PRESSED_OPACITY },
-        ]}
+        style={({ pressed }) => [styles.button, pressed && { opacity: PRESSED_OPACITY }]}
       >
-        <Text
-          variant="caption"
-          numberOfLines={2}
-          adjustsFontSizeToFit
-          maxFontSizeMultiplier={1.2}
-          style={[styles.label, { color }]}
-        >
-          {undo.label}
-        </Text>
+        <View style={[styles.outline, { borderColor: `${color}66` }]}>
+          <Text
+            variant="caption"
+            numberOfLines={2}
+            adjustsFontSizeToFit
+            maxFontSizeMultiplier={1.2}
+            style={[styles.label, { color }]}
+          >
+            {undo.label}
+          </Text>
+        </View>
       </Pressable>
       <Announcement message={undo.label} />
     </View>
@@ -43,10 +41,11 @@ export function UndoOffer({ rect, color }: { rect: Rect; color: string }): React
 
 const styles = StyleSheet.create({
   place: { position: 'absolute', alignItems: 'center', justifyContent: 'center' },
-  button: {
-    height: TOUCH_TARGET,
-    maxWidth: '100%',
-    minWidth: 112,
+  button: { height: TOUCH_TARGET, maxWidth: '100%', minWidth: 112, justifyContent: 'center' },
+  outline: {
+    minHeight: 30,
+    maxHeight: TOUCH_TARGET,
+    paddingVertical: 2,
     justifyContent: 'center',
     paddingHorizontal: SPACE.m,
     borderRadius: TOUCH_TARGET / 2,

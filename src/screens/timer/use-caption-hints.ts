@@ -9,7 +9,7 @@ import { useSettings } from '@/state/settings';
 
 // Each hint is empty when it doesn't apply.
 
-/** What a tap on the face would do. A running timer stays bare, and doesn't say. */
+/** What a tap on the face would do. A running timer has no hint, so that it looks bare. */
 export function useTapHint({ progress }: Run): string {
   const { t } = useLingui();
   const { showButton } = useSettings();
@@ -29,7 +29,7 @@ export function useGestureHint({ progress }: Run): string {
   ]);
 }
 
-/** Tells of a running countdown that the system would not announce, or not on time. */
+/** Warns that a running countdown would ring late in the background, or not at all. */
 export function useAlertHint({ mode, progress }: Run): string {
   const { t } = useLingui();
   const permissions = usePermissions();

@@ -43,17 +43,10 @@ export function useRunControls(): RunControls {
   const { t } = useLingui();
   const run = useRun();
   const toggle = useToggleRun();
-  const tapGuard = useTapGuard();
   const isRinging = useIsRinging();
-  const undoable = useUndoableAction();
+  const undo = useUndo();
   const { status } = run.progress;
   const now = services.clock.now();
-
-  /** The offer can stay for an earlier action, which a second tap would take back too. */
-  function undoOnce(): void {
-    tapGuard.start();
-    actions.undo();
-  }
 
   const mainButtons = {
     idle: { label: t`Start`, icon: Play },
@@ -77,9 +70,25 @@ export function useRunControls(): RunControls {
     controls.back = { label: t`Restart phase or go back`, icon: SkipBack, perform: actions.goBack };
     controls.skip = { label: t`Skip this phase`, icon: SkipForward, perform: actions.skipPhase };
   }
-  if (undoable) {
-    const labels = { reset: t`Undo reset`, back: t`Undo going back`, skip: t`Undo skip` };
-    controls.undo = { label: labels[undoable], perform: undoOnce };
-  }
+  if (undo) controls.undo = undo;
   return controls;
+}
+
+/** Undo, while it is on offer. */
+export function useUndo(): Action | undefined {
+  const app = useApp();
+  const { t } = useLingui();
+  const tapGuard = useTapGuard();
+  const undoable = useUndoableAction();
+  if (!undoable) return undefined;
+
+  const labels = { reset: t`Undo reset`, back: t`Undo going back`, skip: t`Undo skip` };
+  return {
+    label: labels[undoable],
+    perform() {
+      // The offer can stay for an earlier action, which a second tap would take back too.
+      tapGuard.start();
+      app.run.undo();
+    },
+  };
 }

@@ -1,12 +1,19 @@
 import { act, render, screen } from '@testing-library/react-native';
 import { Profiler } from 'react';
 import { StyleSheet } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { DEFAULT_APPEARANCE, STYLE_IDS, type StyleId } from '@/core/appearance';
 import type { Reading } from '@/core/reading';
 import { formatTime } from '@/core/time';
 
 import { Face, type FaceProps } from './face';
+
+jest.mock('react-native-reanimated', () => ({
+  __esModule: true,
+  ...jest.requireActual<object>('react-native-reanimated'),
+  useReducedMotion: jest.fn(),
+}));
 
 const HIDDEN = { includeHiddenElements: true };
 const onCommit = jest.fn();
@@ -52,7 +59,10 @@ async function canvasesRedrawnBy(change: () => Promise<void>) {
     .map(({ testID }) => testID);
 }
 
-beforeEach(() => jest.useFakeTimers({ now: 0 }));
+beforeEach(() => {
+  jest.useFakeTimers({ now: 0 });
+  jest.mocked(useReducedMotion).mockReturnValue(false);
+});
 afterEach(() => jest.useRealTimers());
 
 describe.each(STYLE_IDS)('%s', (styleId) => {
@@ -106,6 +116,15 @@ describe('Flip Clock', () => {
     await screen.rerender(face({ styleId: 'flip', seconds: 1489 }));
 
     expect(flaps()).toHaveLength(2);
+  });
+
+  test('lets no flap fall with reduced motion', async () => {
+    jest.mocked(useReducedMotion).mockReturnValue(true);
+    await show({ styleId: 'flip' });
+
+    await screen.rerender(face({ styleId: 'flip', seconds: 1498 }));
+
+    expect(flaps()).toHaveLength(0);
   });
 
   test('lets no flap fall for a pause', async () => {
