@@ -27,8 +27,9 @@ const unfinishedBlockSchema = z.extend(blockSchema, {
 });
 
 /** A timer in the middle of being edited. It has the right shape, but may break any limit. */
-export const unfinishedTimerSchema: z.ZodMiniType<TimerDraft> = z.extend(timerDraftSchema, {
+export const unfinishedTimerSchema: z.ZodMiniType<UnfinishedTimer> = z.extend(timerDraftSchema, {
   name: z.string(),
+  namesToAdd: z.optional(z.string()),
   routine: z.object({
     warmUp: z.optional(unfinishedBlockSchema),
     blocks: z.array(unfinishedBlockSchema),
@@ -45,6 +46,11 @@ export const unfinishedTimerSchema: z.ZodMiniType<TimerDraft> = z.extend(timerDr
 
 export type TimerDraft = z.infer<typeof timerDraftSchema>;
 export type SavedTimer = z.infer<typeof savedTimerSchema>;
+
+export interface UnfinishedTimer extends TimerDraft {
+  /** What is typed in "Add several", until it becomes blocks. */
+  namesToAdd?: string;
+}
 
 /** The name itself if it is free, or else "Tabata (2)". A long name is cut to fit its number. */
 export function unusedName(name: string, takenNames: string[]): string {

@@ -1,4 +1,4 @@
-import { type TimerDraft, unfinishedTimerSchema } from '@/core/saved-timer';
+import { type UnfinishedTimer, unfinishedTimerSchema } from '@/core/saved-timer';
 
 import type { Context } from './context';
 import { storedValue } from './store';
@@ -10,7 +10,7 @@ export const getEditorDrafts = editorDrafts.get;
 export const useEditorDrafts = editorDrafts.use;
 
 /** Each timer has its own draft, so editing one never loses the unsaved work on another. */
-export function keepEditorDraft(context: Context, id: string, timer: TimerDraft): void {
+export function keepEditorDraft(context: Context, id: string, timer: UnfinishedTimer): void {
   const others = editorDrafts.get(context).filter((draft) => draft.id !== id);
   editorDrafts.set(context, [{ id, timer: unfinishedTimerSchema.parse(timer) }, ...others]);
 }

@@ -1,6 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import ListPlus from 'lucide-react-native/icons/list-plus';
 import { type ReactNode, useState } from 'react';
+import { useController } from 'react-hook-form';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { DurationInput } from '@/ui/duration-input';
@@ -22,20 +23,26 @@ const EXAMPLES = [BLOCK_NAMES.squats, BLOCK_NAMES.pushUps, BLOCK_NAMES.plank];
 
 /**
  * A row whose sheet adds a whole list of blocks. In a new timer they replace the two untouched
- * blocks that it came with. What was typed is still there when the sheet is closed and reopened.
+ * blocks that it came with. The typed names are part of the form, so the draft keeps them too.
  */
 export function AddSeveral({ form, blocks }: { form: TimerForm; blocks: Blocks }): ReactNode {
   const { t, i18n } = useLingui();
   const sheet = useSheet();
   const [problems, setProblems] = useState<ListProblems>({});
-  const [list, setList] = useState<TypedList>({
-    names: '',
+  const { field: names } = useController({ control: form.control, name: 'namesToAdd' });
+  const [lengths, setLengths] = useState({
     durationSec: newBlock('work', i18n).durationSec,
     restSec: newBlock('rest', i18n).durationSec,
   });
+  const list: TypedList = { ...lengths, names: names.value ?? '' };
 
-  function change<Key extends keyof TypedList>(key: Key, value: TypedList[Key]): void {
-    setList({ ...list, [key]: value });
+  function changeNames(text: string): void {
+    names.onChange(text);
+    setProblems({ ...problems, names: undefined });
+  }
+
+  function changeLength(key: keyof typeof lengths, seconds: number): void {
+    setLengths({ ...lengths, [key]: seconds });
     setProblems({ ...problems, [key]: undefined });
   }
 
@@ -48,17 +55,17 @@ export function AddSeveral({ form, blocks }: { form: TimerForm; blocks: Blocks }
 
     if (replaces) blocks.replaceAll(blocksFromList(list, i18n));
     else blocks.insert(blocks.ids.length, blocksFromList(list, i18n));
-    setList({ ...list, names: '' });
+    names.onChange('');
     sheet.close();
   }
 
-  function lengthRow(key: 'durationSec' | 'restSec', title: string): ReactNode {
+  function lengthRow(key: keyof typeof lengths, title: string): ReactNode {
     return (
       <FieldRow title={title} error={problems[key]}>
         <DurationInput
           title={title}
           durationSec={list[key]}
-          onChange={(seconds) => change(key, seconds)}
+          onChange={(seconds) => changeLength(key, seconds)}
           error={problems[key]}
         />
       </FieldRow>
@@ -81,7 +88,7 @@ export function AddSeveral({ form, blocks }: { form: TimerForm; blocks: Blocks }
                 label={t`Names, one on each line`}
                 placeholder={[...EXAMPLES.map((name) => t(name)), '…'].join('\n')}
                 value={list.names}
-                onChangeText={(names) => change('names', names)}
+                onChangeText={changeNames}
                 error={problems.names}
                 style={styles.names}
               />

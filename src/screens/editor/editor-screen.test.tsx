@@ -268,6 +268,19 @@ describe('when the app is killed', () => {
     expect(screen.getByLabelText('Block 3: seconds')).toHaveDisplayValue('30');
   });
 
+  test('names that were typed but not yet added are still there', async () => {
+    const { phone, kill } = await openEditor(SLIDES);
+    await press('Add several…');
+    await type('Names, one on each line', 'Intro\nDemo');
+    await kill();
+    phone.confirms = false;
+
+    await openApp(phone);
+    await press('Add several…');
+
+    expect(screen.getByLabelText('Names, one on each line')).toHaveDisplayValue('Intro\nDemo');
+  });
+
   test('the draft of a saved timer replaces it, even if the trial has ended since', async () => {
     const phone = await killWhileEditing();
     jest.setSystemTime(Date.now() + 15 * DAY_MS);

@@ -3,7 +3,7 @@ import { Platform, useWindowDimensions } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import type { TimerDraft } from '@/core/saved-timer';
+import type { UnfinishedTimer } from '@/core/saved-timer';
 import { usePageStyle } from '@/ui/page';
 import { SPACE } from '@/ui/theme';
 
@@ -25,7 +25,7 @@ const IS_IPAD = Platform.OS === 'ios' && Platform.isPad;
 
 interface Props {
   id: string;
-  timer: TimerDraft;
+  timer: UnfinishedTimer;
   /** The timer gets this name if its name field is left empty. */
   defaultName: string;
   /** The timer comes from a draft, so it has unsaved changes from the start. */

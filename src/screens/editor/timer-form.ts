@@ -6,12 +6,12 @@ import * as z from 'zod/mini';
 import { LIMITS } from '@/core/limits';
 import type { Routine } from '@/core/routine';
 import { nameSchema } from '@/core/routine-schema';
-import { type TimerDraft, timerDraftSchema } from '@/core/saved-timer';
+import { timerDraftSchema, type UnfinishedTimer } from '@/core/saved-timer';
 
 import { newBlock } from './starting-values';
 
 /** Each field watches only its own value, so a keystroke re-renders no other row. */
-export type TimerForm = UseFormReturn<TimerDraft>;
+export type TimerForm = UseFormReturn<UnfinishedTimer>;
 
 export type OptionalPart = 'warmUp' | 'setRest' | 'coolDown';
 
@@ -24,12 +24,12 @@ export const timerFormSchema = z.extend(timerDraftSchema, {
 });
 
 /** With one set, the form keeps a hidden rest ready for a second set. That rest is not saved. */
-export function useTimerForm(timer: TimerDraft): TimerForm {
+export function useTimerForm(timer: UnfinishedTimer): TimerForm {
   const { i18n } = useLingui();
   const { routine } = timer;
   const setRest = routine.sets === 1 ? newBlock('recover', i18n) : routine.setRest;
-  return useForm<TimerDraft>({
-    defaultValues: { ...timer, routine: { ...routine, setRest } },
+  return useForm<UnfinishedTimer>({
+    defaultValues: { namesToAdd: '', ...timer, routine: { ...routine, setRest } },
     resolver: zodResolver(timerFormSchema),
   });
 }
