@@ -1,4 +1,4 @@
-import { Stack, useFocusEffect } from 'expo-router';
+import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
@@ -11,7 +11,6 @@ import { useSettings } from '@/state/settings';
 import { useReading } from '@/state/ticker';
 import { FaceCard } from '@/ui/face-card';
 import { usePageStyle } from '@/ui/page';
-import { TapGuard, useTapGuard } from '@/ui/tap-guard';
 import { SPACE } from '@/ui/theme';
 import { useIsSideways } from '@/ui/use-is-sideways';
 
@@ -32,6 +31,7 @@ export function PreviewedPage({ title, draft, children }: Props): ReactNode {
   const window = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const isSideways = useIsSideways();
+  const pageStyle = usePageStyle();
 
   return (
     <View style={[styles.page, isSideways && styles.sideways]}>
@@ -43,28 +43,15 @@ export function PreviewedPage({ title, draft, children }: Props): ReactNode {
         <LivePreview draft={draft} {...previewSize(window, isSideways)} />
       </View>
       <View style={styles.page}>
-        <TapGuard>
-          <ScrollingControls>{children}</ScrollingControls>
-        </TapGuard>
+        <KeyboardAwareScrollView
+          bottomOffset={ERROR_ROOM}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[pageStyle, isSideways && { paddingLeft: SPACE.l }]}
+        >
+          {children}
+        </KeyboardAwareScrollView>
       </View>
     </View>
-  );
-}
-
-function ScrollingControls({ children }: { children: ReactNode }): ReactNode {
-  const isSideways = useIsSideways();
-  const pageStyle = usePageStyle();
-  // The page appears under the finger, both when it opens and when a sheet above it closes.
-  useFocusEffect(useTapGuard().start);
-
-  return (
-    <KeyboardAwareScrollView
-      bottomOffset={ERROR_ROOM}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[pageStyle, isSideways && { paddingLeft: SPACE.l }]}
-    >
-      {children}
-    </KeyboardAwareScrollView>
   );
 }
 

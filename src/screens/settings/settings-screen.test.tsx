@@ -105,12 +105,6 @@ test('each of the other controls changes its own setting', async () => {
   });
 });
 
-test('a page opens covered, so the second tap of a double tap chooses nothing', async () => {
-  await openPage('/settings/sound');
-
-  expect(screen.getByTestId('tap-guard')).toBeOnTheScreen();
-});
-
 test('a second that passes renders the preview and not the list', async () => {
   await openOverRunningTimer();
   const preview = drawing('preview');

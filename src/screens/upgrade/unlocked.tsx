@@ -7,7 +7,7 @@ import { useApp } from '@/state/use-app';
 import { Button } from '@/ui/button';
 import { Page } from '@/ui/page';
 import { SAMPLE_READINGS } from '@/ui/sample-readings';
-import { TapGuard, useTapGuard } from '@/ui/tap-guard';
+import { useTapGuard } from '@/ui/tap-guard';
 import { UnlockCode } from '@/ui/unlock-code';
 import { useAnnouncement } from '@/ui/use-announcement';
 
@@ -17,6 +17,7 @@ import { Hero, HeroFace } from './hero';
 export function Unlocked({ token }: { token: PurchaseToken }): ReactNode {
   const { purchase } = useApp();
   const { t } = useLingui();
+  const tapGuard = useTapGuard();
   const title = t`Pro is unlocked`;
 
   useEffect(() => {
@@ -24,29 +25,20 @@ export function Unlocked({ token }: { token: PurchaseToken }): ReactNode {
   }, [purchase, token]);
   useAnnouncement(title);
 
-  return (
-    <TapGuard startsOn>
-      <Page title={t`Pro`}>
-        <Hero title={title} detail={t`Thank you. It is yours for good.`}>
-          <HeroFace look={{ endBehaviour: 'checkmark' }} reading={SAMPLE_READINGS.finished} />
-        </Hero>
-        <UnlockCode token={token} />
-        <DoneButton />
-      </Page>
-    </TapGuard>
-  );
-}
-
-function DoneButton(): ReactNode {
-  const { t } = useLingui();
-  const tapGuard = useTapGuard();
-
   function close(): void {
-    // A second tap would close the sheet beneath this one too.
     if (tapGuard.isOn()) return;
+    // A second tap would close the sheet beneath this one too.
     tapGuard.start();
     router.back();
   }
 
-  return <Button label={t`Done`} onPress={close} />;
+  return (
+    <Page title={t`Pro`}>
+      <Hero title={title} detail={t`Thank you. It is yours for good.`}>
+        <HeroFace look={{ endBehaviour: 'checkmark' }} reading={SAMPLE_READINGS.finished} />
+      </Hero>
+      <UnlockCode token={token} />
+      <Button label={t`Done`} onPress={close} />
+    </Page>
+  );
 }

@@ -4,12 +4,12 @@ import { router } from 'expo-router';
 import { DAY_MS, HOUR_MS } from '@/core/time';
 import { getIsPro } from '@/state/pro';
 import { changeSettings, getChosenSettings, getSettings } from '@/state/settings';
-import { DOUBLE_TAP_MS } from '@/ui/double-tap';
 
 import { createPhone, type Phone } from '../../../dev/stand-ins/phone';
 import { createSeller, type Seller } from '../../../dev/stand-ins/seller';
 import {
   doubleTap,
+  isScreenCovered,
   openApp,
   perform,
   pick,
@@ -172,7 +172,6 @@ describe('the unlock code', () => {
   test('is offered only once', async () => {
     const { phone } = await openAt('/upgrade');
     await buyAndPay(phone);
-    await wait(DOUBLE_TAP_MS);
 
     await press('Done');
 
@@ -239,7 +238,7 @@ describe('the second tap of a double tap', () => {
   test('cannot reach Buy as the sheet opens', async () => {
     await openAt('/upgrade');
 
-    expect(screen.getByTestId('tap-guard')).toBeOnTheScreen();
+    expect(isScreenCovered()).toBe(true);
   });
 
   test.each([
@@ -247,18 +246,16 @@ describe('the second tap of a double tap', () => {
     ['Try again', 'down'],
   ] as const)('cannot reach the button that replaces %s', async (button, connection) => {
     await openAt('/upgrade', phoneAfterTrial({ connection }));
-    await wait(DOUBLE_TAP_MS);
 
     await press(button);
 
-    expect(screen.getByTestId('tap-guard')).toBeOnTheScreen();
+    expect(isScreenCovered()).toBe(true);
   });
 
   test('on Done leaves the sheet beneath open', async () => {
     const { phone } = await openAt('/settings/sound');
     await press(/^Fanfare/);
     await buyAndPay(phone);
-    await wait(DOUBLE_TAP_MS);
 
     await doubleTap('Done');
 

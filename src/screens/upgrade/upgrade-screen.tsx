@@ -7,7 +7,6 @@ import { usePurchase } from '@/state/purchase';
 import { applyBoughtChoice } from '@/state/settings';
 import { useApp } from '@/state/use-app';
 import { PageWithActions } from '@/ui/page-with-actions';
-import { TapGuard } from '@/ui/tap-guard';
 
 import { BuyPanel } from './buy-panel';
 import { ProFeatures } from './pro-features';
@@ -22,12 +21,10 @@ export function UpgradeScreen(): ReactNode {
 
   if (purchase.status === 'paid') return <Unlocked token={purchase.token} />;
   return (
-    <TapGuard startsOn>
-      <PageWithActions title={t`Pro`} actions={<BuyPanel />}>
-        <UpgradePreview reason={reason} />
-        <ProFeatures />
-      </PageWithActions>
-    </TapGuard>
+    <PageWithActions title={t`Pro`} actions={<BuyPanel />}>
+      <UpgradePreview reason={reason} />
+      <ProFeatures />
+    </PageWithActions>
   );
 }
 
