@@ -111,3 +111,7 @@ describe('warnings', () => {
     expect(readingAt(run, 25_000)).toMatchObject({ label: 'Rest 1/8', warning: undefined });
   });
 });
+
+test('a finished routine has no label', () => {
+  expect(readingAt(pomodoro, at('12:00:00')).label).toBe('');
+});

@@ -39,7 +39,9 @@ export function readingAt(run: Run, now: EpochMs, endBehaviour: EndBehaviour = '
   const phase = phaseAt(run.routine, currentPhaseIndex(current, now));
   const isOver = current.progress.status === 'finished';
   const warning = isOver ? undefined : warningAt(run.routine, phase, count.seconds);
-  return { ...count, time: formatTime(count.seconds), label: phaseLabel(phase), phase, warning };
+  // At the finish, the last phase's name would read as if that phase were starting.
+  const label = count.status === 'finished' ? '' : phaseLabel(phase);
+  return { ...count, time: formatTime(count.seconds), label, phase, warning };
 }
 
 /** A countdown rounds up, so that 00:00 appears at the instant of the chime. */
