@@ -112,7 +112,7 @@ export function face(): ReturnType<typeof screen.getByTestId> {
 
 /** Whether the tap guard's cover is up. Jest lays nothing out, so the cover stops no press here. */
 export function isScreenCovered(): boolean {
-  return screen.queryAllByTestId('tap-cover').length > 0;
+  return screen.queryAllByTestId('screen-cover').length > 0;
 }
 
 /** A person's next tap comes later than the second tap of a double tap would. */

@@ -38,9 +38,9 @@ export function useIsIgnoringTaps(): boolean {
 }
 
 /** Takes the taps on a screen while the guard is on. Every screen of the stack has one. */
-export function TapCover(): ReactNode {
+export function TapCover({ testID }: { testID: string }): ReactNode {
   if (!useIsIgnoringTaps()) return null;
-  return <View testID="tap-cover" collapsable={false} style={StyleSheet.absoluteFill} />;
+  return <View testID={testID} collapsable={false} style={StyleSheet.absoluteFill} />;
 }
 
 interface Props {
@@ -60,7 +60,7 @@ export function TapGuard({ startsOn = false, children }: Props): ReactNode {
   return (
     <>
       {children}
-      <TapCover />
+      <TapCover testID="tap-guard" />
     </>
   );
 }

@@ -18,7 +18,7 @@ export function screenLayout({ options, children }: Screen): ReactElement {
     <>
       {options.headerShown !== false && <ErrorBanner />}
       <View style={styles.content}>{children}</View>
-      <TapCover />
+      <TapCover testID="screen-cover" />
     </>
   );
 }
