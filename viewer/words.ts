@@ -3,7 +3,7 @@ import { t } from '@lingui/core/macro';
 
 import { formatDuration } from '@/core/caption';
 import type { Reading } from '@/core/reading';
-import { type Routine, totalMs } from '@/core/routine';
+import { type Routine, shownTotalSec } from '@/core/routine';
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@/core/time';
 
 const SECONDS = { unit: 'second', lengthMs: SECOND_MS };
@@ -23,9 +23,8 @@ export function statusText({ status }: Reading): string {
   return status === 'overtime' ? t`Overtime` : '';
 }
 
-/** An odd number of gaps leaves half a second over. It is dropped, as it is in the app. */
 export function totalText(routine: Routine): string {
-  const totalSec = Math.floor(totalMs(routine) / SECOND_MS);
+  const totalSec = shownTotalSec(routine);
   return `${t`Total`} ${formatDuration(totalSec * SECOND_MS)}`;
 }
 

@@ -117,6 +117,11 @@ export function totalMs(routine: Routine): number {
   return phaseEndMs(routine, phaseCount(routine) - 1);
 }
 
+/** The total as people see it. An odd number of gaps leaves half a second, which is dropped. */
+export function shownTotalSec(routine: Routine): number {
+  return Math.floor(totalMs(routine) / SECOND_MS);
+}
+
 /** Every block with its rounds and sets, without the gaps. */
 export function blocksTotalSec(routine: Routine): number {
   const { warmUp, sets, setRest, coolDown } = routine;

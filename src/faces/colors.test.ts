@@ -143,7 +143,7 @@ describe('whatever is chosen', () => {
     const paletteShows = fc.property(anyChoices, (choices) => {
       fc.pre(choices.palette !== 'none');
       const { digitColors, panel } = colorsOf(choices);
-      expect(digitColors.filter((ink) => contrast(ink, panel) < 3)).toEqual([]);
+      expect(digitColors.filter((color) => contrast(color, panel) < 3)).toEqual([]);
     });
 
     fc.assert(paletteShows, { seed: 1 });

@@ -2,17 +2,22 @@ import { memo, type ReactNode } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import type { Routine } from '@/core/routine';
-import { barStripes, type Stripe } from '@/core/routine-bar';
+import type { Stripe } from '@/core/routine-bar';
+import { readableStripes } from '@/faces/readable-stripes';
 
 import { useTheme } from './theme';
 
 /** With more stripes than this, the usual space between them would take up much of the bar. */
 const MANY_STRIPES = 30;
+/** Enough for a stripe to be seen, and little enough to leave the editor's colours as they are. */
+const LEAST_CONTRAST = 1.4;
 
 /** A routine's phases in their colours, each as wide as it is long. It is only a picture. */
 export function RoutineBar({ routine }: { routine: Routine }): ReactNode {
-  const { secondary } = useTheme();
-  return <Stripes stripes={barStripes(routine)} defaultColor={secondary} style={styles.bar} />;
+  const { card, secondary } = useTheme();
+  // A received timer can have any colour, even the card's own.
+  const stripes = readableStripes(routine, card, LEAST_CONTRAST);
+  return <Stripes stripes={stripes} defaultColor={secondary} style={styles.bar} />;
 }
 
 interface StripesProps {

@@ -2,8 +2,8 @@ import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { type Routine, totalMs } from '@/core/routine';
-import { formatTime, SECOND_MS } from '@/core/time';
+import { type Routine, shownTotalSec } from '@/core/routine';
+import { formatTime } from '@/core/time';
 import { durationInWords } from '@/words/durations';
 
 import { Text } from './text';
@@ -16,7 +16,7 @@ interface Props {
 /** How long a routine takes, gaps included. */
 export function RoutineTotal({ routine, variant }: Props): ReactNode {
   const { t, i18n } = useLingui();
-  const totalSec = Math.floor(totalMs(routine) / SECOND_MS);
+  const totalSec = shownTotalSec(routine);
   const duration = durationInWords(totalSec, i18n);
   return (
     <Text variant={variant} aria-label={t`${duration} in total`} style={styles.digits}>

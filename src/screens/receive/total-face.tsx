@@ -4,8 +4,7 @@ import { useWindowDimensions, View } from 'react-native';
 
 import { singleTimer } from '@/core/modes';
 import { readingAt } from '@/core/reading';
-import { type Routine, totalMs } from '@/core/routine';
-import { SECOND_MS } from '@/core/time';
+import { type Routine, shownTotalSec } from '@/core/routine';
 import { useSettings } from '@/state/settings';
 import { FaceCard } from '@/ui/face-card';
 import { durationInWords } from '@/words/durations';
@@ -20,7 +19,7 @@ export function TotalFace({ routine }: { routine: Routine }): ReactNode {
   const settings = useSettings();
   const [width, setWidth] = useState(0);
   const height = Math.min(MAX_HEIGHT, MAX_HEIGHT_FRACTION * useWindowDimensions().height);
-  const totalSec = Math.floor(totalMs(routine) / SECOND_MS);
+  const totalSec = shownTotalSec(routine);
   const duration = durationInWords(totalSec, i18n);
   const reading = readingAt(singleTimer(totalSec), 0);
 

@@ -2,8 +2,8 @@ import type { I18n } from '@lingui/core';
 import { msg } from '@lingui/core/macro';
 
 import { formatDuration, isolateName, joinCaption, needsDate } from '@/core/caption';
-import { type Phase, phaseAfter, phaseAt } from '@/core/routine';
-import { totalRemainingMs } from '@/core/run';
+import { type Phase, phaseAfter, phaseAt, phaseCount } from '@/core/routine';
+import { currentPhaseIndex, totalRemainingMs } from '@/core/run';
 import type { Countdown } from '@/core/run-schema';
 import { type EpochMs, SECOND_MS } from '@/core/time';
 import type { Language } from '@/services/system';
@@ -44,6 +44,9 @@ export function describeTotalLeft(
 /** When the countdown ended, or when it ends if it runs from `now` on. */
 export function describeEnd(run: Countdown, now: EpochMs, i18n: I18n, language: Language): string {
   if (run.progress.status !== 'finished') {
+    // Nobody knows how long a wait for a tap will last, so only the time left can be told.
+    const isInLastPhase = currentPhaseIndex(run, now) === phaseCount(run.routine) - 1;
+    if (run.routine.waitsForTap && !isInLastPhase) return describeTotalLeft(run, now, i18n).shown;
     const time = language.formatClockTime(now + totalRemainingMs(run, now));
     return i18n._(msg`Ends at ${time}`);
   }

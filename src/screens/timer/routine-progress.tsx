@@ -4,9 +4,9 @@ import { StyleSheet, View } from 'react-native';
 
 import type { HexColor } from '@/core/appearance';
 import { phaseCount } from '@/core/routine';
-import { barPosition, barStripes, type Stripe } from '@/core/routine-bar';
+import { barPosition, type Stripe } from '@/core/routine-bar';
 import type { Countdown } from '@/core/run-schema';
-import { readableOn } from '@/faces/hex-color';
+import { readableStripes } from '@/faces/readable-stripes';
 import { useRun } from '@/state/run';
 import { Stripes } from '@/ui/routine-bar';
 
@@ -16,7 +16,6 @@ import { useNow } from './use-now';
 const STRIPE_HEIGHT = 4;
 const MARKER_WIDTH = 2;
 /** What WCAG asks of a graphic. */
-const STRIPE_CONTRAST = 3;
 
 interface Props {
   rect: Rect;
@@ -30,10 +29,7 @@ export function RoutineProgress({ rect, color, background }: Props): ReactNode {
   const run = useRun();
   if (run.mode === 'stopwatch' || phaseCount(run.routine) === 1) return null;
 
-  const stripes = barStripes(run.routine).map((stripe) => ({
-    ...stripe,
-    colorHex: stripe.colorHex && readableOn(background, stripe.colorHex, STRIPE_CONTRAST),
-  }));
+  const stripes = readableStripes(run.routine, background);
   return (
     <TickingBar run={run} stripes={stripes} label={t`Routine progress`} rect={rect} color={color} />
   );
