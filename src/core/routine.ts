@@ -94,10 +94,13 @@ export function lengthMs(block: Block): number {
   return block.durationSec * SECOND_MS;
 }
 
+export function gapMs({ hasGaps, waitsForTap }: Routine): number {
+  return hasGaps && !waitsForTap ? GAP_MS : 0;
+}
+
 /** How long after the routine's start a phase ends. Gaps are counted, and waits for a tap are not. */
 export function phaseEndMs(routine: Routine, index: number): number {
-  const gapsMs = routine.hasGaps && !routine.waitsForTap ? index * GAP_MS : 0;
-  return secondsThrough(routine, phaseAt(routine, index)) * SECOND_MS + gapsMs;
+  return secondsThrough(routine, phaseAt(routine, index)) * SECOND_MS + index * gapMs(routine);
 }
 
 /** The first phase that ends later than `offsetMs` after the routine's start. */

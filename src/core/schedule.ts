@@ -1,4 +1,5 @@
 import {
+  gapMs,
   lengthMs,
   type Phase,
   phaseAt,
@@ -54,10 +55,17 @@ export function phasesAhead(run: Run, now: EpochMs, limit: number): ScheduledPha
   const progress = progressAt(run, now);
   if (progress.status !== 'running') return [];
 
-  const count = lastIndexAhead(run.routine, progress) - progress.phaseIndex + 1;
-  return Array.from({ length: Math.min(limit, count) }, (_, ahead) =>
-    scheduled(run.routine, progress, progress.phaseIndex + ahead),
-  );
+  const { routine } = run;
+  const lastIndex = Math.min(lastIndexAhead(routine, progress), progress.phaseIndex + limit - 1);
+  const phases = [scheduled(routine, progress, progress.phaseIndex)];
+  let { endsAt } = progress;
+  for (let index = progress.phaseIndex + 1; index <= lastIndex; index += 1) {
+    const phase = phaseAt(routine, index);
+    const startsAt = endsAt + gapMs(routine);
+    endsAt = startsAt + lengthMs(phase);
+    phases.push({ ...phase, startsAt, endsAt });
+  }
+  return phases;
 }
 
 /** The phase after which a running countdown stops by itself, to finish or to wait for a tap. */
@@ -74,9 +82,11 @@ function lastIndexAhead(routine: Routine, progress: Running): number {
 
 function scheduled(routine: Routine, progress: Running, index: number): ScheduledPhase {
   const phase = phaseAt(routine, index);
+  if (index === progress.phaseIndex) {
+    return { ...phase, startsAt: progress.startedAt, endsAt: progress.endsAt };
+  }
   const endsAt = origin(routine, progress) + phaseEndMs(routine, index);
-  const startsAt = index === progress.phaseIndex ? progress.startedAt : endsAt - lengthMs(phase);
-  return { ...phase, startsAt, endsAt };
+  return { ...phase, startsAt: endsAt - lengthMs(phase), endsAt };
 }
 
 /** When the routine would have started, had it come this far with no pause, skip or added time. */
