@@ -7,8 +7,8 @@ import Animated, { Easing } from 'react-native-reanimated';
 import { MOTIONS } from '@/faces/motions';
 import type { Box, Motion, Sprite } from '@/faces/scene';
 
-import { Drawing } from './drawing';
 import { boxStyle } from './box-style';
+import { Drawing } from './drawing';
 
 const { wipe, scan, stamp, blink } = MOTIONS;
 

@@ -13,8 +13,8 @@ import { BLACK } from '@/faces/hex-color';
 import { MOTIONS } from '@/faces/motions';
 import type { Box, Shape } from '@/faces/scene';
 
-import { Drawing } from './drawing';
 import { boxStyle } from './box-style';
+import { Drawing } from './drawing';
 
 const FALL = { duration: MOTIONS.flip.durationMs, easing: Easing.in(Easing.quad) };
 const DEEPEST_SHADE = 0.6;

@@ -3,9 +3,9 @@ import { useReducedMotion } from 'react-native-reanimated';
 
 import { isSameSprite, type Sprite } from '@/faces/scene';
 
+import { boxStyle } from './box-style';
 import { Drawing } from './drawing';
 import { Entrance } from './entrance';
-import { boxStyle } from './box-style';
 import { SplitFlap } from './split-flap';
 
 /** Renders again only when its own sprite looks different. */
