@@ -16,6 +16,7 @@ import { snapshotSchema } from '@/surfaces/snapshot';
 
 import { createPhone } from '../dev/stand-ins/phone';
 import type { FailingCall } from '../dev/stand-ins/process';
+import { readRows } from '../dev/stand-ins/storage';
 import {
   face,
   type OpenApp,
@@ -138,8 +139,7 @@ const events = fc.oneof(
 
 function expectAgreement({ app, phone }: OpenApp) {
   const now = Date.now();
-  const storedRow = JSON.parse(String(phone.disk.getItem('state'))).run;
-  const { run } = stampedRunSchema.parse(JSON.parse(storedRow.json));
+  const { run } = stampedRunSchema.parse(JSON.parse(String(readRows(phone.disk, 'state').run)));
 
   expect(face()).toHaveAccessibleName(describeReading(readingAt(run, now), app.i18n));
   expect(phone.shownSnapshot?.run).toEqual(run);

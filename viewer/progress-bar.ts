@@ -1,15 +1,11 @@
-import type { Appearance } from '@/core/appearance';
 import { phaseCount, type Routine } from '@/core/routine';
-import { barPosition, barStripes, type Stripe } from '@/core/routine-bar';
+import { barPosition, type Stripe } from '@/core/routine-bar';
 import { faceColors } from '@/faces/colors';
-import { readableOn } from '@/faces/hex-color';
+import { readableStripes } from '@/faces/readable-stripes';
 
 import { byId } from './elements';
 import { onChange } from './on-change';
 import type { PagePart, TimerView } from './view';
-
-/** What WCAG asks of a graphic. */
-const STRIPE_CONTRAST = 3;
 
 /** A routine's phases in their colours, with the position in them. A plain timer has no bar. */
 export function createProgressBar(): PagePart {
@@ -18,14 +14,12 @@ export function createProgressBar(): PagePart {
   let stripes: Stripe[] = [];
 
   function draw(): void {
-    if (view) drawStripes(stripes, view.appearance, systemDark.matches);
+    stripes = view ? stripesOf(view, systemDark.matches) : [];
+    byId('bar').hidden = stripes.length === 0;
+    byId('stripes').replaceChildren(...stripes.map(stripeElement));
   }
 
-  const showRoutine = onChange((routine: Routine | undefined) => {
-    stripes = routine && phaseCount(routine) > 1 ? barStripes(routine) : [];
-    byId('bar').hidden = stripes.length === 0;
-    draw();
-  });
+  const showRoutine = onChange<Routine | undefined>(draw);
   const showPosition = onChange((position: string) => {
     byId('bar').style.setProperty('--position', position);
   });
@@ -39,15 +33,16 @@ export function createProgressBar(): PagePart {
   };
 }
 
-function drawStripes(stripes: Stripe[], appearance: Appearance, isSystemDark: boolean): void {
-  const { background } = faceColors(appearance, { isSystemDark });
-  const elements = stripes.map(({ width, colorHex }) => {
-    const element = document.createElement('div');
-    element.style.flexGrow = String(width);
-    if (colorHex) element.style.color = readableOn(background, colorHex, STRIPE_CONTRAST);
-    return element;
-  });
-  byId('stripes').replaceChildren(...elements);
+function stripesOf({ run, appearance }: TimerView, isSystemDark: boolean): Stripe[] {
+  if (phaseCount(run.routine) === 1) return [];
+  return readableStripes(run.routine, faceColors(appearance, { isSystemDark }).background);
+}
+
+function stripeElement({ width, colorHex }: Stripe): HTMLElement {
+  const element = document.createElement('div');
+  element.style.flexGrow = String(width);
+  if (colorHex) element.style.color = colorHex;
+  return element;
 }
 
 /** Rounded up to about a pixel, so that a long routine's bar is not repainted every second. */

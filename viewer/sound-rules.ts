@@ -1,5 +1,5 @@
 import { boundaryPassed } from '@/core/boundaries';
-import type { Routine } from '@/core/routine';
+import { allBlocks, type Routine } from '@/core/routine';
 import {
   BLOCK_SOUND_IDS,
   DEFAULT_SOUND,
@@ -28,13 +28,13 @@ export function soundDue(before: TimerView, { run, now, reading }: TimerView): S
 }
 
 /** Every sound that a routine may come to play. */
-export function soundsOf({ warmUp, blocks, setRest, coolDown, warningsSec }: Routine): Sound[] {
-  const chosen = [warmUp, ...blocks, setRest, coolDown].map((block) => block?.soundId);
+export function soundsOf(routine: Routine): Sound[] {
+  const chosen = allBlocks(routine).map((block) => block.soundId);
   const sounds: Sound[] = BLOCK_SOUND_IDS.filter((id) => id !== 'none').filter(
     (id) => id === DEFAULT_SOUND || chosen.includes(id),
   );
   // Before a rest between sets or a cool-down, the falling sound replaces the rising one.
   if (chosen.includes('rising')) sounds.push('falling');
-  if (warningsSec.length > 0) sounds.push('warning');
+  if (routine.warningsSec.length > 0) sounds.push('warning');
   return sounds;
 }

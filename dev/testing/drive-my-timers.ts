@@ -7,6 +7,7 @@ import type { TimerDraft } from '@/core/saved-timer';
 import { type OpenApp, openApp, perform, press } from './drive-app';
 import { tabata } from './timers';
 import { createPhone, type Phone } from '../stand-ins/phone';
+import { writeRows } from '../stand-ins/storage';
 
 /** Work for 20 s and Rest for 10 s, 8 rounds with no gaps, unless changed. */
 export function intervals(name: string, change: Partial<Routine> = {}): TimerDraft {
@@ -19,9 +20,9 @@ export function phoneWith(timers: object[]): Phone {
   const createdAt = '2027-01-01T00:00:00.000Z';
   const rows = timers.map((timer, index) => {
     const id = `timer-${index}`;
-    return [id, { json: JSON.stringify({ ...timer, id, createdAt, updatedAt: createdAt }) }];
+    return [id, JSON.stringify({ ...timer, id, createdAt, updatedAt: createdAt })];
   });
-  phone.disk.setItem('timers', JSON.stringify(Object.fromEntries(rows)));
+  writeRows(phone.disk, 'timers', Object.fromEntries(rows));
   return phone;
 }
 

@@ -3,18 +3,19 @@ import {
   DOT_SHAPES,
   DOT_WEIGHTS,
   STYLE_IDS,
+  type StyleChoice,
   type StyleId,
 } from '@/core/appearance';
 import { faceGlyphs } from '@/faces/face-scene';
 import { CHECKMARK, GLYPH_HEIGHT } from '@/faces/glyphs';
 import { smallDotMatrix } from '@/faces/styles/small-dot-matrix';
-import { type FontChoice, type FontLayer, fontName, smallFontName } from '@/surfaces/ios/font-name';
+import { type FontLayer, fontName, smallFontName } from '@/surfaces/ios/font-name';
 
 import type { Font } from './font';
 
 export const FONTS_DIR = 'targets/widget/fonts';
 
-const CHOICES = STYLE_IDS.flatMap((styleId): FontChoice[] =>
+const CHOICES = STYLE_IDS.flatMap((styleId): StyleChoice[] =>
   styleId === 'dotMatrix'
     ? DOT_SHAPES.flatMap((dotShape) =>
         DOT_WEIGHTS.map((dotWeight) => ({ styleId, dotShape, dotWeight })),
@@ -51,7 +52,7 @@ export function fontListings(): Record<string, Buffer> {
   };
 }
 
-function hasUnlit(choice: FontChoice): boolean {
+function hasUnlit(choice: StyleChoice): boolean {
   return faceGlyphs(choice)[8].unlit !== '';
 }
 

@@ -46,6 +46,9 @@ export interface Appearance {
   endBehaviour: EndBehaviour;
 }
 
+/** The part of an appearance that decides the shapes of the glyphs. */
+export type StyleChoice = Pick<Appearance, 'styleId' | 'dotWeight' | 'dotShape'>;
+
 export const DEFAULT_APPEARANCE: Appearance = {
   styleId: 'dotMatrix',
   dotWeight: 4,

@@ -1,9 +1,9 @@
-import { type Block, blocksTotalSec, type Routine } from './routine';
+import { allBlocks, type Block, blocksTotalSec, type Routine } from './routine';
 
-// The rules are plain functions, so that the viewer can hold them without the weight of zod.
+// The rules are plain functions, so that the viewer can check them without bundling zod.
 // routine-schema.ts builds on them, and says which one a timer breaks.
 
-/** The limits of a timer. The editor, the store and the share link all hold these. */
+/** The limits of a timer. The editor, the stored data and the share link all keep to these. */
 export const LIMITS = {
   timerNameLength: 40,
   blockNameLength: 20,
@@ -43,9 +43,9 @@ export function fitsTotal(routine: Routine): boolean {
 }
 
 export function isWithinLimits(routine: Routine): boolean {
-  const { warmUp, blocks, setRest, coolDown, rounds, sets, warningsSec } = routine;
+  const { blocks, rounds, sets, warningsSec } = routine;
   return (
-    [warmUp, ...blocks, setRest, coolDown].every((block) => !block || isBlockWithinLimits(block)) &&
+    allBlocks(routine).every(isBlockWithinLimits) &&
     isCount(blocks.length, LIMITS.blocks) &&
     isCount(rounds, LIMITS.rounds) &&
     isCount(sets, LIMITS.sets) &&

@@ -1,5 +1,5 @@
-import type { Block, Routine } from './routine';
-import { BLOCK_SOUND_IDS, type BlockSoundId, DEFAULT_SOUND } from './sounds';
+import { allBlocks, type Block, type RoutineBlocks } from './routine';
+import { BLOCK_SOUND_IDS, type BlockSoundId, knownSound } from './sounds';
 
 // A link spells its blocks' sounds with one letter each, which keeps its QR code small. The order is
 // warm-up, blocks, rest between sets, cool-down. Links live on, so a letter never changes its meaning.
@@ -18,18 +18,17 @@ const LETTERS: Record<BlockSoundId, string> = {
   lullaby: 'l',
 };
 
-type Blocks = Pick<Routine, 'warmUp' | 'blocks' | 'setRest' | 'coolDown'>;
-
 /** Empty when no block has a sound of its own. */
-export function soundLetters({ warmUp, blocks, setRest, coolDown }: Blocks): string {
-  const letters = [warmUp, ...blocks, setRest, coolDown].flatMap((block) =>
-    block ? letterOf(block) : [],
-  );
+export function soundLetters(routine: RoutineBlocks): string {
+  const letters = allBlocks(routine).map(letterOf);
   return letters.every((letter) => letter === NO_OWN_SOUND) ? '' : letters.join('');
 }
 
 /** A block whose letter is missing or unknown gets no sound of its own. */
-export function withSounds({ warmUp, blocks, setRest, coolDown }: Blocks, letters: string): Blocks {
+export function withSounds(
+  { warmUp, blocks, setRest, coolDown }: RoutineBlocks,
+  letters: string,
+): RoutineBlocks {
   const unused = [...letters];
   function withNextSound(block: Block): Block {
     const letter = unused.shift();
@@ -44,6 +43,5 @@ export function withSounds({ warmUp, blocks, setRest, coolDown }: Blocks, letter
 }
 
 function letterOf({ soundId }: Block): string {
-  if (soundId === undefined) return NO_OWN_SOUND;
-  return LETTERS[BLOCK_SOUND_IDS.find((id) => id === soundId) ?? DEFAULT_SOUND];
+  return soundId === undefined ? NO_OWN_SOUND : LETTERS[knownSound(soundId)];
 }

@@ -1,6 +1,6 @@
 import { type Appearance, DEFAULT_APPEARANCE, type HexColor } from './appearance';
 import { soundLetters } from './link-sounds';
-import type { Block, Routine } from './routine';
+import { type Block, type Routine, withoutUnusedRest } from './routine';
 import type { Countdown } from './run-schema';
 import { progressAt } from './schedule';
 import { DAY_MS, type EpochMs } from './time';
@@ -22,12 +22,11 @@ export function linkFragment(
   const position = positionFields(run, now);
   if (!position) return undefined;
 
-  const hasSets = run.routine.sets > 1;
-  const routine = hasSets ? run.routine : { ...run.routine, setRest: undefined };
+  const routine = withoutUnusedRest(run.routine);
   const isReady = run.progress.status === 'idle';
   return encode([
     // A viewer that knows only version 1 would show these wrongly, so it must refuse them.
-    ['v', hasSets || routine.waitsForTap || isReady ? 2 : 1],
+    ['v', routine.sets > 1 || routine.waitsForTap || isReady ? 2 : 1],
     ['nm', run.name, ''],
     ...appearanceFields(appearance),
     ...routineFields(routine),
@@ -70,8 +69,9 @@ function positionFields(run: Countdown, now: EpochMs): Field[] | undefined {
   if (progress.status === 'finished') return undefined;
   if (progress.status === 'idle') return [['st', 'ready']];
 
-  // While a phase runs, `t` is its start and not `now`, so that the QR code holds still. If added
-  // minutes have made the phase longer than the 24 hours that `r` allows, `t` is 24 hours before its end.
+  // While a phase runs, `t` is its start and not `now`, so that the QR code holds still. Added
+  // minutes can make a phase longer than the 24 hours that `r` allows. `t` is then 24 hours before
+  // its end.
   const isPaused = progress.status === 'paused';
   const at = isPaused ? now : Math.max(progress.startedAt, progress.endsAt - DAY_MS);
   const leftMs = isPaused ? progress.pausedRemainingMs : progress.endsAt - at;

@@ -1,6 +1,6 @@
 import type { EndBehaviour } from './appearance';
 import { type Phase, phaseAt, phaseLabel } from './routine';
-import { currentPhaseIndex, elapsedMs, remainingMs, type RunStatus } from './run';
+import { currentPhaseIndex, elapsedMs, remainingMs, type RunStatus, stopwatchZeroAt } from './run';
 import type { Countdown, Run, Stopwatch } from './run-schema';
 import { progressAt } from './schedule';
 import { type EpochMs, formatTime, HOUR_MS, SECOND_MS } from './time';
@@ -65,9 +65,8 @@ function overtimeCount(finishedAt: EpochMs, now: EpochMs): Count {
 
 /** A stopwatch rounds down. */
 function stopwatchCount(run: Stopwatch, now: EpochMs): Count {
-  const { progress } = run;
   const seconds = Math.floor(elapsedMs(run, now) / SECOND_MS);
-  if (progress.status !== 'running') return { status: progress.status, seconds };
-  const zeroAt = progress.startedAt - progress.elapsedMs;
+  const zeroAt = stopwatchZeroAt(run);
+  if (zeroAt === undefined) return { status: run.progress.status, seconds };
   return { status: 'running', seconds, changesAt: zeroAt + (seconds + 1) * SECOND_MS };
 }

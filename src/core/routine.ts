@@ -31,6 +31,8 @@ export type Routine = {
   warningsSec: number[];
 };
 
+export type RoutineBlocks = Pick<Routine, 'warmUp' | 'blocks' | 'setRest' | 'coolDown'>;
+
 /** With these options, a routine runs its blocks once, with a gap between them. */
 export const DEFAULT_ROUTINE_OPTIONS: Omit<Routine, 'blocks'> = {
   rounds: 1,
@@ -54,6 +56,16 @@ export interface Phase extends Block {
   round?: Ordinal;
   /** Only a repeated block has this, and only where there are several sets. */
   set?: Ordinal;
+}
+
+/** Each block once: the warm-up, the blocks of a round, the rest between sets and the cool-down. */
+export function allBlocks({ warmUp, blocks, setRest, coolDown }: RoutineBlocks): Block[] {
+  return [warmUp, ...blocks, setRest, coolDown].filter((block) => block !== undefined);
+}
+
+/** A routine of one set never reaches its rest between sets. */
+export function withoutUnusedRest(routine: Routine): Routine {
+  return routine.sets === 1 ? { ...routine, setRest: undefined } : routine;
 }
 
 // A routine can have over 17,000 phases, so nothing here lists them. Each answer is worked out from

@@ -47,6 +47,12 @@ export function elapsedMs({ progress }: Stopwatch, now: EpochMs): number {
   return progress.elapsedMs + Math.max(0, now - progress.startedAt);
 }
 
+/** The instant from which a running stopwatch counts. Each pause has moved it later. */
+export function stopwatchZeroAt(run: Run): EpochMs | undefined {
+  if (run.mode !== 'stopwatch' || run.progress.status !== 'running') return undefined;
+  return run.progress.startedAt - run.progress.elapsedMs;
+}
+
 /** Time left in the whole countdown. Gaps are counted, and waits for a tap are not. */
 export function totalRemainingMs(run: Countdown, now: EpochMs): number {
   const laterMs = totalMs(run.routine) - phaseEndMs(run.routine, currentPhaseIndex(run, now));

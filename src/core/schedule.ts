@@ -68,6 +68,11 @@ export function phasesAhead(run: Run, now: EpochMs, limit: number): ScheduledPha
   return phases;
 }
 
+/** The current phase of a running countdown. During a gap, it is the one that is about to start. */
+export function runningPhase(run: Run, now: EpochMs): ScheduledPhase | undefined {
+  return phasesAhead(run, now, 1)[0];
+}
+
 /** The phase after which a running countdown stops by itself, to finish or to wait for a tap. */
 export function lastPhaseAhead(run: Run, now: EpochMs): ScheduledPhase | undefined {
   if (run.mode === 'stopwatch') return undefined;

@@ -29,6 +29,11 @@ export function isProSound(soundId: string): boolean {
   return PRO_SOUND_IDS.some((id) => id === soundId);
 }
 
+/** A stored sound that no longer exists becomes the default one. */
+export function knownSound(soundId: string): BlockSoundId {
+  return BLOCK_SOUND_IDS.find((id) => id === soundId) ?? DEFAULT_SOUND;
+}
+
 /**
  * The sound at the end of a phase. Rising and falling announce what comes next, so neither marks
  * the finish, and only a repeated block can be announced as an effort.

@@ -8,10 +8,14 @@ export interface Warning {
   secondsLeft: number;
 }
 
+/** Puts warnings in the order in which they come, so the one with the most time left is first. */
+export function sortWarnings(warningsSec: number[]): number[] {
+  return [...warningsSec].sort((a, b) => b - a);
+}
+
 /** The warnings that apply to a phase, in the order in which they come. */
 export function warningsFor(routine: Routine, phase: Block): Warning[] {
-  return [...routine.warningsSec]
-    .sort((a, b) => b - a)
+  return sortWarnings(routine.warningsSec)
     .map((secondsLeft, index): Warning => ({
       level: index === 0 ? 'first' : 'second',
       secondsLeft,

@@ -1,4 +1,4 @@
-import type { Appearance } from '@/core/appearance';
+import type { Appearance, StyleChoice } from '@/core/appearance';
 
 import { composeScene, type SceneOptions } from './compose-scene';
 import type { FaceStyle } from './face-style';
@@ -24,8 +24,6 @@ const FIXED_STYLES = {
   sixteenSeg: sixteenSegment,
   crt,
 };
-
-type StyleChoice = Pick<Appearance, 'styleId' | 'dotWeight' | 'dotShape'>;
 
 /** Everything that a face shows at one instant, for a renderer that knows nothing of styles. */
 export function faceScene(

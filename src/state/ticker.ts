@@ -3,7 +3,7 @@ import { defaultTimer } from '@/core/modes';
 import { type Reading, readingAt } from '@/core/reading';
 import { GAP_MS, lengthMs, type Phase } from '@/core/routine';
 import type { Run } from '@/core/run-schema';
-import { phasesAhead, type ScheduledPhase } from '@/core/schedule';
+import { runningPhase, type ScheduledPhase } from '@/core/schedule';
 import { type EpochMs, SECOND_MS } from '@/core/time';
 import { warningsFor } from '@/core/warnings';
 
@@ -65,7 +65,7 @@ export function createTicker(context: Context, events: TickerEvents): Ticker {
     if (!isInFront(context)) return;
     if (boundary) events.onPhaseEnd(boundary);
 
-    const [phase] = phasesAhead(run, now, 1);
+    const phase = runningPhase(run, now);
     if (!phase || run.mode === 'stopwatch') return;
     const hasJustCome = (at: EpochMs): boolean => at > previousTickAt && at <= now;
     const hasJustShown = (seconds: number): boolean =>
@@ -83,7 +83,7 @@ export function createTicker(context: Context, events: TickerEvents): Ticker {
 
   function tickAfterAction(now: EpochMs): void {
     tick(now);
-    const [phase] = phasesAhead(getRun(context), now, 1);
+    const phase = runningPhase(getRun(context), now);
     const hasStartedPhase = phase?.startsAt === now && startsAtFullLength(phase);
     if (hasStartedPhase && isInFront(context)) events.onPhaseStart(phase);
   }

@@ -1,4 +1,5 @@
 import { isCount, LIMITS } from '@/core/limits';
+import { sortWarnings } from '@/core/warnings';
 
 // The picker has a field for each warning. A field holds a time left in seconds, zero for no
 // warning, or NaN while its text can't be read.
@@ -10,7 +11,7 @@ export function fieldsFor(warningsSec: number[]): number[] {
 /** The valid warnings, in the order in which they come. The same time twice is one warning. */
 export function warningsIn(fields: number[]): number[] {
   const valid = fields.filter((seconds) => isCount(seconds, LIMITS.maxBlockSec));
-  return [...new Set(valid)].sort((a, b) => b - a);
+  return sortWarnings([...new Set(valid)]);
 }
 
 /** The fields after a time is ticked or unticked. A third warning replaces the oldest. */

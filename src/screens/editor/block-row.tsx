@@ -10,7 +10,7 @@ import { DurationInput } from '@/ui/duration-input';
 import { RowError } from '@/ui/row-error';
 import { Text } from '@/ui/text';
 import { PlainInput } from '@/ui/text-field';
-import { SPACE } from '@/ui/theme';
+import { SPACE, TOUCH_TARGET } from '@/ui/theme';
 
 import { OwnSound } from './block-sound';
 import { durationProblem, nameProblem } from './problems';
@@ -105,6 +105,6 @@ const styles = StyleSheet.create({
     opacity: 0,
     paddingRight: SPACE.s,
     paddingVertical: SPACE.m,
-    minHeight: 44,
+    minHeight: TOUCH_TARGET,
   },
 });

@@ -4,7 +4,7 @@ import VolumeX from 'lucide-react-native/icons/volume-x';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { BLOCK_SOUND_IDS, type BlockSoundId, DEFAULT_SOUND } from '@/core/sounds';
+import { BLOCK_SOUND_IDS, type BlockSoundId, knownSound } from '@/core/sounds';
 import { getSoundChoice, playSound } from '@/state/feedback';
 import { useApp } from '@/state/use-app';
 import { Row } from '@/ui/row';
@@ -61,11 +61,6 @@ export function OwnSound({ soundId }: { soundId: string }): ReactNode {
       </Text>
     </View>
   );
-}
-
-/** A sound that no longer exists is played as the default one, so it is shown as that too. */
-function knownSound(soundId: string): BlockSoundId {
-  return BLOCK_SOUND_IDS.find((id) => id === soundId) ?? DEFAULT_SOUND;
 }
 
 const styles = StyleSheet.create({

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 
 import { formatTime } from '@/core/time';
+import { sortWarnings } from '@/core/warnings';
 import { Row } from '@/ui/row';
 import { Section } from '@/ui/section';
 import { WarningsPicker } from '@/ui/warnings-picker';
@@ -84,7 +85,7 @@ function WarningsRow({ form: { control } }: { form: TimerForm }): ReactNode {
   const sheet = useSheet();
   const { field } = useController({ control, name: 'routine.warningsSec' });
   const phaseSec = useWatch({ control, name: 'routine', compute: longestPhaseSec });
-  const times = [...field.value].sort((a, b) => b - a).map(formatTime);
+  const times = sortWarnings(field.value).map(formatTime);
   const unreachable = field.value.find((seconds) => seconds >= phaseSec);
   const time = formatTime(unreachable ?? 0);
 

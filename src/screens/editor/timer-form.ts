@@ -4,7 +4,7 @@ import { useForm, type UseFormReturn } from 'react-hook-form';
 import * as z from 'zod/mini';
 
 import { LIMITS } from '@/core/limits';
-import type { Routine } from '@/core/routine';
+import { withoutUnusedRest } from '@/core/routine';
 import { nameSchema } from '@/core/routine-schema';
 import { timerDraftSchema, type UnfinishedTimer } from '@/core/saved-timer';
 
@@ -32,8 +32,4 @@ export function useTimerForm(timer: UnfinishedTimer): TimerForm {
     defaultValues: { namesToAdd: '', ...timer, routine: { ...routine, setRest } },
     resolver: zodResolver(timerFormSchema),
   });
-}
-
-export function withoutUnusedRest(routine: Routine): Routine {
-  return routine.sets === 1 ? { ...routine, setRest: undefined } : routine;
 }

@@ -1,7 +1,7 @@
 import type { I18n } from '@lingui/core';
 import { msg } from '@lingui/core/macro';
 
-import { LIMITS } from '@/core/limits';
+import { fitsLength, LIMITS } from '@/core/limits';
 import type { Block } from '@/core/routine';
 import { blockSchema } from '@/core/routine-schema';
 
@@ -52,8 +52,8 @@ function nameOnLine(line: string): string {
 function namesProblem(blocks: Block[], blockCount: number, i18n: I18n): string | undefined {
   if (blocks.length === 0) return i18n._(PROBLEMS.nameMissing);
   if (blockCount + blocks.length > LIMITS.blocks) return i18n._(PROBLEMS.tooManyBlocks);
-  const name = blocks.find((block) => !blockSchema.shape.name.safeParse(block.name).success)?.name;
   const maxLength = LIMITS.blockNameLength;
+  const name = blocks.find((block) => !fitsLength(block.name, maxLength))?.name;
   return name && i18n._(msg`“${name}” has more than ${maxLength} characters.`);
 }
 

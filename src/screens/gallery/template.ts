@@ -1,7 +1,12 @@
 import type { I18n, MessageDescriptor } from '@lingui/core';
 
 import { BLOCK_COLORS, type BlockColor } from '@/core/block-colors';
-import { type Block, DEFAULT_ROUTINE_OPTIONS, type Routine } from '@/core/routine';
+import {
+  type Block,
+  DEFAULT_ROUTINE_OPTIONS,
+  type Routine,
+  type RoutineBlocks,
+} from '@/core/routine';
 import type { TimerDraft } from '@/core/saved-timer';
 import type { BlockSoundId } from '@/core/sounds';
 import { BLOCK_NAMES } from '@/words/block-names';
@@ -13,7 +18,7 @@ export type TemplateBlock = [
   soundAtEnd?: BlockSoundId,
 ];
 
-type RoutineOptions = Omit<Routine, 'warmUp' | 'blocks' | 'setRest' | 'coolDown'>;
+type RoutineOptions = Omit<Routine, keyof RoutineBlocks>;
 
 /** A gallery timer before it is translated. The options that it leaves out take their defaults. */
 export interface Template extends Partial<RoutineOptions> {

@@ -7,6 +7,7 @@ import { isSameTimer } from '@/core/modes';
 import { phaseCount } from '@/core/routine';
 import type { Countdown, Run } from '@/core/run-schema';
 import { formatTime } from '@/core/time';
+import { sortWarnings } from '@/core/warnings';
 import { useRecentTimers } from '@/state/recent-timers';
 import { RoutineBar } from '@/ui/routine-bar';
 import { RoutineTotal } from '@/ui/routine-total';
@@ -56,10 +57,7 @@ function RecentRow({ timer, isSelected, onPress }: RecentRowProps): ReactNode {
   const { t, i18n } = useLingui();
   const theme = useTheme();
   const { mode, routine } = timer;
-  const times = [...routine.warningsSec]
-    .sort((a, b) => b - a)
-    .map(formatTime)
-    .join(', ');
+  const times = sortWarnings(routine.warningsSec).map(formatTime).join(', ');
 
   return (
     <Pressable

@@ -15,7 +15,6 @@ import { useNow } from './use-now';
 
 const STRIPE_HEIGHT = 4;
 const MARKER_WIDTH = 2;
-/** What WCAG asks of a graphic. */
 
 interface Props {
   rect: Rect;

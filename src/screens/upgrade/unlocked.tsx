@@ -1,13 +1,12 @@
 import { useLingui } from '@lingui/react/macro';
-import { router } from 'expo-router';
 import { type ReactNode, useEffect } from 'react';
 
 import type { PurchaseToken } from '@/core/unlock-code';
 import { useApp } from '@/state/use-app';
 import { Button } from '@/ui/button';
+import { useCloseSheet } from '@/ui/close-button';
 import { Page } from '@/ui/page';
 import { SAMPLE_READINGS } from '@/ui/sample-readings';
-import { useTapGuard } from '@/ui/tap-guard';
 import { UnlockCode } from '@/ui/unlock-code';
 import { useAnnouncement } from '@/ui/use-announcement';
 
@@ -17,20 +16,13 @@ import { Hero, HeroFace } from './hero';
 export function Unlocked({ token }: { token: PurchaseToken }): ReactNode {
   const { purchase } = useApp();
   const { t } = useLingui();
-  const tapGuard = useTapGuard();
+  const close = useCloseSheet();
   const title = t`Pro is unlocked`;
 
   useEffect(() => {
     purchase.markCodeSeen();
   }, [purchase, token]);
   useAnnouncement(title);
-
-  function close(): void {
-    if (tapGuard.isOn()) return;
-    // A second tap would close the sheet beneath this one too.
-    tapGuard.start();
-    router.back();
-  }
 
   return (
     <Page title={t`Pro`}>

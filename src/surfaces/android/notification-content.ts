@@ -3,7 +3,7 @@ import { msg } from '@lingui/core/macro';
 
 import { phaseAfter, phaseLabel } from '@/core/routine';
 import type { Run, StampedRun } from '@/core/run-schema';
-import { phasesAhead } from '@/core/schedule';
+import { runningPhase } from '@/core/schedule';
 
 import type { SurfaceReading } from '../surface-reading';
 import { buttonLink } from './links';
@@ -41,7 +41,7 @@ export function notificationContent(
 
 function nextPhase(run: Run, { at, isOverview }: Redraw, i18n: I18n): string | undefined {
   if (run.mode === 'stopwatch' || isOverview) return undefined;
-  const [current] = phasesAhead(run, at, 1);
+  const current = runningPhase(run, at);
   const next = current && phaseAfter(run.routine, current);
   if (!next) return undefined;
   const phase = phaseLabel(next);

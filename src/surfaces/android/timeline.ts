@@ -1,11 +1,11 @@
 import { readingAt } from '@/core/reading';
 import { GAP_MS } from '@/core/routine';
+import { stopwatchZeroAt } from '@/core/run';
 import type { Run } from '@/core/run-schema';
-import { lastPhaseAhead, phasesAhead } from '@/core/schedule';
+import { lastPhaseAhead, runningPhase } from '@/core/schedule';
 import { type EpochMs, MINUTE_MS, SECOND_MS } from '@/core/time';
 
 import { proSettingsEndAt, type Snapshot } from '../snapshot';
-import { stopwatchZeroAt } from '../stopwatch';
 import type { Chronometer } from './plan';
 
 // A plan has fewer redraws than there are pending alerts, so its renewal also adds alerts in time.
@@ -66,7 +66,7 @@ function countAt(run: Run, at: EpochMs): Count {
     return { minutes, chronometer: { zeroAt, countsDown: false }, endsAt, endsPhase: false };
   }
 
-  const [phase] = phasesAhead(run, at, 1);
+  const phase = runningPhase(run, at);
   if (!phase) throw new Error('A countdown that changes by itself must be in a phase');
   const minutes = Math.ceil((phase.endsAt - Math.max(at, phase.startsAt)) / MINUTE_MS);
   const endsAt = phase.endsAt - (minutes - 1) * MINUTE_MS;

@@ -4,7 +4,7 @@ import type { Appearance } from '@/core/appearance';
 import { lengthMs, phaseAt } from '@/core/routine';
 import { advance } from '@/core/run';
 import type { Run } from '@/core/run-schema';
-import { phasesAhead } from '@/core/schedule';
+import { runningPhase } from '@/core/schedule';
 import { type EpochMs, SECOND_MS } from '@/core/time';
 
 import { settingsAt, type Snapshot } from '../snapshot';
@@ -61,7 +61,7 @@ export function activityPlan(
 /** The current phase and then what follows it. The cards stay the same throughout the phase. */
 function phaseContent(snapshot: Snapshot, now: EpochMs, i18n: I18n): ActivityContent {
   const { run } = snapshot;
-  const [phase] = phasesAhead(run, now, 1);
+  const phase = runningPhase(run, now);
   const fresh = phaseCard(run, phase?.startsAt ?? now, appearanceAt(snapshot, now), i18n);
 
   const changesAt = phase?.endsAt ?? stopwatchWidensAt(run, now)[0];

@@ -1,9 +1,9 @@
 import { lengthMs, phaseCount, totalMs } from '@/core/routine';
+import { stopwatchZeroAt } from '@/core/run';
 import type { Run } from '@/core/run-schema';
-import { lastPhaseAhead, phasesAhead } from '@/core/schedule';
+import { lastPhaseAhead, runningPhase } from '@/core/schedule';
 import { DAY_MS, type EpochMs, HOUR_MS } from '@/core/time';
 
-import { stopwatchZeroAt } from '../stopwatch';
 import type { Ticking } from './digits';
 
 /** The system's count needs an end, even when it counts up. */
@@ -16,7 +16,7 @@ export function currentTicking(run: Run, at: EpochMs): Ticking | undefined {
   if (zeroAt !== undefined) {
     return { from: zeroAt, to: zeroAt + STOPWATCH_RANGE_MS, countsDown: false };
   }
-  const [phase] = phasesAhead(run, at, 1);
+  const phase = runningPhase(run, at);
   return phase && countdown(phase.startsAt, phase.endsAt, lengthMs(phase));
 }
 
@@ -26,7 +26,7 @@ export function wholeRunTicking(run: Run, at: EpochMs): Ticking | undefined {
   const { routine } = run;
   if (routine.waitsForTap || phaseCount(routine) === 1) return undefined;
 
-  const [phase] = phasesAhead(run, at, 1);
+  const phase = runningPhase(run, at);
   const last = lastPhaseAhead(run, at);
   return phase && last && countdown(phase.startsAt, last.endsAt, totalMs(routine));
 }
