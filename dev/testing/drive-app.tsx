@@ -7,7 +7,7 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 
 import { Root } from '@/root';
 import { type App, launchApp } from '@/state/app';
-import { DOUBLE_TAP_MS } from '@/ui/double-tap';
+import { DOUBLE_TAP_MS } from '@/state/tap-guard';
 
 import { POMODORO } from './timers';
 import { createPhone, type Phone } from '../stand-ins/phone';

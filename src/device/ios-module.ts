@@ -9,7 +9,7 @@ export interface IosModule {
   show(plan: string): Promise<void>;
   addListener(event: 'onRunChanged', listener: () => void): void;
 
-  /** Whether the media volume is at zero. iOS can miss a change made while the app was behind. */
+  /** Whether the media volume is at zero. iOS can miss a change made in the background. */
   isMediaMuted(): boolean;
 
   alarmPermission(): Promise<Permission | 'unavailable'>;

@@ -5,7 +5,7 @@ import type { AppState } from '@/services/system';
 
 /**
  * In front, the app plays the sound itself, so a notification sounds only if the app is muted.
- * Android also calls this handler from behind, while a tile's command is running.
+ * Android also calls this handler in the background, while a tile's command is running.
  */
 export function silenceNotificationsInFront(
   { isInFront }: Pick<AppState, 'isInFront'>,

@@ -4,7 +4,7 @@ import type { Alert } from '@/surfaces/alerts';
 
 export type Permission = 'granted' | 'askable' | 'denied';
 
-/** The alerts that the system gives while the app is behind. */
+/** The alerts that the system gives while the app is in the background. */
 export interface Notifications {
   permission(): Promise<Permission>;
   askPermission(): Promise<void>;

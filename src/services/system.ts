@@ -7,7 +7,7 @@ export interface Clock {
   wakeAfter(delayMs: number, wake: () => void): Cancel;
 }
 
-/** In front, the app sounds its own alerts. Behind, the system does. */
+/** In front, the app sounds its own alerts. In the background, the system does. */
 export interface AppState {
   isInFront(): boolean;
   /** When the process began, which is some time before the JavaScript does. */

@@ -27,7 +27,7 @@ export interface Alerts {
 /** True when the last scheduling failed or wasn't permitted. It is stored, to outlive a kill. */
 const areAlertsMissing = storedValue('areAlertsMissing', false);
 
-/** Keeps the pending notifications those of the present run. */
+/** Keeps the pending notifications in step with the run. */
 export function startAlertUpdates(context: Context): Alerts {
   const { notifications, clock, log } = context.services;
   const enqueue = createQueue();

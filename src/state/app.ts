@@ -13,7 +13,7 @@ import { startIconUpdates } from './icon';
 import { getStateStatus, isStateLoaded, onStateStatusChange } from './load';
 import { updateLocale } from './locale';
 import { createPurchaseActions, type PurchaseActions } from './purchase';
-import { watchPurchase } from './purchase-checks';
+import { startPurchaseChecks } from './purchase-checks';
 import { createRinger } from './ringer';
 import {
   adoptOutsideRun,
@@ -27,10 +27,10 @@ import { onSettingsChange } from './settings';
 import { startSurfaceUpdates } from './surfaces';
 import { createTicker } from './ticker';
 import { createTickerSounds } from './ticker-sounds';
-import { syncFirstLaunch, updateTrial, watchTrial } from './trial';
+import { syncFirstLaunch, updateTrial, startTrialUpdates } from './trial';
 import { reportUnreadableData } from './unreadable-data';
 
-/** The whole app but for its screens. It lives as long as the process, with or without them. */
+/** The app without its screens. It lives as long as the process, even when no screen is shown. */
 export interface App extends Context {
   run: RunActions;
   purchase: PurchaseActions;
@@ -64,12 +64,12 @@ export async function launchApp(services: Services): Promise<App> {
     updateDisplay: startDisplayUpdates(context),
     updateIcon: startIconUpdates(context),
   };
-  watchTrial(context);
-  watchPurchase(context);
+  startTrialUpdates(context);
+  startPurchaseChecks(context);
 
   let inFrontSince = appState.launchedAt();
 
-  /** Takes in all that may have changed while the app was closed or behind. */
+  /** Picks up whatever has changed while the app was closed or in the background. */
   function catchUp(): void {
     updateTrial(context);
     updateLocale(context);

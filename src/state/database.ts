@@ -20,7 +20,9 @@ export interface Database {
   loadTimers(): Promise<boolean>;
 }
 
-const timersStatus = sessionValue<'loading' | 'failed' | 'loaded'>('timersStatus', 'loading');
+export type TimersStatus = 'loading' | 'failed' | 'loaded';
+
+const timersStatus = sessionValue<TimersStatus>('timersStatus', 'loading');
 
 export const useTimersStatus = timersStatus.use;
 
@@ -53,6 +55,7 @@ export function createDatabase(context: Context): Database {
       for (const [id, text] of unchanged) loadTimerRow(context, id, text);
       timersStatus.set(context, rows ? 'loaded' : 'failed');
     });
+    // Loading a row marks it as changed, as any other write does.
     for (const [id] of unchanged) unsavedIds.timers.delete(id);
     return rows !== undefined;
   }

@@ -14,13 +14,14 @@ export function startDisplayUpdates(context: Context): () => Promise<boolean> {
   const { clock, display, power } = context.services;
   const enqueue = createQueuedAttempt(context, 'display');
   const release = createTimeout(context);
-  /** When the run last stopped by itself, to finish or to wait for a tap. */
-  let stoppedAt = 0;
+  /** When the run last passed a boundary, or 0 if the person has changed it since. */
+  let advancedAt = 0;
 
   function awakeUntil(): EpochMs {
     const { progress } = getRun(context);
     if (progress.status === 'running') return Infinity;
-    if (progress.status !== 'finished') return stoppedAt + MINUTE_MS;
+    // A wait for a tap keeps the screen on for a minute. A pause lets it go at once.
+    if (progress.status !== 'finished') return advancedAt + MINUTE_MS;
     const isOvertime = getSettings(context).endBehaviour === 'overtime';
     return progress.finishedAt + (isOvertime ? MAX_OVERTIME_MS : MINUTE_MS);
   }
@@ -41,7 +42,7 @@ export function startDisplayUpdates(context: Context): () => Promise<boolean> {
   const updateDisplay = (): Promise<boolean> => enqueue(applySettings);
 
   onRunChange(context, (hasAdvanced) => {
-    stoppedAt = hasAdvanced ? clock.now() : 0;
+    advancedAt = hasAdvanced ? clock.now() : 0;
     void updateDisplay();
   });
   onRingingChange(context, updateDisplay);

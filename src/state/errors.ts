@@ -19,7 +19,8 @@ export type AppError =
   | 'display'
   | 'icon'
   | 'surfaces'
-  | 'open';
+  /** Sharing, copying, or opening the system's settings. */
+  | 'systemAction';
 
 const errors = sessionValue<AppError[]>('errors', []);
 
@@ -27,15 +28,14 @@ export const getErrors = errors.get;
 export const useErrors = errors.use;
 
 export function reportError(context: Context, error: AppError): void {
-  errors.set(context, [...new Set([...errors.get(context), error])]);
+  errors.update(context, (all) => [...new Set([...all, error])]);
 }
 
 export function dismissError(context: Context, error: AppError): void {
-  const others = errors.get(context).filter((other) => other !== error);
-  errors.set(context, others);
+  errors.update(context, (all) => all.filter((other) => other !== error));
 }
 
-/** Reports the error if the task fails, and dismisses it if it works. Resolves to true if it worked. */
+/** Reports the error if the task fails, and dismisses it if not. Resolves to whether it worked. */
 export async function attempt(
   context: Context,
   error: AppError,

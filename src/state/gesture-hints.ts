@@ -10,5 +10,5 @@ const usedGestures = storedValue('usedGestures', []);
 export const useUsedGestures = usedGestures.use;
 
 export function markGestureUsed(context: Context, gesture: Gesture): void {
-  usedGestures.set(context, [...new Set([...usedGestures.get(context), gesture])]);
+  usedGestures.update(context, (used) => [...new Set([...used, gesture])]);
 }

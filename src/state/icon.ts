@@ -8,7 +8,7 @@ import { getIsPro } from './pro';
 import { getRun, onRunChange } from './run';
 import { getSettings, onSettingsChange } from './settings';
 
-/** Keeps the app's icon the one in effect, and returns the function that updates it. */
+/** Keeps the app's icon in step with the settings, and returns the function that updates it. */
 export function startIconUpdates(context: Context): () => Promise<boolean> {
   const { appIcon, clock } = context.services;
   const enqueue = createQueuedAttempt(context, 'icon');

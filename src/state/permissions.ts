@@ -66,6 +66,6 @@ export async function askForPermission(context: Context): Promise<boolean> {
   if (!kind || !isInFront(context)) return false;
 
   await (kind === 'alarms' ? system.askAlarmPermission() : system.askPermission());
-  asked.set(context, [...asked.get(context), kind]);
+  asked.update(context, (kinds) => [...kinds, kind]);
   return true;
 }

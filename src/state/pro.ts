@@ -1,15 +1,15 @@
 import { hasPro } from '@/core/pro';
 
 import type { Context } from './context';
-import { getPurchase, onPurchaseChange, usePurchase } from './purchase';
+import { getIsPaid, onPurchaseChange, useIsPaid } from './purchase';
 import { getTrialDaysLeft, onTrialDaysChange, useTrialDaysLeft } from './trial';
 
 export function getIsPro(context: Context): boolean {
-  return hasPro(getPurchase(context).status === 'paid', getTrialDaysLeft(context));
+  return hasPro(getIsPaid(context), getTrialDaysLeft(context));
 }
 
 export function useIsPro(): boolean {
-  return hasPro(usePurchase().status === 'paid', useTrialDaysLeft());
+  return hasPro(useIsPaid(), useTrialDaysLeft());
 }
 
 /** Listens for a payment, a refund, and a change in the trial's days. */

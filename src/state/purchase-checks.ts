@@ -20,7 +20,7 @@ const LONGEST_RETRY_MS = MINUTE_MS;
  * Checks the purchase with the store when the app comes to the front. An expected payment is
  * checked each time, and a paid code at launch and then daily.
  */
-export function watchPurchase(context: Context): void {
+export function startPurchaseChecks(context: Context): void {
   const { clock, log } = context.services;
   const retry = createTimeout(context);
   let request = new AbortController();

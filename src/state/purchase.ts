@@ -29,6 +29,8 @@ const purchase = storedValue('purchase', NO_PURCHASE);
 export const getPurchase = purchase.get;
 export const usePurchase = purchase.use;
 export const onPurchaseChange = purchase.onChange;
+export const getIsPaid = (context: Context): boolean => purchase.get(context).status === 'paid';
+export const useIsPaid = (): boolean => purchase.use().status === 'paid';
 
 /**
  * `syncState` loads the stored state if that has failed so far, and saves it. Buying and restoring
@@ -52,7 +54,7 @@ export function createPurchaseActions(
     const { token } = ordered.order;
     const answer = await entitlements.purchase(token, signal);
     if (answer.purchased) {
-      purchase.set(context, applyAnswer(purchase.get(context), token, answer, clock.now()));
+      purchase.update(context, (current) => applyAnswer(current, token, answer, clock.now()));
       return 'unlocked';
     }
 
@@ -64,10 +66,10 @@ export function createPurchaseActions(
   }
 
   async function goToCheckout(url: string): Promise<BuyOutcome> {
-    purchase.set(context, openCheckout(purchase.get(context), clock.now()));
+    purchase.update(context, (current) => openCheckout(current, clock.now()));
     await syncState();
     // A check may have found the payment since Buy was tapped.
-    if (purchase.get(context).status === 'paid') return 'unlocked';
+    if (getIsPaid(context)) return 'unlocked';
     await browser.open(url);
     return 'checkoutOpened';
   }
@@ -80,14 +82,14 @@ export function createPurchaseActions(
 
     const answer = await entitlements.restore(token, signal);
     if (!answer.purchased) return answer.refunded ? 'refunded' : 'notPaid';
-    purchase.set(context, restoreCode(purchase.get(context), token, clock.now()));
+    purchase.update(context, (current) => restoreCode(current, token, clock.now()));
     return paidToken(purchase.get(context)) === previousToken ? 'alreadyUnlocked' : 'unlocked';
   }
 
   return {
     buy,
     restore,
-    markCodeSeen: () => purchase.set(context, markCodeSeen(purchase.get(context))),
+    markCodeSeen: () => purchase.update(context, markCodeSeen),
   };
 }
 

@@ -9,14 +9,16 @@ export function createQueue<T = void>(): (task: Task<T>) => Promise<T> {
   let last: Promise<unknown> = Promise.resolve();
 
   return function enqueue(task) {
-    const result =
-      waiting.get(task) ??
-      last.then(() => {
-        waiting.delete(task);
-        return task();
-      });
+    const pending = waiting.get(task);
+    if (pending) return pending;
+
+    const result = last.then(() => {
+      waiting.delete(task);
+      return task();
+    });
     waiting.set(task, result);
-    last = Promise.allSettled([last, result]).then(() => undefined);
+    // A task's failure goes to its caller, and doesn't stop the tasks after it.
+    last = Promise.allSettled([result]);
     return result;
   };
 }

@@ -25,7 +25,7 @@ export function rememberTimer(context: Context, timer: Run): void {
   const minutes = blocksTotalSec(timer.routine) / 60;
   if (timer.mode === 'preset') return lastPresetMinutes.set(context, minutes);
 
-  // A voice can ask for 30 seconds, which the wheel doesn't offer.
+  // A voice action can ask for 30 seconds, which the wheel doesn't offer.
   const fitsWheel = timer.mode === 'custom' && minutes >= MIN_CUSTOM_MINUTES;
   if (fitsWheel) lastCustomMinutes.set(context, minutes);
   const others = recentTimers.get(context).filter((other) => !isSameTimer(other, timer));

@@ -12,7 +12,7 @@ import { createTimeout } from './timeout';
 const REPEAT_MS = 3 * SECOND_MS;
 const MAX_RINGING_MS = 2 * MINUTE_MS;
 
-/** "Ring until stopped", while the app is in front. Behind, the system rings. */
+/** "Ring until stopped", while the app is in front. In the background, the system rings. */
 export interface Ringer {
   start(finish: Boundary): void;
   stop(): void;

@@ -10,7 +10,7 @@ import type { Context } from './context';
 import { reportError } from './errors';
 import { rememberTimer } from './recent-timers';
 import { getSettings } from './settings';
-import { forgetLinkToOtherTimer } from './shared-link';
+import { forgetLinkToOtherTimer } from './shared-run';
 import { sessionValue, storedValue } from './store';
 import { clearUndoHistory, createUndoHistory, type UndoableAction } from './undo';
 
@@ -49,7 +49,7 @@ export function onRunChange(context: Context, listener: (hasAdvanced: boolean) =
 
 export function createRunActions(
   context: Context,
-  ticker: Record<'tick' | 'tickAfterAction', (now: EpochMs) => void>,
+  ticker: { tick(now: EpochMs): void; tickAfterAction(now: EpochMs): void },
 ): RunActions {
   const undoHistory = createUndoHistory(context);
 
@@ -104,8 +104,7 @@ export function createRunActions(
 
 /** Stores how far the run has come, so that the boundary that it has passed is dealt with once. */
 export function advanceRun(context: Context, now: EpochMs): void {
-  const { run, changedAt } = stampedRun.get(context);
-  stampedRun.set(context, { run: transitions.advance(run, now), changedAt });
+  refreshRun(context, transitions.advance(getRun(context), now));
 }
 
 /** Takes over the surfaces' run when a voice action or a control has changed it since. */
@@ -124,8 +123,7 @@ export function adoptOutsideRun(context: Context): void {
 }
 
 export function reloadIdleTimer(context: Context): void {
-  const { run, changedAt } = stampedRun.get(context);
-  stampedRun.set(context, { run: withLatestTimer(context, run), changedAt });
+  refreshRun(context, getRun(context));
 }
 
 /** Follows a saved timer that was edited. With no `edited` timer, it was deleted. */
@@ -135,12 +133,12 @@ export function updateRunSource(context: Context, id: string, edited?: Countdown
   editedTimer.set(context, { id, timer: edited ?? defaultTimer() });
 }
 
-/** A finish is only stored once it has been on screen. Overtime that still counts is kept. */
+/** Resets a stored finish, which the person has already seen. Overtime that still counts is kept. */
 export function clearSeenFinish(context: Context): void {
-  const { run, changedAt } = stampedRun.get(context);
+  const run = getRun(context);
   const reading = readingAt(run, context.services.clock.now(), getSettings(context).endBehaviour);
   if (run.progress.status !== 'finished' || reading.changesAt !== undefined) return;
-  stampedRun.set(context, { run: withLatestTimer(context, transitions.reset(run)), changedAt });
+  refreshRun(context, transitions.reset(run));
 }
 
 /** Stores a change that the person made. */
@@ -149,6 +147,12 @@ function changeRun(context: Context, run: Run, now: EpochMs): void {
   const isUsed = run.progress.status !== 'idle' || previous.run.progress.status !== 'idle';
   if (isUsed) usedSinceLaunch.set(context, true);
   stampedRun.set(context, transitions.stamp(withLatestTimer(context, run), previous, now));
+}
+
+/** Stores a change that came about by itself. It keeps the time of the person's last change. */
+function refreshRun(context: Context, run: Run): void {
+  const { changedAt } = stampedRun.get(context);
+  stampedRun.set(context, { run: withLatestTimer(context, run), changedAt });
 }
 
 function recordChoice(context: Context, timer: Run): void {

@@ -5,7 +5,7 @@ import { phasedTimer } from '@/core/modes';
 import { type SavedTimer, savedTimerSchema, type TimerDraft, unusedName } from '@/core/saved-timer';
 
 import type { Context } from './context';
-import { discardEditorDraft } from './editor-draft';
+import { discardEditorDraft } from './editor-drafts';
 import { updateRecentTimer } from './recent-timers';
 import { updateRunSource } from './run';
 

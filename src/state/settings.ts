@@ -11,15 +11,15 @@ const chosenSettings = storedValue('settings', DEFAULT_SETTINGS);
 
 export const getChosenSettings = chosenSettings.get;
 
-/** The settings in effect: the chosen ones, less those that need Pro when there is none. */
+/** The settings in effect. Without Pro, each choice that needs it falls back to its default. */
 export function getSettings(context: Context): Settings {
   return settingsInEffect(chosenSettings.get(context), getIsPro(context));
 }
 
 export function useSettings(): Settings {
   const chosen = chosenSettings.use();
-  const hasPro = useIsPro();
-  return useMemo(() => settingsInEffect(chosen, hasPro), [chosen, hasPro]);
+  const isPro = useIsPro();
+  return useMemo(() => settingsInEffect(chosen, isPro), [chosen, isPro]);
 }
 
 export function onSettingsChange(context: Context, listener: () => void): void {
@@ -28,7 +28,7 @@ export function onSettingsChange(context: Context, listener: () => void): void {
 }
 
 export function changeSettings(context: Context, change: Partial<Settings>): void {
-  chosenSettings.set(context, { ...chosenSettings.get(context), ...change });
+  chosenSettings.update(context, (chosen) => ({ ...chosen, ...change }));
 }
 
 /** Stores what the person picked in Settings, so that it shows now and after a purchase. */

@@ -3,7 +3,7 @@ import type { Snapshot } from '@/surfaces/snapshot';
 
 import type { Context } from './context';
 import { getLocale } from './locale';
-import { getPurchase } from './purchase';
+import { getIsPaid } from './purchase';
 import { getLastPresetMinutes } from './recent-timers';
 import { getStampedRun } from './run';
 import { getChosenSettings } from './settings';
@@ -14,7 +14,7 @@ export function getSnapshot(context: Context): Snapshot {
     ...getStampedRun(context),
     chosenSettings: getChosenSettings(context),
     trial: getTrial(context) ?? beginTrial(context.services.clock.now()),
-    purchased: getPurchase(context).status === 'paid',
+    purchased: getIsPaid(context),
     locale: getLocale(context),
     lastPresetMinutes: getLastPresetMinutes(context),
   };

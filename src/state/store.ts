@@ -9,6 +9,7 @@ interface StoreValue<T> {
   /** TinyBase gives a new object at each call, so never compare two by reference. */
   get(context: Context): T;
   set(context: Context, value: T): void;
+  update(context: Context, change: (value: T) => T): void;
   use(): T;
   onChange(context: Context, listener: (value: T, previous: T) => void): void;
 }
@@ -28,9 +29,18 @@ export function sessionValue<T>(id: string, initial: T): StoreValue<T> {
 
 function storeValue<T>(table: string, id: string, initial: T): StoreValue<T> {
   const typed = (cell: unknown): T => (cell === undefined ? initial : (cell as T));
+  function get({ store }: Context): T {
+    return typed(store.getCell(table, id, 'value'));
+  }
+
+  function set({ store }: Context, value: T): void {
+    store.setCell(table, id, 'value', value as Cell);
+  }
+
   return {
-    get: ({ store }) => typed(store.getCell(table, id, 'value')),
-    set: ({ store }, value) => store.setCell(table, id, 'value', value as Cell),
+    get,
+    set,
+    update: (context, change) => set(context, change(get(context))),
     use: () => typed(useCell(table, id, 'value')),
     onChange({ store }, listener) {
       store.addCellListener(table, id, 'value', (_store, _table, _id, _cell, value, previous) => {

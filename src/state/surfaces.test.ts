@@ -3,7 +3,7 @@ import { pause, start } from '@/core/run';
 
 import { getRun } from './run';
 import { changeSettings } from './settings';
-import { getSharedRun, markRunShared } from './shared-link';
+import { getSharedRun, markRunShared } from './shared-run';
 import { getReading } from './ticker';
 import { createPhone } from '../../dev/stand-ins/phone';
 import { launch, launchAndStart, pass } from '../../dev/testing/launch';

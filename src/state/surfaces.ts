@@ -19,6 +19,7 @@ export function startSurfaceUpdates(context: Context): () => Promise<boolean> {
     isUpToDate = true;
   }
 
+  /** After a failed update, even surfaces that follow a run by themselves must be given it again. */
   async function showNextPhase(): Promise<void> {
     await (isUpToDate ? surfaces.showNextPhase?.(getSnapshot(context)) : showRun());
   }

@@ -42,7 +42,7 @@ export function createTicker(context: Context, events: TickerEvents): Ticker {
   let lastTickAt = 0;
 
   /** The store parses the run at each read, so a tick reads it once and passes it here. */
-  function catchUp(run: Run, now: EpochMs): Boundary | undefined {
+  function advanceTo(run: Run, now: EpochMs): Boundary | undefined {
     const boundary = isInFront(context) ? boundaryPassed(run, now) : undefined;
     if (boundary) advanceRun(context, now);
     const reading = readingAt(run, now, getSettings(context).endBehaviour);
@@ -54,14 +54,14 @@ export function createTicker(context: Context, events: TickerEvents): Ticker {
 
   function scheduleNextTick({ changesAt }: Reading, now: EpochMs): void {
     if (changesAt === undefined || !isInFront(context)) return nextTick.clear();
-    // Only a clock that was set back asks for a longer sleep, and it may be put right again.
+    // A reading lasts longer than a gap only if the clock was set back, and that may be corrected.
     nextTick.set(Math.min(changesAt - now, GAP_MS), () => tick(context.services.clock.now()));
   }
 
   function tick(now: EpochMs): void {
     const previousTickAt = lastTickAt;
     const run = getRun(context);
-    const boundary = catchUp(run, now);
+    const boundary = advanceTo(run, now);
     if (!isInFront(context)) return;
     if (boundary) events.onPhaseEnd(boundary);
 
@@ -88,7 +88,7 @@ export function createTicker(context: Context, events: TickerEvents): Ticker {
     if (hasStartedPhase && isInFront(context)) events.onPhaseStart(phase);
   }
 
-  return { tick, tickSilently: (now) => catchUp(getRun(context), now), tickAfterAction };
+  return { tick, tickSilently: (now) => advanceTo(getRun(context), now), tickAfterAction };
 }
 
 /** False for a phase that was resumed partway through. */

@@ -45,7 +45,7 @@ export async function syncFirstLaunch(context: Context): Promise<void> {
 }
 
 /** Counts the trial's days down, and ends it on time, while the app lies open and untouched. */
-export function watchTrial(context: Context): void {
+export function startTrialUpdates(context: Context): void {
   const { clock, log } = context.services;
   const timeout = createTimeout(context);
 

@@ -8,6 +8,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useAnnouncement } from '@/hooks/use-announcement';
 import type { App } from '@/state/app';
 import { type AppError, dismissError, useErrors } from '@/state/errors';
 import { useApp } from '@/state/use-app';
@@ -16,7 +17,6 @@ import { IconButton } from './icon-button';
 import { useTapGuard } from './tap-guard';
 import { Text } from './text';
 import { RADIUS, SPACE, useTheme } from './theme';
-import { useAnnouncement } from './use-announcement';
 
 const MESSAGES: Record<AppError, MessageDescriptor> = {
   load: msg`Your saved data couldn’t be opened. It is untouched, and the app keeps trying. Until then, changes won’t be kept.`,
@@ -34,7 +34,7 @@ const MESSAGES: Record<AppError, MessageDescriptor> = {
   display: msg`The screen settings couldn’t be applied.`,
   icon: msg`The app icon couldn’t be changed.`,
   surfaces: msg`The lock screen and widgets couldn’t be updated.`,
-  open: msg`That didn’t work. Please try again.`,
+  systemAction: msg`That didn’t work. Please try again.`,
 };
 
 function retriesOf(app: App): Partial<Record<AppError, () => void>> {

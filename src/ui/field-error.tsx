@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { useAnnouncement } from '@/hooks/use-announcement';
+
 import { Text } from './text';
 import { SPACE } from './theme';
-import { useAnnouncement } from './use-announcement';
 
 /** What is wrong with the field beside it. A screen reader says it as it appears. */
 export function FieldError({ message }: { message: string }): ReactNode {

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useFontScale } from '@/hooks/use-font-scale';
+
 import { PlainInput, type TextFieldProps } from './text-field';
 import { TOUCH_TARGET, useTheme } from './theme';
-import { useFontScale } from './use-font-scale';
 
 const DIGIT_WIDTH = 10.5;
 /** How much of the unused width lies to the left of the digits. */

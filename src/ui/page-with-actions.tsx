@@ -3,9 +3,10 @@ import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useIsSideways } from '@/hooks/use-is-sideways';
+
 import { usePageStyle } from './page';
 import { SPACE, useTheme } from './theme';
-import { useIsSideways } from './use-is-sideways';
 
 interface Props {
   title: string;

@@ -1,8 +1,10 @@
 import type { ComponentPropsWithRef, ReactNode } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 
+import { MAX_FONT_SCALE } from '@/hooks/use-font-scale';
+
 import { FieldError } from './field-error';
-import { MAX_FONT_SCALE, Text } from './text';
+import { Text } from './text';
 import { SPACE, TOUCH_TARGET, useTheme } from './theme';
 
 export interface TextFieldProps extends ComponentPropsWithRef<typeof TextInput> {

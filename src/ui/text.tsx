@@ -1,15 +1,14 @@
 import type { ReactNode } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
 
+import { MAX_FONT_SCALE } from '@/hooks/use-font-scale';
+
 import { useTheme } from './theme';
 
 interface Props extends TextProps {
   variant?: keyof typeof variants;
   tone?: 'text' | 'secondary' | 'accent' | 'onAccent' | 'danger';
 }
-
-/** The 200 % that WCAG asks for. Any larger, and a German word no longer fits a phone's line. */
-export const MAX_FONT_SCALE = 2;
 
 export function Text({ variant = 'body', tone = 'text', style, ...rest }: Props): ReactNode {
   const theme = useTheme();

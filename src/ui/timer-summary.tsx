@@ -2,12 +2,12 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { TimerDraft } from '@/core/saved-timer';
+import { useFontScale } from '@/hooks/use-font-scale';
 
 import { RoutineBar } from './routine-bar';
 import { RoutineTotal } from './routine-total';
 import { Text } from './text';
 import { SPACE } from './theme';
-import { useFontScale } from './use-font-scale';
 
 /** With less room than this for the name, the total moves to a line of its own. */
 const MIN_NAME_WIDTH = 140;

@@ -38,13 +38,13 @@ export function UnlockCode({ token }: { token: PurchaseToken }): ReactNode {
         icon={Share}
         tone="accent"
         title={t`Save code`}
-        onPress={() => attempt(app, 'open', () => services.sharing.share(code))}
+        onPress={() => attempt(app, 'systemAction', () => services.sharing.share(code))}
       />
       <Row
         icon={isCopied ? Check : Copy}
         tone="accent"
         title={isCopied ? t`Copied` : t`Copy code`}
-        onPress={() => attempt(app, 'open', copy)}
+        onPress={() => attempt(app, 'systemAction', copy)}
       />
     </Section>
   );

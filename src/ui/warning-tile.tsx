@@ -3,11 +3,11 @@ import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
 import { formatTime } from '@/core/time';
+import { useFontScale } from '@/hooks/use-font-scale';
 import { durationInWords } from '@/words/durations';
 
 import { Text } from './text';
 import { PRESSED_OPACITY, TOUCH_TARGET, useTheme } from './theme';
-import { useFontScale } from './use-font-scale';
 
 const TEXT_ON_WARNING = '#111114';
 const COLUMNS = 5;

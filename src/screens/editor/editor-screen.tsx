@@ -3,11 +3,11 @@ import { Redirect, Stack, useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 
 import { UPGRADE_FOR_EDITOR } from '@/hooks/use-editor-gate';
-import { getEditorDrafts } from '@/state/editor-draft';
+import { useLoadTimers } from '@/hooks/use-load-timers';
+import { getEditorDrafts } from '@/state/editor-drafts';
 import { getIsPro } from '@/state/pro';
 import { getTimer, getTimerNames } from '@/state/saved-timers';
 import { useApp } from '@/state/use-app';
-import { useLoadTimers } from '@/state/use-load-timers';
 
 import { Editor } from './editor';
 import { newTimer, newTimerName } from './starting-values';

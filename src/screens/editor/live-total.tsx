@@ -4,11 +4,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { LIMITS } from '@/core/limits';
 import { blocksTotalSec, DEFAULT_ROUTINE_OPTIONS, type Routine } from '@/core/routine';
+import { useFontScale } from '@/hooks/use-font-scale';
 import { RoutineBar } from '@/ui/routine-bar';
 import { RoutineTotal } from '@/ui/routine-total';
 import { Text } from '@/ui/text';
 import { SPACE } from '@/ui/theme';
-import { useFontScale } from '@/ui/use-font-scale';
 
 /** A total longer than this comes from a mistyped number, and would not fit. */
 const LONGEST_SHOWN_SEC = 100 * 3600;

@@ -1,7 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import Check from 'lucide-react-native/icons/check';
 import X from 'lucide-react-native/icons/x';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { Keyboard, Modal, StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -9,7 +9,7 @@ import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 
 import { IconButton } from '@/ui/icon-button';
 import { usePageStyle } from '@/ui/page';
-import { TapGuard, useTapGuard } from '@/ui/tap-guard';
+import { TapCover, useTapGuard } from '@/ui/tap-guard';
 import { Text } from '@/ui/text';
 import { SPACE, TOUCH_TARGET, useTheme } from '@/ui/theme';
 
@@ -29,6 +29,11 @@ interface Props {
 export function Sheet({ title, subtitle, onClose, action, children }: Props): ReactNode {
   const { t } = useLingui();
   const theme = useTheme();
+  const tapGuard = useTapGuard();
+
+  // The sheet opens under the finger.
+  useEffect(() => tapGuard.start(), [tapGuard]);
+
   return (
     <Modal
       presentationStyle="pageSheet"
@@ -61,16 +66,15 @@ export function Sheet({ title, subtitle, onClose, action, children }: Props): Re
             <IconButton icon={Check} {...(action ?? { label: t`Done`, onPress: onClose })} />
           </View>
         </SafeAreaView>
-        <TapGuard startsOn>
-          <KeyboardAwareScrollView
-            bottomOffset={SPACE.xl}
-            keyboardDismissMode="interactive"
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={usePageStyle()}
-          >
-            {children}
-          </KeyboardAwareScrollView>
-        </TapGuard>
+        <KeyboardAwareScrollView
+          bottomOffset={SPACE.xl}
+          keyboardDismissMode="interactive"
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={usePageStyle()}
+        >
+          {children}
+        </KeyboardAwareScrollView>
+        <TapCover testID="tap-guard" />
       </SafeAreaProvider>
     </Modal>
   );

@@ -7,12 +7,12 @@ import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import { LIMITS } from '@/core/limits';
 import { blocksTotalSec } from '@/core/routine';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { BottomBar } from '@/ui/bottom-bar';
 import { Chip } from '@/ui/chip';
 import { FieldError } from '@/ui/field-error';
 import { Text } from '@/ui/text';
 import { SPACE } from '@/ui/theme';
-import { useAnnouncement } from '@/ui/use-announcement';
 
 import { LiveTotal } from './live-total';
 import { PROBLEMS } from './problems';

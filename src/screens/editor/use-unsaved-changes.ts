@@ -3,7 +3,7 @@ import { usePreventRemove } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { useFormState } from 'react-hook-form';
 
-import { discardEditorDraft, keepEditorDraft } from '@/state/editor-draft';
+import { discardEditorDraft, keepEditorDraft } from '@/state/editor-drafts';
 import { useApp } from '@/state/use-app';
 
 import type { TimerForm } from './timer-form';

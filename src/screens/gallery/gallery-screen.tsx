@@ -2,7 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { useLoadTimers } from '@/state/use-load-timers';
+import { useLoadTimers } from '@/hooks/use-load-timers';
 import { Page } from '@/ui/page';
 import { Section } from '@/ui/section';
 import { Text } from '@/ui/text';

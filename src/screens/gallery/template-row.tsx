@@ -6,12 +6,12 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import { phasedTimer } from '@/core/modes';
 import { useChooseTimer } from '@/hooks/use-choose-timer';
 import { useEditorGate } from '@/hooks/use-editor-gate';
+import { useFontScale } from '@/hooks/use-font-scale';
 import { addTimer } from '@/state/saved-timers';
 import { useApp } from '@/state/use-app';
 import { Chip } from '@/ui/chip';
 import { PRESSED_OPACITY, SPACE } from '@/ui/theme';
 import { TimerSummary } from '@/ui/timer-summary';
-import { useFontScale } from '@/ui/use-font-scale';
 
 import { type Template, timerFromTemplate } from './template';
 

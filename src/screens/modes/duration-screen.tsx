@@ -7,6 +7,7 @@ import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { MAX_CUSTOM_MINUTES, singleTimer } from '@/core/modes';
 import { SECOND_MS } from '@/core/time';
 import { useChooseTimer } from '@/hooks/use-choose-timer';
+import { useIsSideways } from '@/hooks/use-is-sideways';
 import { useRenderEachMinute } from '@/hooks/use-render-each-minute';
 import type { App } from '@/state/app';
 import { getLastCustomSec } from '@/state/recent-timers';
@@ -16,7 +17,6 @@ import { Button } from '@/ui/button';
 import { usePageStyle } from '@/ui/page';
 import { Text } from '@/ui/text';
 import { SPACE } from '@/ui/theme';
-import { useIsSideways } from '@/ui/use-is-sideways';
 import { WarningsPicker } from '@/ui/warnings-picker';
 import { durationInWords } from '@/words/durations';
 

@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
 
-import { useEditorDrafts } from '@/state/editor-draft';
+import { useEditorDrafts } from '@/state/editor-drafts';
 import { Row } from '@/ui/row';
 import { Section } from '@/ui/section';
 

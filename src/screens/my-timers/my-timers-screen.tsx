@@ -6,8 +6,8 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { useEditorGate } from '@/hooks/use-editor-gate';
+import { useLoadTimers } from '@/hooks/use-load-timers';
 import { useTimer, useTimerIds } from '@/state/saved-timers';
-import { useLoadTimers } from '@/state/use-load-timers';
 import { BottomBar } from '@/ui/bottom-bar';
 import { Button } from '@/ui/button';
 import { usePageStyle } from '@/ui/page';

@@ -10,11 +10,11 @@ import { phasedTimer } from '@/core/modes';
 import type { TimerDraft } from '@/core/saved-timer';
 import { useChooseTimer } from '@/hooks/use-choose-timer';
 import { UPGRADE_FOR_EDITOR } from '@/hooks/use-editor-gate';
+import { useLoadTimers } from '@/hooks/use-load-timers';
 import { useIsPro } from '@/state/pro';
 import { forgetReceivedLink, keepReceivedLink } from '@/state/received-link';
 import { addTimer, useTimer } from '@/state/saved-timers';
 import { useApp } from '@/state/use-app';
-import { useLoadTimers } from '@/state/use-load-timers';
 import { Button } from '@/ui/button';
 
 export function ReceiveButtons({ link, timer }: { link: string; timer: TimerDraft }): ReactNode {

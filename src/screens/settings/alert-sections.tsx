@@ -113,7 +113,7 @@ function SystemSettingsRow({ title, problem, open }: SystemSettingsRowProps): Re
       title={title}
       detail={problem}
       tone={problem ? 'danger' : 'text'}
-      onPress={() => attempt(app, 'open', open)}
+      onPress={() => attempt(app, 'systemAction', open)}
     >
       <ArrowUpRight size={18} color={theme.secondary} />
     </Row>

@@ -7,12 +7,12 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Appearance } from '@/core/appearance';
 import { withOverridesCleared } from '@/core/settings';
 import type { Size } from '@/faces/scene';
+import { useIsSideways } from '@/hooks/use-is-sideways';
 import { useSettings } from '@/state/settings';
 import { useReading } from '@/state/ticker';
 import { FaceCard } from '@/ui/face-card';
 import { usePageStyle } from '@/ui/page';
 import { SPACE } from '@/ui/theme';
-import { useIsSideways } from '@/ui/use-is-sideways';
 
 /** Fills the widest phone, and fits the narrowest sheet of a tablet. */
 const MAX_PREVIEW = { width: 420, height: 170 };

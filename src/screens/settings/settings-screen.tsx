@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import type { Locale } from '@/core/locale';
 import { ICON_IDS } from '@/core/settings';
 import { useLocale } from '@/state/locale';
-import { usePurchase } from '@/state/purchase';
+import { useIsPaid } from '@/state/purchase';
 import { IconPicture } from '@/ui/icon-picture';
 import { RowContent } from '@/ui/row';
 import { Section } from '@/ui/section';
@@ -32,7 +32,7 @@ const LANGUAGE_NAMES: Record<Locale, string> = {
 
 export function SettingsScreen(): ReactNode {
   const { t } = useLingui();
-  const isPaid = usePurchase().status === 'paid';
+  const isPaid = useIsPaid();
   const language = LANGUAGE_NAMES[useLocale()];
 
   return (

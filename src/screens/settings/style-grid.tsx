@@ -3,10 +3,10 @@ import { type ReactNode, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { STYLE_IDS } from '@/core/appearance';
+import { useFontScale } from '@/hooks/use-font-scale';
 import { useSettings } from '@/state/settings';
 import { FaceCard } from '@/ui/face-card';
 import { SPACE } from '@/ui/theme';
-import { useFontScale } from '@/ui/use-font-scale';
 import { STYLE_NAMES } from '@/words/appearance-names';
 
 import { PictureTile, TILE_INSET } from './picture-tile';

@@ -41,7 +41,7 @@ export function LinkPage({ title, fragment, note, onShared }: Props): ReactNode 
   }, [code]);
 
   // "That didn't work" would make no sense on the screen beneath.
-  useEffect(() => () => dismissError(app, 'open'), [app]);
+  useEffect(() => () => dismissError(app, 'systemAction'), [app]);
 
   async function send(): Promise<void> {
     if (await sharing.share(link)) onShared?.();
@@ -55,12 +55,16 @@ export function LinkPage({ title, fragment, note, onShared }: Props): ReactNode 
 
   const buttons = (
     <>
-      <Button icon={Share} label={t`Share link`} onPress={() => attempt(app, 'open', send)} />
+      <Button
+        icon={Share}
+        label={t`Share link`}
+        onPress={() => attempt(app, 'systemAction', send)}
+      />
       <Button
         variant="secondary"
         icon={isCopied ? Check : Copy}
         label={isCopied ? t`Copied` : t`Copy link`}
-        onPress={() => attempt(app, 'open', copy)}
+        onPress={() => attempt(app, 'systemAction', copy)}
       />
     </>
   );

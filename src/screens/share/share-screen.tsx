@@ -6,12 +6,12 @@ import type { ReactNode } from 'react';
 import { linkFragment } from '@/core/link-writer';
 import { phasedTimer } from '@/core/modes';
 import { isLive, statusAt } from '@/core/run';
+import { useLoadTimers } from '@/hooks/use-load-timers';
 import { useRun } from '@/state/run';
 import { useTimer } from '@/state/saved-timers';
 import { useSettings } from '@/state/settings';
-import { markRunShared } from '@/state/shared-link';
+import { markRunShared } from '@/state/shared-run';
 import { useApp } from '@/state/use-app';
-import { useLoadTimers } from '@/state/use-load-timers';
 import { MessagePage } from '@/ui/message-page';
 
 import { LinkPage } from './link-page';

@@ -5,13 +5,13 @@ import { StyleSheet, View } from 'react-native';
 import { joinCaption, wrapBetweenParts } from '@/core/caption';
 import { isLive, projectedEnd } from '@/core/run';
 import type { Countdown } from '@/core/run-schema';
+import { useIsSideways } from '@/hooks/use-is-sideways';
 import { useRenderEachMinute } from '@/hooks/use-render-each-minute';
 import { useRun } from '@/state/run';
-import { useIsLinkOutOfDate } from '@/state/shared-link';
+import { useIsLinkOutOfDate } from '@/state/shared-run';
 import { useUndoableAction } from '@/state/undo';
 import { useApp } from '@/state/use-app';
 import { Text } from '@/ui/text';
-import { useIsSideways } from '@/ui/use-is-sideways';
 
 import { Announcement } from './announcement';
 import {

@@ -13,8 +13,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { markGestureUsed } from '@/state/gesture-hints';
 import { useIsRinging } from '@/state/ringer';
 import { useSettings } from '@/state/settings';
+import { useIsIgnoringTaps } from '@/state/tap-guard';
 import { useApp } from '@/state/use-app';
-import { useIsIgnoringTaps } from '@/ui/tap-guard';
 
 import type { Rect } from './timer-layout';
 import { useToggleRun } from './use-toggle-run';
@@ -36,6 +36,7 @@ interface Props {
 export function FaceGestures({ rect, children }: Props): ReactNode {
   const app = useApp();
   const isRinging = useIsRinging();
+  // On Android, a gesture passes through the tap guard's cover too.
   const isIgnoringTaps = useIsIgnoringTaps();
   const toggle = useToggleRun();
   const { showButton } = useSettings();

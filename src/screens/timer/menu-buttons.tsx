@@ -6,9 +6,9 @@ import Share from 'lucide-react-native/icons/share';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsSideways } from '@/hooks/use-is-sideways';
 import { useRun } from '@/state/run';
 import { type ButtonIcon, IconButton } from '@/ui/icon-button';
-import { useIsSideways } from '@/ui/use-is-sideways';
 
 import type { Rect } from './timer-layout';
 

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsSideways } from '@/hooks/use-is-sideways';
 import { useIsRinging } from '@/state/ringer';
 import { useRun } from '@/state/run';
 import { useSettings } from '@/state/settings';
 import { IconButton } from '@/ui/icon-button';
 import { TOUCH_TARGET } from '@/ui/theme';
-import { useIsSideways } from '@/ui/use-is-sideways';
 
 import type { Rect } from './timer-layout';
 import { useRunControls } from './use-run-controls';

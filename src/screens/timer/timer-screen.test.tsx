@@ -7,7 +7,7 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 
 import type { Run } from '@/core/run-schema';
 import { getRun } from '@/state/run';
-import { markRunShared } from '@/state/shared-link';
+import { markRunShared } from '@/state/shared-run';
 
 import { createPhone } from '../../../dev/stand-ins/phone';
 import {

@@ -3,14 +3,11 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { faceColors } from '@/faces/colors';
-import { useOfferEditorDraft } from '@/hooks/use-offer-editor-draft';
-import { useOfferUnlockCode } from '@/hooks/use-offer-unlock-code';
-import { useReopenReceivedTimer } from '@/hooks/use-reopen-received-timer';
+import { useIsSideways } from '@/hooks/use-is-sideways';
 import { useSettings } from '@/state/settings';
 import { ErrorBanner } from '@/ui/error-banner';
 import { FaceBackdrop } from '@/ui/face/face-backdrop';
 import { useIsSystemDark } from '@/ui/theme';
-import { useIsSideways } from '@/ui/use-is-sideways';
 
 import { Caption } from './caption';
 import { Drift } from './drift';
@@ -21,6 +18,9 @@ import { RoutineProgress } from './routine-progress';
 import { RunButtons } from './run-buttons';
 import { timerLayout, within } from './timer-layout';
 import { UndoOffer } from './undo-offer';
+import { useOfferEditorDraft } from './use-offer-editor-draft';
+import { useOfferUnlockCode } from './use-offer-unlock-code';
+import { useReopenReceivedTimer } from './use-reopen-received-timer';
 
 export function TimerScreen(): ReactNode {
   const settings = useSettings();

@@ -3,11 +3,11 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { Appearance } from '@/core/appearance';
 import type { Reading } from '@/core/reading';
+import { useIsSideways } from '@/hooks/use-is-sideways';
 import { useSettings } from '@/state/settings';
 import { FaceCard } from '@/ui/face-card';
 import { Text } from '@/ui/text';
 import { SPACE } from '@/ui/theme';
-import { useIsSideways } from '@/ui/use-is-sideways';
 
 const MAX_FACE_WIDTH = 420;
 

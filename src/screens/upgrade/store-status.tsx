@@ -2,10 +2,10 @@ import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { Button } from '@/ui/button';
 import { Text } from '@/ui/text';
 import { SPACE, useTheme } from '@/ui/theme';
-import { useAnnouncement } from '@/ui/use-announcement';
 
 export function WaitingForStore({ onCancel }: { onCancel: () => void }): ReactNode {
   const { t } = useLingui();

@@ -2,13 +2,13 @@ import { useLingui } from '@lingui/react/macro';
 import { type ReactNode, useEffect } from 'react';
 
 import type { PurchaseToken } from '@/core/unlock-code';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { useApp } from '@/state/use-app';
 import { Button } from '@/ui/button';
 import { useCloseSheet } from '@/ui/close-button';
 import { Page } from '@/ui/page';
 import { SAMPLE_READINGS } from '@/ui/sample-readings';
 import { UnlockCode } from '@/ui/unlock-code';
-import { useAnnouncement } from '@/ui/use-announcement';
 
 import { Hero, HeroFace } from './hero';
 

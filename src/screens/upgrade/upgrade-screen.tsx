@@ -3,7 +3,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
 
 import { readUpgradeReason, type UpgradeReason } from '@/core/upgrade-link';
-import { usePurchase } from '@/state/purchase';
+import { useIsPaid, usePurchase } from '@/state/purchase';
 import { applyBoughtChoice } from '@/state/settings';
 import { useApp } from '@/state/use-app';
 import { PageWithActions } from '@/ui/page-with-actions';
@@ -31,7 +31,7 @@ export function UpgradeScreen(): ReactNode {
 /** Someone who bought Pro for a choice should not have to make it again. */
 function useApplyChoiceOnUnlock({ choice }: UpgradeReason): void {
   const app = useApp();
-  const isPaid = usePurchase().status === 'paid';
+  const isPaid = useIsPaid();
   const [wasPaidAtOpening] = useState(isPaid);
   const applyChoice = useEffectEvent(() => choice && applyBoughtChoice(app, choice));
   useEffect(() => {

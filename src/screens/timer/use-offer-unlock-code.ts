@@ -5,8 +5,8 @@ import { usePurchase } from '@/state/purchase';
 import { useRun } from '@/state/run';
 
 /**
- * For the timer screen. Offers the code to a buyer whose payment was confirmed with the Upgrade
- * sheet closed. It never covers a running timer, nor its finish.
+ * Offers the code to a buyer whose payment was confirmed with the Upgrade sheet closed. It never
+ * covers a running timer, nor its finish.
  */
 export function useOfferUnlockCode(): void {
   const purchase = usePurchase();

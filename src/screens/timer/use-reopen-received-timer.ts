@@ -5,8 +5,8 @@ import { getReceivedLink } from '@/state/received-link';
 import { useApp } from '@/state/use-app';
 
 /**
- * For the first screen. Shows a received timer again if the app was ended while Pro was being bought
- * for it, unless a link has opened another screen.
+ * Shows a received timer again if the app was ended while Pro was being bought for it, unless a
+ * link has opened another screen.
  */
 export function useReopenReceivedTimer(): void {
   const app = useApp();

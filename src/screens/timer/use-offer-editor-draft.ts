@@ -3,13 +3,13 @@ import { router, useNavigation } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
 
 import { isLive } from '@/core/run';
-import { discardEditorDraft, getEditorDrafts } from '@/state/editor-draft';
+import { discardEditorDraft, getEditorDrafts } from '@/state/editor-drafts';
 import { getRun } from '@/state/run';
 import { useApp } from '@/state/use-app';
 
 /**
- * For the first screen: offers the work that was in the editor when the app was last closed. It
- * keeps out of the way of a live timer and of a link, since My timers lists the draft too.
+ * Offers the work that was in the editor when the app was last closed. It doesn't interrupt a live
+ * timer or a screen that a link has opened, since My timers lists the draft too.
  */
 export function useOfferEditorDraft(): void {
   const { t } = useLingui();

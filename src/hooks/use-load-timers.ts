@@ -1,10 +1,10 @@
 import { useEffect } from 'react';
 
-import { useTimersStatus } from './database';
-import { useApp } from './use-app';
+import { type TimersStatus, useTimersStatus } from '@/state/database';
+import { useApp } from '@/state/use-app';
 
 /** Loads the saved timers, unless they already are. */
-export function useLoadTimers(): 'loading' | 'failed' | 'loaded' {
+export function useLoadTimers(): TimersStatus {
   const { database } = useApp();
   useEffect(() => void database.loadTimers(), [database]);
   return useTimersStatus();
