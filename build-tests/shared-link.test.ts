@@ -6,7 +6,7 @@ import type { SavedTimer } from '@/core/saved-timer';
 
 import { at } from '../dev/testing/times';
 import { launchChromium } from '../scripts/chromium';
-import { servePreview } from '../scripts/preview';
+import { servePreview } from '../scripts/serve-preview';
 import { serveViewer, type Site } from '../scripts/serve-viewer';
 
 const SMALLEST_PHONE = { width: 320, height: 568 };

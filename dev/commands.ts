@@ -8,10 +8,10 @@ import { getStampedRun } from '@/state/run';
 import type { StoredValues } from '@/state/stored-values';
 import { updateTrial } from '@/state/trial';
 
-import type { Seller } from './stand-ins/seller';
+import type { FakeStore } from './stand-ins/fake-store';
 
 /** Shortcuts to states that take long to reach: in the phone's dev menu, and `dev` in a browser. */
-export function devCommands(app: App, seller: Seller): Record<string, () => void> {
+export function devCommands(app: App, fakeStore: FakeStore): Record<string, () => void> {
   const now = app.services.clock.now;
 
   /** No action leads to these states, so they are written straight to the store. */
@@ -39,15 +39,15 @@ export function devCommands(app: App, seller: Seller): Record<string, () => void
     restartTrial: () => beginTrialDaysAgo(0),
     /** While this is on, the fake store's Buy and Restore unlock Pro. */
     toggleStorePurchased() {
-      seller.entitlement = { purchased: !seller.entitlement.purchased };
+      fakeStore.entitlement = { purchased: !fakeStore.entitlement.purchased };
     },
     toggleStoreDown() {
-      seller.connection = seller.connection === 'up' ? 'down' : 'up';
+      fakeStore.connection = fakeStore.connection === 'up' ? 'down' : 'up';
     },
     /** The fake store refunds the paid code, and the app asks about it at once. */
     refundPurchase() {
       const token = paidToken(getPurchase(app));
-      if (token !== undefined) seller.refundedTokens.add(token);
+      if (token !== undefined) fakeStore.refundedTokens.add(token);
       refreshPurchase(app, new AbortController().signal).catch(app.services.log.error);
     },
     forgetPurchase: () => overwrite('purchase', NO_PURCHASE),

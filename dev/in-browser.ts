@@ -5,8 +5,8 @@ import { createIosSound } from '@/device/ios-sound';
 import { createSharing } from '@/device/sharing';
 import { type App, launchApp } from '@/state/app';
 
+import { devEntitlements, devServerUrl } from './backend';
 import { devCommands } from './commands';
-import { devEntitlements, devServerUrl } from './dev-store';
 import { createPhone } from './stand-ins/phone';
 import { createStandIns } from './stand-ins/services';
 
@@ -14,7 +14,7 @@ import { createStandIns } from './stand-ins/services';
 export async function launchDevApp(): Promise<App> {
   const backendUrl = devServerUrl(location.hostname);
   const phone = createPhone({ disk: localStorage, languageTags: [...navigator.languages] });
-  phone.seller.entitlement = { purchased: true };
+  phone.fakeStore.entitlement = { purchased: true };
   const { services } = createStandIns(phone);
 
   const app = await launchApp({
@@ -23,7 +23,7 @@ export async function launchDevApp(): Promise<App> {
     browser,
     clock,
     dialogs: { confirm: async ({ title, message }) => confirm(`${title}\n\n${message}`) },
-    entitlements: devEntitlements(phone.seller, backendUrl),
+    entitlements: devEntitlements(phone.fakeStore, backendUrl),
     language: {
       ...services.language,
       formatClockTime: (at) => new Date(at).toLocaleTimeString([], { timeStyle: 'short' }),
@@ -37,6 +37,6 @@ export async function launchDevApp(): Promise<App> {
     sound: { ...createIosSound(), stop: services.sound.stop },
   });
 
-  Object.assign(globalThis, { dev: { ...devCommands(app, phone.seller), app, phone } });
+  Object.assign(globalThis, { dev: { ...devCommands(app, phone.fakeStore), app, phone } });
   return app;
 }

@@ -1,6 +1,6 @@
 import { hash } from 'node:crypto';
 
-import type { EntitlementAnswer } from '@/core/store-api';
+import type { EntitlementAnswer } from '@/core/purchase-api';
 import type { PurchaseToken } from '@/core/unlock-code';
 
 import type { Database } from './database';

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-import type { Price } from '@/core/store-api';
+import type { Price } from '@/core/purchase-api';
 
 /** What Pro costs, and where it is paid for. */
 export interface Offer {

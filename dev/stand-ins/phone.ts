@@ -7,9 +7,9 @@ import type { Question } from '@/services/interaction';
 import type { Alert } from '@/surfaces/alerts';
 import type { Snapshot } from '@/surfaces/snapshot';
 
+import { createFakeStore, type FakeStore } from './fake-store';
 import { type Observable, observable } from './observable';
 import type { FailingCall } from './process';
-import { createSeller, type Seller } from './seller';
 import { createMemoryDisk, type Disk } from './storage';
 
 /** A phone as plain data. It outlives the app that runs on it, as a real one does. */
@@ -29,7 +29,7 @@ export interface Phone {
   isPluggedIn: Observable<boolean>;
   /** Set this as a voice action or a control would. */
   outsideRun: Observable<StampedRun | undefined>;
-  seller: Seller;
+  fakeStore: FakeStore;
 
   // Its faults.
   failing: Set<FailingCall>;
@@ -80,7 +80,7 @@ export function createPhone(setUp: Partial<Phone> = {}): Phone {
     isInFront: observable(true),
     isPluggedIn: observable(false),
     outsideRun: observable<StampedRun | undefined>(undefined),
-    seller: createSeller(),
+    fakeStore: createFakeStore(),
     failing: new Set(),
     wakeUpLatenessMs: 0,
     schedulingDelayMs: 0,

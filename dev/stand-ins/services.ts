@@ -2,10 +2,10 @@ import type { Services } from '@/services/services';
 import { DamagedTableError } from '@/services/storage';
 import type { Snapshot } from '@/surfaces/snapshot';
 
+import { createStandInEntitlements } from './fake-store';
 import { createStandInNotifications } from './notifications';
 import type { Phone } from './phone';
 import { createProcess } from './process';
-import { createStandInEntitlements } from './seller';
 import { StagedFailure } from './staged-failure';
 import { createStandInStorage } from './storage';
 
@@ -55,7 +55,7 @@ export function createStandIns(phone: Phone): StandIns {
       keepAwake: async (isOn) => void (phone.isKeptAwake = isOn),
       lockLandscape: async (isLocked) => void (phone.isLandscape = isLocked),
     },
-    entitlements: createStandInEntitlements(phone.seller),
+    entitlements: createStandInEntitlements(phone.fakeStore),
     haptics: {
       tap: async () => void phone.haptics.push('tap'),
       phaseEnd: async () => void phone.haptics.push('phaseEnd'),

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import type { Routine } from '@/core/routine';
-import type { TimerDraft } from '@/core/saved-timer';
+import type { TimerDefinition } from '@/core/saved-timer';
 
 import { type OpenApp, openApp, perform, press } from './drive-app';
 import { tabata } from './timers';
@@ -10,7 +10,7 @@ import { createPhone, type Phone } from '../stand-ins/phone';
 import { writeRows } from '../stand-ins/storage';
 
 /** Work for 20 s and Rest for 10 s, 8 rounds with no gaps, unless changed. */
-export function intervals(name: string, change: Partial<Routine> = {}): TimerDraft {
+export function intervals(name: string, change: Partial<Routine> = {}): TimerDefinition {
   return { name, routine: tabata(change).routine };
 }
 
@@ -37,7 +37,7 @@ export async function openMyTimers(timers: object[] = []): Promise<OpenApp> {
 }
 
 /** Goes straight to the editor of a saved timer, or of a new one, which is quicker than by taps. */
-export async function openEditor(timer?: TimerDraft): Promise<OpenApp> {
+export async function openEditor(timer?: TimerDefinition): Promise<OpenApp> {
   const opened = await openApp(phoneWith(timer ? [timer] : []));
   await perform(() => router.navigate(timer ? '/editor?id=timer-0' : '/editor'));
   return opened;

@@ -1,7 +1,7 @@
 import type { NotificationHandler, NotificationRequestInput } from 'expo-notifications';
 
 import type { EpochMs } from '@/core/time';
-import type { AudioStream } from '@/surfaces/android/audio-stream';
+import type { AudioStream } from '@/device/android-sound';
 
 import { createPhone, type Phone } from '../stand-ins/phone';
 

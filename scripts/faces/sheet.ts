@@ -4,7 +4,8 @@ import { formatTime } from '@/core/time';
 import { faceColors } from '@/faces/colors';
 import { faceScene } from '@/faces/face-scene';
 import type { Size } from '@/faces/scene';
-import { backdropSvg, sceneSvg } from '@/faces/svg';
+
+import { backdropSvg, sceneSvg } from './scene-svg';
 
 const GUTTER = 16;
 const MARGIN_SHARE = 0.07;

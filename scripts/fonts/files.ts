@@ -6,7 +6,7 @@ import {
   type StyleChoice,
   type StyleId,
 } from '@/core/appearance';
-import { faceGlyphs } from '@/faces/face-scene';
+import { faceStyle } from '@/faces/face-scene';
 import { CHECKMARK, GLYPH_HEIGHT } from '@/faces/glyphs';
 import { smallDotMatrix } from '@/faces/styles/small-dot-matrix';
 import { type FontLayer, fontName, smallFontName } from '@/surfaces/ios/font-name';
@@ -27,7 +27,7 @@ const FULL_SIZE_FONTS = CHOICES.flatMap((choice): Font[] => {
   const layers: FontLayer[] = hasUnlit(choice) ? ['lit', 'unlit'] : ['lit'];
   return layers.map((layer) => ({
     name: fontName(choice, layer),
-    glyphs: faceGlyphs(choice),
+    glyphs: faceStyle(choice).glyphs,
     layer,
   }));
 });
@@ -53,13 +53,13 @@ export function fontListings(): Record<string, Buffer> {
 }
 
 function hasUnlit(choice: StyleChoice): boolean {
-  return faceGlyphs(choice)[8].unlit !== '';
+  return faceStyle(choice).glyphs[8].unlit !== '';
 }
 
 /** Advances are in ems. With these the rules script lays out a face without loading its shapes. */
 function metricsOf(styleId: StyleId): object {
   const choice = { ...DEFAULT_APPEARANCE, styleId };
-  const glyphs = faceGlyphs(choice);
+  const glyphs = faceStyle(choice).glyphs;
   return {
     hasUnlit: hasUnlit(choice),
     advances: {

@@ -14,20 +14,20 @@ const DIGITS = ['2', '5'] as const;
 const UNLIT_OPACITY = 0.07;
 const BLOOM = { spread: 0.028, opacity: 0.6 };
 
-function look(choices: Partial<Appearance>): Appearance {
+function appearanceWith(choices: Partial<Appearance>): Appearance {
   return { ...DEFAULT_APPEARANCE, ...choices };
 }
 
-export const ICON_LOOKS: Record<IconId, Appearance> = {
-  default: look({}),
-  amber: look({ schemeId: 'amber', dotShape: 'round' }),
-  terminal: look({ styleId: 'crt', schemeId: 'greenTerminal' }),
-  pocketLcd: look({ styleId: 'pocketLcd' }),
-  vfdCyan: look({ styleId: 'sixteenSeg', schemeId: 'vfdCyan' }),
+export const ICON_APPEARANCES: Record<IconId, Appearance> = {
+  default: appearanceWith({}),
+  amber: appearanceWith({ schemeId: 'amber', dotShape: 'round' }),
+  terminal: appearanceWith({ styleId: 'crt', schemeId: 'greenTerminal' }),
+  pocketLcd: appearanceWith({ styleId: 'pocketLcd' }),
+  vfdCyan: appearanceWith({ styleId: 'sixteenSeg', schemeId: 'vfdCyan' }),
 };
 
 /** For where the system keeps only an icon's outline. */
-export const SILHOUETTE = look({ customText: '#FFFFFF', dotWeight: 5 });
+export const SILHOUETTE = appearanceWith({ customText: '#FFFFFF', dotWeight: 5 });
 
 interface Composition {
   /** The side of the square picture. */

@@ -4,7 +4,14 @@ import { PNG } from 'pngjs';
 
 import { ICON_IDS } from '@/core/settings';
 
-import { bloomSvg, digitsSvg, groundColor, groundSvg, ICON_LOOKS, SILHOUETTE } from './artwork';
+import {
+  bloomSvg,
+  digitsSvg,
+  groundColor,
+  groundSvg,
+  ICON_APPEARANCES,
+  SILHOUETTE,
+} from './artwork';
 import { toPng } from '../faces/png';
 
 const FOLDER = 'assets/icons';
@@ -23,16 +30,23 @@ function save(name: string, svg: string, size: number, colorType: typeof RGB | t
 mkdirSync(FOLDER, { recursive: true });
 
 for (const id of ICON_IDS) {
-  const look = ICON_LOOKS[id];
+  const appearance = ICON_APPEARANCES[id];
   const composition = { size: SIZE, diagonal: 0.926, unlit: 'toEdges' } as const;
   // The App Store refuses an icon that has an alpha channel, even an opaque one.
   save(
     id,
-    groundSvg(look, SIZE) + bloomSvg(look, composition) + digitsSvg(look, composition),
+    groundSvg(appearance, SIZE) +
+      bloomSvg(appearance, composition) +
+      digitsSvg(appearance, composition),
     SIZE,
     RGB,
   );
-  save(`${id}-foreground`, digitsSvg(look, { ...composition, diagonal: SAFE_ZONE }), SIZE, RGBA);
+  save(
+    `${id}-foreground`,
+    digitsSvg(appearance, { ...composition, diagonal: SAFE_ZONE }),
+    SIZE,
+    RGBA,
+  );
 }
 
 const silhouette = (size: number, diagonal: number): string =>
@@ -41,12 +55,14 @@ save('monochrome', silhouette(SIZE, SAFE_ZONE), SIZE, RGBA);
 save('notification', silhouette(NOTIFICATION_SIZE, 1.158), NOTIFICATION_SIZE, RGBA);
 
 // Android masks the splash picture with a circle too.
-const splash = digitsSvg(ICON_LOOKS.default, {
+const splash = digitsSvg(ICON_APPEARANCES.default, {
   size: SIZE,
   diagonal: 2 / 3,
   unlit: 'behindDigits',
 });
 save('splash', splash, SIZE, RGBA);
 
-const backgrounds = Object.fromEntries(ICON_IDS.map((id) => [id, groundColor(ICON_LOOKS[id])]));
+const backgrounds = Object.fromEntries(
+  ICON_IDS.map((id) => [id, groundColor(ICON_APPEARANCES[id])]),
+);
 writeFileSync(`${FOLDER}/backgrounds.json`, `${JSON.stringify(backgrounds, null, 2)}\n`);

@@ -6,7 +6,7 @@ import type { Locale } from '@/core/locale';
 
 import { tour } from './tour';
 import { launchChromium } from '../chromium';
-import { servePreview } from '../preview';
+import { servePreview } from '../serve-preview';
 
 interface Device {
   name: string;

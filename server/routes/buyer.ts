@@ -1,7 +1,7 @@
 import rateLimit from '@fastify/rate-limit';
 import type { FastifyInstance } from 'fastify';
 
-import type { Product, PurchaseAnswer } from '@/core/store-api';
+import type { Product, PurchaseAnswer } from '@/core/purchase-api';
 import { MINUTE_MS } from '@/core/time';
 
 import { requireToken } from '../bearer';

@@ -4,7 +4,7 @@ export type Locale = (typeof LOCALES)[number];
 /** Spain with Ceuta, Melilla and the Canaries, Equatorial Guinea, and the Philippines. */
 const REGIONS_OF_EUROPEAN_SPANISH = ['es', 'ea', 'ic', 'gq', 'ph'];
 
-/** The first of a person's languages, given as BCP 47 tags, that we speak. */
+/** The first of a person's languages, given as BCP 47 tags, that the app has. */
 export function chooseLocale(languageTags: readonly string[]): Locale {
   return languageTags.map(localeOf).find((locale) => locale !== undefined) ?? 'en';
 }

@@ -1,5 +1,5 @@
+import type { EntitlementAnswer } from './purchase-api';
 import type { Order, Purchase } from './purchase-schema';
-import type { EntitlementAnswer } from './store-api';
 import { DAY_MS, type EpochMs, HOUR_MS } from './time';
 import type { PurchaseToken } from './unlock-code';
 

@@ -37,7 +37,7 @@ export function nameSchema(maxLength: number): z.ZodMiniString<string> {
   );
 }
 
-export const isNamed = z.minLength(1, problem('nameMissing'));
+export const nameRequired = z.minLength(1, problem('nameMissing'));
 
 export const hexColorSchema = z.string().check(z.refine(isHexColor));
 
@@ -61,7 +61,9 @@ const warningsSchema = z
   .array(countSchema(LIMITS.maxBlockSec, 'warningOutOfRange'))
   .check(z.maxLength(LIMITS.warnings), z.refine(areDistinct, problem('warningsAlike')));
 
-export function routineOf(block: z.ZodMiniType<Block, Block>): z.ZodMiniType<Routine, Routine> {
+export function routineSchemaOf(
+  block: z.ZodMiniType<Block, Block>,
+): z.ZodMiniType<Routine, Routine> {
   return z
     .object({
       warmUp: z.optional(block),
@@ -90,7 +92,7 @@ export function routineOf(block: z.ZodMiniType<Block, Block>): z.ZodMiniType<Rou
 }
 
 /** A stored routine may lack its sets, its wait and its warnings, which then take their defaults. */
-export function storedRoutineOf(block: z.ZodMiniType<Block, Block>): z.ZodMiniType<Routine> {
+export function storedRoutineSchemaOf(block: z.ZodMiniType<Block, Block>): z.ZodMiniType<Routine> {
   const { sets, waitsForTap, warningsSec } = DEFAULT_ROUTINE_OPTIONS;
   const withDefaults = z.transform((stored) => ({
     sets,
@@ -98,7 +100,7 @@ export function storedRoutineOf(block: z.ZodMiniType<Block, Block>): z.ZodMiniTy
     warningsSec,
     ...Object(stored),
   }));
-  return z.pipe(withDefaults, routineOf(block));
+  return z.pipe(withDefaults, routineSchemaOf(block));
 }
 
-export const routineSchema = storedRoutineOf(blockSchema);
+export const routineSchema = storedRoutineSchemaOf(blockSchema);

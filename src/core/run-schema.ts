@@ -17,7 +17,7 @@ export const countdownSchema = z
     routine: routineSchema,
     progress: z.discriminatedUnion('status', [
       idle,
-      /** The phase counts from `startedAt` to `endsAt`. Before `startedAt` it waits. */
+      /** The phase counts from `startedAt` to `endsAt`. Before `startedAt` comes the gap. */
       z.object({
         status: z.literal('running'),
         phaseIndex: count,

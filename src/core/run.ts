@@ -5,7 +5,7 @@ import { DAY_MS, type EpochMs, MINUTE_MS, SECOND_MS } from './time';
 
 const JUST_STARTED_MS = 3 * SECOND_MS;
 
-// Each transition gives back the very run that it was given when it has nothing to do.
+// A transition that has nothing to do returns the same object that it was given.
 
 export type RunStatus = Countdown['progress']['status'];
 export type Transition = (run: Run, now: EpochMs) => Run;
@@ -71,7 +71,7 @@ export function isSameProgress(a: Run, b: Run, now: EpochMs): boolean {
   return JSON.stringify(advance(a, now).progress) === JSON.stringify(advance(b, now).progress);
 }
 
-/** The same run, told from the phase that it has reached. */
+/** The same run, with its progress moved on to the phase that it has reached. */
 export function advance(run: Run, now: EpochMs): Run {
   if (run.mode === 'stopwatch') return run;
   const progress = progressAt(run, now);
@@ -79,11 +79,11 @@ export function advance(run: Run, now: EpochMs): Run {
 }
 
 export function start(run: Run, now: EpochMs): Run {
-  return run.progress.status === 'idle' ? countOn(run, now) : run;
+  return run.progress.status === 'idle' ? startCounting(run, now) : run;
 }
 
 export function resume(run: Run, now: EpochMs): Run {
-  return statusAt(run, now) === 'paused' ? countOn(run, now) : run;
+  return statusAt(run, now) === 'paused' ? startCounting(run, now) : run;
 }
 
 export function pause(run: Run, now: EpochMs): Run {
@@ -150,7 +150,7 @@ export function stamp(run: Run, previous: StampedRun, now: EpochMs): StampedRun 
   return { run, changedAt: Math.max(now, previous.changedAt + 1) };
 }
 
-function countOn(run: Run, now: EpochMs): Run {
+function startCounting(run: Run, now: EpochMs): Run {
   if (run.mode === 'stopwatch') {
     return {
       ...run,

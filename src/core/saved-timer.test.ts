@@ -1,10 +1,10 @@
 import { DEFAULT_ROUTINE_OPTIONS } from './routine';
-import { timerDraftSchema, unusedName } from './saved-timer';
+import { timerDefinitionSchema, unusedName } from './saved-timer';
 
 function parse(name: string, blockName = 'Work') {
   const blocks = [{ name: blockName, durationSec: 20 }];
   const routine = { blocks, ...DEFAULT_ROUTINE_OPTIONS };
-  return timerDraftSchema.safeParse({ name, routine });
+  return timerDefinitionSchema.safeParse({ name, routine });
 }
 
 test('spaces around names are dropped, the Chinese space too', () => {

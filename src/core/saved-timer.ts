@@ -1,19 +1,27 @@
 import * as z from 'zod/mini';
 
 import { LIMITS } from './limits';
-import { blockSchema, isNamed, nameSchema, routineOf, storedRoutineOf } from './routine-schema';
+import {
+  blockSchema,
+  nameRequired,
+  nameSchema,
+  routineSchemaOf,
+  storedRoutineSchemaOf,
+} from './routine-schema';
 
-const namedBlockSchema = z.extend(blockSchema, { name: blockSchema.shape.name.check(isNamed) });
+const namedBlockSchema = z.extend(blockSchema, {
+  name: blockSchema.shape.name.check(nameRequired),
+});
 
 /** What a person makes in the editor or takes from the gallery. */
-export const timerDraftSchema = z.object({
-  name: nameSchema(LIMITS.timerNameLength).check(isNamed),
-  routine: routineOf(namedBlockSchema),
+export const timerDefinitionSchema = z.object({
+  name: nameSchema(LIMITS.timerNameLength).check(nameRequired),
+  routine: routineSchemaOf(namedBlockSchema),
   fromTemplateId: z.optional(z.string()),
 });
 
-export const savedTimerSchema = z.extend(timerDraftSchema, {
-  routine: storedRoutineOf(namedBlockSchema),
+export const savedTimerSchema = z.extend(timerDefinitionSchema, {
+  routine: storedRoutineSchemaOf(namedBlockSchema),
   id: z.string(),
   createdAt: z.iso.datetime(),
   updatedAt: z.iso.datetime(),
@@ -27,27 +35,30 @@ const unfinishedBlockSchema = z.extend(blockSchema, {
 });
 
 /** A timer in the middle of being edited. It has the right shape, but may break any limit. */
-export const unfinishedTimerSchema: z.ZodMiniType<UnfinishedTimer> = z.extend(timerDraftSchema, {
-  name: z.string(),
-  namesToAdd: z.optional(z.string()),
-  routine: z.object({
-    warmUp: z.optional(unfinishedBlockSchema),
-    blocks: z.array(unfinishedBlockSchema),
-    rounds: typedNumberSchema,
-    sets: typedNumberSchema,
-    setRest: z.optional(unfinishedBlockSchema),
-    coolDown: z.optional(unfinishedBlockSchema),
-    skipsLastBlock: z.boolean(),
-    hasGaps: z.boolean(),
-    waitsForTap: z.boolean(),
-    warningsSec: z.array(z.int()),
-  }),
-});
+export const unfinishedTimerSchema: z.ZodMiniType<UnfinishedTimer> = z.extend(
+  timerDefinitionSchema,
+  {
+    name: z.string(),
+    namesToAdd: z.optional(z.string()),
+    routine: z.object({
+      warmUp: z.optional(unfinishedBlockSchema),
+      blocks: z.array(unfinishedBlockSchema),
+      rounds: typedNumberSchema,
+      sets: typedNumberSchema,
+      setRest: z.optional(unfinishedBlockSchema),
+      coolDown: z.optional(unfinishedBlockSchema),
+      skipsLastBlock: z.boolean(),
+      hasGaps: z.boolean(),
+      waitsForTap: z.boolean(),
+      warningsSec: z.array(z.int()),
+    }),
+  },
+);
 
-export type TimerDraft = z.infer<typeof timerDraftSchema>;
+export type TimerDefinition = z.infer<typeof timerDefinitionSchema>;
 export type SavedTimer = z.infer<typeof savedTimerSchema>;
 
-export interface UnfinishedTimer extends TimerDraft {
+export interface UnfinishedTimer extends TimerDefinition {
   /** What is typed in "Add several", until it becomes blocks. */
   namesToAdd?: string;
 }

@@ -14,7 +14,7 @@ import type { EpochMs } from './time';
 type Progress = Countdown['progress'];
 type Running = Extract<Progress, { status: 'running' }>;
 
-/** A phase with its instants, should nobody touch the run. */
+/** A phase with the times at which it starts and ends, if nobody changes the run. */
 export interface ScheduledPhase extends Phase {
   startsAt: EpochMs;
   endsAt: EpochMs;
@@ -29,7 +29,7 @@ export function progressAt(run: Countdown, now: EpochMs): Progress {
   const phaseIndex = passed.index + 1;
   if (phaseIndex === phaseCount(routine)) return { status: 'finished', finishedAt: passed.endsAt };
 
-  const next = scheduled(routine, progress, phaseIndex);
+  const next = scheduledPhase(routine, progress, phaseIndex);
   return routine.waitsForTap
     ? { status: 'paused', phaseIndex, pausedRemainingMs: lengthMs(next) }
     : { status: 'running', phaseIndex, startedAt: next.startsAt, endsAt: next.endsAt };
@@ -41,9 +41,13 @@ export function lastPhasePassed(
   now: EpochMs,
 ): ScheduledPhase | undefined {
   if (progress.status !== 'running' || now < progress.endsAt) return undefined;
-  const last = scheduled(routine, progress, lastIndexAhead(routine, progress));
+  const last = scheduledPhase(routine, progress, lastIndexAhead(routine, progress));
   if (now >= last.endsAt) return last;
-  return scheduled(routine, progress, phaseIndexAt(routine, now - origin(routine, progress)) - 1);
+  return scheduledPhase(
+    routine,
+    progress,
+    phaseIndexAt(routine, now - routineStart(routine, progress)) - 1,
+  );
 }
 
 /**
@@ -57,7 +61,7 @@ export function phasesAhead(run: Run, now: EpochMs, limit: number): ScheduledPha
 
   const { routine } = run;
   const lastIndex = Math.min(lastIndexAhead(routine, progress), progress.phaseIndex + limit - 1);
-  const phases = [scheduled(routine, progress, progress.phaseIndex)];
+  const phases = [scheduledPhase(routine, progress, progress.phaseIndex)];
   let { endsAt } = progress;
   for (let index = progress.phaseIndex + 1; index <= lastIndex; index += 1) {
     const phase = phaseAt(routine, index);
@@ -78,23 +82,23 @@ export function lastPhaseAhead(run: Run, now: EpochMs): ScheduledPhase | undefin
   if (run.mode === 'stopwatch') return undefined;
   const progress = progressAt(run, now);
   if (progress.status !== 'running') return undefined;
-  return scheduled(run.routine, progress, lastIndexAhead(run.routine, progress));
+  return scheduledPhase(run.routine, progress, lastIndexAhead(run.routine, progress));
 }
 
 function lastIndexAhead(routine: Routine, progress: Running): number {
   return routine.waitsForTap ? progress.phaseIndex : phaseCount(routine) - 1;
 }
 
-function scheduled(routine: Routine, progress: Running, index: number): ScheduledPhase {
+function scheduledPhase(routine: Routine, progress: Running, index: number): ScheduledPhase {
   const phase = phaseAt(routine, index);
   if (index === progress.phaseIndex) {
     return { ...phase, startsAt: progress.startedAt, endsAt: progress.endsAt };
   }
-  const endsAt = origin(routine, progress) + phaseEndMs(routine, index);
+  const endsAt = routineStart(routine, progress) + phaseEndMs(routine, index);
   return { ...phase, startsAt: endsAt - lengthMs(phase), endsAt };
 }
 
 /** When the routine would have started, had it come this far with no pause, skip or added time. */
-function origin(routine: Routine, progress: Running): EpochMs {
+function routineStart(routine: Routine, progress: Running): EpochMs {
   return progress.endsAt - phaseEndMs(routine, progress.phaseIndex);
 }

@@ -2,15 +2,19 @@ import { requireNativeModule } from 'expo';
 
 import type { AudibleSound } from '@/core/sounds';
 import type { Sound } from '@/services/alerting';
-import {
-  type AudioOutput,
-  type AudioStream,
-  audioStreamFor,
-} from '@/surfaces/android/audio-stream';
 
 import { VOICE_LANGUAGES } from './sound-voices';
 
-/** Kotlin ducks other audio and restores it, because JavaScript's timers stop when the phone is locked. */
+/** Android has a volume for each stream. */
+export type AudioStream = 'alarm' | 'media';
+
+interface AudioOutput {
+  hasHeadphones: boolean;
+  /** Zero when media is muted. */
+  mediaVolume: number;
+}
+
+/** Kotlin ducks other audio and restores it, since JavaScript's timers stop on a locked phone. */
 interface AndroidAudioModule {
   readOutput(): AudioOutput;
   play(sound: AudibleSound, stream: AudioStream): Promise<void>;
@@ -26,4 +30,12 @@ export function createAndroidSound(): Sound {
     stop: () => native.stop(),
     speak: (text, locale) => native.speak(text, VOICE_LANGUAGES[locale], stream()),
   };
+}
+
+/**
+ * The app plays at the alarm volume, so that it is heard with media muted. An alarm also comes out
+ * of the loudspeaker, so someone who is listening on headphones gets the media stream instead.
+ */
+function audioStreamFor({ hasHeadphones, mediaVolume }: AudioOutput): AudioStream {
+  return hasHeadphones && mediaVolume > 0 ? 'media' : 'alarm';
 }

@@ -3,7 +3,7 @@ import {
   entitlementAnswerSchema,
   productSchema,
   purchaseAnswerSchema,
-} from '@/core/store-api';
+} from '@/core/purchase-api';
 import type { PurchaseToken } from '@/core/unlock-code';
 import type { EntitlementProvider } from '@/services/entitlement-provider';
 

@@ -24,6 +24,6 @@ export interface IosModule {
   stopRingingAlarm(): Promise<void>;
 }
 
-export function iosModule(): IosModule {
+export function requireIosModule(): IosModule {
   return requireNativeModule<IosModule>('IosSurfaces');
 }

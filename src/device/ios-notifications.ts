@@ -9,8 +9,7 @@ import { SECOND_MS } from '@/core/time';
 import type { Notifications } from '@/services/alerting';
 import { type Alert, alertId } from '@/surfaces/alerts';
 
-import { appState } from './app-state';
-import { iosModule } from './ios-module';
+import { requireIosModule } from './ios-module';
 import { commonNotifications } from './notifications';
 
 /**
@@ -25,10 +24,8 @@ const TAKE_OVER_MS = 2 * SECOND_MS;
  * alarm where that is possible. AlarmKit's errors are only logged, so that the notifications work
  * without it.
  */
-export function createIosNotifications(
-  isInFront: () => boolean = appState.isInFront,
-): Notifications {
-  const native = iosModule();
+export function createIosNotifications(isInFront: () => boolean): Notifications {
+  const native = requireIosModule();
   let alarmId: string | undefined;
   let takeOverTimer: ReturnType<typeof setTimeout> | undefined;
 

@@ -1,16 +1,16 @@
 import type { PlatformServices } from '@/services/services';
 
 import { appState } from './app-state';
-import { iosModule } from './ios-module';
+import { requireIosModule } from './ios-module';
 import { createIosNotifications } from './ios-notifications';
 import { createIosSound } from './ios-sound';
 import { createIosSurfaces } from './ios-surfaces';
 import { silenceNotificationsInFront } from './notifications';
 
 export function createPlatformServices(): PlatformServices {
-  silenceNotificationsInFront(appState, () => iosModule().isMediaMuted());
+  silenceNotificationsInFront(appState, () => requireIosModule().isMediaMuted());
   return {
-    notifications: createIosNotifications(),
+    notifications: createIosNotifications(appState.isInFront),
     sound: createIosSound(),
     surfaces: createIosSurfaces(),
   };

@@ -4,7 +4,7 @@ import { speak } from 'expo-speech';
 import type { AudibleSound } from '@/core/sounds';
 import type { Sound } from '@/services/alerting';
 
-import { iosModule } from './ios-module';
+import { requireIosModule } from './ios-module';
 import { VOICE_LANGUAGES } from './sound-voices';
 
 const FILES: Record<AudibleSound, number> = {
@@ -50,7 +50,7 @@ export function createIosSound(): Sound {
       latestSound = undefined;
       player?.pause();
       // With the media volume at zero, the alarm rings in the app's place.
-      await iosModule().stopRingingAlarm();
+      await requireIosModule().stopRingingAlarm();
     },
 
     speak: (text, locale) =>

@@ -7,10 +7,10 @@ import type { Cancel } from '@/services/system';
 import type { SystemSurfaces } from '@/services/system-surfaces';
 import { surfacesPlan } from '@/surfaces/ios/plan';
 
-import { iosModule } from './ios-module';
+import { requireIosModule } from './ios-module';
 
 export function createIosSurfaces(): SystemSurfaces {
-  const native = iosModule();
+  const native = requireIosModule();
 
   const show: SystemSurfaces['show'] = (snapshot) =>
     native.show(JSON.stringify(surfacesPlan(snapshot, Date.now())));

@@ -55,7 +55,10 @@ export interface FaceColors {
   digitColors: DigitColors;
 }
 
-/** The digits take the first of these that is set: warning, phase colour, palette, custom colour, scheme. */
+/**
+ * The digits take the first of these that is set: the warning, the phase's colour, the palette, the
+ * custom colour and the scheme.
+ */
 export function faceColors(appearance: Appearance, context: ColorContext): FaceColors {
   const scheme = schemeOf(appearance, context.isSystemDark);
   const { background } = scheme;

@@ -2,7 +2,6 @@ import type { Appearance, StyleChoice } from '@/core/appearance';
 
 import { composeScene, type SceneOptions } from './compose-scene';
 import type { FaceStyle } from './face-style';
-import type { Glyphs } from './glyphs';
 import type { FaceContent, Scene } from './scene';
 import { crt } from './styles/crt';
 import { dotMatrix } from './styles/dot-matrix';
@@ -36,11 +35,6 @@ export function faceScene(
   const style =
     isTiny && styleId === 'dotMatrix' ? smallDotMatrix(dotShape) : faceStyle(appearance);
   return composeScene(style, appearance, content, options);
-}
-
-/** The bare shapes of a face, for fonts and bitmaps. */
-export function faceGlyphs(choice: StyleChoice): Glyphs {
-  return faceStyle(choice).glyphs;
 }
 
 export function faceStyle({ styleId, dotWeight, dotShape }: StyleChoice): FaceStyle {

@@ -8,13 +8,13 @@ import {
   STYLE_IDS,
 } from '@/core/appearance';
 
-import { faceGlyphs } from './face-scene';
+import { faceStyle } from './face-scene';
 import { DIGITS } from './glyphs';
 
 const CANVAS_WIDTH = 120;
 
 function glyphsOf(choices: Partial<Appearance>) {
-  return faceGlyphs({ ...DEFAULT_APPEARANCE, ...choices });
+  return faceStyle({ ...DEFAULT_APPEARANCE, ...choices }).glyphs;
 }
 
 /** How much of each square unit a path covers, from 0 to 255, row by row. */

@@ -95,7 +95,10 @@ function lineBreaks(label: string): string[][] {
   ]);
 }
 
-/** Text can't be measured here, so its width is estimated. East Asian characters and emoji are about a full em wide. */
+/**
+ * Text can't be measured here, so its width is estimated. East Asian characters and emoji are about
+ * a full em wide.
+ */
 function estimatedEms(text: string): number {
   return [...text].reduce((sum, character) => sum + (character > '\u2300' ? 1.1 : 0.62), 0);
 }

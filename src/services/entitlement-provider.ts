@@ -1,4 +1,4 @@
-import type { EntitlementAnswer, Product, PurchaseAnswer } from '@/core/store-api';
+import type { EntitlementAnswer, Product, PurchaseAnswer } from '@/core/purchase-api';
 import type { PurchaseToken } from '@/core/unlock-code';
 
 /**

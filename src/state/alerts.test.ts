@@ -192,3 +192,25 @@ test('alerts that a Pause failed to cancel are cancelled when the phone is locke
 
   expect(phone.alertsGiven).toEqual([]);
 });
+
+describe('with notifications denied', () => {
+  test('none is scheduled', async () => {
+    const { phone } = await launchAndStart(
+      singleTimer(60),
+      createPhone({ grantsPermission: false }),
+    );
+
+    expect(phone.pendingAlerts).toEqual([]);
+  });
+
+  test('an end in the background is heard once, on return', async () => {
+    const { phone } = await launchAndStart(
+      singleTimer(60),
+      createPhone({ grantsPermission: false }),
+    );
+
+    await leaveFor(phone, 100_000);
+
+    expect(phone.sounds).toEqual(['chime']);
+  });
+});

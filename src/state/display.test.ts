@@ -7,6 +7,35 @@ import { fakeTheClock } from '../../dev/testing/times';
 
 beforeEach(fakeTheClock);
 
+describe('the screen', () => {
+  test('stays awake while the timer runs', async () => {
+    const { phone } = await launchAndStart(singleTimer(60));
+
+    expect(phone.isKeptAwake).toBe(true);
+  });
+
+  test('may dim while the timer is paused', async () => {
+    const { app, phone } = await launchAndStart(singleTimer(60));
+
+    app.run.toggle();
+    await pass(0);
+
+    expect(phone.isKeptAwake).toBe(false);
+  });
+
+  test.each([true, false])('set to “while charging” follows the plug (%s)', async (isPluggedIn) => {
+    const { app, phone } = await launchAndStart(singleTimer(60));
+    changeSettings(app, { keepAwake: 'charging' });
+    phone.isPluggedIn.set(!isPluggedIn);
+    await pass(0);
+
+    phone.isPluggedIn.set(isPluggedIn);
+    await pass(0);
+
+    expect(phone.isKeptAwake).toBe(isPluggedIn);
+  });
+});
+
 test.each([
   [59_999, {}, true],
   [60_000, {}, false],

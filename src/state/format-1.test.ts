@@ -120,10 +120,10 @@ describe('a purchase', () => {
 
   test('that was made with a refunded code still gets its payment', async () => {
     const phone = createPhone();
-    phone.seller.entitlement = { purchased: false, refunded: true };
+    phone.fakeStore.entitlement = { purchased: false, refunded: true };
     const { app } = await launchOnFormat1({ purchase: PURCHASES.inCheckoutAfterRefund }, phone);
 
-    phone.seller.paidTokens.add(token);
+    phone.fakeStore.paidTokens.add(token);
     await leaveFor(phone, DAY_MS);
 
     expect(getPurchase(app)).toMatchObject({ status: 'paid', token });

@@ -1,11 +1,10 @@
-import { heldTokens } from '@/core/purchase';
-import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@/core/time';
+import { DAY_MS, MINUTE_MS, SECOND_MS } from '@/core/time';
 
-import { dismissError, getErrors } from './errors';
+import { dismissError } from './errors';
 import { getPurchase } from './purchase';
 import { createPhone } from '../../dev/stand-ins/phone';
-import { writeRows } from '../../dev/stand-ins/storage';
-import { launch, leaveFor, pass } from '../../dev/testing/launch';
+import { leaveFor, pass } from '../../dev/testing/launch';
+import { launchAndPay, launchBuyer } from '../../dev/testing/launch-buyer';
 import { fakeTheClock } from '../../dev/testing/times';
 
 const OTHER_TOKEN = '7K3M9QXA0B1CHJ5NPR6T';
@@ -13,34 +12,13 @@ const REFUNDED = { purchased: false, refunded: true };
 
 beforeEach(fakeTheClock);
 
-async function launchBuyer(phone = createPhone()) {
-  const { app, kill } = await launch(phone);
-  return {
-    app,
-    phone,
-    kill,
-    buy: () => app.purchase.buy(new AbortController().signal),
-    restore: (token: string) => app.purchase.restore(token, new AbortController().signal),
-    token: () => String(heldTokens(getPurchase(app))[0]),
-    isPurchased: () => getPurchase(app).status === 'paid',
-  };
-}
-
-async function launchAndPay() {
-  const launched = await launchBuyer();
-  await launched.buy();
-  launched.phone.seller.paidTokens.add(launched.token());
-  await leaveFor(launched.phone, MINUTE_MS);
-  return launched;
-}
-
 describe('buying', () => {
   test('someone who never buys or restores causes no request', async () => {
     const { phone } = await launchBuyer();
 
     await leaveFor(phone, 20 * DAY_MS);
 
-    expect(phone.seller.requests).toBe(0);
+    expect(phone.fakeStore.requests).toBe(0);
   });
 
   test('Buy opens the checkout, and unlocks nothing by itself', async () => {
@@ -97,7 +75,7 @@ describe('buying', () => {
       new Promise((resolve) => setTimeout(resolve, 10 * SECOND_MS, unpaid));
 
     const outcome = buy();
-    phone.seller.paidTokens.add(token());
+    phone.fakeStore.paidTokens.add(token());
     await pass(10 * SECOND_MS);
 
     expect(await outcome).toBe('unlocked');
@@ -106,9 +84,9 @@ describe('buying', () => {
 
   test('a purchase after the refund of a restored code has a new code', async () => {
     const { phone, buy, restore, token } = await launchBuyer();
-    phone.seller.paidTokens.add(OTHER_TOKEN);
+    phone.fakeStore.paidTokens.add(OTHER_TOKEN);
     await restore(OTHER_TOKEN);
-    phone.seller.refundedTokens.add(OTHER_TOKEN);
+    phone.fakeStore.refundedTokens.add(OTHER_TOKEN);
     await leaveFor(phone, DAY_MS);
 
     expect(await buy()).toBe('checkoutOpened');
@@ -119,7 +97,7 @@ describe('buying', () => {
     const { app, phone, buy, token } = await launchBuyer();
     await buy();
     const refundedToken = token();
-    phone.seller.refundedTokens.add(refundedToken);
+    phone.fakeStore.refundedTokens.add(refundedToken);
 
     await buy();
     await pass(MINUTE_MS);
@@ -129,143 +107,10 @@ describe('buying', () => {
   });
 });
 
-describe('after the checkout', () => {
-  test('the unlock is picked up on return', async () => {
-    const { isPurchased } = await launchAndPay();
-
-    expect(isPurchased()).toBe(true);
-  });
-
-  test('the unlock is picked up at the next launch when the app was killed', async () => {
-    const { phone, buy, token, kill } = await launchBuyer();
-    await buy();
-    await pass(0);
-    kill();
-    phone.seller.paidTokens.add(token());
-    await pass(3 * DAY_MS);
-
-    const { isPurchased } = await launchBuyer(phone);
-
-    expect(isPurchased()).toBe(true);
-  });
-
-  test('a late confirmation is picked up without leaving the app, also after an outage', async () => {
-    const { phone, buy, token, isPurchased } = await launchBuyer();
-    await buy();
-    phone.seller.connection = 'down';
-    await leaveFor(phone, MINUTE_MS);
-    await pass(10 * MINUTE_MS);
-
-    phone.seller.connection = 'up';
-    phone.seller.paidTokens.add(token());
-    await pass(MINUTE_MS);
-
-    expect(isPurchased()).toBe(true);
-  });
-
-  test('an abandoned checkout stops waking the app after an hour', async () => {
-    const pastItsTrial = createPhone({ firstLaunchAt: Date.now() - 15 * DAY_MS });
-    const { phone, buy } = await launchBuyer(pastItsTrial);
-    await buy();
-    await pass(HOUR_MS + MINUTE_MS);
-    phone.wakeUps = 0;
-
-    await pass(DAY_MS);
-
-    expect(phone.wakeUps).toBe(0);
-  });
-
-  test.each([
-    [6, 1],
-    [7, 0],
-    [30, 0],
-  ])('a return %i days after an abandoned checkout makes %i requests', async (days, requests) => {
-    const { phone, buy } = await launchBuyer();
-    await buy();
-    phone.seller.requests = 0;
-
-    await leaveFor(phone, days * DAY_MS);
-
-    expect(phone.seller.requests).toBe(requests);
-  });
-
-  test('the store is not asked from the background', async () => {
-    const { phone, buy } = await launchBuyer();
-    await buy();
-    phone.isInFront.set(false);
-    phone.seller.requests = 0;
-
-    await pass(HOUR_MS);
-
-    expect(phone.seller.requests).toBe(0);
-  });
-});
-
-describe('a bought Pro', () => {
-  test.each(['down', 'hanging'] as const)(
-    'is there at a launch while the store is %s',
-    async (connection) => {
-      const { phone, kill } = await launchAndPay();
-      kill();
-      phone.seller.connection = connection;
-
-      const { isPurchased } = await launchBuyer(phone);
-
-      expect(isPurchased()).toBe(true);
-    },
-  );
-
-  test.each([
-    ['stays when the store has forgotten the token', { purchased: false }, true],
-    ['ends with a refund', REFUNDED, false],
-  ])('%s', async (_, entitlement, expected) => {
-    const { phone, isPurchased } = await launchAndPay();
-    phone.seller.paidTokens.clear();
-    phone.seller.entitlement = entitlement;
-
-    await leaveFor(phone, DAY_MS);
-
-    expect(isPurchased()).toBe(expected);
-  });
-
-  test('is not checked again at each return', async () => {
-    const { phone } = await launchAndPay();
-    phone.seller.requests = 0;
-
-    await leaveFor(phone, 30 * SECOND_MS);
-
-    expect(phone.seller.requests).toBe(0);
-  });
-
-  test('is checked on return when the check at launch got no answer', async () => {
-    const { phone, kill, token } = await launchAndPay();
-    kill();
-    phone.seller.refundedTokens.add(token());
-    phone.seller.connection = 'down';
-    const { isPurchased } = await launchBuyer(phone);
-    phone.seller.connection = 'up';
-
-    await leaveFor(phone, MINUTE_MS);
-
-    expect(isPurchased()).toBe(false);
-  });
-
-  test('is checked only daily when the store has forgotten the token', async () => {
-    const { phone } = await launchAndPay();
-    phone.seller.paidTokens.clear();
-    phone.seller.requests = 0;
-
-    await leaveFor(phone, DAY_MS);
-    await leaveFor(phone, MINUTE_MS);
-
-    expect(phone.seller.requests).toBe(1);
-  });
-});
-
 describe('restoring', () => {
   test('the code of one phone unlocks another', async () => {
     const first = await launchAndPay();
-    const second = await launchBuyer(createPhone({ seller: first.phone.seller }));
+    const second = await launchBuyer(createPhone({ fakeStore: first.phone.fakeStore }));
 
     expect(await second.restore(first.token())).toBe('unlocked');
     expect(second.isPurchased()).toBe(true);
@@ -273,8 +118,8 @@ describe('restoring', () => {
 
   test('a new code replaces one whose refund the phone has not heard of', async () => {
     const { phone, restore, token } = await launchAndPay();
-    phone.seller.refundedTokens.add(token());
-    phone.seller.paidTokens.add(OTHER_TOKEN);
+    phone.fakeStore.refundedTokens.add(token());
+    phone.fakeStore.paidTokens.add(OTHER_TOKEN);
 
     expect(await restore(OTHER_TOKEN)).toBe('unlocked');
     expect(token()).toBe(OTHER_TOKEN);
@@ -285,7 +130,7 @@ describe('restoring', () => {
     app.services.entitlements.readEntitlement = () =>
       new Promise((resolve) => setTimeout(resolve, 5 * SECOND_MS, REFUNDED));
     await buy();
-    phone.seller.paidTokens.add(OTHER_TOKEN);
+    phone.fakeStore.paidTokens.add(OTHER_TOKEN);
 
     await restore(OTHER_TOKEN);
     await pass(5 * SECOND_MS);
@@ -299,15 +144,15 @@ describe('a code that is restored while this phone’s order is unconfirmed', ()
     const buyer = await launchBuyer();
     await buyer.buy();
     const ownToken = buyer.token();
-    buyer.phone.seller.paidTokens.add(OTHER_TOKEN);
+    buyer.phone.fakeStore.paidTokens.add(OTHER_TOKEN);
     await buyer.restore(OTHER_TOKEN);
-    buyer.phone.seller.paidTokens.add(ownToken);
+    buyer.phone.fakeStore.paidTokens.add(ownToken);
     return { ...buyer, ownToken };
   }
 
   test('gives way to this phone’s payment when it is refunded, even a month later', async () => {
     const { app, phone, ownToken } = await payForBoth();
-    phone.seller.refundedTokens.add(OTHER_TOKEN);
+    phone.fakeStore.refundedTokens.add(OTHER_TOKEN);
 
     await leaveFor(phone, 30 * DAY_MS);
 
@@ -317,7 +162,7 @@ describe('a code that is restored while this phone’s order is unconfirmed', ()
   test('still unlocks Pro when this phone’s payment is refunded', async () => {
     const { app, phone, ownToken } = await payForBoth();
     await leaveFor(phone, MINUTE_MS);
-    phone.seller.refundedTokens.add(ownToken);
+    phone.fakeStore.refundedTokens.add(ownToken);
 
     await leaveFor(phone, DAY_MS);
 
@@ -330,7 +175,7 @@ describe('while the stored state has failed to load', () => {
     const { phone, kill } = await launchAndPay();
     kill();
     phone.failing.add('load');
-    phone.seller.paidTokens.add(OTHER_TOKEN);
+    phone.fakeStore.paidTokens.add(OTHER_TOKEN);
     return launchBuyer(phone);
   }
 
@@ -354,41 +199,5 @@ describe('while the stored state has failed to load', () => {
 
     expect(await buy()).toBe('unlocked');
     expect(order).not.toHaveBeenCalled();
-  });
-});
-
-describe('a purchase row that was cut short', () => {
-  function phoneWithRow(purchase = `{"token":"${OTHER_TOKEN}","purch`) {
-    const phone = createPhone();
-    phone.seller.paidTokens.add(OTHER_TOKEN);
-    writeRows(phone.disk, 'state', { purchase });
-    return phone;
-  }
-
-  test('gives Pro back when the store says that its code is paid', async () => {
-    const { app } = await launchBuyer(phoneWithRow());
-
-    expect(getPurchase(app)).toMatchObject({ status: 'paid', token: OTHER_TOKEN });
-  });
-
-  test('leaves no banner once Pro is back', async () => {
-    const { app } = await launchBuyer(phoneWithRow());
-
-    expect(getErrors(app)).toEqual([]);
-  });
-
-  test('gives no Pro without the store’s answer', async () => {
-    const phone = phoneWithRow();
-    phone.seller.connection = 'down';
-
-    const { isPurchased } = await launchBuyer(phone);
-
-    expect(isPurchased()).toBe(false);
-  });
-
-  test('causes no request when the cut is inside the code', async () => {
-    const { phone } = await launchBuyer(phoneWithRow('{"token":"7K3M9QXA0B'));
-
-    expect(phone.seller.requests).toBe(0);
   });
 });

@@ -2,7 +2,12 @@ import { useMemo } from 'react';
 import { useCell, useSortedRowIds } from 'tinybase/ui-react';
 
 import { phasedTimer } from '@/core/modes';
-import { type SavedTimer, savedTimerSchema, type TimerDraft, unusedName } from '@/core/saved-timer';
+import {
+  type SavedTimer,
+  savedTimerSchema,
+  type TimerDefinition,
+  unusedName,
+} from '@/core/saved-timer';
 
 import type { Context } from './context';
 import { discardEditorDraft } from './editor-drafts';
@@ -32,12 +37,12 @@ export function getTimerNames(context: Context): string[] {
 /** Replaces the timer of that id, or adds a new one. */
 export function saveTimer(
   context: Context,
-  draft: TimerDraft,
+  definition: TimerDefinition,
   id = context.services.random.uuid(),
 ): SavedTimer {
   const updatedAt = new Date(context.services.clock.now()).toISOString();
   const createdAt = getTimer(context, id)?.createdAt ?? updatedAt;
-  const timer = savedTimerSchema.parse({ ...draft, id, createdAt, updatedAt });
+  const timer = savedTimerSchema.parse({ ...definition, id, createdAt, updatedAt });
 
   context.store.setRow('timers', id, { value: timer, createdAt });
   updateRunSource(context, id, phasedTimer(timer));
@@ -51,11 +56,11 @@ export function saveTimer(
  */
 export function addTimer(
   context: Context,
-  draft: TimerDraft,
+  definition: TimerDefinition,
   id = context.services.random.uuid(),
 ): SavedTimer {
-  const name = unusedName(draft.name, getTimerNames(context));
-  return getTimer(context, id) ?? saveTimer(context, { ...draft, name }, id);
+  const name = unusedName(definition.name, getTimerNames(context));
+  return getTimer(context, id) ?? saveTimer(context, { ...definition, name }, id);
 }
 
 export function deleteTimer(context: Context, id: string): void {

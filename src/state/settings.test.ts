@@ -14,7 +14,7 @@ async function endTrialWith(settings: Partial<Settings>) {
   const { app, phone } = await launch();
   changeSettings(app, settings);
   await leaveFor(phone, 14 * DAY_MS);
-  phone.seller.entitlement = { purchased: true };
+  phone.fakeStore.entitlement = { purchased: true };
   return { app, buy: () => app.purchase.buy(new AbortController().signal) };
 }
 

@@ -70,7 +70,7 @@ test('a purchase brings the Pro choices back', async () => {
   const { app, phone } = await launch();
   changeSettings(app, PRO_CHOICES);
   await leaveFor(phone, TRIAL_MS);
-  phone.seller.entitlement = { purchased: true };
+  phone.fakeStore.entitlement = { purchased: true };
 
   await app.purchase.buy(new AbortController().signal);
 

@@ -11,7 +11,7 @@ interface Props extends Omit<ComponentProps<typeof FacePreview>, 'reading'> {
   reading?: Reading;
 }
 
-/** A picture of a face. Its outline parts a black face from a dark sheet, and a white from a light. */
+/** A picture of a face. It has an outline, since its background may match the sheet's. */
 export function FaceCard({ reading = SAMPLE_READINGS.running, ...face }: Props): ReactNode {
   const borderColor = useTheme().separator;
   const borderRadius = Math.min(RADIUS, face.height / 6);

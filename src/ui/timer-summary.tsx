@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { TimerDraft } from '@/core/saved-timer';
+import type { TimerDefinition } from '@/core/saved-timer';
 import { useFontScale } from '@/hooks/use-font-scale';
 
 import { RoutineBar } from './routine-bar';
@@ -13,7 +13,13 @@ import { SPACE } from './theme';
 const MIN_NAME_WIDTH = 140;
 
 /** A timer in a list: its name, its total, a line about it, and its bar. */
-export function TimerSummary({ timer, detail }: { timer: TimerDraft; detail: string }): ReactNode {
+export function TimerSummary({
+  timer,
+  detail,
+}: {
+  timer: TimerDefinition;
+  detail: string;
+}): ReactNode {
   const flexBasis = MIN_NAME_WIDTH * useFontScale();
   return (
     <View style={styles.summary}>

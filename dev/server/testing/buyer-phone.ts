@@ -3,7 +3,7 @@ import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { FastifyInstance, LightMyRequestResponse } from 'fastify';
 
 import { paidToken } from '@/core/purchase';
-import type { PurchaseAnswer } from '@/core/store-api';
+import type { PurchaseAnswer } from '@/core/purchase-api';
 import { DAY_MS } from '@/core/time';
 import type { PurchaseToken } from '@/core/unlock-code';
 import { type App, launchApp } from '@/state/app';

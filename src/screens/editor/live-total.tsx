@@ -45,8 +45,8 @@ function hasTotal(routine: Routine): boolean {
   const { blocks, rounds, sets } = routine;
   const totalSec = blocksTotalSec(routine);
   const hasPhases = blocks.length > 0 && rounds > 0 && sets > 0;
-  const isWithinLimits = rounds <= LIMITS.rounds && sets <= LIMITS.sets;
-  return hasPhases && isWithinLimits && totalSec > 0 && totalSec < LONGEST_SHOWN_SEC;
+  const areCountsInRange = rounds <= LIMITS.rounds && sets <= LIMITS.sets;
+  return hasPhases && areCountsInRange && totalSec > 0 && totalSec < LONGEST_SHOWN_SEC;
 }
 
 const styles = StyleSheet.create({

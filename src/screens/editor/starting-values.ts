@@ -3,7 +3,7 @@ import { msg } from '@lingui/core/macro';
 
 import { BLOCK_COLORS } from '@/core/block-colors';
 import { type Block, DEFAULT_ROUTINE_OPTIONS } from '@/core/routine';
-import type { TimerDraft } from '@/core/saved-timer';
+import type { TimerDefinition } from '@/core/saved-timer';
 import { BLOCK_NAMES } from '@/words/block-names';
 
 // Everything new comes filled in, so that it can be saved without typing a word.
@@ -20,7 +20,7 @@ export function newBlock(kind: keyof typeof NEW_BLOCKS, i18n: I18n): Block {
   return { name: i18n._(BLOCK_NAMES[kind]), ...NEW_BLOCKS[kind] };
 }
 
-export function newTimer(i18n: I18n): TimerDraft {
+export function newTimer(i18n: I18n): TimerDefinition {
   return {
     name: '',
     routine: { ...DEFAULT_ROUTINE_OPTIONS, blocks: startingBlocks(i18n), rounds: 5 },

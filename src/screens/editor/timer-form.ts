@@ -6,7 +6,7 @@ import * as z from 'zod/mini';
 import { LIMITS } from '@/core/limits';
 import { withoutUnusedRest } from '@/core/routine';
 import { nameSchema } from '@/core/routine-schema';
-import { timerDraftSchema, type UnfinishedTimer } from '@/core/saved-timer';
+import { timerDefinitionSchema, type UnfinishedTimer } from '@/core/saved-timer';
 
 import { newBlock } from './starting-values';
 
@@ -18,9 +18,9 @@ export type OptionalPart = 'warmUp' | 'setRest' | 'coolDown';
 export type BlockPath = `routine.blocks.${number}` | `routine.${OptionalPart}`;
 
 /** The name may be left empty, because Save then uses the one that its field suggests. */
-export const timerFormSchema = z.extend(timerDraftSchema, {
+export const timerFormSchema = z.extend(timerDefinitionSchema, {
   name: nameSchema(LIMITS.timerNameLength),
-  routine: z.pipe(z.transform(withoutUnusedRest), timerDraftSchema.shape.routine),
+  routine: z.pipe(z.transform(withoutUnusedRest), timerDefinitionSchema.shape.routine),
 });
 
 /** With one set, the form keeps a hidden rest ready for a second set. That rest is not saved. */

@@ -47,7 +47,7 @@ export function Toolbar({ form, blocks }: { form: TimerForm; blocks: Blocks }): 
         </Text>
       )}
       {blocks.lastDeleted && (
-        <UndoOffer name={blocks.lastDeleted.name} onUndo={blocks.undoDelete} />
+        <UndoDelete name={blocks.lastDeleted.name} onUndo={blocks.undoDelete} />
       )}
       <View style={styles.row}>
         <LiveTotal routine={routine} />
@@ -57,7 +57,7 @@ export function Toolbar({ form, blocks }: { form: TimerForm; blocks: Blocks }): 
   );
 }
 
-function UndoOffer({ name, onUndo }: { name: string; onUndo: () => void }): ReactNode {
+function UndoDelete({ name, onUndo }: { name: string; onUndo: () => void }): ReactNode {
   const { t } = useLingui();
   const message = t`Deleted “${name}”`;
   useAnnouncement(message);

@@ -1,6 +1,6 @@
 import { type Locale, LOCALES } from '@/core/locale';
 import { phaseAfter, phaseAt, phaseCount, totalMs } from '@/core/routine';
-import { timerDraftSchema } from '@/core/saved-timer';
+import { timerDefinitionSchema } from '@/core/saved-timer';
 import { endSound } from '@/core/sounds';
 
 import { GALLERY } from './gallery';
@@ -39,7 +39,9 @@ test('each gallery timer takes the seconds that its protocol says', () => {
 });
 
 test.each(LOCALES)('every gallery timer keeps to the limits in %s', (locale) => {
-  const refused = galleryIn(locale).filter((timer) => !timerDraftSchema.safeParse(timer).success);
+  const refused = galleryIn(locale).filter(
+    (timer) => !timerDefinitionSchema.safeParse(timer).success,
+  );
 
   expect(refused).toEqual([]);
 });

@@ -7,7 +7,7 @@ import {
   type Routine,
   type RoutineBlocks,
 } from '@/core/routine';
-import type { TimerDraft } from '@/core/saved-timer';
+import type { TimerDefinition } from '@/core/saved-timer';
 import type { BlockSoundId } from '@/core/sounds';
 import { BLOCK_NAMES } from '@/words/block-names';
 
@@ -33,7 +33,7 @@ export interface Template extends Partial<RoutineOptions> {
   hasGaps: boolean;
 }
 
-export function timerFromTemplate(template: Template, i18n: I18n): TimerDraft {
+export function timerFromTemplate(template: Template, i18n: I18n): TimerDefinition {
   const { id, name, description, warmUp, blocks, setRest, coolDown, ...options } = template;
 
   function toBlock([blockName, durationSec, color, soundId]: TemplateBlock): Block {

@@ -7,7 +7,7 @@ import { type ReactNode, useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
 import { phasedTimer } from '@/core/modes';
-import type { TimerDraft } from '@/core/saved-timer';
+import type { TimerDefinition } from '@/core/saved-timer';
 import { useChooseTimer } from '@/hooks/use-choose-timer';
 import { UPGRADE_FOR_EDITOR } from '@/hooks/use-editor-gate';
 import { useLoadTimers } from '@/hooks/use-load-timers';
@@ -17,7 +17,13 @@ import { addTimer, useTimer } from '@/state/saved-timers';
 import { useApp } from '@/state/use-app';
 import { Button } from '@/ui/button';
 
-export function ReceiveButtons({ link, timer }: { link: string; timer: TimerDraft }): ReactNode {
+export function ReceiveButtons({
+  link,
+  timer,
+}: {
+  link: string;
+  timer: TimerDefinition;
+}): ReactNode {
   const app = useApp();
   const { t } = useLingui();
   const chooseTimer = useChooseTimer();

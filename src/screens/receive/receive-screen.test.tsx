@@ -214,7 +214,7 @@ describe('without Pro', () => {
     const { phone } = await pressSave();
     await press(/^Buy Pro/);
     await perform(() => phone.isInFront.set(false));
-    phone.seller.entitlement = { purchased: true };
+    phone.fakeStore.entitlement = { purchased: true };
     await perform(() => phone.isInFront.set(true));
     await press('Done');
 
@@ -227,7 +227,7 @@ describe('without Pro', () => {
     const { phone, kill } = await pressSave();
     await press(/^Buy Pro/);
     await kill();
-    phone.seller.entitlement = { purchased: true };
+    phone.fakeStore.entitlement = { purchased: true };
     await openApp(phone);
     await press('Done');
 

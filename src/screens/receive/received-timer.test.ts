@@ -1,6 +1,6 @@
 import { appLink } from '@/core/link-to-app';
 import { type Locale, LOCALES } from '@/core/locale';
-import { timerDraftSchema } from '@/core/saved-timer';
+import { timerDefinitionSchema } from '@/core/saved-timer';
 
 import { receivedTimer } from './received-timer';
 import { i18nFor } from '../../../dev/testing/i18n';
@@ -41,5 +41,5 @@ test('the link of a running timer gives the whole timer', () => {
 test.each(LOCALES)('in %s the longest names that are filled in can be saved', (locale) => {
   const timer = receive(`v=2&w=,7,&${'p=,863,&'.repeat(100)}d=,7,&st=ready`, locale);
 
-  expect(timerDraftSchema.safeParse(timer).success).toBe(true);
+  expect(timerDefinitionSchema.safeParse(timer).success).toBe(true);
 });

@@ -3,7 +3,7 @@ import { msg } from '@lingui/core/macro';
 
 import { readAppLink } from '@/core/link-to-app';
 import type { Block } from '@/core/routine';
-import type { TimerDraft } from '@/core/saved-timer';
+import type { TimerDefinition } from '@/core/saved-timer';
 import { BLOCK_NAMES } from '@/words/block-names';
 import { timerName } from '@/words/timer-names';
 
@@ -11,7 +11,7 @@ import { timerName } from '@/words/timer-names';
  * Reads the timer from the `link` parameter, or gives nothing for an invalid one. A link may leave
  * names empty that a saved timer needs, so those are filled in.
  */
-export function receivedTimer(link: string, i18n: I18n): TimerDraft | undefined {
+export function receivedTimer(link: string, i18n: I18n): TimerDefinition | undefined {
   const run = readAppLink(link)?.run;
   if (!run) return undefined;
 

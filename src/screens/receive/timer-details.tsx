@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { joinCaption } from '@/core/caption';
-import type { TimerDraft } from '@/core/saved-timer';
+import type { TimerDefinition } from '@/core/saved-timer';
 import { formatTime } from '@/core/time';
 import { RoutineBar } from '@/ui/routine-bar';
 import { Section } from '@/ui/section';
@@ -15,7 +15,7 @@ import { BlockLine } from './block-line';
 import { TotalFace } from './total-face';
 
 /** A timer's name, total and bar, and under them its blocks in running order. */
-export function TimerDetails({ timer: { name, routine } }: { timer: TimerDraft }): ReactNode {
+export function TimerDetails({ timer: { name, routine } }: { timer: TimerDefinition }): ReactNode {
   const { t } = useLingui();
   const { warmUp, blocks, rounds, sets, setRest, coolDown } = routine;
   const repeats = joinCaption([

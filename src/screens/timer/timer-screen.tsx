@@ -58,7 +58,7 @@ export function TimerScreen(): ReactNode {
   );
 }
 
-/** Draws nothing. These hooks are kept here, so that they don't render the whole screen again. */
+/** Draws nothing. In a component of their own, these hooks don't render the whole screen again. */
 function PendingOffers(): null {
   useOfferUnlockCode();
   useReopenReceivedTimer();

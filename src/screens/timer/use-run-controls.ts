@@ -18,23 +18,23 @@ import { useTapGuard } from '@/ui/tap-guard';
 import { PlusMinuteIcon } from './plus-minute-icon';
 import { useToggleRun } from './use-toggle-run';
 
-interface Action {
+interface RunControl {
   label: string;
   perform: () => void;
 }
 
-interface ButtonAction extends Action {
+interface IconControl extends RunControl {
   icon: ButtonIcon;
 }
 
 interface RunControls {
   /** What a tap on the face does. This is the system's name for a control's main action. */
-  activate: ButtonAction;
-  reset?: ButtonAction;
-  back?: ButtonAction;
-  addMinute?: ButtonAction;
-  skip?: ButtonAction;
-  undo?: Action;
+  activate: IconControl;
+  reset?: IconControl;
+  back?: IconControl;
+  addMinute?: IconControl;
+  skip?: IconControl;
+  undo?: RunControl;
 }
 
 /** What can be done to the run now: the buttons and the screen reader's actions alike. */
@@ -75,7 +75,7 @@ export function useRunControls(): RunControls {
 }
 
 /** Undo, while it is on offer. */
-export function useUndo(): Action | undefined {
+export function useUndo(): RunControl | undefined {
   const app = useApp();
   const { t } = useLingui();
   const tapGuard = useTapGuard();

@@ -4,7 +4,7 @@ import { type ReactNode, useCallback, useLayoutEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { isPaymentExpected } from '@/core/purchase';
-import type { Product } from '@/core/store-api';
+import type { Product } from '@/core/purchase-api';
 import type { App } from '@/state/app';
 import { type BuyOutcome, refreshPurchase, usePurchase } from '@/state/purchase';
 import { useApp } from '@/state/use-app';

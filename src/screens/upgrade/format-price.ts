@@ -1,4 +1,4 @@
-import type { Price } from '@/core/store-api';
+import type { Price } from '@/core/purchase-api';
 
 // From ISO 4217. Intl can't be asked: it knows how many decimals are usually written, which is
 // none for the Serbian dinar, though a price in dinars is counted in hundredths.

@@ -32,13 +32,13 @@ export function Hero({ title, detail, children }: Props): ReactNode {
   );
 }
 
-interface FaceProps {
+interface HeroFaceProps {
   /** How it differs from the person's own face. */
-  look: Partial<Appearance>;
+  appearance: Partial<Appearance>;
   reading: Reading;
 }
 
-export function HeroFace({ look, reading }: FaceProps): ReactNode {
+export function HeroFace({ appearance, reading }: HeroFaceProps): ReactNode {
   const settings = useSettings();
   const window = useWindowDimensions();
   const room = useIsSideways() ? window.width * 0.36 : window.width - 2 * SPACE.l;
@@ -46,7 +46,7 @@ export function HeroFace({ look, reading }: FaceProps): ReactNode {
   const height = Math.round(width * 0.48);
   return (
     <FaceCard
-      appearance={{ ...settings, ...look }}
+      appearance={{ ...settings, ...appearance }}
       reading={reading}
       width={width}
       height={height}

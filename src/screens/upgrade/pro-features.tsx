@@ -55,7 +55,7 @@ export function ProFeatures(): ReactNode {
         title={t`Five more faces`}
         detail={t`Flip Clock, Small & Big, Pocket LCD, 16-Segment and CRT. Round dots too.`}
       >
-        <Faces looks={STYLES} />
+        <Faces appearances={STYLES} />
       </Feature>
       <Feature
         title={t`Your own timers`}
@@ -69,7 +69,7 @@ export function ProFeatures(): ReactNode {
         title={t`Any colour you like`}
         detail={t`Six schemes, four palettes, your own colours and colour by phase.`}
       >
-        <Faces looks={COLORS} />
+        <Faces appearances={COLORS} />
       </Feature>
       <Feature title={t`8-bit sounds`} detail={t`Tap one to hear it.`}>
         {PRO_SOUND_IDS.map((soundId) => (
@@ -111,7 +111,7 @@ function Feature({ children, ...words }: FeatureProps): ReactNode {
   );
 }
 
-function Faces({ looks }: { looks: Partial<Appearance>[] }): ReactNode {
+function Faces({ appearances }: { appearances: Partial<Appearance>[] }): ReactNode {
   const [rowWidth, setRowWidth] = useState(0);
   const width = Math.floor((rowWidth - (COLUMNS - 1) * SPACE.s) / COLUMNS);
   const size = { width, height: Math.round(width * 0.56) };
@@ -119,8 +119,8 @@ function Faces({ looks }: { looks: Partial<Appearance>[] }): ReactNode {
   return (
     <View style={styles.faces} onLayout={(event) => setRowWidth(event.nativeEvent.layout.width)}>
       {rowWidth > 0 &&
-        looks.map((look, index) => (
-          <FaceCard key={index} appearance={{ ...DEFAULT_APPEARANCE, ...look }} {...size} />
+        appearances.map((appearance, index) => (
+          <FaceCard key={index} appearance={{ ...DEFAULT_APPEARANCE, ...appearance }} {...size} />
         ))}
     </View>
   );

@@ -27,7 +27,7 @@ export function Unlocked({ token }: { token: PurchaseToken }): ReactNode {
   return (
     <Page title={t`Pro`}>
       <Hero title={title} detail={t`Thank you. It is yours for good.`}>
-        <HeroFace look={{ endBehaviour: 'checkmark' }} reading={SAMPLE_READINGS.finished} />
+        <HeroFace appearance={{ endBehaviour: 'checkmark' }} reading={SAMPLE_READINGS.finished} />
       </Hero>
       <UnlockCode token={token} />
       <Button label={t`Done`} onPress={close} />

@@ -20,8 +20,8 @@ import { pomodoroNames } from '@/words/timer-names';
 
 import { Hero, HeroFace } from './hero';
 
-const CUSTOM_LOOK: Partial<Appearance> = { customText: '#FFE45C', customBackground: '#1D3FD1' };
-const DEFAULT_LOOK: Partial<Appearance> = {
+const CUSTOM_COLORS: Partial<Appearance> = { customText: '#FFE45C', customBackground: '#1D3FD1' };
+const SAMPLE_APPEARANCE: Partial<Appearance> = {
   ...DEFAULT_APPEARANCE,
   styleId: 'flip',
   schemeId: 'sunset',
@@ -45,7 +45,10 @@ export function UpgradePreview({ reason }: { reason: UpgradeReason }): ReactNode
       {iconId ? (
         <IconPicture iconId={iconId} size={128} />
       ) : (
-        <HeroFace look={withOverridesCleared(lookOf(reason))} reading={readingAt(sample, 0)} />
+        <HeroFace
+          appearance={withOverridesCleared(appearanceFor(reason))}
+          reading={readingAt(sample, 0)}
+        />
       )}
       {(reason.feature === 'editor' || colorByPhase) && <RoutineBar routine={sample.routine} />}
       {soundId && (
@@ -60,10 +63,10 @@ export function UpgradePreview({ reason }: { reason: UpgradeReason }): ReactNode
   );
 }
 
-function lookOf({ feature, choice }: UpgradeReason): Partial<Appearance> {
+function appearanceFor({ feature, choice }: UpgradeReason): Partial<Appearance> {
   if (feature === 'editor') return { colorByPhase: true };
-  if (feature === 'colors') return CUSTOM_LOOK;
-  return choice ?? DEFAULT_LOOK;
+  if (feature === 'colors') return CUSTOM_COLORS;
+  return choice ?? SAMPLE_APPEARANCE;
 }
 
 function nameOf({ feature, choice = {} }: UpgradeReason): MessageDescriptor | undefined {

@@ -5,8 +5,8 @@ import { DAY_MS, HOUR_MS } from '@/core/time';
 import { getIsPro } from '@/state/pro';
 import { changeSettings, getChosenSettings, getSettings } from '@/state/settings';
 
+import { createFakeStore, type FakeStore } from '../../../dev/stand-ins/fake-store';
 import { createPhone, type Phone } from '../../../dev/stand-ins/phone';
-import { createSeller, type Seller } from '../../../dev/stand-ins/seller';
 import {
   doubleTap,
   isScreenCovered,
@@ -21,9 +21,9 @@ import {
 
 const CODE = /^(\w{4}-){4}\w{4}$/;
 
-function phoneAfterTrial(seller: Partial<Seller> = {}) {
+function phoneAfterTrial(fakeStore: Partial<FakeStore> = {}) {
   const firstLaunchAt = Date.now() - 15 * DAY_MS;
-  return createPhone({ firstLaunchAt, seller: { ...createSeller(), ...seller } });
+  return createPhone({ firstLaunchAt, fakeStore: { ...createFakeStore(), ...fakeStore } });
 }
 
 async function openAt(link: string, phone = phoneAfterTrial()) {
@@ -35,7 +35,7 @@ async function openAt(link: string, phone = phoneAfterTrial()) {
 async function buyAndPay(phone: Phone) {
   await press('Buy Pro for $4.99');
   await perform(() => phone.isInFront.set(false));
-  phone.seller.entitlement = { purchased: true };
+  phone.fakeStore.entitlement = { purchased: true };
   await perform(() => phone.isInFront.set(true));
 }
 
@@ -98,7 +98,7 @@ describe('after a checkout', () => {
     ['a month', 30 * DAY_MS],
   ])('the sheet finds a payment that was confirmed %s late', async (_, ms) => {
     const { phone } = await leaveCheckoutFor(ms);
-    phone.seller.entitlement = { purchased: true };
+    phone.fakeStore.entitlement = { purchased: true };
 
     await perform(() => router.navigate('/upgrade'));
 
@@ -108,7 +108,7 @@ describe('after a checkout', () => {
   test('Check again finds the payment', async () => {
     const { phone } = await leaveCheckoutFor(2 * HOUR_MS);
     await perform(() => router.navigate('/upgrade'));
-    phone.seller.entitlement = { purchased: true };
+    phone.fakeStore.entitlement = { purchased: true };
 
     await press('Check again');
 
@@ -129,7 +129,7 @@ test('Settings says that a purchase was refunded', async () => {
   const { phone, kill } = await openAt('/upgrade');
   await buyAndPay(phone);
   await kill();
-  phone.seller.entitlement = { purchased: false, refunded: true };
+  phone.fakeStore.entitlement = { purchased: false, refunded: true };
 
   await openAt('/settings', phone);
 
@@ -139,7 +139,7 @@ test('Settings says that a purchase was refunded', async () => {
 test('Settings alone causes no request', async () => {
   const { phone } = await openAt('/settings');
 
-  expect(phone.seller.requests).toBe(0);
+  expect(phone.fakeStore.requests).toBe(0);
 });
 
 test('the price is written as in the person’s region', async () => {
@@ -162,7 +162,7 @@ describe('the unlock code', () => {
     const { phone, kill } = await openAt('/upgrade');
     await press(/^Buy Pro/);
     await kill();
-    phone.seller.entitlement = { purchased: true };
+    phone.fakeStore.entitlement = { purchased: true };
 
     await openApp(phone);
 
@@ -184,7 +184,7 @@ describe('the unlock code', () => {
     await perform(router.back);
     await tapFace();
 
-    phone.seller.entitlement = { purchased: true };
+    phone.fakeStore.entitlement = { purchased: true };
     await wait(2000);
 
     expect(getIsPro(app)).toBe(true);
@@ -202,7 +202,7 @@ describe('a store in trouble', () => {
   test('can be cancelled while the price is slow, and tried again', async () => {
     const { phone } = await openAt('/upgrade', phoneAfterTrial({ connection: 'hanging' }));
     await press('Cancel');
-    phone.seller.connection = 'up';
+    phone.fakeStore.connection = 'up';
 
     await press('Try again');
 
@@ -224,7 +224,7 @@ describe('a store in trouble', () => {
 
   test('can be cancelled while Buy is slow, which is no error', async () => {
     const { phone } = await openAt('/upgrade');
-    phone.seller.connection = 'hanging';
+    phone.fakeStore.connection = 'hanging';
     await press(/^Buy Pro/);
 
     await press('Cancel');

@@ -2,7 +2,7 @@ import { singleTimer, STOPWATCH } from '@/core/modes';
 import { advance, pause, start } from '@/core/run';
 import type { Run } from '@/core/run-schema';
 import { DEFAULT_SETTINGS, type Settings } from '@/core/settings';
-import { faceGlyphs } from '@/faces/face-scene';
+import { faceStyle } from '@/faces/face-scene';
 
 import { buildPlan } from './build-plan';
 import type { Plan } from './plan';
@@ -29,7 +29,7 @@ function shapesOf(plan: Plan, pictureIndex = -1) {
 
 /** The characters that an entry's face draws, without its colons. */
 function faceOf(plan: Plan, entryIndex: number, settings: Partial<Settings> = {}) {
-  const glyphs = Object.entries(faceGlyphs({ ...DEFAULT_SETTINGS, ...settings }));
+  const glyphs = Object.entries(faceStyle({ ...DEFAULT_SETTINGS, ...settings }).glyphs);
   const characters = new Map(glyphs.map(([character, { lit }]) => [lit, character]));
   return shapesOf(plan, plan.entries.at(entryIndex)?.faces[0])
     ?.map(({ pathData = '' }) => characters.get(pathData))

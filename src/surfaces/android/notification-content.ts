@@ -28,7 +28,9 @@ export function notificationContent(
   return {
     key: `${changedAt}-${status}`,
     status,
-    text: standsStill ? `${statusWord} · ${time}` : (nextPhase(run, redraw, i18n) ?? statusWord),
+    text: standsStill
+      ? `${statusWord} · ${time}`
+      : (describeNextPhase(run, redraw, i18n) ?? statusWord),
     chipText: standsStill ? time : '',
     color,
     isOngoing,
@@ -39,7 +41,7 @@ export function notificationContent(
   };
 }
 
-function nextPhase(run: Run, { at, isOverview }: Redraw, i18n: I18n): string | undefined {
+function describeNextPhase(run: Run, { at, isOverview }: Redraw, i18n: I18n): string | undefined {
   if (run.mode === 'stopwatch' || isOverview) return undefined;
   const current = runningPhase(run, at);
   const next = current && phaseAfter(run.routine, current);

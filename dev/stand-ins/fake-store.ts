@@ -1,11 +1,11 @@
-import type { EntitlementAnswer } from '@/core/store-api';
+import type { EntitlementAnswer } from '@/core/purchase-api';
 import type { PurchaseToken } from '@/core/unlock-code';
 import type { EntitlementProvider } from '@/services/entitlement-provider';
 
 import { StagedFailure } from './staged-failure';
 
 /** The fake store's toggles, and what it has been asked. */
-export interface Seller {
+export interface FakeStore {
   paidTokens: Set<PurchaseToken>;
   /** A refund is final, so it counts even for a token that is also among the paid ones. */
   refundedTokens: Set<PurchaseToken>;
@@ -15,7 +15,7 @@ export interface Seller {
   requests: number;
 }
 
-export function createSeller(): Seller {
+export function createFakeStore(): FakeStore {
   return {
     paidTokens: new Set(),
     refundedTokens: new Set(),
@@ -25,19 +25,19 @@ export function createSeller(): Seller {
   };
 }
 
-export function createStandInEntitlements(seller: Seller): EntitlementProvider {
+export function createStandInEntitlements(fakeStore: FakeStore): EntitlementProvider {
   async function answer<T>(value: T, signal: AbortSignal): Promise<T> {
-    seller.requests += 1;
-    if (seller.connection === 'up') return value;
-    if (seller.connection === 'down') throw new StagedFailure('The stand-in store is down');
+    fakeStore.requests += 1;
+    if (fakeStore.connection === 'up') return value;
+    if (fakeStore.connection === 'down') throw new StagedFailure('The stand-in store is down');
     return new Promise((_resolve, reject) => {
       signal.addEventListener('abort', () => reject(new Error('The request was cancelled')));
     });
   }
 
   function entitlementOf(token: PurchaseToken): EntitlementAnswer {
-    if (seller.refundedTokens.has(token)) return { purchased: false, refunded: true };
-    return seller.paidTokens.has(token) ? { purchased: true } : seller.entitlement;
+    if (fakeStore.refundedTokens.has(token)) return { purchased: false, refunded: true };
+    return fakeStore.paidTokens.has(token) ? { purchased: true } : fakeStore.entitlement;
   }
 
   return {
