@@ -1,17 +1,20 @@
 import { phasedTimer, singleTimer, STOPWATCH } from '@/core/modes';
+import type { Countdown } from '@/core/run-schema';
 import { timerName } from '@/words/timer-names';
 
-import type { App } from './app';
-import { getLastCustomSec, getRecentTimers } from './recent-timers';
+import { getLastCustomSec } from './recent-timers';
 import { deleteTimer, saveTimer } from './saved-timers';
-import { launch, pass } from '../../dev/testing/launch';
+import { readRows } from '../../dev/stand-ins/storage';
+import { launch, type LaunchedApp, pass } from '../../dev/testing/launch';
 import { POMODORO, tabata } from '../../dev/testing/timers';
 import { fakeTheClock } from '../../dev/testing/times';
 
 beforeEach(fakeTheClock);
 
-function recentNames(app: App) {
-  return getRecentTimers(app).map((timer) => timerName(timer, app.i18n));
+async function storedRecentNames({ app, phone }: LaunchedApp) {
+  await pass(0);
+  const timers: Countdown[] = JSON.parse(String(readRows(phone.disk, 'state').recentTimers));
+  return timers.map((timer) => timerName(timer, app.i18n));
 }
 
 test('the last preset reaches the surfaces after a relaunch', async () => {
@@ -47,7 +50,8 @@ test.each([
 });
 
 test('the recent timers are the last three different custom durations and routines', async () => {
-  const { app } = await launch();
+  const launched = await launch();
+  const { app } = launched;
   const egg = singleTimer(210);
   const chosen = [
     singleTimer(60),
@@ -61,23 +65,29 @@ test('the recent timers are the last three different custom durations and routin
 
   chosen.forEach(app.run.load);
 
-  expect(recentNames(app)).toEqual(['3 minutes 30 seconds', 'Tabata', '2 minutes']);
+  expect(await storedRecentNames(launched)).toEqual([
+    '3 minutes 30 seconds',
+    'Tabata',
+    '2 minutes',
+  ]);
 });
 
 test('a recent timer follows its edits', async () => {
-  const { app } = await launch();
+  const launched = await launch();
+  const { app } = launched;
   app.run.load(phasedTimer(saveTimer(app, tabata(), 'mine')));
 
   saveTimer(app, { ...tabata(), name: 'Sprints' }, 'mine');
 
-  expect(recentNames(app)).toEqual(['Sprints']);
+  expect(await storedRecentNames(launched)).toEqual(['Sprints']);
 });
 
 test('a deleted timer is no longer recent', async () => {
-  const { app } = await launch();
+  const launched = await launch();
+  const { app } = launched;
   app.run.load(phasedTimer(saveTimer(app, tabata(), 'mine')));
 
   deleteTimer(app, 'mine');
 
-  expect(recentNames(app)).toEqual([]);
+  expect(await storedRecentNames(launched)).toEqual([]);
 });

@@ -13,7 +13,6 @@ const lastCustomMinutes = storedValue('lastCustomMinutes', 15);
 const recentTimers = storedValue('recentTimers', []);
 
 export const getLastPresetMinutes = lastPresetMinutes.get;
-export const getRecentTimers = recentTimers.get;
 export const useRecentTimers = recentTimers.use;
 
 export function getLastCustomSec(context: Context): number {

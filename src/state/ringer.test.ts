@@ -52,7 +52,7 @@ test.each<[string, (launched: LaunchedApp) => unknown]>([
   expect(launched.phone.sounds).toEqual(['chime', 'chime']);
 });
 
-test('behind, only the finish rings until it is stopped', async () => {
+test('in the background, only the finish rings until it is stopped', async () => {
   const { phone } = await startRinging(tabata({ rounds: 1 }));
 
   expect(phone.pendingAlerts.map((alert) => alert.ringsUntilStopped)).toEqual([false, true]);

@@ -118,7 +118,7 @@ describe('Undo', () => {
     expect(getReading(app).status).toBe('idle');
   });
 
-  test('does not replace a timer that a voice has started since', async () => {
+  test('does not replace a timer that a voice action has started since', async () => {
     const { app, phone } = await tenMinutesIntoPomodoro();
     app.run.reset();
     await pass(1000);

@@ -4,6 +4,7 @@ import type { Block } from '@/core/routine';
 import { getRun } from './run';
 import { addTimer, deleteTimer, getTimerNames, saveTimer } from './saved-timers';
 import { createPhone } from '../../dev/stand-ins/phone';
+import { writeRows } from '../../dev/stand-ins/storage';
 import { launch, pass } from '../../dev/testing/launch';
 import { tabata } from '../../dev/testing/timers';
 import { fakeTheClock } from '../../dev/testing/times';
@@ -43,7 +44,7 @@ describe('an unreadable timer', () => {
   async function saveBesideUnreadable() {
     const phone = createPhone();
     const json = JSON.stringify({ name: 'Garbled', routine: 7 });
-    phone.disk.setItem('timers', JSON.stringify({ garbled: { json } }));
+    writeRows(phone.disk, 'timers', { garbled: json });
     const { app, kill } = await launch(phone);
     await app.database.loadTimers();
     addTimer(app, timerOf([ROW]));

@@ -9,8 +9,6 @@ import { storedValue } from './store';
 /** The run as it was when a link to it was last copied, sent or shown as a QR code. */
 const sharedRun = storedValue('sharedRun', null);
 
-export const getSharedRun = sharedRun.get;
-
 /** Whether the people who have the link see another time than the app shows. */
 export function useIsLinkOutOfDate(run: Run, now: EpochMs): boolean {
   const shared = sharedRun.use();

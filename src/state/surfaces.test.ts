@@ -3,9 +3,10 @@ import { pause, start } from '@/core/run';
 
 import { getRun } from './run';
 import { changeSettings } from './settings';
-import { getSharedRun, markRunShared } from './shared-run';
+import { markRunShared } from './shared-run';
 import { getReading } from './ticker';
 import { createPhone } from '../../dev/stand-ins/phone';
+import { readRows } from '../../dev/stand-ins/storage';
 import { launch, launchAndStart, pass } from '../../dev/testing/launch';
 import { POMODORO } from '../../dev/testing/timers';
 import { at, fakeTheClock } from '../../dev/testing/times';
@@ -63,8 +64,9 @@ test('a timer started outside does not inherit the link of a run that is over', 
   await pass(120_000);
 
   phone.outsideRun.set({ run: start(POMODORO, Date.now()), changedAt: Date.now() });
+  await pass(0);
 
-  expect(getSharedRun(app)).toBeNull();
+  expect(readRows(phone.disk, 'state').sharedRun).toBe('null');
 });
 
 test('a phase change does not show the whole run again, so Android builds no plan', async () => {
