@@ -1,8 +1,10 @@
 import { readFileSync } from 'node:fs';
 
 import { APP } from './android-project';
+import { expo } from '../app.json';
 
-const activity = readFileSync(`${APP}/src/main/java/app/dotmatrix/timer/MainActivity.kt`, 'utf8');
+const packageFolder = expo.android.package.replaceAll('.', '/');
+const activity = readFileSync(`${APP}/src/main/java/${packageFolder}/MainActivity.kt`, 'utf8');
 
 test('a restored screen drops its used link before React Native can read it', () => {
   expect(activity).toMatch(/fun onCreate\([^}]*intent\.data = null[^}]*super\.onCreate\(/);

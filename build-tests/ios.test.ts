@@ -6,6 +6,7 @@ import { LOCALES } from '@/core/locale';
 import { answer } from '@/surfaces/ios/rules';
 
 import { app, extension, filesOf, plistOf, project } from './ios-project';
+import { expo } from '../app.json';
 import { FONTS } from '../scripts/fonts/files';
 
 const sourcesIn = (folder: string) =>
@@ -19,7 +20,8 @@ const targetsWith = (file: string) =>
 describe.each(Object.entries({ app, extension }))('the %s', (_, target) => {
   test('is in the app group', () => {
     expect(plistOf(target, 'CODE_SIGN_ENTITLEMENTS')).toMatchObject({
-      'com.apple.security.application-groups': ['group.app.dotmatrix.timer'],
+      'com.apple.security.application-groups':
+        expo.ios.entitlements['com.apple.security.application-groups'],
     });
   });
 
@@ -42,7 +44,7 @@ test('the extension is a widget extension', () => {
 
 test('the extension’s identifier lies under the app’s', () => {
   expect(extension.getDefaultBuildSetting('PRODUCT_BUNDLE_IDENTIFIER')).toBe(
-    'app.dotmatrix.timer.widget',
+    `${expo.ios.bundleIdentifier}.widget`,
   );
 });
 
