@@ -263,7 +263,7 @@ describe('when the app is killed', () => {
 
     await openApp(phone);
 
-    expect(phone.questions).toMatchObject([{ title: 'Keep editing “Yoga”?' }]);
+    expect(phone.questions).toMatchObject([{ title: 'Unsaved changes to “Yoga”' }]);
     expect(screen.getByLabelText('Block 1: name')).toHaveDisplayValue('');
     expect(screen.getByLabelText('Block 3: seconds')).toHaveDisplayValue('30');
   });

@@ -24,7 +24,7 @@ export function useOfferEditorDraft(): void {
     const { id, timer } = latest;
     const name = timer.name.trim() || t`New timer`;
     const discards = await dialogs.confirm({
-      title: t`Keep editing “${name}”?`,
+      title: t`Unsaved changes to “${name}”`,
       message: t`The app was closed before you saved your changes.`,
       confirmLabel: t`Discard`,
       cancelLabel: t`Keep editing`,
