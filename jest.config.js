@@ -30,6 +30,8 @@ const common = {
   transformIgnorePatterns: [`/node_modules/(?!${needsBabel.join('|')})`],
 };
 
+// The phone's engine needs fewer transforms than Babel's default, which makes the tests quicker too.
+const appCaller = { name: 'metro', bundler: 'jest', platform: 'ios', engine: 'hermes' };
 const nodeCaller = { name: 'metro', bundler: 'metro', platform: 'web', isServer: true };
 
 module.exports = {
@@ -52,7 +54,7 @@ module.exports = {
       preset: 'jest-expo/ios',
       testMatch: ['<rootDir>/**/*.test.tsx'],
       resolver: 'react-native-reanimated/jest/resolver',
-      transform: { ...appPreset.transform, '\\.mjs$': 'babel-jest' },
+      transform: { '\\.m?[jt]sx?$': ['babel-jest', { caller: appCaller }], ...appPreset.transform },
       setupFiles: ['react-native-gesture-handler/jestSetup'],
       setupFilesAfterEnv: ['<rootDir>/dev/testing/setup.ts'],
     },

@@ -12,9 +12,6 @@ jest.mock(
   () => jest.requireActual<{ default: object }>('react-native-safe-area-context/jest/mock').default,
 );
 
-// React records a stack for each element, and Jest's depth of 100 makes that slow.
-Error.stackTraceLimit = 10;
-
 setUpTests();
 // react-native-sortables measures its views, and Reanimated warns that Jest has none.
 configureReanimatedLogger({ level: ReanimatedLogLevel.error });
