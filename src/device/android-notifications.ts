@@ -3,7 +3,6 @@ import {
   AndroidAudioUsage,
   AndroidImportance,
   dismissNotificationAsync,
-  getAllScheduledNotificationsAsync,
   getPresentedNotificationsAsync,
   SchedulableTriggerInputTypes,
   scheduleNotificationAsync,
@@ -70,9 +69,7 @@ async function deliveredIds(): Promise<string[]> {
  * stop clears the alarms and leaves them listed as pending.
  */
 async function withoutImminent(alerts: Alert[]): Promise<Alert[]> {
-  const pendingIds = (await getAllScheduledNotificationsAsync()).map(
-    ({ identifier }) => identifier,
-  );
+  const pendingIds = await commonNotifications.pendingIds();
   const earliest = Date.now() + MIN_ALARM_DELAY_MS;
   return alerts.filter(({ id, at }) => at > earliest || !pendingIds.includes(id));
 }
