@@ -2,10 +2,20 @@ import type { LucideIcon } from 'lucide-react-native';
 import Check from 'lucide-react-native/icons/check';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { Text } from './text';
 import { SPACE, useTheme } from './theme';
+
+/** A row with content of its own uses this too, so that it lines up with the others. */
+export const ROW_STYLE: ViewStyle = {
+  minHeight: 52,
+  flexDirection: 'row',
+  alignItems: 'center',
+  gap: SPACE.m,
+  paddingHorizontal: SPACE.l,
+  paddingVertical: 10,
+};
 
 interface ContentProps {
   title: string;
@@ -50,7 +60,7 @@ export function RowContent(props: ContentProps): ReactNode {
   const { title, detail, value, icon: Icon, tone, children } = props;
   const theme = useTheme();
   return (
-    <View style={styles.row}>
+    <View style={ROW_STYLE}>
       {Icon && <Icon size={22} color={tone === 'danger' ? theme.danger : theme.accent} />}
       <View style={styles.words}>
         <View style={styles.heading}>
@@ -71,14 +81,6 @@ export function RowContent(props: ContentProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  row: {
-    minHeight: 52,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACE.m,
-    paddingHorizontal: SPACE.l,
-    paddingVertical: 10,
-  },
   words: { flex: 1, gap: 2 },
   heading: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.m },
   title: { flexGrow: 1, flexShrink: 1 },

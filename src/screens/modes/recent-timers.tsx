@@ -11,6 +11,7 @@ import { sortWarnings } from '@/core/warnings';
 import { useRecentTimers } from '@/state/recent-timers';
 import { RoutineBar } from '@/ui/routine-bar';
 import { RoutineTotal } from '@/ui/routine-total';
+import { ROW_STYLE } from '@/ui/row';
 import { Section } from '@/ui/section';
 import { Text } from '@/ui/text';
 import { SPACE, useTheme } from '@/ui/theme';
@@ -64,7 +65,7 @@ function RecentRow({ timer, isSelected, onPress }: RecentRowProps): ReactNode {
       role="button"
       aria-selected={isSelected}
       onPress={onPress}
-      style={({ pressed }) => [styles.row, pressed && { backgroundColor: theme.fill }]}
+      style={({ pressed }) => [ROW_STYLE, pressed && { backgroundColor: theme.fill }]}
     >
       <View style={styles.summary}>
         <View style={styles.heading}>
@@ -84,14 +85,6 @@ function RecentRow({ timer, isSelected, onPress }: RecentRowProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  row: {
-    minHeight: 52,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACE.m,
-    paddingHorizontal: SPACE.l,
-    paddingVertical: 10,
-  },
   summary: { flex: 1, gap: SPACE.xs },
   heading: {
     flexDirection: 'row',
